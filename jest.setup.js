@@ -1,0 +1,9 @@
+import {configure} from '@testing-library/react-native';
+import {setUpTests} from 'react-native-reanimated';
+
+import './src/i18n';
+
+setUpTests();
+
+// The default of one second expires on a busy machine while modules still load.
+configure({asyncUtilTimeout: 10_000});
