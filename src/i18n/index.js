@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next needs to select a plural form.
 import 'intl-pluralrules';
-import {createInstance} from 'i18next';
+import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
 
 import {DEFAULT_LANGUAGE, LANGUAGES} from './languages';
@@ -8,7 +8,7 @@ import {de} from './locales/de';
 import {en} from './locales/en';
 import {es} from './locales/es';
 
-export const i18n = createInstance();
+export const i18n = i18next;
 
 i18n.use(initReactI18next).init({
   resources: {en, es, de},
