@@ -1,0 +1,73 @@
+import {createCachePath, getCacheDirectory} from './cacheDirectory';
+import {DeviceError} from './deviceError';
+
+const TIMEOUT_MS = 15000;
+const MAX_CACHE_KEY_LENGTH = 200;
+
+export function createDownloads({fileSystem, fileUris, createUuid}) {
+  const pendingImagesByUrl = new Map();
+
+  function startDownload({url, token, path}) {
+    return new Promise((resolve, reject) => {
+      const {promise} = fileSystem.downloadFile({
+        fromUrl: url,
+        toFile: path,
+        headers: {Authorization: `Bearer ${token}`},
+        cacheable: false,
+        connectionTimeout: TIMEOUT_MS,
+        readTimeout: TIMEOUT_MS,
+        // When iOS could resume a broken download, it calls this and never
+        // settles the promise.
+        resumable: () => reject(new Error('download was interrupted')),
+      });
+      promise.then(resolve, reject);
+    });
+  }
+
+  async function downloadToCache({url, token, name}) {
+    const path = await createCachePath({fileSystem, createUuid}, name);
+    const {statusCode, cause} = await startDownload({url, token, path}).catch(
+      error => ({cause: error}),
+    );
+    if (statusCode !== 200) {
+      throw new DeviceError(
+        'download_failed',
+        `GET ${url} failed with status ${statusCode ?? 'none'}`,
+        {status: statusCode, cause},
+      );
+    }
+    return path;
+  }
+
+  async function cacheImage({url, token}) {
+    const cacheKey = url.replace(/\W/g, '-').slice(-MAX_CACHE_KEY_LENGTH);
+    // iOS appends ".png" to a local image path that has no extension.
+    const path = `${getCacheDirectory(fileSystem)}/${cacheKey}.jpg`;
+    if (!(await fileSystem.exists(path))) {
+      // Android writes in place, so only a complete file gets the final name.
+      const downloadPath = await downloadToCache({url, token, name: 'image'});
+      await fileSystem.moveFile(downloadPath, path);
+    }
+    return {uri: fileUris.toUri(path)};
+  }
+
+  return {
+    async downloadFile({url, token, name, type}) {
+      const path = await downloadToCache({url, token, name});
+      return {uri: fileUris.toUri(path), name, type};
+    },
+
+    /** Downloads each `url` once, so that the image also shows offline. */
+    loadImageSource({url, token}) {
+      if (!pendingImagesByUrl.has(url)) {
+        pendingImagesByUrl.set(
+          url,
+          cacheImage({url, token}).finally(() =>
+            pendingImagesByUrl.delete(url),
+          ),
+        );
+      }
+      return pendingImagesByUrl.get(url);
+    },
+  };
+}
