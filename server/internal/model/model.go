@@ -1,0 +1,35 @@
+// Package model declares one struct per table. Any feature may read a table; only its owner writes it.
+// Timestamps come from the request's clock, so GORM's automatic ones are switched off.
+package model
+
+import "github.com/google/uuid"
+
+// NewID returns a time-ordered UUID, which keeps index inserts local and breaks ties between equal timestamps.
+func NewID() uuid.UUID {
+	return uuid.Must(uuid.NewV7())
+}
+
+// SubjectType names the kind of record that a notification, approval, audit entry or live event refers to.
+type SubjectType string
+
+// Values of SubjectType.
+const (
+	SubjectTypeOrganization   SubjectType = "organization"
+	SubjectTypeMember         SubjectType = "member"
+	SubjectTypeProject        SubjectType = "project"
+	SubjectTypeTask           SubjectType = "task"
+	SubjectTypeLeave          SubjectType = "leave"
+	SubjectTypeLeaveType      SubjectType = "leaveType"
+	SubjectTypeLeaveBalance   SubjectType = "leaveBalance"
+	SubjectTypeCalendar       SubjectType = "calendar"
+	SubjectTypeTimeEntry      SubjectType = "timeEntry"
+	SubjectTypeTimesheet      SubjectType = "timesheet"
+	SubjectTypeExpense        SubjectType = "expense"
+	SubjectTypeApproval       SubjectType = "approval"
+	SubjectTypeWorkflow       SubjectType = "workflow"
+	SubjectTypeAutomationRule SubjectType = "automationRule"
+	SubjectTypeOnboarding     SubjectType = "onboarding"
+	SubjectTypeReview         SubjectType = "review"
+	SubjectTypeReviewCycle    SubjectType = "reviewCycle"
+	SubjectTypeNotification   SubjectType = "notification"
+)
