@@ -1,4 +1,3 @@
-/* global navigator, window */
 import {createServices} from '../../src/services/device/createServices';
 import {createBlobUris} from './browser/blobUris';
 import {canvasCodec} from './browser/canvasCodec';
@@ -36,6 +35,7 @@ export function createPreviewServices() {
   window.addEventListener('online', reportConnection);
   window.addEventListener('offline', reportConnection);
   reportConnection();
+  fakes.linking.setInitialUrl(takeInitialUrl());
   window.crewlineFakes = fakes;
 
   return createServices({
@@ -48,4 +48,14 @@ export function createPreviewServices() {
     DateTimePicker: DateTimeInput,
     OptionPicker: SelectInput,
   });
+}
+
+/** Reads the page's path as a deep link, and resets it so a reload opens Home. */
+function takeInitialUrl() {
+  const {pathname, search} = window.location;
+  if (pathname === '/') {
+    return null;
+  }
+  window.history.replaceState(null, '', '/');
+  return `crewline:/${pathname}${search}`;
 }

@@ -2,6 +2,7 @@ import {createFakeDocumentPicker} from './createFakeDocumentPicker';
 import {createFakeImageManipulator} from './createFakeImageManipulator';
 import {createFakeImagePicker} from './createFakeImagePicker';
 import {createFakeKeychain} from './createFakeKeychain';
+import {createFakeLinking} from './createFakeLinking';
 import {createFakeNetwork} from './createFakeNetwork';
 import {createFakeNotifee, fakeNotifeeEnums} from './createFakeNotifee';
 import {createFakePush} from './createFakePush';
@@ -51,15 +52,6 @@ function createDisk({fileSystem, fileUris, crypto}) {
       const path = `/tmp/${crypto.randomUUID()}/${name}`;
       await fileSystem.writeBlob(path, blob);
       return fileUris.toUri(path);
-    },
-  };
-}
-
-function createFakeLinking() {
-  return {
-    openSettingsCount: 0,
-    async openSettings() {
-      this.openSettingsCount += 1;
     },
   };
 }

@@ -1,5 +1,3 @@
-/* global createImageBitmap, OffscreenCanvas */
-
 /** Like the native decoders, the browser applies the EXIF orientation. */
 export const canvasCodec = {
   decode: blob => createImageBitmap(blob),

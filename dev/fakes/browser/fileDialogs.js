@@ -1,5 +1,3 @@
-/* global document */
-
 /** Opens the browser's file chooser. Resolves to a File, or null on cancel. */
 export function chooseFile(accept) {
   return new Promise(resolve => {

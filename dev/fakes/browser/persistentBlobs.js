@@ -1,5 +1,3 @@
-/* global caches */
-
 /**
  * Loads a map from path to Blob that writes through to the browser's Cache
  * Storage, which has room for photos where localStorage does not.

@@ -6,6 +6,7 @@ import {createDownloads} from './downloads';
 import {createFiles} from './files';
 import {createImagePicker} from './imagePicker';
 import {createKeychain} from './keychain';
+import {createLinks} from './links';
 import {createLocale} from './locale';
 import {createNetwork} from './network';
 import {createOptionPicker} from './optionPicker';
@@ -29,6 +30,7 @@ export function createServices(libraries) {
     config: createConfig(libraries.build),
     keychain: createKeychain({keychain: libraries.keychain, storage}),
     network: createNetwork(libraries.network),
+    links: createLinks(linking),
     locale: createLocale(localize),
     alerts: createAlerts({
       notifee: libraries.notifee,
