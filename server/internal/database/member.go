@@ -1,0 +1,19 @@
+package database
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"crewline/internal/model"
+)
+
+// FetchMember returns a member of the organization in any status, or a not-found error.
+func FetchMember(db *gorm.DB, orgID, memberID uuid.UUID) (model.Member, error) {
+	return FetchOne[model.Member](db.Where("org_id = ? AND id = ?", orgID, memberID), "member")
+}
+
+// LockMember is FetchMember with a row lock. It serializes the rules that span several
+// of one member's rows, such as a leave balance or a day's total time.
+func LockMember(tx *gorm.DB, orgID, memberID uuid.UUID) (model.Member, error) {
+	return FetchMember(tx.Scopes(ForUpdate), orgID, memberID)
+}

@@ -1,0 +1,74 @@
+package database
+
+import (
+	"context"
+	"database/sql/driver"
+	"errors"
+	"strings"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgconn"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"crewline/internal/apperror"
+)
+
+var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
+
+// Transact runs write in one transaction and returns its result, or the zero value after a rollback.
+func Transact[Result any](ctx context.Context, db *gorm.DB, write func(tx *gorm.DB) (Result, error)) (Result, error) {
+	var result Result
+	err := db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		result, err = write(tx)
+		return err
+	})
+	if err != nil {
+		var zero Result
+		return zero, err
+	}
+	return result, nil
+}
+
+// FetchOne returns the first row of query, or a not-found error that names resource.
+func FetchOne[Row any](query *gorm.DB, resource string) (Row, error) {
+	var row Row
+	err := query.Take(&row).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return row, apperror.NotFound(resource)
+	}
+	return row, err
+}
+
+// Exists reports whether query, which must name its model or table, matches a row.
+func Exists(query *gorm.DB) (bool, error) {
+	var matches []int
+	err := query.Select("1").Limit(1).Scan(&matches).Error
+	return len(matches) > 0, err
+}
+
+// ForUpdate is a scope that locks the selected rows of the query's own table until the transaction ends.
+// The lock does not block inserts that refer to those rows by a foreign key.
+func ForUpdate(query *gorm.DB) *gorm.DB {
+	return query.Clauses(clause.Locking{Strength: "NO KEY UPDATE", Table: clause.Table{Name: clause.CurrentTable}})
+}
+
+// ViolatesConstraint reports whether err is a violation of the named constraint or unique index.
+func ViolatesConstraint(err error, constraintName string) bool {
+	postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err)
+	return isPostgresError && postgresError.ConstraintName == constraintName
+}
+
+// ContainsPattern returns the LIKE pattern that matches values which contain text literally.
+func ContainsPattern(text string) string {
+	return "%" + likeEscaper.Replace(strings.TrimSpace(text)) + "%"
+}
+
+// UUIDArray binds ids as one parameter, as in `id = ANY(?)`. Unlike `IN ?`, it has no limit
+// on its length and keeps one prepared statement for all lengths.
+type UUIDArray []uuid.UUID
+
+// Value implements driver.Valuer.
+func (ids UUIDArray) Value() (driver.Value, error) {
+	return "{" + strings.Join(uuid.UUIDs(ids).Strings(), ",") + "}", nil
+}
