@@ -24,6 +24,7 @@ const NATIVE_ONLY_PACKAGES = [
   'react-native-image-picker',
   'react-native-keychain',
   'react-native-localize',
+  'react-native-permissions',
   'react-native-share',
 ];
 
