@@ -1,0 +1,11 @@
+export {ALL_TAGS, api, findOperation, getPagedEndpointName} from './api';
+export {createApiError} from './apiError';
+export {getCacheKey} from './baseApi';
+export {createApiClient} from './client';
+export {openEventStream} from './eventStream';
+export * from './generated/endpoints';
+export {operations} from './generated/operations';
+export {enumValues, schemaLimits} from './generated/schemas';
+export {getFieldLimits} from './limits';
+export {getLiveEventTags} from './liveEventTags';
+export {normalizeServerAddress} from './serverAddress';
