@@ -1,0 +1,62 @@
+import {createApiClient} from '../services/api';
+import {startPrefetch} from './cache/startPrefetch';
+import {startClock} from './clock/clockSlice';
+import {reachabilityChanged} from './connectivity/connectivitySlice';
+import {startConnectivity} from './connectivity/startConnectivity';
+import {createStore} from './createStore';
+import {startLiveUpdates} from './live/startLiveUpdates';
+import {startPush} from './live/startPush';
+import {
+  combineCleanups,
+  observeAppState,
+  runWhileSelected,
+} from './observeState';
+import {createQueue} from './queue/createQueue';
+import {createSession} from './session/createSession';
+import {selectIsSignedIn, selectMemberKey} from './session/sessionSlice';
+
+/**
+ * Builds the store and the objects around it, restores the stored state and
+ * starts the background work. Resolves without waiting for the server.
+ */
+export async function startRuntime(services) {
+  const getServerAddress = () =>
+    store.getState().session.serverAddress ?? services.config.defaultServerUrl;
+  const client = createApiClient({
+    services,
+    getServerAddress,
+    onReachabilityChange: isReachable =>
+      store.dispatch(reachabilityChanged(isReachable)),
+    onUnauthorized: () => session.endSession({hasExpired: true}),
+  });
+  const {store, persistence} = createStore({client, storage: services.storage});
+  const context = {store, persistence, client, services, getServerAddress};
+  const session = createSession(context);
+  const queue = createQueue(context);
+
+  await persistence.restoreState(store);
+  await session.restoreSession();
+  await queue.loadItems();
+
+  const stopBackgroundWork = combineCleanups([
+    startClock(context),
+    startConnectivity(context),
+    observeAppState('background', persistence.flush),
+    runWhileSelected(store, selectIsSignedIn, () => startPrefetch(context)),
+    runWhileSelected(store, selectMemberKey, () =>
+      combineCleanups([
+        startLiveUpdates(context),
+        startPush(context),
+        queue.startSending(),
+      ]),
+    ),
+  ]);
+
+  function stop() {
+    stopBackgroundWork();
+    client.setToken(null);
+    return persistence.flush();
+  }
+
+  return {...context, session, queue, stop};
+}
