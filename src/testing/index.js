@@ -1,0 +1,12 @@
+export {buildId, buildMember, buildPage, buildSession} from './builders';
+export {
+  buildProblem,
+  buildResponse,
+  createFakeServer,
+  NO_ANSWER,
+  PENDING,
+  TIMEOUT,
+} from './fakeServer';
+export {flushUpdates, renderScreen} from './renderScreen';
+export {startTestRuntime, TEST_TOKEN} from './startTestRuntime';
+export {PREVIOUS_ROUTE_NAME} from './TestNavigator';
