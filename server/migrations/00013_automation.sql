@@ -9,12 +9,3 @@ CREATE TABLE automation_rules (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX automation_rules_by_trigger ON automation_rules (org_id, trigger);
-
--- One row per reminder sent. The primary key makes a second replica or a restart send nothing.
-CREATE TABLE reminders (
-    kind text NOT NULL,
-    subject_id uuid NOT NULL,
-    recipient_id uuid NOT NULL REFERENCES members ON DELETE CASCADE,
-    date date NOT NULL,
-    PRIMARY KEY (recipient_id, kind, subject_id, date)
-);

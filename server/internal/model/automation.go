@@ -4,8 +4,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-
-	"crewline/internal/civil"
 )
 
 // Trigger is the trigger of an AutomationRule.
@@ -37,12 +35,4 @@ type AutomationRule struct {
 	Target    string
 	Enabled   bool
 	CreatedAt time.Time `gorm:"autoCreateTime:false"`
-}
-
-// Reminder records a scheduled notification, so that it is sent once.
-type Reminder struct {
-	Kind        string     `gorm:"primaryKey"`
-	SubjectID   uuid.UUID  `gorm:"primaryKey"`
-	RecipientID uuid.UUID  `gorm:"primaryKey"`
-	Date        civil.Date `gorm:"primaryKey"`
 }

@@ -9,6 +9,14 @@ func NewID() uuid.UUID {
 	return uuid.Must(uuid.NewV7())
 }
 
+// OptionalID returns id as a nullable column, where uuid.Nil becomes NULL.
+func OptionalID(id uuid.UUID) *uuid.UUID {
+	if id == uuid.Nil {
+		return nil
+	}
+	return &id
+}
+
 // SubjectType names the kind of record that a notification, approval, audit entry or live event refers to.
 type SubjectType string
 

@@ -4,6 +4,8 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+
+	"crewline/internal/civil"
 )
 
 // NotificationCategory is the category of a Notification.
@@ -22,16 +24,18 @@ const (
 
 // Notification holds a message type and its parameters, rendered in the reader's language.
 type Notification struct {
-	ID          uuid.UUID
-	OrgID       uuid.UUID
-	MemberID    uuid.UUID
-	Type        string
-	Category    NotificationCategory
-	Params      map[string]any `gorm:"serializer:json"`
-	SubjectType SubjectType
-	SubjectID   uuid.UUID
-	Read        bool
-	CreatedAt   time.Time `gorm:"autoCreateTime:false"`
+	ID            uuid.UUID
+	OrgID         uuid.UUID
+	MemberID      uuid.UUID
+	Type          string
+	Category      NotificationCategory
+	Params        map[string]any `gorm:"serializer:json"`
+	ActorID       *uuid.UUID
+	AboutMemberID *uuid.UUID
+	SubjectType   SubjectType
+	SubjectID     uuid.UUID
+	Read          bool
+	CreatedAt     time.Time `gorm:"autoCreateTime:false"`
 }
 
 // MutedCategory silences alerts and email of one category for a member.
@@ -65,5 +69,14 @@ type OutboxEmail struct {
 	Body          string
 	AttemptCount  int
 	NextAttemptAt time.Time
+	ExpiresAt     time.Time
 	CreatedAt     time.Time `gorm:"autoCreateTime:false"`
+}
+
+// Reminder records a scheduled notification, so that it is sent once.
+type Reminder struct {
+	Kind        string     `gorm:"primaryKey"`
+	SubjectID   uuid.UUID  `gorm:"primaryKey"`
+	RecipientID uuid.UUID  `gorm:"primaryKey"`
+	Date        civil.Date `gorm:"primaryKey"`
 }
