@@ -3,12 +3,15 @@ const APP_VERSION = '1.0.0';
 /**
  * @param {object} options
  * @param {{SERVER_URL?: string}} options.variables The build's .env file.
- * @param {boolean} options.isRelease Both systems block HTTP in a release build.
+ * @param {boolean} options.isRelease A release build connects only over HTTPS.
  */
 export function createConfig({variables, isRelease}) {
+  const serverUrl = (variables.SERVER_URL ?? '').trim().replace(/\/+$/, '');
+  const isUsable = !isRelease || serverUrl.startsWith('https://');
+
   return {
     appVersion: APP_VERSION,
-    defaultServerUrl: (variables.SERVER_URL ?? '').trim().replace(/\/+$/, ''),
+    defaultServerUrl: isUsable ? serverUrl : '',
     requiresHttps: isRelease,
   };
 }

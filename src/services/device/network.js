@@ -18,7 +18,7 @@ export function createNetwork(netInfo) {
       );
       return () => {
         unsubscribe();
-        appStateSubscription?.remove();
+        appStateSubscription.remove();
       };
     },
   };
