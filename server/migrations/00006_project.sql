@@ -49,9 +49,15 @@ CREATE TABLE tasks (
     updated_at timestamptz NOT NULL,
     CHECK ((status = 'done') = (completed_at IS NOT NULL))
 );
-CREATE INDEX tasks_by_project ON tasks (project_id, status, due_date, id);
+CREATE INDEX tasks_by_project ON tasks (project_id, due_date, id);
+CREATE INDEX tasks_by_project_status ON tasks (project_id, array_position('{inProgress,review,todo,done}'::text[], status), due_date, id)
+    INCLUDE (status) WHERE archived_at IS NULL;
+CREATE INDEX tasks_by_due_date ON tasks (org_id, due_date, id);
 CREATE INDEX tasks_by_assignee ON tasks (assignee_id, due_date, id);
 CREATE INDEX tasks_open_by_due_date ON tasks (org_id, due_date, id) WHERE status <> 'done' AND archived_at IS NULL;
+-- Deleting a member checks these foreign keys.
+CREATE INDEX tasks_by_creator ON tasks (creator_id);
+CREATE INDEX tasks_by_completer ON tasks (completed_by_id) WHERE completed_by_id IS NOT NULL;
 
 CREATE TABLE comments (
     id uuid PRIMARY KEY,
@@ -61,3 +67,4 @@ CREATE TABLE comments (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX comments_by_task ON comments (task_id, created_at, id);
+CREATE INDEX comments_by_author ON comments (author_id);
