@@ -1,0 +1,21 @@
+import {ListSkeleton} from './ListSkeleton';
+import {hasUsableData, QueryFallback} from './QueryFallback';
+
+/** Calls `children(data)` when `query` has data, and draws its loading or failure state otherwise. */
+export function QueryBoundary({
+  query,
+  skeleton = <ListSkeleton variant="detail" />,
+  goneMessage,
+  children,
+}) {
+  if (hasUsableData(query)) {
+    return children(query.data);
+  }
+  return (
+    <QueryFallback
+      query={query}
+      skeleton={skeleton}
+      goneMessage={goneMessage}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '../theme';
+
+/** A row whose `gap` is a key of `spacing`. */
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  justify,
+  wrap,
+  style,
+  ...viewProps
+}) {
+  const layout = {
+    gap: spacing[gap],
+    alignItems: align,
+    justifyContent: justify,
+  };
+  return (
+    <View
+      style={[styles.row, wrap && styles.wrap, layout, style]}
+      {...viewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+  wrap: {flexWrap: 'wrap'},
+});

@@ -1,0 +1,81 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {createStyles, MIN_TOUCH_SIZE, spacing} from '../theme';
+import {IconButton} from './IconButton';
+import {Logo} from './Logo';
+import {Text} from './Text';
+import {useGoBack} from './useGoBack';
+
+/** `actions` holds IconButton props, and falsy entries are skipped. */
+export function ScreenHeader({title, isTab, showLogo, actions = [], onBack}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const handleBack = onBack ?? goBack;
+  const shownActions = actions.filter(Boolean);
+  // Equal widths on both sides keep a stack title centered.
+  const sideStyle = {width: Math.max(1, shownActions.length) * MIN_TOUCH_SIZE};
+
+  return (
+    <View style={[styles.header, {paddingTop: insets.top}]}>
+      <View style={styles.bar}>
+        {isTab ? (
+          <View style={styles.tabStart}>
+            {showLogo ? (
+              <View style={styles.logo}>
+                <Logo />
+              </View>
+            ) : null}
+          </View>
+        ) : (
+          <View style={[styles.side, sideStyle]}>
+            {handleBack ? (
+              <IconButton
+                icon="chevron-left"
+                size={24}
+                label={t('common:actions.back')}
+                onPress={handleBack}
+              />
+            ) : null}
+          </View>
+        )}
+        <Text
+          role="heading"
+          variant={isTab ? 'tabTitle' : 'header'}
+          align={isTab ? 'left' : 'center'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}>
+          {title}
+        </Text>
+        <View style={[styles.side, sideStyle]}>
+          {shownActions.map(action => (
+            <IconButton key={action.icon} {...action} />
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  header: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  bar: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: spacing.xs,
+  },
+  tabStart: {paddingLeft: 10},
+  logo: {paddingRight: spacing.sm},
+  side: {flexDirection: 'row'},
+  title: {flex: 1},
+}));

@@ -1,0 +1,61 @@
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import {createStyles, radii, spacing} from '../theme';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+// Clears the tab bar and a pinned footer, so that a toast covers no button.
+const BOTTOM_OFFSET = 84;
+
+function ToastMessage({type, text1: message, isVisible}) {
+  const styles = useStyles();
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <View
+      style={[styles.toast, type === 'error' && styles.errorToast]}
+      testID="toast">
+      <Icon
+        name={type === 'error' ? 'alert-circle' : 'check-circle'}
+        size={18}
+        color="onPrimary"
+      />
+      <Text variant="bodyStrong" color="onPrimary" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const renderToast = toast => <ToastMessage {...toast} />;
+const TOAST_RENDERERS = {success: renderToast, error: renderToast};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_RENDERERS}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.container,
+    backgroundColor: colors.inverseSurface,
+    pointerEvents: 'none',
+  },
+  errorToast: {backgroundColor: colors.dangerFill},
+  message: {flexShrink: 1},
+}));

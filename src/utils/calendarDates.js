@@ -1,0 +1,35 @@
+import {
+  addDays,
+  differenceInCalendarDays,
+  lightFormat,
+  startOfISOWeek,
+} from 'date-fns';
+
+const NOON_HOUR = 12;
+
+/** Converts 'YYYY-MM-DD' to noon in the device's zone, an hour that no daylight-saving change skips. */
+export function parseCalendarDate(calendarDate) {
+  const [year, month, day] = calendarDate.split('-').map(Number);
+  return new Date(year, month - 1, day, NOON_HOUR);
+}
+
+export function toCalendarDate(date) {
+  return lightFormat(date, 'yyyy-MM-dd');
+}
+
+export function addCalendarDays(calendarDate, dayCount) {
+  return toCalendarDate(addDays(parseCalendarDate(calendarDate), dayCount));
+}
+
+/** The result is negative when `to` is before `from`. */
+export function countDaysBetween(from, to) {
+  return differenceInCalendarDays(
+    parseCalendarDate(to),
+    parseCalendarDate(from),
+  );
+}
+
+/** Returns the Monday of the week that contains `calendarDate`. */
+export function getWeekStart(calendarDate) {
+  return toCalendarDate(startOfISOWeek(parseCalendarDate(calendarDate)));
+}
