@@ -18,6 +18,7 @@ const NATIVE_ONLY_PACKAGES = [
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
+  '@react-native-picker/picker',
   'expo',
   'expo-*',
   'react-native-config',

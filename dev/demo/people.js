@@ -1,0 +1,75 @@
+const {createMember, createOwner} = require('../accounts');
+
+const ORGANIZATION = {
+  name: 'Okafor Studio',
+  timeZone: 'Europe/Lisbon',
+  currency: 'EUR',
+};
+
+// Each key is also the local part of the email address. A manager precedes their reports.
+// prettier-ignore
+const PEOPLE = [
+  {key: 'maya', displayName: 'Maya Okafor', role: 'owner', team: 'Operations', tenureDays: 2210},
+  {key: 'priya', displayName: 'Priya Nair', role: 'hr', team: 'Operations', manager: 'maya', tenureDays: 1490},
+  {key: 'tomas', displayName: 'Tomás Keller', role: 'manager', team: 'Engineering', manager: 'maya', tenureDays: 1825},
+  {key: 'elena', displayName: 'Elena Rossi', role: 'manager', team: 'Design', manager: 'maya', tenureDays: 1260},
+  {key: 'samuel', displayName: 'Samuel Adeyemi', role: 'manager', team: 'Client services', manager: 'maya', tenureDays: 980},
+  {key: 'jonas', displayName: 'Jonas Lind', role: 'employee', team: 'Engineering', manager: 'tomas', tenureDays: 860},
+  {key: 'aiko', displayName: 'Aiko Sato', role: 'employee', team: 'Engineering', manager: 'tomas', tenureDays: 640},
+  {key: 'liam', displayName: "Liam O'Brien", role: 'employee', team: 'Engineering', manager: 'tomas', tenureDays: 300},
+  {key: 'noor', displayName: 'Noor Haddad', role: 'employee', team: 'Engineering', manager: 'tomas', tenureDays: 6},
+  {key: 'chloe', displayName: 'Chloé Martin', role: 'employee', team: 'Design', manager: 'elena', tenureDays: 720},
+  {key: 'mateo', displayName: 'Mateo García', role: 'employee', team: 'Design', manager: 'elena', tenureDays: 215},
+  {key: 'hannah', displayName: 'Hannah Weber', role: 'employee', team: 'Client services', manager: 'samuel', tenureDays: 510},
+  {key: 'wei', displayName: 'Wei Chen', role: 'employee', team: 'Client services', manager: 'samuel', tenureDays: 125},
+  {key: 'ines', displayName: 'Inês Carvalho', role: 'employee', team: 'Operations', manager: 'maya', tenureDays: 430},
+];
+
+const LOGIN_KEYS = {
+  owner: 'maya',
+  hr: 'priya',
+  manager: 'tomas',
+  employee: 'jonas',
+};
+
+function getEmail(key) {
+  return `${key}@example.com`;
+}
+
+async function createFounder(serverUrl, profile) {
+  const owner = await createOwner(serverUrl, profile, ORGANIZATION);
+  const stored = await owner.api.get(`/members/${owner.id}`);
+  const member = await owner.api.put(`/members/${owner.id}`, {
+    ...stored,
+    ...profile,
+  });
+  return {...owner, ...member};
+}
+
+/** Adds `people` (members by key, each with an `api` client) and `pendingInvite` to `demo`. */
+async function loadPeople(demo) {
+  const {serverUrl, dates} = demo;
+  const people = {};
+  for (const {key, manager, tenureDays, ...fields} of PEOPLE) {
+    const profile = {
+      ...fields,
+      email: getEmail(key),
+      hireDate: dates.getDate(-tenureDays),
+      managerId: people[manager]?.id,
+    };
+    people[key] = manager
+      ? await createMember(serverUrl, people.priya ?? people.maya, profile)
+      : await createFounder(serverUrl, profile);
+  }
+
+  demo.people = people;
+  demo.pendingInvite = await people.priya.api.post('/invites', {
+    email: getEmail('oskar'),
+    displayName: 'Oskar Nowak',
+    team: 'Design',
+    managerId: people.elena.id,
+    hireDate: dates.getWeekday(2),
+  });
+}
+
+module.exports = {LOGIN_KEYS, ORGANIZATION, getEmail, load: loadPeople};
