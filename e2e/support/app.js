@@ -1,0 +1,68 @@
+/** Fills in and submits the sign-in form, which must be on screen in English. */
+async function signIn(page, {email, password}) {
+  await page.getByRole('textbox', {name: 'Email'}).fill(email);
+  await page.getByRole('textbox', {name: 'Password'}).fill(password);
+  await page.getByRole('button', {name: 'Sign in', exact: true}).click();
+}
+
+/** `routeName` is Home, Projects, Time, Requests or More, in every language. */
+function getTab(page, routeName) {
+  return page.getByTestId(`tab-${routeName}`);
+}
+
+async function openTab(page, routeName) {
+  await getTab(page, routeName).click();
+}
+
+/** Locates `text` on the screen in front. Earlier screens stay in the page, hidden. */
+function getVisibleText(page, text, options) {
+  return page.getByText(text, options).filter({visible: true});
+}
+
+async function waitForApp(page) {
+  await page.getByRole('heading').first().waitFor();
+}
+
+/** Opens `crewline://<path>` in the running app. */
+async function openLink(page, path) {
+  await waitForApp(page);
+  await page.evaluate(
+    url => window.crewlineFakes.linking.open(url),
+    `crewline://${path}`,
+  );
+}
+
+async function goOffline(page) {
+  await page.context().setOffline(true);
+}
+
+async function goOnline(page) {
+  await page.context().setOffline(false);
+}
+
+/** Starts the app again with the same storage and keychain, online or offline as it was. */
+async function restartApp(page) {
+  // A phone holds its bundle, so the preview's files must load with the network off too.
+  const isBundleFile = url => !/^\/(api\/|healthz)/.test(url.pathname);
+  await page.route(isBundleFile, async route => {
+    const response = await fetch(route.request().url());
+    await route.fulfill({
+      contentType: response.headers.get('Content-Type'),
+      body: Buffer.from(await response.arrayBuffer()),
+    });
+  });
+  await page.reload();
+  await waitForApp(page);
+}
+
+module.exports = {
+  getTab,
+  getVisibleText,
+  goOffline,
+  goOnline,
+  openLink,
+  openTab,
+  restartApp,
+  signIn,
+  waitForApp,
+};

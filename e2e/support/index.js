@@ -1,0 +1,7 @@
+module.exports = {
+  ...require('./accessibility'),
+  ...require('./app'),
+  ...require('./fixtures'),
+  ...require('./organization'),
+  ...require('./stack'),
+};
