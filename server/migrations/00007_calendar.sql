@@ -6,13 +6,14 @@ CREATE TABLE holiday_calendars (
     is_default boolean NOT NULL
 );
 CREATE UNIQUE INDEX holiday_calendars_one_default ON holiday_calendars (org_id) WHERE is_default;
+CREATE UNIQUE INDEX holiday_calendars_unique_name ON holiday_calendars (org_id, lower(name));
 
 CREATE TABLE holidays (
     id uuid PRIMARY KEY,
     calendar_id uuid NOT NULL REFERENCES holiday_calendars ON DELETE CASCADE,
     date date NOT NULL,
     name text NOT NULL,
-    UNIQUE (calendar_id, date)
+    CONSTRAINT holidays_unique_date UNIQUE (calendar_id, date)
 );
 
 -- A member without a row follows the organization's default calendar.
