@@ -8,7 +8,8 @@ CREATE TABLE workflows (
 );
 
 -- round_steps is the workflow as it stood at submission, copied to each step of that round.
--- A pending step has approver_id (one member) or approver_role (any holder); a decided step has approver_id.
+-- A pending step may be decided by approver_id and by any holder of approver_role; a decided step has the decider in approver_id.
+-- assignee_id is the member whom HR chose instead of the workflow. is_unattended marks an approver who is away with no delegate.
 CREATE TABLE approvals (
     id uuid PRIMARY KEY,
     org_id uuid NOT NULL,
@@ -20,14 +21,17 @@ CREATE TABLE approvals (
     step integer NOT NULL,
     approver_id uuid REFERENCES members,
     approver_role text,
-    is_reassigned boolean NOT NULL DEFAULT false,
+    assignee_id uuid REFERENCES members,
+    is_unattended boolean NOT NULL DEFAULT false,
     decision text NOT NULL CHECK (decision IN ('pending', 'approved', 'rejected', 'withdrawn')),
     comment text,
     decided_at timestamptz,
     created_at timestamptz NOT NULL,
-    UNIQUE (subject_id, round, step)
+    UNIQUE (subject_id, round, step),
+    CHECK (approver_id IS NOT NULL OR approver_role IS NOT NULL)
 );
 CREATE UNIQUE INDEX approvals_one_pending_step ON approvals (subject_id) WHERE decision = 'pending';
 CREATE INDEX approvals_by_approver ON approvals (approver_id, decision, created_at, id);
 CREATE INDEX approvals_by_requester ON approvals (requester_id);
+CREATE INDEX approvals_by_assignee ON approvals (assignee_id) WHERE assignee_id IS NOT NULL;
 CREATE INDEX approvals_pending ON approvals (org_id, approver_role, created_at, id) WHERE decision = 'pending';

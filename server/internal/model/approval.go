@@ -48,7 +48,8 @@ type Approval struct {
 	Step         int
 	ApproverID   *uuid.UUID
 	ApproverRole *Role
-	IsReassigned bool
+	AssigneeID   *uuid.UUID
+	IsUnattended bool
 	Decision     Decision
 	Comment      *string
 	DecidedAt    *time.Time

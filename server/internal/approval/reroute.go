@@ -1,0 +1,152 @@
+package approval
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"crewline/internal/apperror"
+	"crewline/internal/audit"
+	"crewline/internal/auth"
+	"crewline/internal/database"
+	"crewline/internal/model"
+)
+
+// updateBatchSize keeps a statement under PostgreSQL's limit of 65,535 parameters.
+const updateBatchSize = 3000
+
+// Reroute gives each pending step to whoever should decide it now. Call it after a change to the status,
+// role, manager, delegate or current leave of memberIDs. Without ids it covers the whole organization.
+func Reroute(tx *gorm.DB, actor auth.Actor, memberIDs ...uuid.UUID) error {
+	query := selectPending(tx, actor.OrgID)
+	if len(memberIDs) > 0 {
+		query = whereRouteDependsOn(query, memberIDs)
+	}
+	changes, err := findRouteChanges(tx, actor, query)
+	if err != nil || len(changes) == 0 {
+		return err
+	}
+	changedIDs := make(database.UUIDArray, len(changes))
+	for index, change := range changes {
+		changedIDs[index] = change.approval.ID
+	}
+	// The caller may hold other approval rows, so waiting for a locked one could deadlock. A locked step
+	// is being decided or moved, and the scheduler's next run corrects it if it is still pending.
+	lockedQuery := selectPending(tx, actor.OrgID).Where("id = ANY(?)", changedIDs).
+		Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate, Options: clause.LockingOptionsSkipLocked})
+	changes, err = findRouteChanges(tx, actor, lockedQuery)
+	if err != nil {
+		return err
+	}
+	return storeRouteChanges(tx, actor, changes...)
+}
+
+// RerouteOrganization is the scheduled job that follows leave as it starts and ends.
+func RerouteOrganization(tx *gorm.DB, actor auth.Actor) error { return Reroute(tx, actor) }
+
+// Reassign gives a pending step to assigneeID, where it stays when the requester's manager changes.
+func (s *Service) Reassign(ctx context.Context, actor auth.Actor, approvalID, assigneeID uuid.UUID) (Approval, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Approval, error) {
+		approval, err := lockForReassignment(tx, actor, approvalID)
+		if err != nil {
+			return Approval{}, err
+		}
+		approval.AssigneeID = &assigneeID
+		members, err := loadDirectoryFor(tx, actor, approval)
+		if err != nil {
+			return Approval{}, err
+		}
+		if err := validateAssignee(members.byID[assigneeID], approval.RequesterID); err != nil {
+			return Approval{}, err
+		}
+		previous := getRoute(approval)
+		setRoute(&approval, members.resolveRoute(approval))
+		if err := storeRouteChanges(tx, actor, routeChange{approval, previous}); err != nil {
+			return Approval{}, err
+		}
+		entry := newAuditEntry(audit.ActionStepReassigned, approval)
+		entry.Params["toMemberId"] = assigneeID
+		if err := audit.Record(tx, actor, entry); err != nil {
+			return Approval{}, err
+		}
+		return fetchApproval(tx, approvalID)
+	})
+}
+
+func lockForReassignment(tx *gorm.DB, actor auth.Actor, approvalID uuid.UUID) (model.Approval, error) {
+	if err := actor.RequireHR(); err != nil {
+		return model.Approval{}, err
+	}
+	approval, err := database.FetchOne[model.Approval](selectApproval(tx, actor, approvalID).Scopes(database.ForUpdate), "approval")
+	if err != nil {
+		return approval, err
+	}
+	return approval, requirePending(tx, approval)
+}
+
+func validateAssignee(assignee participant, requesterID uuid.UUID) error {
+	const field = "approverId"
+	switch {
+	case assignee.ID == uuid.Nil:
+		return apperror.InvalidField(field, apperror.FieldNotFound)
+	case assignee.ID == requesterID:
+		return apperror.Refused(CodeApproverIsRequester, "approverId is the requester").WithField(field)
+	case !assignee.IsActive:
+		return apperror.Refused(CodeApproverNotActive, "approverId is not an active member").WithField(field)
+	default:
+		return nil
+	}
+}
+
+func selectPending(db *gorm.DB, orgID uuid.UUID) *gorm.DB {
+	return db.Model(&model.Approval{}).Where("approvals.org_id = ? AND approvals.decision = 'pending'", orgID)
+}
+
+// whereRouteDependsOn leaves out the steps that rest with the requester's manager, unless
+// memberIDs include that manager or the requester. Any other route can depend on any member.
+func whereRouteDependsOn(query *gorm.DB, memberIDs database.UUIDArray) *gorm.DB {
+	return query.Where(`approver_id = ANY(?) OR requester_id = ANY(?)
+		OR approver_role IS NOT NULL OR assignee_id IS NOT NULL OR is_unattended
+		OR NOT EXISTS (SELECT FROM members WHERE members.id = requester_id AND members.manager_id = approver_id)`,
+		memberIDs, memberIDs)
+}
+
+func findRouteChanges(tx *gorm.DB, actor auth.Actor, pendingQuery *gorm.DB) ([]routeChange, error) {
+	var approvals []model.Approval
+	if err := pendingQuery.Find(&approvals).Error; err != nil || len(approvals) == 0 {
+		return nil, err
+	}
+	members, err := loadDirectoryFor(tx, actor, approvals...)
+	if err != nil {
+		return nil, err
+	}
+	var changes []routeChange
+	for _, approval := range approvals {
+		if previous, current := getRoute(approval), members.resolveRoute(approval); current != previous {
+			setRoute(&approval, current)
+			changes = append(changes, routeChange{approval, previous})
+		}
+	}
+	return changes, nil
+}
+
+// storeRouteChanges writes the routes of locked rows. An upsert is GORM's way to update many rows in one statement.
+func storeRouteChanges(tx *gorm.DB, actor auth.Actor, changes ...routeChange) error {
+	if len(changes) == 0 {
+		return nil
+	}
+	rows := make([]model.Approval, len(changes))
+	for index, change := range changes {
+		rows[index] = change.approval
+	}
+	updateRoute := clause.OnConflict{
+		Columns:   []clause.Column{{Name: "id"}},
+		DoUpdates: clause.AssignmentColumns([]string{"approver_id", "approver_role", "assignee_id", "is_unattended"}),
+	}
+	if err := tx.Clauses(updateRoute).CreateInBatches(rows, updateBatchSize).Error; err != nil {
+		return err
+	}
+	return announceRoutes(tx, actor, changes...)
+}
