@@ -134,7 +134,7 @@ paths:
         default: {$ref: '#/components/responses/Problem'}
     delete:
       operationId: removeProjectMember
-      summary: Remove a project member and unassign their open tasks
+      summary: Remove a project member and unassign their tasks in it
       tags: [Projects, Members, Tasks]
       parameters:
         - {$ref: '#/components/parameters/Id'}
@@ -153,11 +153,11 @@ paths:
         - {name: assigneeId, in: query, schema: {type: string, format: uuid}}
         - {name: status, in: query, schema: {$ref: '#/components/schemas/TaskStatus'}}
         - {name: open, in: query, description: Only tasks that are not done, schema: {type: boolean}}
-        - {name: archived, in: query, schema: {type: boolean}}
+        - {name: archived, in: query, description: Archived tasks instead of the others, schema: {type: boolean}}
         - {name: dueFrom, in: query, schema: {type: string, format: date}}
         - {name: dueTo, in: query, schema: {type: string, format: date}}
         - {name: search, in: query, schema: {type: string, maxLength: 100}}
-        - {name: groupByStatus, in: query, schema: {type: boolean}}
+        - {name: groupByStatus, in: query, description: 'Sort by status first: inProgress, review, todo, done', schema: {type: boolean}}
         - {$ref: '#/components/parameters/Limit'}
         - {$ref: '#/components/parameters/Cursor'}
       responses:
@@ -350,6 +350,7 @@ components:
           taskCount,
           doneTaskCount,
           canEdit,
+          hasOwnerRights,
           createdAt,
           updatedAt
         ]
@@ -375,6 +376,7 @@ components:
         taskCount: {type: integer}
         doneTaskCount: {type: integer}
         canEdit: {type: boolean}
+        hasOwnerRights: {type: boolean, description: 'The caller may see and change budget and hourlyRate, and change ownerId'}
         createdAt: {type: string, format: date-time}
         updatedAt: {type: string, format: date-time}
     ProjectInput:
@@ -444,8 +446,10 @@ components:
           completedAt,
           completedByName,
           archivedAt,
+          projectArchived,
           canEdit,
           canChangeStatus,
+          canComment,
           updatedAt
         ]
       properties:
@@ -465,8 +469,10 @@ components:
         completedAt: {type: string, format: date-time, nullable: true}
         completedByName: {type: string, nullable: true}
         archivedAt: {type: string, format: date-time, nullable: true}
-        canEdit: {type: boolean}
+        projectArchived: {type: boolean}
+        canEdit: {type: boolean, description: 'Like the next two, a right of the caller. Archived work takes no change until it is restored'}
         canChangeStatus: {type: boolean}
+        canComment: {type: boolean}
         updatedAt: {type: string, format: date-time}
     TaskInput:
       type: object

@@ -1,0 +1,91 @@
+package project
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"crewline/internal/auth"
+	"crewline/internal/civil"
+	"crewline/internal/database"
+	"crewline/internal/model"
+	"crewline/internal/projectaccess"
+)
+
+// Project is a project as one actor may see it. Budget and HourlyRate are nil without HasOwnerRights.
+type Project struct {
+	model.Project
+	Progress
+	OwnerName      string
+	CanEdit        bool
+	HasOwnerRights bool `gorm:"-"`
+}
+
+// IsOverdue reports whether the deadline of an unfinished project has passed.
+func (p Project) IsOverdue(today civil.Date) bool {
+	isUnfinished := p.Status == model.ProjectStatusActive || p.Status == model.ProjectStatusOnHold
+	return isUnfinished && p.Deadline != nil && p.Deadline.Before(today)
+}
+
+// Filter narrows ListProjects. Without a Status, archived projects are left out.
+type Filter struct {
+	Search  string
+	Status  *model.ProjectStatus
+	OwnerID *uuid.UUID
+}
+
+// ListProjects returns the readable projects by name.
+func (s *Service) ListProjects(ctx context.Context, actor auth.Actor, filter Filter, request database.PageRequest) (database.Page[Project], error) {
+	query := selectProjects(s.db.WithContext(ctx), actor)
+	if filter.Status == nil {
+		query = query.Where("projects.status <> 'archived'")
+	} else {
+		query = query.Where("projects.status = ?", *filter.Status)
+	}
+	if filter.OwnerID != nil {
+		query = query.Where("projects.owner_id = ?", *filter.OwnerID)
+	}
+	if filter.Search != "" {
+		query = query.Where("projects.name ILIKE ?", database.ContainsPattern(filter.Search))
+	}
+	page, err := database.FetchPage(query, request,
+		database.Ascending("projects.name", func(project Project) string { return project.Name }),
+		database.Ascending("projects.id", func(project Project) uuid.UUID { return project.ID }),
+	)
+	for index := range page.Items {
+		page.Items[index].applyOwnerRights(actor)
+	}
+	return page, err
+}
+
+// GetProject returns a readable project.
+func (s *Service) GetProject(ctx context.Context, actor auth.Actor, id uuid.UUID) (Project, error) {
+	return fetchProject(s.db.WithContext(ctx), actor, id)
+}
+
+func fetchProject(db *gorm.DB, actor auth.Actor, id uuid.UUID) (Project, error) {
+	project, err := database.FetchOne[Project](selectProjects(db, actor).Where("projects.id = ?", id), "project")
+	project.applyOwnerRights(actor)
+	return project, err
+}
+
+func fetchProjectRow(db *gorm.DB, actor auth.Actor, id uuid.UUID) (model.Project, error) {
+	query := db.Scopes(projectaccess.ReadableProjects(actor)).Where("projects.id = ?", id)
+	return database.FetchOne[model.Project](query, "project")
+}
+
+func selectProjects(db *gorm.DB, actor auth.Actor) *gorm.DB {
+	const columns = `projects.*, progress.*, ? AS can_edit,
+		(SELECT display_name FROM members WHERE members.id = projects.owner_id) AS owner_name`
+	return db.Table("projects").
+		Select(columns, projectaccess.BuildCanEditProject(actor)).
+		Scopes(JoinProgress, projectaccess.ReadableProjects(actor))
+}
+
+func (p *Project) applyOwnerRights(actor auth.Actor) {
+	p.HasOwnerRights = projectaccess.HasOwnerRights(actor, p.OwnerID)
+	if !p.HasOwnerRights {
+		p.Budget, p.HourlyRate = nil, nil
+	}
+}

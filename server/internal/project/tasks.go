@@ -1,0 +1,142 @@
+package project
+
+import (
+	"context"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
+	"gorm.io/gorm"
+
+	"crewline/internal/apperror"
+	"crewline/internal/auth"
+	"crewline/internal/civil"
+	"crewline/internal/database"
+	"crewline/internal/model"
+)
+
+const estimateDecimalPlaces = 2
+
+// TaskInput is the task form.
+type TaskInput struct {
+	ProjectID     uuid.UUID
+	Title         string
+	Description   string
+	AssigneeID    *uuid.UUID
+	DueDate       *civil.Date
+	Priority      model.TaskPriority
+	EstimateHours *decimal.Decimal
+	UpdatedAt     *time.Time
+}
+
+func (i TaskInput) copyTo(task *model.Task) {
+	task.Title = strings.TrimSpace(i.Title)
+	task.Description = strings.TrimSpace(i.Description)
+	task.AssigneeID = i.AssigneeID
+	task.DueDate = i.DueDate
+	task.Priority = i.Priority
+	task.EstimateHours = nil
+	if i.EstimateHours != nil {
+		task.EstimateHours = new(i.EstimateHours.Round(estimateDecimalPlaces))
+	}
+}
+
+// CreateTask creates a task with the status todo.
+func (s *Service) CreateTask(ctx context.Context, actor auth.Actor, input TaskInput) (Task, error) {
+	if err := actor.RequireManagerOrAbove(); err != nil {
+		return Task{}, err
+	}
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Task, error) {
+		project, err := fetchProjectRow(tx, actor, input.ProjectID)
+		if err != nil {
+			return Task{}, err
+		}
+		if project.Status == model.ProjectStatusArchived {
+			return Task{}, errProjectArchived
+		}
+		row := model.Task{
+			ID: model.NewID(), OrgID: actor.OrgID, ProjectID: project.ID, CreatorID: actor.MemberID,
+			Status: model.TaskStatusTodo, CreatedAt: actor.Now, UpdatedAt: actor.Now,
+		}
+		input.copyTo(&row)
+		if row.AssigneeID != nil {
+			if err := addAssignee(tx, actor, project.ID, *row.AssigneeID); err != nil {
+				return Task{}, err
+			}
+		}
+		if err := tx.Create(&row).Error; err != nil {
+			return Task{}, err
+		}
+		task, err := fetchTask(tx, actor, row.ID)
+		if err != nil {
+			return Task{}, err
+		}
+		return task, announceNewTask(tx, actor, task)
+	})
+}
+
+// UpdateTask saves the task form.
+func (s *Service) UpdateTask(ctx context.Context, actor auth.Actor, id uuid.UUID, input TaskInput) (Task, error) {
+	return s.changeTask(ctx, actor, id, func(task *Task) error {
+		if err := requireCurrentVersion("task", input.UpdatedAt, task.UpdatedAt); err != nil {
+			return err
+		}
+		// Time entries name the task together with its project, and approved weeks cannot change.
+		if input.ProjectID != task.ProjectID {
+			return apperror.InvalidField("projectId", "task_project_fixed")
+		}
+		input.copyTo(&task.Task)
+		return task.requireUnarchived()
+	})
+}
+
+// AssignTask changes a task's assignee. A nil assigneeID unassigns it.
+func (s *Service) AssignTask(ctx context.Context, actor auth.Actor, id uuid.UUID, assigneeID *uuid.UUID) (Task, error) {
+	return s.changeTask(ctx, actor, id, func(task *Task) error {
+		task.AssigneeID = assigneeID
+		return task.requireUnarchived()
+	})
+}
+
+// SetTaskArchived archives or restores a task.
+func (s *Service) SetTaskArchived(ctx context.Context, actor auth.Actor, id uuid.UUID, isArchived bool) (Task, error) {
+	return s.changeTask(ctx, actor, id, func(task *Task) error {
+		switch {
+		case task.IsProjectArchived:
+			return errProjectArchived
+		case !isArchived:
+			task.ArchivedAt = nil
+		case task.ArchivedAt == nil:
+			task.ArchivedAt = &actor.Now
+		}
+		return nil
+	})
+}
+
+// changeTask locks an editable task, applies change and stores the result with its side effects.
+func (s *Service) changeTask(ctx context.Context, actor auth.Actor, id uuid.UUID, change func(*Task) error) (Task, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Task, error) {
+		previous, err := lockEditableTask(tx, actor, id)
+		if err != nil {
+			return Task{}, err
+		}
+		task := previous
+		if err := change(&task); err != nil {
+			return Task{}, err
+		}
+		if task.AssigneeID != nil && !previous.isAssignedTo(*task.AssigneeID) {
+			if err := addAssignee(tx, actor, task.ProjectID, *task.AssigneeID); err != nil {
+				return Task{}, err
+			}
+		}
+		task.UpdatedAt = getNextUpdatedAt(actor, previous.UpdatedAt)
+		if err := tx.Save(&task.Task).Error; err != nil {
+			return Task{}, err
+		}
+		if err := announceTaskChange(tx, actor, previous, task); err != nil {
+			return Task{}, err
+		}
+		return fetchTask(tx, actor, id)
+	})
+}
