@@ -2,8 +2,10 @@ openapi: 3.0.3
 info:
   title: Crewline API
   version: 1.0.0
-  description: 'Projects and HR for one organization per account. The tags of an operation are the cache tags of the app: a query
-    lists the data that it is built from, and a mutation the data that it changes.'
+  description: "Projects and HR for one organization per account. The tags of an operation are the cache tags of the app: a query
+    lists the data that it is built from, and a mutation the data that it changes. An operation needs a member of an organization
+    unless it is public or marked x-organization-optional. x-rate-limited marks those that count against AUTH_RATE_LIMIT. A
+    request may name the device's IANA time zone in the X-Time-Zone header."
 servers:
   - url: /api/v1
 security:
@@ -12,6 +14,7 @@ paths:
   /auth/sign-up:
     post:
       operationId: signUp
+      x-rate-limited: true
       summary: Create an account
       tags: [Auth]
       security: []
@@ -30,6 +33,7 @@ paths:
   /auth/sign-in:
     post:
       operationId: signIn
+      x-rate-limited: true
       summary: Start an auth session
       tags: [Auth]
       security: []
@@ -48,6 +52,7 @@ paths:
   /auth/sign-out:
     post:
       operationId: signOut
+      x-organization-optional: true
       summary: End the auth session
       tags: [Auth]
       responses:
@@ -57,6 +62,7 @@ paths:
   /auth/request-password-reset:
     post:
       operationId: requestPasswordReset
+      x-rate-limited: true
       summary: Email a reset code; the answer is the same for an unknown email
       tags: [Auth]
       security: []
@@ -72,6 +78,7 @@ paths:
   /auth/reset-password:
     post:
       operationId: resetPassword
+      x-rate-limited: true
       summary: Set a password with a reset code and end all other auth sessions
       tags: [Auth]
       security: []
@@ -90,6 +97,7 @@ paths:
   /auth/change-password:
     post:
       operationId: changePassword
+      x-organization-optional: true
       summary: Change the password and end all other auth sessions
       tags: [Auth]
       requestBody:
@@ -104,6 +112,7 @@ paths:
   /me:
     get:
       operationId: getMe
+      x-organization-optional: true
       summary: Get the caller's account, member record and organization
       tags: [Me, Members]
       responses:
@@ -115,6 +124,7 @@ paths:
         default: {$ref: '#/components/responses/Problem'}
     put:
       operationId: updateProfile
+      x-organization-optional: true
       summary: Change the caller's name and language
       tags: [Me, Members]
       requestBody:
@@ -132,6 +142,7 @@ paths:
   /me/delete:
     post:
       operationId: deleteAccount
+      x-organization-optional: true
       summary: Erase the account and anonymize its member
       tags: [Auth]
       requestBody:
@@ -146,6 +157,7 @@ paths:
   /organizations:
     post:
       operationId: createOrganization
+      x-organization-optional: true
       summary: Create an organization that the caller owns
       tags: [Me]
       requestBody:
@@ -194,6 +206,7 @@ paths:
   /time-zones:
     get:
       operationId: listTimeZones
+      x-organization-optional: true
       summary: List the accepted time zones
       tags: [Reference]
       responses:
@@ -206,6 +219,7 @@ paths:
   /currencies:
     get:
       operationId: listCurrencies
+      x-organization-optional: true
       summary: List the accepted currencies
       tags: [Reference]
       responses:
@@ -376,6 +390,8 @@ paths:
   /invites/accept:
     post:
       operationId: acceptInvite
+      x-rate-limited: true
+      x-organization-optional: true
       summary: Join an organization by code
       tags: [Me]
       requestBody:
@@ -2687,7 +2703,7 @@ components:
       type: object
       required: [field, code]
       properties:
-        field: {type: string, description: 'JSON name or path, such as steps[2].title'}
+        field: {type: string, description: 'JSON name or path, such as steps.2.title'}
         code: {type: string}
         params: {type: object, additionalProperties: true}
     EmptyInput: {type: object}
@@ -2754,39 +2770,39 @@ components:
       type: object
       required: [email, password, displayName]
       properties:
-        email: {type: string, minLength: 1, maxLength: 254}
-        password: {type: string, minLength: 8, maxLength: 72}
+        email: {type: string, format: email, minLength: 1, maxLength: 254}
+        password: {type: string, format: password, minLength: 8, maxLength: 72}
         displayName: {type: string, minLength: 1, maxLength: 80}
         language: {$ref: '#/components/schemas/Language'}
     SignInInput:
       type: object
       required: [email, password]
       properties:
-        email: {type: string, minLength: 1, maxLength: 254}
-        password: {type: string, minLength: 1, maxLength: 1024}
+        email: {type: string, format: email, minLength: 1, maxLength: 254}
+        password: {type: string, format: password, minLength: 1, maxLength: 1024}
     PasswordResetRequestInput:
       type: object
       required: [email]
       properties:
-        email: {type: string, minLength: 1, maxLength: 254}
+        email: {type: string, format: email, minLength: 1, maxLength: 254}
     PasswordResetInput:
       type: object
       required: [email, code, password]
       properties:
-        email: {type: string, minLength: 1, maxLength: 254}
+        email: {type: string, format: email, minLength: 1, maxLength: 254}
         code: {type: string, minLength: 1, maxLength: 32}
-        password: {type: string, minLength: 8, maxLength: 72}
+        password: {type: string, format: password, minLength: 8, maxLength: 72}
     PasswordChangeInput:
       type: object
       required: [currentPassword, newPassword]
       properties:
-        currentPassword: {type: string, minLength: 1, maxLength: 1024}
-        newPassword: {type: string, minLength: 8, maxLength: 72}
+        currentPassword: {type: string, format: password, minLength: 1, maxLength: 1024}
+        newPassword: {type: string, format: password, minLength: 8, maxLength: 72}
     PasswordConfirmationInput:
       type: object
       required: [password]
       properties:
-        password: {type: string, minLength: 1, maxLength: 1024}
+        password: {type: string, format: password, minLength: 1, maxLength: 1024}
     ProfileInput:
       type: object
       required: [displayName, language]
@@ -2887,7 +2903,7 @@ components:
       type: object
       required: [email]
       properties:
-        email: {type: string, minLength: 1, maxLength: 254}
+        email: {type: string, format: email, minLength: 1, maxLength: 254}
         displayName: {type: string, maxLength: 80}
         role: {$ref: '#/components/schemas/Role'}
         managerId: {type: string, format: uuid, nullable: true}

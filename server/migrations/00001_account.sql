@@ -22,7 +22,8 @@ CREATE TABLE password_resets (
     expires_at timestamptz NOT NULL
 );
 
-CREATE TABLE rate_limits (
+-- Unlogged, since losing the counters in a crash is harmless.
+CREATE UNLOGGED TABLE rate_limits (
     key text PRIMARY KEY,
     attempt_count integer NOT NULL,
     expires_at timestamptz NOT NULL

@@ -1,9 +1,13 @@
 -- +goose Up
+-- Lower case without diacritics, so that a search for "joao" finds "João".
+CREATE FUNCTION fold_text(value text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN lower(regexp_replace(normalize(value, NFD), '[\u0300-\u036f]', '', 'g') COLLATE "und-x-icu") COLLATE "default";
+
 CREATE TABLE members (
     id uuid PRIMARY KEY,
     org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
     user_id uuid UNIQUE REFERENCES users ON DELETE SET NULL,
-    display_name text NOT NULL,
+    display_name text COLLATE "und-x-icu" NOT NULL,
     email text NOT NULL,
     role text NOT NULL CHECK (role IN ('employee', 'manager', 'hr', 'owner')),
     status text NOT NULL CHECK (status IN ('invited', 'active', 'deactivated')),
@@ -19,7 +23,8 @@ CREATE TABLE members (
     is_imported boolean NOT NULL DEFAULT false,
     anonymized_at timestamptz,
     created_at timestamptz NOT NULL,
-    updated_at timestamptz NOT NULL
+    updated_at timestamptz NOT NULL,
+    search_text text GENERATED ALWAYS AS (fold_text(display_name || ' ' || email || ' ' || coalesce(team, ''))) STORED
 );
 CREATE UNIQUE INDEX members_unique_email ON members (org_id, email) WHERE anonymized_at IS NULL;
 CREATE INDEX members_by_name ON members (org_id, display_name, id);

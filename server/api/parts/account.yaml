@@ -2,6 +2,7 @@ paths:
   /auth/sign-up:
     post:
       operationId: signUp
+      x-rate-limited: true
       summary: Create an account
       tags: [Auth]
       security: []
@@ -20,6 +21,7 @@ paths:
   /auth/sign-in:
     post:
       operationId: signIn
+      x-rate-limited: true
       summary: Start an auth session
       tags: [Auth]
       security: []
@@ -38,6 +40,7 @@ paths:
   /auth/sign-out:
     post:
       operationId: signOut
+      x-organization-optional: true
       summary: End the auth session
       tags: [Auth]
       responses:
@@ -47,6 +50,7 @@ paths:
   /auth/request-password-reset:
     post:
       operationId: requestPasswordReset
+      x-rate-limited: true
       summary: Email a reset code; the answer is the same for an unknown email
       tags: [Auth]
       security: []
@@ -62,6 +66,7 @@ paths:
   /auth/reset-password:
     post:
       operationId: resetPassword
+      x-rate-limited: true
       summary: Set a password with a reset code and end all other auth sessions
       tags: [Auth]
       security: []
@@ -80,6 +85,7 @@ paths:
   /auth/change-password:
     post:
       operationId: changePassword
+      x-organization-optional: true
       summary: Change the password and end all other auth sessions
       tags: [Auth]
       requestBody:
@@ -94,6 +100,7 @@ paths:
   /me:
     get:
       operationId: getMe
+      x-organization-optional: true
       summary: Get the caller's account, member record and organization
       tags: [Me, Members]
       responses:
@@ -105,6 +112,7 @@ paths:
         default: {$ref: '#/components/responses/Problem'}
     put:
       operationId: updateProfile
+      x-organization-optional: true
       summary: Change the caller's name and language
       tags: [Me, Members]
       requestBody:
@@ -122,6 +130,7 @@ paths:
   /me/delete:
     post:
       operationId: deleteAccount
+      x-organization-optional: true
       summary: Erase the account and anonymize its member
       tags: [Auth]
       requestBody:
@@ -136,6 +145,7 @@ paths:
   /organizations:
     post:
       operationId: createOrganization
+      x-organization-optional: true
       summary: Create an organization that the caller owns
       tags: [Me]
       requestBody:
@@ -184,6 +194,7 @@ paths:
   /time-zones:
     get:
       operationId: listTimeZones
+      x-organization-optional: true
       summary: List the accepted time zones
       tags: [Reference]
       responses:
@@ -196,6 +207,7 @@ paths:
   /currencies:
     get:
       operationId: listCurrencies
+      x-organization-optional: true
       summary: List the accepted currencies
       tags: [Reference]
       responses:
@@ -257,39 +269,39 @@ components:
       type: object
       required: [email, password, displayName]
       properties:
-        email: {type: string, minLength: 1, maxLength: 254}
-        password: {type: string, minLength: 8, maxLength: 72}
+        email: {type: string, format: email, minLength: 1, maxLength: 254}
+        password: {type: string, format: password, minLength: 8, maxLength: 72}
         displayName: {type: string, minLength: 1, maxLength: 80}
         language: {$ref: '#/components/schemas/Language'}
     SignInInput:
       type: object
       required: [email, password]
       properties:
-        email: {type: string, minLength: 1, maxLength: 254}
-        password: {type: string, minLength: 1, maxLength: 1024}
+        email: {type: string, format: email, minLength: 1, maxLength: 254}
+        password: {type: string, format: password, minLength: 1, maxLength: 1024}
     PasswordResetRequestInput:
       type: object
       required: [email]
       properties:
-        email: {type: string, minLength: 1, maxLength: 254}
+        email: {type: string, format: email, minLength: 1, maxLength: 254}
     PasswordResetInput:
       type: object
       required: [email, code, password]
       properties:
-        email: {type: string, minLength: 1, maxLength: 254}
+        email: {type: string, format: email, minLength: 1, maxLength: 254}
         code: {type: string, minLength: 1, maxLength: 32}
-        password: {type: string, minLength: 8, maxLength: 72}
+        password: {type: string, format: password, minLength: 8, maxLength: 72}
     PasswordChangeInput:
       type: object
       required: [currentPassword, newPassword]
       properties:
-        currentPassword: {type: string, minLength: 1, maxLength: 1024}
-        newPassword: {type: string, minLength: 8, maxLength: 72}
+        currentPassword: {type: string, format: password, minLength: 1, maxLength: 1024}
+        newPassword: {type: string, format: password, minLength: 8, maxLength: 72}
     PasswordConfirmationInput:
       type: object
       required: [password]
       properties:
-        password: {type: string, minLength: 1, maxLength: 1024}
+        password: {type: string, format: password, minLength: 1, maxLength: 1024}
     ProfileInput:
       type: object
       required: [displayName, language]

@@ -3,7 +3,9 @@ info:
   title: Crewline API
   version: 1.0.0
   description: 'Projects and HR for one organization per account. The tags of an operation are the cache tags of the app: a query
-    lists the data that it is built from, and a mutation the data that it changes.'
+    lists the data that it is built from, and a mutation the data that it changes. An operation needs a member of an organization unless it is
+    public or marked x-organization-optional. x-rate-limited marks those that count against AUTH_RATE_LIMIT. A request may
+    name the device''s IANA time zone in the X-Time-Zone header.'
 servers:
   - url: /api/v1
 security:
@@ -70,7 +72,7 @@ components:
       type: object
       required: [field, code]
       properties:
-        field: {type: string, description: 'JSON name or path, such as steps[2].title'}
+        field: {type: string, description: 'JSON name or path, such as steps.2.title'}
         code: {type: string}
         params: {type: object, additionalProperties: true}
     EmptyInput: {type: object}

@@ -160,6 +160,8 @@ paths:
   /invites/accept:
     post:
       operationId: acceptInvite
+      x-rate-limited: true
+      x-organization-optional: true
       summary: Join an organization by code
       tags: [Me]
       requestBody:
@@ -298,7 +300,7 @@ components:
       type: object
       required: [email]
       properties:
-        email: {type: string, minLength: 1, maxLength: 254}
+        email: {type: string, format: email, minLength: 1, maxLength: 254}
         displayName: {type: string, maxLength: 80}
         role: {$ref: '#/components/schemas/Role'}
         managerId: {type: string, format: uuid, nullable: true}

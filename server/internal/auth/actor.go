@@ -2,6 +2,7 @@
 package auth
 
 import (
+	"net/netip"
 	"time"
 
 	"github.com/google/uuid"
@@ -26,6 +27,8 @@ type Actor struct {
 	Location *time.Location
 	// DeviceLocation is the zone of the X-Time-Zone header, or Location when there is none.
 	DeviceLocation *time.Location
+	// ClientAddress is the origin of the request, which rate limits count by.
+	ClientAddress netip.Addr
 	// Now is read from the clock once per request or job.
 	Now time.Time
 }

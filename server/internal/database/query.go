@@ -7,7 +7,6 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -51,12 +50,6 @@ func Exists(query *gorm.DB) (bool, error) {
 // The lock does not block inserts that refer to those rows by a foreign key.
 func ForUpdate(query *gorm.DB) *gorm.DB {
 	return query.Clauses(clause.Locking{Strength: "NO KEY UPDATE", Table: clause.Table{Name: clause.CurrentTable}})
-}
-
-// ViolatesConstraint reports whether err is a violation of the named constraint or unique index.
-func ViolatesConstraint(err error, constraintName string) bool {
-	postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err)
-	return isPostgresError && postgresError.ConstraintName == constraintName
 }
 
 // ContainsPattern returns the LIKE pattern that matches values which contain text literally.

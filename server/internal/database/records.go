@@ -7,6 +7,11 @@ import (
 	"crewline/internal/model"
 )
 
+// FetchOrganization returns an organization, or a not-found error.
+func FetchOrganization(db *gorm.DB, orgID uuid.UUID) (model.Organization, error) {
+	return FetchOne[model.Organization](db.Where("id = ?", orgID), "organization")
+}
+
 // FetchMember returns a member of the organization in any status, or a not-found error.
 func FetchMember(db *gorm.DB, orgID, memberID uuid.UUID) (model.Member, error) {
 	return FetchOne[model.Member](db.Where("org_id = ? AND id = ?", orgID, memberID), "member")

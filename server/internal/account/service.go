@@ -1,0 +1,26 @@
+// Package account manages logins, passwords and organizations.
+package account
+
+import (
+	"sync"
+
+	"gorm.io/gorm"
+
+	"crewline/internal/auth"
+)
+
+// Service implements the operations on accounts and organizations.
+type Service struct {
+	db               *gorm.DB
+	authenticator    *auth.Authenticator
+	bcryptCost       int
+	storageDirectory string
+	getDecoyHash     func() (string, error)
+}
+
+// NewService returns a Service that works on db and hashes passwords at bcryptCost.
+func NewService(db *gorm.DB, authenticator *auth.Authenticator, bcryptCost int, storageDirectory string) *Service {
+	s := &Service{db: db, authenticator: authenticator, bcryptCost: bcryptCost, storageDirectory: storageDirectory}
+	s.getDecoyHash = sync.OnceValues(func() (string, error) { return s.hashPassword(auth.GenerateCode(), "password") })
+	return s
+}

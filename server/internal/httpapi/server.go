@@ -1,0 +1,119 @@
+// Package httpapi serves the API of api/openapi.yaml. It is the only package that imports Fiber or the generated types.
+package httpapi
+
+import (
+	"context"
+	"log/slog"
+	"net"
+	"net/netip"
+	"time"
+
+	"github.com/gofiber/fiber/v2"
+	"github.com/prometheus/client_golang/prometheus"
+	"gorm.io/gorm"
+
+	"crewline/internal/auth"
+	"crewline/internal/config"
+	"crewline/internal/openapi"
+)
+
+const (
+	maxJSONBodyBytes   = 256 << 10
+	maxUploadBodyBytes = 10 << 20
+	maxHeaderBytes     = 16 << 10
+
+	requestTimeout      = 15 * time.Second
+	fileTransferTimeout = 5 * time.Minute
+	readTimeout         = 2 * time.Minute
+	idleTimeout         = 2 * time.Minute
+	readinessTimeout    = 2 * time.Second
+)
+
+// Dependencies is everything that a Server takes from outside.
+type Dependencies struct {
+	Config     config.Config
+	DB         *gorm.DB
+	Logger     *slog.Logger
+	Registerer prometheus.Registerer
+	// Now is the clock, which is read once per request.
+	Now        func() time.Time
+	BcryptCost int
+}
+
+// Server implements the operations of the contract.
+type Server struct {
+	openapi.StrictServerInterface
+	services
+
+	app             *fiber.App
+	db              *gorm.DB
+	logger          *slog.Logger
+	now             func() time.Time
+	authenticator   *auth.Authenticator
+	authRateLimit   int
+	trustedProxies  []netip.Prefix
+	requestDuration *prometheus.HistogramVec
+}
+
+// NewServer constructs the services and registers every route.
+func NewServer(dependencies Dependencies) (*Server, error) {
+	trustedProxies, err := dependencies.Config.ParseTrustedProxies()
+	if err != nil {
+		return nil, err
+	}
+	authenticator := auth.NewAuthenticator(dependencies.DB, dependencies.Config.JWTSecret)
+	s := &Server{
+		services:        newServices(dependencies, authenticator),
+		db:              dependencies.DB,
+		logger:          dependencies.Logger,
+		now:             dependencies.Now,
+		authenticator:   authenticator,
+		authRateLimit:   dependencies.Config.AuthRateLimit,
+		trustedProxies:  trustedProxies,
+		requestDuration: newRequestDurationMetric(dependencies.Registerer),
+	}
+	s.app = fiber.New(fiber.Config{
+		ErrorHandler:                 writeProblem,
+		Immutable:                    true,
+		CaseSensitive:                true,
+		DisableStartupMessage:        true,
+		DisablePreParseMultipartForm: true,
+		BodyLimit:                    maxUploadBodyBytes,
+		ReadBufferSize:               maxHeaderBytes,
+		ReadTimeout:                  readTimeout,
+		WriteTimeout:                 fileTransferTimeout,
+		IdleTimeout:                  idleTimeout,
+	})
+	s.registerRoutes()
+	return s, nil
+}
+
+func (s *Server) registerRoutes() {
+	s.app.Get("/healthz", getHealth)
+	s.app.Get("/readyz", s.getReadiness)
+
+	api := s.app.Group(openapi.BasePath, s.observeRequest, recoverPanic, setResponseHeaders)
+	parser := &openapi.ServerInterfaceWrapper{
+		Handler: openapi.NewStrictHandler(s, []openapi.StrictMiddlewareFunc{validateRequest}),
+	}
+	for _, operation := range openapi.Operations {
+		api.Add(operation.Method, operation.Path, s.newOperationHandler(operation, parser))
+	}
+}
+
+// Serve answers requests on listener until Shutdown is called or listener is closed.
+func (s *Server) Serve(listener net.Listener) error { return s.app.Listener(listener) }
+
+// Shutdown stops accepting connections and waits for the running requests until ctx ends.
+func (s *Server) Shutdown(ctx context.Context) error { return s.app.ShutdownWithContext(ctx) }
+
+func getHealth(c *fiber.Ctx) error { return c.JSON(fiber.Map{"status": "ok"}) }
+
+func (s *Server) getReadiness(c *fiber.Ctx) error {
+	ctx, cancel := context.WithTimeout(c.UserContext(), readinessTimeout)
+	defer cancel()
+	if err := s.db.WithContext(ctx).Exec("SELECT 1").Error; err != nil {
+		return errUnavailable
+	}
+	return getHealth(c)
+}

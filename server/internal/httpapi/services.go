@@ -1,0 +1,72 @@
+package httpapi
+
+import (
+	"crewline/internal/account"
+	"crewline/internal/approval"
+	"crewline/internal/audit"
+	"crewline/internal/auth"
+	"crewline/internal/automation"
+	"crewline/internal/budget"
+	"crewline/internal/calendar"
+	"crewline/internal/dashboard"
+	"crewline/internal/dataexport"
+	"crewline/internal/expense"
+	"crewline/internal/leave"
+	"crewline/internal/member"
+	"crewline/internal/memberimport"
+	"crewline/internal/notification"
+	"crewline/internal/onboarding"
+	"crewline/internal/planning"
+	"crewline/internal/project"
+	"crewline/internal/report"
+	"crewline/internal/review"
+	"crewline/internal/timesheet"
+)
+
+// services holds one service per feature.
+type services struct {
+	accounts      *account.Service
+	projects      *project.Service
+	timesheets    *timesheet.Service
+	leave         *leave.Service
+	expenses      *expense.Service
+	reviews       *review.Service
+	automations   *automation.Service
+	budgets       *budget.Service
+	approvals     *approval.Service
+	onboarding    *onboarding.Service
+	calendars     *calendar.Service
+	notifications *notification.Service
+	audit         *audit.Service
+	dashboards    *dashboard.Service
+	reports       *report.Service
+	planning      *planning.Service
+	memberImports *memberimport.Service
+	dataExports   *dataexport.Service
+	members       *member.Service
+}
+
+func newServices(dependencies Dependencies, authenticator *auth.Authenticator) services {
+	db := dependencies.DB
+	return services{
+		accounts:      account.NewService(db, authenticator, dependencies.BcryptCost, dependencies.Config.StorageDir),
+		projects:      project.NewService(db),
+		timesheets:    timesheet.NewService(db),
+		leave:         leave.NewService(db),
+		expenses:      expense.NewService(db, dependencies.Config.StorageDir),
+		reviews:       review.NewService(db),
+		automations:   automation.NewService(db),
+		budgets:       budget.NewService(db),
+		approvals:     approval.NewService(db, approval.Subjects{}),
+		onboarding:    onboarding.NewService(db),
+		calendars:     calendar.NewService(db),
+		notifications: notification.NewService(db),
+		audit:         audit.NewService(db),
+		dashboards:    dashboard.NewService(db),
+		reports:       report.NewService(db),
+		planning:      planning.NewService(db),
+		memberImports: memberimport.NewService(db),
+		dataExports:   dataexport.NewService(db, dependencies.Config.StorageDir),
+		members:       member.NewService(db),
+	}
+}

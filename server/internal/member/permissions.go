@@ -1,0 +1,41 @@
+package member
+
+import (
+	"slices"
+
+	"gorm.io/gorm"
+
+	"crewline/internal/auth"
+	"crewline/internal/model"
+)
+
+// RequireRightsOver checks that the actor may grant, remove or deactivate each of roles.
+// HR administers every role but owner.
+func RequireRightsOver(actor auth.Actor, roles ...model.Role) error {
+	if slices.Contains(roles, model.RoleOwner) {
+		return actor.RequireOwner()
+	}
+	return actor.RequireHR()
+}
+
+// redactFor clears what the actor may not read of member.
+func redactFor(actor auth.Actor, member Member) Member {
+	member.AreDatesReadable = actor.CanReadRecordsOf(member.Member)
+	// Whoever holds an invite code can take its role.
+	if RequireRightsOver(actor, member.Role) != nil {
+		member.InviteCode, member.InviteExpiresAt, member.InviteSentAt = nil, nil, nil
+	}
+	return member
+}
+
+// restrictToReadableWork keeps the actor, their direct reports and the members of the projects that they own.
+func restrictToReadableWork(query *gorm.DB, actor auth.Actor) *gorm.DB {
+	if actor.IsHR() {
+		return query
+	}
+	return query.Where(`members.id IN (
+		SELECT id FROM members WHERE id = @actor OR manager_id = @actor
+		UNION ALL
+		SELECT member_id FROM project_members JOIN projects ON projects.id = project_id WHERE owner_id = @actor)`,
+		map[string]any{"actor": actor.MemberID})
+}

@@ -1,0 +1,14 @@
+// Package review runs performance review cycles.
+package review
+
+import "gorm.io/gorm"
+
+// Service implements the operations on review cycles and reviews.
+type Service struct {
+	db *gorm.DB
+}
+
+// NewService returns a Service that works on db.
+func NewService(db *gorm.DB) *Service {
+	return &Service{db: db}
+}
