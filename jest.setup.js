@@ -1,9 +1,13 @@
 import {configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 
-import './src/i18n';
+import {onMissingKey} from './dev/onMissingKey';
 
 setUpTests();
+
+onMissingKey(message => {
+  throw new Error(message);
+});
 
 // The default of one second expires on a busy machine while modules still load.
 configure({asyncUtilTimeout: 10_000});
