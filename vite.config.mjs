@@ -5,6 +5,8 @@ const EXTENSIONS = ['.mjs', '.js', '.jsx', '.ts', '.tsx', '.json'];
 // The browser preview. It is a development tool, so it keeps React's warnings.
 export default defineConfig({
   root: 'dev',
+  // Libraries written for Metro cause bundler warnings that do not affect the preview.
+  logLevel: 'error',
   cacheDir: '../.cache/vite',
   resolve: {
     alias: {'react-native': 'react-native-web'},

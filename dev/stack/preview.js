@@ -4,7 +4,6 @@ const {ROOT_DIRECTORY} = require('./paths');
 
 const BASE_CONFIG = {
   configFile: path.join(ROOT_DIRECTORY, 'vite.config.mjs'),
-  logLevel: 'error',
 };
 
 async function buildPreview(outputDirectory) {

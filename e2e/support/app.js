@@ -20,7 +20,8 @@ function getVisibleText(page, text, options) {
 }
 
 async function waitForApp(page) {
-  await page.getByRole('heading').first().waitFor();
+  const crashScreen = page.getByTestId('crash-screen');
+  await page.getByRole('heading').or(crashScreen).first().waitFor();
 }
 
 /** Opens `crewline://<path>` in the running app. */

@@ -4,3 +4,11 @@ export const DEFAULT_LANGUAGE = 'en';
 export const LANGUAGE_NAMES = {en: 'English', es: 'Español', de: 'Deutsch'};
 
 export const LANGUAGES = Object.keys(LANGUAGE_NAMES);
+
+/** Returns the first of `preferredLanguages` that the app is translated into. */
+export function selectLanguage(preferredLanguages) {
+  return (
+    preferredLanguages.find(language => LANGUAGES.includes(language)) ??
+    DEFAULT_LANGUAGE
+  );
+}

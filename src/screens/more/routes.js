@@ -1,1 +1,5 @@
-export const routes = [];
+import {MoreScreen} from './MoreScreen';
+
+export const routes = [
+  {name: 'More', component: MoreScreen, path: 'more', tabIcon: 'menu'},
+];

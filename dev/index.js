@@ -1,0 +1,14 @@
+import {AppRegistry} from 'react-native';
+
+import {name as appName} from '../app.json';
+import {App} from '../src/App';
+import {createPreviewServices} from './fakes/createPreviewServices';
+import {onMissingKey} from './onMissingKey';
+
+onMissingKey(console.warn);
+
+AppRegistry.registerComponent(appName, () => App);
+AppRegistry.runApplication(appName, {
+  initialProps: {services: createPreviewServices()},
+  rootTag: document.getElementById('root'),
+});

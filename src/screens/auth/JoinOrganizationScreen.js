@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+
+import {FormLayout, Text, TextField, useSubmitForm} from '../../components';
+import {schemaLimits, useAcceptInviteMutation} from '../../services/api';
+import {useSessionActions} from '../../store';
+
+export function JoinOrganizationScreen({route}) {
+  const {t} = useTranslation('auth');
+  const {refreshSession} = useSessionActions();
+  const [acceptInvite] = useAcceptInviteMutation();
+  const form = useSubmitForm({
+    defaultValues: {code: route.params?.code ?? ''},
+    limits: schemaLimits.InviteCodeInput,
+    errorFields: {invalid_invite_code: 'code'},
+    onSubmit: async body => {
+      await acceptInvite({body}).unwrap();
+      await refreshSession();
+    },
+  });
+
+  return (
+    <FormLayout
+      form={form}
+      title={t('join.title')}
+      submitLabel={t('join.submit')}
+      onlineOnly={false}
+      confirmDiscard={false}>
+      <Text color="textSecondary">{t('join.introduction')}</Text>
+      <TextField
+        name="code"
+        type="code"
+        label={t('join.code')}
+        hint={t('join.codeHint')}
+      />
+    </FormLayout>
+  );
+}

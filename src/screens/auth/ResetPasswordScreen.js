@@ -1,0 +1,73 @@
+import {useTranslation} from 'react-i18next';
+
+import {
+  FormLayout,
+  InlineAlert,
+  PasswordField,
+  Row,
+  TextButton,
+  TextField,
+  useAction,
+  useSubmitForm,
+} from '../../components';
+import {
+  schemaLimits,
+  useRequestPasswordResetMutation,
+  useResetPasswordMutation,
+} from '../../services/api';
+import {useSessionActions} from '../../store';
+
+export function ResetPasswordScreen({route}) {
+  const {email} = route.params;
+  const {t} = useTranslation('auth');
+  const {startSession} = useSessionActions();
+  const [resetPassword] = useResetPasswordMutation();
+  const [requestPasswordReset] = useRequestPasswordResetMutation();
+  const [resendCode, isResending] = useAction(
+    () => requestPasswordReset({body: {email}}).unwrap(),
+    {
+      successMessage: t('resetPassword.resent'),
+    },
+  );
+  const form = useSubmitForm({
+    defaultValues: {code: '', password: ''},
+    limits: schemaLimits.PasswordResetInput,
+    errorFields: {invalid_reset_code: 'code'},
+    successMessage: t('resetPassword.saved'),
+    onSubmit: async values => {
+      const {token} = await resetPassword({body: {...values, email}}).unwrap();
+      await startSession(token);
+    },
+  });
+
+  return (
+    <FormLayout
+      form={form}
+      title={t('resetPassword.title')}
+      submitLabel={t('resetPassword.submit')}
+      onlineOnly={false}>
+      <InlineAlert
+        tone="info"
+        icon="mail"
+        title={t('resetPassword.checkEmail')}
+        message={t('resetPassword.sentTo', {email})}
+      />
+      <TextField name="code" type="code" label={t('resetPassword.code')} />
+      <PasswordField
+        name="password"
+        isNew
+        label={t('fields.newPassword')}
+        hint={t('fields.passwordHint', {
+          minimum: schemaLimits.PasswordResetInput.password.minLength,
+        })}
+      />
+      <Row>
+        <TextButton
+          label={t('resetPassword.resend')}
+          onPress={resendCode}
+          disabled={isResending}
+        />
+      </Row>
+    </FormLayout>
+  );
+}

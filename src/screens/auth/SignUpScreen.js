@@ -1,0 +1,47 @@
+import {useTranslation} from 'react-i18next';
+
+import {
+  FormLayout,
+  PasswordField,
+  Text,
+  TextField,
+  useSubmitForm,
+} from '../../components';
+import {schemaLimits, useSignUpMutation} from '../../services/api';
+import {useSessionActions} from '../../store';
+
+export function SignUpScreen() {
+  const {t, i18n} = useTranslation('auth');
+  const {startSession} = useSessionActions();
+  const [signUp] = useSignUpMutation();
+  const form = useSubmitForm({
+    defaultValues: {displayName: '', email: '', password: ''},
+    limits: schemaLimits.SignUpInput,
+    errorFields: {email_taken: 'email'},
+    onSubmit: async values => {
+      const body = {...values, language: i18n.language};
+      const {token} = await signUp({body}).unwrap();
+      await startSession(token);
+    },
+  });
+
+  return (
+    <FormLayout
+      form={form}
+      title={t('signUp.title')}
+      submitLabel={t('signUp.submit')}
+      onlineOnly={false}>
+      <Text color="textSecondary">{t('signUp.introduction')}</Text>
+      <TextField name="displayName" type="name" label={t('fields.name')} />
+      <TextField name="email" type="email" label={t('fields.email')} />
+      <PasswordField
+        name="password"
+        isNew
+        label={t('fields.password')}
+        hint={t('fields.passwordHint', {
+          minimum: schemaLimits.SignUpInput.password.minLength,
+        })}
+      />
+    </FormLayout>
+  );
+}
