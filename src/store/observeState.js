@@ -3,13 +3,19 @@ import {AppState} from 'react-native';
 /** Calls `onChange(value)` whenever the result of `selector` changes. Returns the unsubscribe function. */
 export function observeState(store, selector, onChange) {
   let lastValue = selector(store.getState());
-  return store.subscribe(() => {
+  // Redux still calls a listener that another listener has just unsubscribed.
+  let isSubscribed = true;
+  const unsubscribe = store.subscribe(() => {
     const value = selector(store.getState());
-    if (value !== lastValue) {
+    if (isSubscribed && value !== lastValue) {
       lastValue = value;
       onChange(value);
     }
   });
+  return () => {
+    isSubscribed = false;
+    unsubscribe();
+  };
 }
 
 /** Calls `onChange` when the app enters `appState`. Returns the unsubscribe function. */

@@ -7,6 +7,7 @@ export {
   PENDING,
   TIMEOUT,
 } from './fakeServer';
+export {advanceTime, changeAppState} from './fakeTime';
 export {flushUpdates, renderScreen} from './renderScreen';
 export {startTestRuntime, TEST_TOKEN} from './startTestRuntime';
 export {PREVIOUS_ROUTE_NAME} from './TestNavigator';

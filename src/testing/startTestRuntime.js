@@ -11,7 +11,10 @@ import {createFakeServer} from './fakeServer';
 export const TEST_TOKEN = 'test-token';
 
 // Node's FormData would turn a `{uri, name, type}` part into a string.
-global.FormData = NativeFormData;
+// axios has already captured Node's class, and recognizes another by its tag.
+global.FormData = class extends NativeFormData {
+  [Symbol.toStringTag] = 'FormData';
+};
 
 const startedRuntimes = [];
 

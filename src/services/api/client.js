@@ -112,8 +112,6 @@ export function createApiClient({
           'Accept-Language': i18n.language,
           'X-Time-Zone': timeZone,
           ...(token && {Authorization: `Bearer ${token}`}),
-          // Outside a browser axios would label FormData as URL-encoded. The platform adds the boundary.
-          ...(isUpload && {'Content-Type': 'multipart/form-data'}),
         },
         signal,
         timeout: isUpload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
