@@ -1,0 +1,22 @@
+package scheduler
+
+import (
+	"gorm.io/gorm"
+
+	"crewline/internal/approval"
+	"crewline/internal/auth"
+)
+
+// Job is recurring work for one organization. Run must be idempotent, because
+// replicas overlap and the run-jobs command repeats it.
+type Job struct {
+	Name string
+	// IsDaily runs the job once a day from 08:00 local time instead of at every tick.
+	IsDaily bool
+	Run     func(tx *gorm.DB, actor auth.Actor) error
+}
+
+// Jobs lists the server's recurring work.
+var Jobs = []Job{
+	{Name: "rerouteApprovals", Run: approval.RerouteOrganization},
+}
