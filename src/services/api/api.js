@@ -16,8 +16,13 @@ export function findOperation(endpointName) {
   );
 }
 
+/** Every tag of JSON data. A file is downloaded on request, never by a general refetch. */
 export const ALL_TAGS = [
-  ...new Set(Object.values(operations).flatMap(({tags}) => tags)),
+  ...new Set(
+    Object.values(operations)
+      .filter(({responseType}) => responseType === 'json')
+      .flatMap(({tags}) => tags),
+  ),
 ];
 
 function definePagedEndpoint(build, operationId) {

@@ -3,6 +3,7 @@ import {Platform} from 'react-native';
 import {api} from '../../services/api';
 import {observeResume} from '../connectivity/startConnectivity';
 import {combineCleanups} from '../observeState';
+import {selectIsSignedIn} from '../session/sessionSlice';
 import {showAlert} from './showAlert';
 
 const DEVICE_TOKEN_KEY = 'crewline:deviceToken';
@@ -42,9 +43,12 @@ export function startPush({store, client, services}) {
     }
   }
 
-  // The server deletes the device token together with the auth session.
+  // Only a sign-out unregisters. The server deletes the device token with the auth session.
   async function unregisterDevice() {
     isStopped = true;
+    if (selectIsSignedIn(store.getState())) {
+      return;
+    }
     try {
       await push.unregister();
     } catch (error) {

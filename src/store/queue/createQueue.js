@@ -4,7 +4,7 @@ import {combineCleanups, observeState} from '../observeState';
 import {selectMemberKey} from '../session/sessionSlice';
 import {storageFailed} from '../storageSlice';
 import {createSender} from './createSender';
-import {isUnsent, replaceRecordItems} from './queueItems';
+import {isUnsent, listReleasedFiles, replaceRecordItems} from './queueItems';
 import {selectQueueItems} from './queueSlice';
 import {createQueueStorage} from './queueStorage';
 
@@ -47,6 +47,22 @@ export function createQueue(context) {
     };
   }
 
+  async function storeItems(memberKey, newItems, replaceRecord) {
+    try {
+      await updateItems(memberKey, items =>
+        replaceRecord
+          ? replaceRecordItems(items, newItems)
+          : [...items, ...newItems],
+      );
+    } catch (error) {
+      const storedItems = selectQueueItems(store.getState());
+      await Promise.allSettled(
+        listReleasedFiles(newItems, storedItems).map(files.deleteReceipt),
+      );
+      throw error;
+    }
+  }
+
   /** Starts sending. Resolves to the item once it is sent or refused, or to undefined if it stays queued. */
   function waitForAnswer(id) {
     const selectAnsweredItem = state =>
@@ -84,11 +100,7 @@ export function createQueue(context) {
       throw createApiError('unauthenticated', {status: 401});
     }
     const newItems = await Promise.all([requests].flat().map(createItem));
-    await updateItems(memberKey, items =>
-      replaceRecord
-        ? replaceRecordItems(items, newItems)
-        : [...items, ...newItems],
-    );
+    await storeItems(memberKey, newItems, replaceRecord);
 
     const answeredItem = await waitForAnswer(newItems[0].id);
     if (answeredItem === undefined) {

@@ -24,6 +24,18 @@ export function isUnsent(item) {
   return item.status !== 'sent';
 }
 
+function listFileNames(items) {
+  return items
+    .filter(item => item.fileName && isUnsent(item))
+    .map(item => item.fileName);
+}
+
+/** Returns the files that `oldItems` need and `newItems` do not. */
+export function listReleasedFiles(oldItems, newItems) {
+  const keptNames = listFileNames(newItems);
+  return listFileNames(oldItems).filter(name => !keptNames.includes(name));
+}
+
 /** Returns the oldest queued item that no refused item of the same record precedes. */
 export function findNextItem(items) {
   const blockedRecordIds = new Set();

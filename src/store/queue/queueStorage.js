@@ -1,12 +1,12 @@
 import {createApiError} from '../../services/api';
 import {selectMemberKey} from '../session/sessionSlice';
 import {storageFailed} from '../storageSlice';
-import {isUnsent} from './queueItems';
+import {listReleasedFiles} from './queueItems';
 import {queueChanged} from './queueSlice';
 
 const QUEUE_VERSION = 1;
 
-export function getQueueStorageKey(memberKey) {
+function getQueueStorageKey(memberKey) {
   return `crewline:queue:${memberKey}`;
 }
 
@@ -17,12 +17,6 @@ function parseItems(text) {
   } catch {
     return null;
   }
-}
-
-function listFileNames(items) {
-  return items
-    .filter(item => item.fileName && isUnsent(item))
-    .map(item => item.fileName);
 }
 
 function throwStorageFailure() {
@@ -57,10 +51,9 @@ export function createQueueStorage({store, services}) {
   }
 
   function deleteReleasedFiles(oldItems, newItems) {
-    const keptNames = listFileNames(newItems);
-    const deletions = listFileNames(oldItems)
-      .filter(name => !keptNames.includes(name))
-      .map(name => files.deleteReceipt(name));
+    const deletions = listReleasedFiles(oldItems, newItems).map(
+      files.deleteReceipt,
+    );
     return Promise.all(deletions).catch(() => store.dispatch(storageFailed()));
   }
 

@@ -81,6 +81,15 @@ describe('submitting from a form', () => {
     await expect(submission).rejects.toMatchObject({code: 'storage_failed'});
     expect(listSentOperations(app)).toEqual([]);
   });
+
+  it('keeps no copy of the receipt when storage fails', async () => {
+    const app = await startQueueApp();
+    app.fakes.storage.failWrites();
+
+    await expect(submitClaimWithReceipt(app)).rejects.toBeDefined();
+
+    expect(listKeptReceipts(app)).toEqual([]);
+  });
 });
 
 describe('editing an unsent record', () => {
