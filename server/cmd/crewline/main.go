@@ -14,6 +14,7 @@ import (
 
 	"crewline/internal/config"
 	"crewline/internal/database"
+	"crewline/internal/scheduler"
 	"crewline/migrations"
 )
 
@@ -29,8 +30,9 @@ const usageExitCode = 2
 type command func(ctx context.Context, settings config.Config, db *gorm.DB) error
 
 var commandsByName = map[string]command{
-	"serve":   serve,
-	"migrate": migrate,
+	"serve":    serve,
+	"migrate":  migrate,
+	"run-jobs": runJobs,
 }
 
 func main() {
@@ -68,4 +70,9 @@ func migrate(ctx context.Context, _ config.Config, db *gorm.DB) error {
 		return err
 	}
 	return database.Migrate(ctx, pool, migrations.Files)
+}
+
+// runJobs leaves the emails that the jobs queue to a running server.
+func runJobs(ctx context.Context, _ config.Config, db *gorm.DB) error {
+	return scheduler.New(db, scheduler.Jobs).RunAllJobs(ctx, database.Now())
 }

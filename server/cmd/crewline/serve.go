@@ -15,6 +15,9 @@ import (
 	"crewline/internal/config"
 	"crewline/internal/database"
 	"crewline/internal/httpapi"
+	"crewline/internal/live"
+	"crewline/internal/mail"
+	"crewline/internal/scheduler"
 )
 
 const shutdownTimeout = 20 * time.Second
@@ -24,12 +27,18 @@ func serve(ctx context.Context, settings config.Config, db *gorm.DB) error {
 	if err := settings.ValidateForServing(); err != nil {
 		return err
 	}
+	mailSender, err := mail.NewSender(db, settings.SMTPURL, settings.MailFrom)
+	if err != nil {
+		return err
+	}
 	if err := migrate(ctx, settings, db); err != nil {
 		return err
 	}
+	hub := live.NewHub()
 	server, err := httpapi.NewServer(httpapi.Dependencies{
 		Config:     settings,
 		DB:         db,
+		Hub:        hub,
 		Logger:     slog.Default(),
 		Registerer: prometheus.DefaultRegisterer,
 		Now:        database.Now,
@@ -41,6 +50,15 @@ func serve(ctx context.Context, settings config.Config, db *gorm.DB) error {
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return listenAndServe(ctx, "api", settings.HTTPAddr, server) })
+	group.Go(func() error { return scheduler.New(db, scheduler.Jobs).Run(ctx) })
+	group.Go(func() error {
+		hub.Listen(ctx, settings.DatabaseURL)
+		return nil
+	})
+	group.Go(func() error {
+		mailSender.Run(ctx)
+		return nil
+	})
 	if settings.MetricsAddr != "" {
 		group.Go(func() error { return serveMetrics(ctx, settings.MetricsAddr, db) })
 	}

@@ -21,6 +21,7 @@ import (
 	"crewline/internal/config"
 	"crewline/internal/database"
 	"crewline/internal/httpapi"
+	"crewline/internal/live"
 )
 
 const (
@@ -38,10 +39,11 @@ type Server struct {
 	Config           config.Config
 	StorageDirectory string
 
-	t           *testing.T
-	httpClient  *http.Client
-	log         *logBuffer
-	personCount *atomic.Int64
+	t             *testing.T
+	httpClient    *http.Client
+	log           *logBuffer
+	personCount   *atomic.Int64
+	startListener func()
 }
 
 // NewServer marks the test as parallel and starts a server for it. Each of options may change the settings.
@@ -79,9 +81,12 @@ func (s *Server) start() {
 	t.Cleanup(func() { require.NoError(t, database.Close(db)) })
 	s.DB, s.log = db, &logBuffer{}
 
+	hub := live.NewHub()
+	s.startListener = s.newLazyListener(hub)
 	apiServer, err := httpapi.NewServer(httpapi.Dependencies{
 		Config:     s.Config,
 		DB:         db,
+		Hub:        hub,
 		Logger:     slog.New(slog.NewTextHandler(s.log, nil)),
 		Registerer: prometheus.NewRegistry(),
 		Now:        s.Clock.Now,

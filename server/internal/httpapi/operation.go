@@ -57,7 +57,7 @@ func (s *Server) identifyCaller(ctx context.Context, c *fiber.Ctx, operation ope
 	if operation.IsPublic {
 		return auth.Actor{Now: s.now(), ClientAddress: s.getClientAddress(c)}, nil
 	}
-	actor, err := s.authenticator.Authenticate(ctx, getBearerToken(c), s.now())
+	actor, err := s.authenticator.Authenticate(ctx, getToken(c), s.now())
 	if err != nil {
 		return auth.Actor{}, err
 	}
@@ -72,10 +72,10 @@ func (s *Server) identifyCaller(ctx context.Context, c *fiber.Ctx, operation ope
 	return actor, nil
 }
 
-func getBearerToken(c *fiber.Ctx) string {
+func getToken(c *fiber.Ctx) string {
 	scheme, token, _ := strings.Cut(c.Get(fiber.HeaderAuthorization), " ")
 	if !strings.EqualFold(scheme, "Bearer") {
-		return ""
+		return getSubprotocolToken(c)
 	}
 	return token
 }

@@ -14,6 +14,7 @@ import (
 
 	"crewline/internal/auth"
 	"crewline/internal/config"
+	"crewline/internal/live"
 	"crewline/internal/openapi"
 )
 
@@ -33,6 +34,7 @@ const (
 type Dependencies struct {
 	Config     config.Config
 	DB         *gorm.DB
+	Hub        *live.Hub
 	Logger     *slog.Logger
 	Registerer prometheus.Registerer
 	// Now is the clock, which is read once per request.
@@ -47,6 +49,7 @@ type Server struct {
 
 	app             *fiber.App
 	db              *gorm.DB
+	hub             *live.Hub
 	logger          *slog.Logger
 	now             func() time.Time
 	authenticator   *auth.Authenticator
@@ -65,6 +68,7 @@ func NewServer(dependencies Dependencies) (*Server, error) {
 	s := &Server{
 		services:        newServices(dependencies, authenticator),
 		db:              dependencies.DB,
+		hub:             dependencies.Hub,
 		logger:          dependencies.Logger,
 		now:             dependencies.Now,
 		authenticator:   authenticator,

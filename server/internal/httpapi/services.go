@@ -57,7 +57,7 @@ func newServices(dependencies Dependencies, authenticator *auth.Authenticator) s
 		reviews:       review.NewService(db),
 		automations:   automation.NewService(db),
 		budgets:       budget.NewService(db),
-		approvals:     approval.NewService(db, approval.Subjects{}),
+		approvals:     approval.NewService(db, approvalSubjects),
 		onboarding:    onboarding.NewService(db),
 		calendars:     calendar.NewService(db),
 		notifications: notification.NewService(db),

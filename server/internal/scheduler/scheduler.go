@@ -15,6 +15,7 @@ import (
 	"crewline/internal/auth"
 	"crewline/internal/database"
 	"crewline/internal/model"
+	"crewline/internal/notification"
 )
 
 const (
@@ -63,7 +64,7 @@ func (s *Scheduler) RunAllJobs(ctx context.Context, now time.Time) error {
 // runPolicy decides whether job runs for actor's organization, and runs it in a transaction on db.
 type runPolicy func(db *gorm.DB, actor auth.Actor, job Job) error
 
-// runForAllOrganizations continues after a failed job and returns all failures together.
+// runForAllOrganizations runs the jobs and then deletes expired rows. It continues after a failure and returns all of them.
 func (s *Scheduler) runForAllOrganizations(ctx context.Context, now time.Time, policy runPolicy) error {
 	var organizations []model.Organization
 	if err := s.db.WithContext(ctx).Order("id").Find(&organizations).Error; err != nil {
@@ -81,7 +82,9 @@ func (s *Scheduler) runForAllOrganizations(ctx context.Context, now time.Time, p
 			}
 		}
 	}
-	return errors.Join(append(failures, deleteExpiredRows(s.db.WithContext(ctx), now))...)
+	db := s.db.WithContext(ctx)
+	failures = append(failures, auth.DeleteExpired(db, now), notification.DeleteOldReminders(db, now))
+	return errors.Join(failures...)
 }
 
 // runIsolated bounds a job's time and turns its panic into an error.

@@ -5,7 +5,6 @@ package main
 import (
 	"fmt"
 	"log"
-	"net/http"
 	"os"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -29,12 +28,6 @@ func generateFiles(specPath string) error {
 	}
 
 	var tagger validatorTagger
-	for path, item := range spec.Paths.Map() {
-		// A WebSocket upgrade has no response object, so httpapi registers that route by hand.
-		if item.Get != nil && item.Get.Responses.Status(http.StatusSwitchingProtocols) != nil {
-			spec.Paths.Delete(path)
-		}
-	}
 	operations := listOperations(spec)
 	for _, operation := range operations {
 		tagger.tagOperation(operation)
