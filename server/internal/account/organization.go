@@ -12,6 +12,7 @@ import (
 	"crewline/internal/auth"
 	"crewline/internal/civil"
 	"crewline/internal/database"
+	"crewline/internal/live"
 	"crewline/internal/member"
 	"crewline/internal/model"
 )
@@ -50,6 +51,27 @@ func (s *Service) CreateOrganization(ctx context.Context, actor auth.Actor, inpu
 			return Organization{}, err
 		}
 		return loadOrganization(tx, systemActor)
+	})
+}
+
+// UpdateOrganization changes the name, time zone and currency of the actor's organization.
+func (s *Service) UpdateOrganization(ctx context.Context, actor auth.Actor, input OrganizationInput) (Organization, error) {
+	if err := actor.RequireHR(); err != nil {
+		return Organization{}, err
+	}
+	organization := model.Organization{ID: actor.OrgID, Currency: actor.Currency}
+	if err := input.applyTo(&organization); err != nil {
+		return Organization{}, err
+	}
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Organization, error) {
+		if err := tx.Select("name", "time_zone", "currency").Updates(&organization).Error; err != nil {
+			return Organization{}, err
+		}
+		event := live.Event{OrgID: actor.OrgID, SubjectType: model.SubjectTypeOrganization, SubjectID: actor.OrgID, Audience: live.Everyone()}
+		if err := live.Publish(tx, event); err != nil {
+			return Organization{}, err
+		}
+		return loadOrganization(tx, actor)
 	})
 }
 

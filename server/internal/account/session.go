@@ -10,6 +10,7 @@ import (
 	"crewline/internal/apperror"
 	"crewline/internal/auth"
 	"crewline/internal/database"
+	"crewline/internal/live"
 	"crewline/internal/mailaddress"
 	"crewline/internal/model"
 )
@@ -72,7 +73,10 @@ func (s *Service) SignIn(ctx context.Context, actor auth.Actor, email, password 
 // SignOut ends the actor's auth session.
 func (s *Service) SignOut(ctx context.Context, actor auth.Actor) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		return auth.RevokeSession(tx, actor.SessionID)
+		if err := auth.RevokeSession(tx, actor.SessionID); err != nil {
+			return err
+		}
+		return live.Reauthenticate(tx, actor.UserID)
 	})
 }
 

@@ -33,12 +33,44 @@ func (s *Server) SignOut(ctx context.Context, _ openapi.SignOutRequestObject) (o
 	return openapi.SignOut204Response{}, s.accounts.SignOut(ctx, getActor(ctx))
 }
 
+func (s *Server) RequestPasswordReset(ctx context.Context, request openapi.RequestPasswordResetRequestObject) (openapi.RequestPasswordResetResponseObject, error) {
+	return openapi.RequestPasswordReset204Response{}, s.accounts.RequestPasswordReset(ctx, getActor(ctx), request.Body.Email)
+}
+
+func (s *Server) ResetPassword(ctx context.Context, request openapi.ResetPasswordRequestObject) (openapi.ResetPasswordResponseObject, error) {
+	token, err := s.accounts.ResetPassword(ctx, getActor(ctx), account.PasswordResetInput{
+		Email:    request.Body.Email,
+		Code:     request.Body.Code,
+		Password: request.Body.Password,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ResetPassword200JSONResponse{Token: token}, nil
+}
+
+func (s *Server) ChangePassword(ctx context.Context, request openapi.ChangePasswordRequestObject) (openapi.ChangePasswordResponseObject, error) {
+	return openapi.ChangePassword204Response{}, s.accounts.ChangePassword(ctx, getActor(ctx), request.Body.CurrentPassword, request.Body.NewPassword)
+}
+
 func (s *Server) GetMe(ctx context.Context, _ openapi.GetMeRequestObject) (openapi.GetMeResponseObject, error) {
 	profile, err := s.accounts.GetProfile(ctx, getActor(ctx))
 	if err != nil {
 		return nil, err
 	}
 	return openapi.GetMe200JSONResponse(toMeResponse(profile)), nil
+}
+
+func (s *Server) UpdateProfile(ctx context.Context, request openapi.UpdateProfileRequestObject) (openapi.UpdateProfileResponseObject, error) {
+	profile, err := s.accounts.UpdateProfile(ctx, getActor(ctx), request.Body.DisplayName, model.Language(request.Body.Language))
+	if err != nil {
+		return nil, err
+	}
+	return openapi.UpdateProfile200JSONResponse(toMeResponse(profile)), nil
+}
+
+func (s *Server) DeleteAccount(ctx context.Context, request openapi.DeleteAccountRequestObject) (openapi.DeleteAccountResponseObject, error) {
+	return openapi.DeleteAccount204Response{}, s.accounts.DeleteAccount(ctx, getActor(ctx), request.Body.Password)
 }
 
 func toMeResponse(profile account.Profile) openapi.Me {

@@ -31,3 +31,31 @@ func (s *Server) AcceptInvite(ctx context.Context, request openapi.AcceptInviteR
 	}
 	return openapi.AcceptInvite200JSONResponse(toMemberResponse(joined)), nil
 }
+
+func (s *Server) ResendInvite(ctx context.Context, request openapi.ResendInviteRequestObject) (openapi.ResendInviteResponseObject, error) {
+	invited, err := s.members.ResendInvite(ctx, getActor(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ResendInvite200JSONResponse(toMemberResponse(invited)), nil
+}
+
+func (s *Server) RevokeInvite(ctx context.Context, request openapi.RevokeInviteRequestObject) (openapi.RevokeInviteResponseObject, error) {
+	return openapi.RevokeInvite204Response{}, s.members.RevokeInvite(ctx, getActor(ctx), request.ID)
+}
+
+func (s *Server) GetUnsentInvites(ctx context.Context, _ openapi.GetUnsentInvitesRequestObject) (openapi.GetUnsentInvitesResponseObject, error) {
+	count, err := s.members.CountUnsentInvites(ctx, getActor(ctx))
+	if err != nil {
+		return nil, err
+	}
+	return openapi.GetUnsentInvites200JSONResponse{Count: count}, nil
+}
+
+func (s *Server) SendUnsentInvites(ctx context.Context, _ openapi.SendUnsentInvitesRequestObject) (openapi.SendUnsentInvitesResponseObject, error) {
+	count, err := s.members.SendUnsentInvites(ctx, getActor(ctx))
+	if err != nil {
+		return nil, err
+	}
+	return openapi.SendUnsentInvites200JSONResponse{Count: count}, nil
+}

@@ -34,6 +34,61 @@ func (s *Server) GetMember(ctx context.Context, request openapi.GetMemberRequest
 	return openapi.GetMember200JSONResponse(toMemberResponse(found)), nil
 }
 
+func (s *Server) UpdateMember(ctx context.Context, request openapi.UpdateMemberRequestObject) (openapi.UpdateMemberResponseObject, error) {
+	updated, err := s.members.UpdateMember(ctx, getActor(ctx), request.ID, member.UpdateInput{
+		DisplayName: request.Body.DisplayName,
+		Role:        model.Role(request.Body.Role),
+		ManagerID:   request.Body.ManagerID,
+		Team:        valueOrZero(request.Body.Team),
+		HireDate:    request.Body.HireDate,
+		UpdatedAt:   request.Body.UpdatedAt,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return openapi.UpdateMember200JSONResponse(toMemberResponse(updated)), nil
+}
+
+func (s *Server) GetDeactivationPreview(ctx context.Context, request openapi.GetDeactivationPreviewRequestObject) (openapi.GetDeactivationPreviewResponseObject, error) {
+	preview, err := s.members.PreviewDeactivation(ctx, getActor(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.GetDeactivationPreview200JSONResponse{
+		OpenTaskCount:        preview.OpenTaskCount,
+		PendingApprovalCount: preview.PendingApprovalCount,
+		DirectReportCount:    preview.DirectReportCount,
+		OwnedProjectCount:    preview.OwnedProjectCount,
+		FutureLeaveCount:     preview.FutureLeaveCount,
+		UnpaidExpenseCount:   preview.UnpaidExpenseCount,
+		HasRunningTimer:      preview.HasRunningTimer,
+	}, nil
+}
+
+func (s *Server) DeactivateMember(ctx context.Context, request openapi.DeactivateMemberRequestObject) (openapi.DeactivateMemberResponseObject, error) {
+	deactivated, err := s.members.DeactivateMember(ctx, getActor(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.DeactivateMember200JSONResponse(toMemberResponse(deactivated)), nil
+}
+
+func (s *Server) ReactivateMember(ctx context.Context, request openapi.ReactivateMemberRequestObject) (openapi.ReactivateMemberResponseObject, error) {
+	reactivated, err := s.members.ReactivateMember(ctx, getActor(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ReactivateMember200JSONResponse(toMemberResponse(reactivated)), nil
+}
+
+func (s *Server) SetDelegate(ctx context.Context, request openapi.SetDelegateRequestObject) (openapi.SetDelegateResponseObject, error) {
+	updated, err := s.members.SetDelegate(ctx, getActor(ctx), request.Body.DelegateID)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.SetDelegate200JSONResponse(toMemberResponse(updated)), nil
+}
+
 func (s *Server) ListTeams(ctx context.Context, _ openapi.ListTeamsRequestObject) (openapi.ListTeamsResponseObject, error) {
 	teams, err := s.members.ListTeams(ctx, getActor(ctx))
 	if err != nil {

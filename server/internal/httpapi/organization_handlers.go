@@ -15,6 +15,18 @@ func (s *Server) CreateOrganization(ctx context.Context, request openapi.CreateO
 	return openapi.CreateOrganization201JSONResponse(toOrganizationResponse(organization)), nil
 }
 
+func (s *Server) UpdateOrganization(ctx context.Context, request openapi.UpdateOrganizationRequestObject) (openapi.UpdateOrganizationResponseObject, error) {
+	organization, err := s.accounts.UpdateOrganization(ctx, getActor(ctx), toOrganizationInput(request.Body))
+	if err != nil {
+		return nil, err
+	}
+	return openapi.UpdateOrganization200JSONResponse(toOrganizationResponse(organization)), nil
+}
+
+func (s *Server) DeleteOrganization(ctx context.Context, request openapi.DeleteOrganizationRequestObject) (openapi.DeleteOrganizationResponseObject, error) {
+	return openapi.DeleteOrganization204Response{}, s.accounts.DeleteOrganization(ctx, getActor(ctx), request.Body.Password)
+}
+
 func (s *Server) ListTimeZones(ctx context.Context, _ openapi.ListTimeZonesRequestObject) (openapi.ListTimeZonesResponseObject, error) {
 	timeZones, err := account.ListTimeZones(getActor(ctx).Now)
 	if err != nil {

@@ -52,6 +52,10 @@ func toProblem(err error) openapi.Problem {
 	if fiberError, isFiberError := errors.AsType[*fiber.Error](err); isFiberError && fiberError.Code < fiber.StatusInternalServerError {
 		return openapi.Problem{Status: fiberError.Code, Code: getCodeForStatus(fiberError.Code), Detail: fiberError.Message}
 	}
+	// Services check references before they write, so this is a record that a concurrent request deleted.
+	if database.ViolatesForeignKey(err) {
+		return toProblem(apperror.Stale("a referenced record"))
+	}
 	if database.IsTransient(err) {
 		return toProblem(errUnavailable)
 	}

@@ -9,6 +9,7 @@ import (
 	"crewline/internal/auth"
 	"crewline/internal/database"
 	"crewline/internal/model"
+	"crewline/internal/projectaccess"
 )
 
 // Member is a member as one actor may read it.
@@ -95,10 +96,9 @@ func (filter Filter) applyTo(query *gorm.DB, actor auth.Actor) *gorm.DB {
 		query = query.Where("members.manager_id = ?", *filter.ManagerID)
 	}
 	if filter.ProjectID != nil {
-		query = query.Where("members.id IN (SELECT member_id FROM project_members WHERE project_id = ?)", *filter.ProjectID)
-		if !actor.IsManagerOrAbove() {
-			query = query.Where("EXISTS (SELECT FROM project_members WHERE project_id = ? AND member_id = ?)", *filter.ProjectID, actor.MemberID)
-		}
+		readableProjectID := query.Session(&gorm.Session{NewDB: true}).Model(&model.Project{}).
+			Scopes(projectaccess.ReadableProjects(actor)).Where("projects.id = ?", *filter.ProjectID).Select("projects.id")
+		query = query.Where("members.id IN (SELECT member_id FROM project_members WHERE project_id = (?))", readableProjectID)
 	}
 	if filter.IsWorkReadable {
 		query = restrictToReadableWork(query, actor)

@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"context"
 	"strings"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -12,14 +11,12 @@ import (
 	"crewline/internal/auth"
 	"crewline/internal/civil"
 	"crewline/internal/database"
+	"crewline/internal/live"
 	"crewline/internal/mailaddress"
 	"crewline/internal/model"
 )
 
-const (
-	inviteLifetime       = 14 * 24 * time.Hour
-	maxDisplayNameLength = 80
-)
+const maxDisplayNameLength = 80
 
 // InviteInput describes a person to invite. Only Email is required.
 type InviteInput struct {
@@ -61,6 +58,9 @@ func (s *Service) CreateInvite(ctx context.Context, actor auth.Actor, input Invi
 		return Member{}, err
 	}
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Member, error) {
+		if err := LockHierarchy(tx, actor.OrgID); err != nil {
+			return Member{}, err
+		}
 		if err := checkManager(tx, member); err != nil {
 			return Member{}, err
 		}
@@ -71,24 +71,35 @@ func (s *Service) CreateInvite(ctx context.Context, actor auth.Actor, input Invi
 		if err != nil {
 			return Member{}, err
 		}
-		if err := sendInvites(tx, actor, member); err != nil {
+		if err := SendInvites(tx, actor, member); err != nil {
+			return Member{}, err
+		}
+		if err := publishChange(tx, actor, member.ID, live.TypeCreated); err != nil {
 			return Member{}, err
 		}
 		return Load(tx, actor, member.ID)
 	})
 }
 
-// sendInvites gives each member a new code, which replaces any earlier one.
-func sendInvites(tx *gorm.DB, actor auth.Actor, members ...model.Member) error {
-	memberIDs, codes := make(database.UUIDArray, len(members)), make([]string, len(members))
-	for index, member := range members {
-		memberIDs[index], codes[index] = member.ID, auth.GenerateCode()
-	}
-	return tx.Exec(`
-		UPDATE members SET invite_code = invite.code, invite_sent_at = ?, invite_expires_at = ?, inviter_id = ?
-		FROM unnest(?::uuid[], string_to_array(?, ',')) AS invite (member_id, code)
-		WHERE members.id = invite.member_id`,
-		actor.Now, actor.Now.Add(inviteLifetime), actor.MemberID, memberIDs, strings.Join(codes, ",")).Error
+// RevokeInvite deletes a member who has not joined, and with them their code.
+func (s *Service) RevokeInvite(ctx context.Context, actor auth.Actor, memberID uuid.UUID) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		member, err := lockAdministeredMember(tx, actor, memberID)
+		if err != nil {
+			return err
+		}
+		if member.Status != model.MemberStatusInvited {
+			return errInviteNotPending
+		}
+		err = tx.Delete(&member).Error
+		if database.ViolatesForeignKey(err) {
+			return errInviteHasRecords
+		}
+		if err != nil {
+			return err
+		}
+		return publishChange(tx, actor, memberID, live.TypeDeleted)
+	})
 }
 
 // deriveDisplayName stands in for the name of an invited person until their account supplies one.

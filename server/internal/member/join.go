@@ -3,12 +3,16 @@ package member
 import (
 	"context"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"crewline/internal/apperror"
+	"crewline/internal/approval"
 	"crewline/internal/auth"
 	"crewline/internal/database"
+	"crewline/internal/i18n"
 	"crewline/internal/model"
+	"crewline/internal/notification"
 )
 
 const oneMemberPerUserConstraint = "members_user_id_key"
@@ -43,11 +47,17 @@ func (s *Service) AcceptInvite(ctx context.Context, actor auth.Actor, typedCode 
 		if err != nil {
 			return Member{}, err
 		}
-		if err := activateInvitedMember(tx, actor, member); err != nil {
-			return Member{}, err
-		}
 		joinedActor, err := loadJoinedActor(tx, actor, member)
 		if err != nil {
+			return Member{}, err
+		}
+		if err := activateInvitedMember(tx, joinedActor, member); err != nil {
+			return Member{}, err
+		}
+		if err := notifyInviter(tx, joinedActor, member); err != nil {
+			return Member{}, err
+		}
+		if err := approval.Reroute(tx, joinedActor, member.ID); err != nil {
 			return Member{}, err
 		}
 		return Load(tx, joinedActor, member.ID)
@@ -78,6 +88,25 @@ func activateInvitedMember(tx *gorm.DB, actor auth.Actor, member model.Member) e
 		return errAlreadyInOrganization
 	}
 	return err
+}
+
+// notifyInviter names the account's email, which shows when a code reached the wrong person.
+func notifyInviter(tx *gorm.DB, actor auth.Actor, member model.Member) error {
+	if member.InviterID == nil {
+		return nil
+	}
+	user, err := database.FetchOne[model.User](tx.Where("id = ?", actor.UserID), "user")
+	if err != nil {
+		return err
+	}
+	return notification.Send(tx, actor, notification.Message{
+		Type:         "memberJoined",
+		Category:     model.NotificationCategoryPeople,
+		SubjectType:  model.SubjectTypeMember,
+		SubjectID:    member.ID,
+		Params:       i18n.Params{"email": user.Email},
+		RecipientIDs: []uuid.UUID{*member.InviterID},
+	})
 }
 
 // loadJoinedActor returns the actor as their next request will find them.

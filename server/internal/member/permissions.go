@@ -3,9 +3,11 @@ package member
 import (
 	"slices"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"crewline/internal/auth"
+	"crewline/internal/database"
 	"crewline/internal/model"
 )
 
@@ -16,6 +18,35 @@ func RequireRightsOver(actor auth.Actor, roles ...model.Role) error {
 		return actor.RequireOwner()
 	}
 	return actor.RequireHR()
+}
+
+// checkHRAccess reports another organization's member as absent before it reports a missing role.
+func checkHRAccess(db *gorm.DB, actor auth.Actor, memberID uuid.UUID) error {
+	if _, err := database.FetchMember(db, actor.OrgID, memberID); err != nil {
+		return err
+	}
+	return actor.RequireHR()
+}
+
+// lockForHR locks a member whom HR is about to change. A deleted account's member stays as it is.
+func lockForHR(tx *gorm.DB, actor auth.Actor, memberID uuid.UUID) (model.Member, error) {
+	if err := checkHRAccess(tx, actor, memberID); err != nil {
+		return model.Member{}, err
+	}
+	member, err := lockForChange(tx, actor, memberID)
+	if err == nil && member.AnonymizedAt != nil {
+		return model.Member{}, errAnonymized
+	}
+	return member, err
+}
+
+// lockAdministeredMember is lockForHR for a change that only an owner may make to an owner.
+func lockAdministeredMember(tx *gorm.DB, actor auth.Actor, memberID uuid.UUID) (model.Member, error) {
+	member, err := lockForHR(tx, actor, memberID)
+	if err != nil {
+		return model.Member{}, err
+	}
+	return member, RequireRightsOver(actor, member.Role)
 }
 
 // redactFor clears what the actor may not read of member.

@@ -5,7 +5,9 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"crewline/internal/audit"
 	"crewline/internal/auth"
+	"crewline/internal/live"
 	"crewline/internal/model"
 )
 
@@ -19,8 +21,27 @@ func NewService(db *gorm.DB) *Service {
 	return &Service{db: db}
 }
 
-// updateMember writes the columns of changes and stamps updated_at.
+// updateMember writes the columns of changes and announces the change.
 func updateMember(tx *gorm.DB, actor auth.Actor, memberID uuid.UUID, changes map[string]any) error {
-	changes["updated_at"] = actor.Now
-	return tx.Model(&model.Member{ID: memberID}).Updates(changes).Error
+	// updated_at must change even when this replica's clock is behind the previous writer's.
+	changes["updated_at"] = gorm.Expr("greatest(?, updated_at + interval '1 microsecond')", actor.Now)
+	if err := tx.Model(&model.Member{ID: memberID}).Updates(changes).Error; err != nil {
+		return err
+	}
+	return publishChange(tx, actor, memberID, live.TypeUpdated)
+}
+
+// publishChange addresses everyone, since everyone reads the directory.
+func publishChange(tx *gorm.DB, actor auth.Actor, memberID uuid.UUID, eventType live.Type) error {
+	return live.Publish(tx, live.Event{
+		OrgID:       actor.OrgID,
+		Type:        eventType,
+		SubjectType: model.SubjectTypeMember,
+		SubjectID:   memberID,
+		Audience:    live.Everyone(),
+	})
+}
+
+func newAuditEntry(action audit.Action, memberID uuid.UUID, params audit.Params) audit.Entry {
+	return audit.Entry{Action: action, MemberID: memberID, SubjectType: model.SubjectTypeMember, SubjectID: memberID, Params: params}
 }

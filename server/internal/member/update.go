@@ -1,0 +1,169 @@
+package member
+
+import (
+	"context"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"crewline/internal/apperror"
+	"crewline/internal/approval"
+	"crewline/internal/audit"
+	"crewline/internal/auth"
+	"crewline/internal/civil"
+	"crewline/internal/database"
+	"crewline/internal/live"
+	"crewline/internal/model"
+)
+
+// UpdateInput is the editable part of a member. A nil HireDate keeps the stored one,
+// and a nil UpdatedAt skips the check for a stale edit.
+type UpdateInput struct {
+	DisplayName string
+	Role        model.Role
+	ManagerID   *uuid.UUID
+	Team        string
+	HireDate    *civil.Date
+	UpdatedAt   *time.Time
+}
+
+// UpdateMember saves a member's record.
+func (s *Service) UpdateMember(ctx context.Context, actor auth.Actor, memberID uuid.UUID, input UpdateInput) (Member, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Member, error) {
+		stored, err := lockForHR(tx, actor, memberID)
+		if err != nil {
+			return Member{}, err
+		}
+		if input.UpdatedAt != nil && !input.UpdatedAt.Equal(stored.UpdatedAt) {
+			return Member{}, apperror.Stale("member")
+		}
+		edited := input.applyTo(stored)
+		if err := checkEdit(tx, actor, stored, edited); err != nil {
+			return Member{}, err
+		}
+		err = updateMember(tx, actor, memberID, map[string]any{
+			"display_name": edited.DisplayName,
+			"role":         edited.Role,
+			"manager_id":   edited.ManagerID,
+			"team":         edited.Team,
+			"hire_date":    edited.HireDate,
+		})
+		if err != nil {
+			return Member{}, err
+		}
+		if err := applyHierarchyChange(tx, actor, stored, edited); err != nil {
+			return Member{}, err
+		}
+		return Load(tx, actor, memberID)
+	})
+}
+
+// Rename sets the name under which the actor appears in their organization.
+func Rename(tx *gorm.DB, actor auth.Actor, displayName string) error {
+	return updateMember(tx, actor, actor.MemberID, map[string]any{"display_name": displayName})
+}
+
+// SetDelegate names who decides the actor's approval steps during their leave. A nil delegateID names nobody.
+func (s *Service) SetDelegate(ctx context.Context, actor auth.Actor, delegateID *uuid.UUID) (Member, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Member, error) {
+		if err := LockHierarchy(tx, actor.OrgID); err != nil {
+			return Member{}, err
+		}
+		if err := checkDelegate(tx, actor, delegateID); err != nil {
+			return Member{}, err
+		}
+		if err := updateMember(tx, actor, actor.MemberID, map[string]any{"delegate_id": delegateID}); err != nil {
+			return Member{}, err
+		}
+		if err := approval.Reroute(tx, actor, actor.MemberID); err != nil {
+			return Member{}, err
+		}
+		return Load(tx, actor, actor.MemberID)
+	})
+}
+
+func (input UpdateInput) applyTo(member model.Member) model.Member {
+	member.DisplayName = strings.TrimSpace(input.DisplayName)
+	member.Role = input.Role
+	member.ManagerID = input.ManagerID
+	member.Team = normalizeTeam(input.Team)
+	if input.HireDate != nil {
+		member.HireDate = *input.HireDate
+	}
+	return member
+}
+
+func checkEdit(tx *gorm.DB, actor auth.Actor, stored, edited model.Member) error {
+	if edited.HireDate != stored.HireDate && edited.EndDate != nil && edited.HireDate.After(*edited.EndDate) {
+		return errHireDateAfterEndDate
+	}
+	if edited.Role != stored.Role {
+		if err := RequireRightsOver(actor, stored.Role, edited.Role); err != nil {
+			return err
+		}
+		if err := checkNotLastOwner(tx, stored); err != nil {
+			return err
+		}
+	}
+	if hasSameManager(stored, edited) {
+		return nil
+	}
+	return checkManager(tx, edited)
+}
+
+func checkDelegate(tx *gorm.DB, actor auth.Actor, delegateID *uuid.UUID) error {
+	if delegateID == nil {
+		return nil
+	}
+	delegate, err := database.FetchMember(tx, actor.OrgID, *delegateID)
+	if err == nil && (delegate.ID == actor.MemberID || delegate.Status != model.MemberStatusActive) {
+		return errInvalidDelegate
+	}
+	return err
+}
+
+// applyHierarchyChange audits a new role or manager, and brings approvals and sockets in line with it.
+func applyHierarchyChange(tx *gorm.DB, actor auth.Actor, stored, edited model.Member) error {
+	entries := ListAuditEntries(stored, edited)
+	if len(entries) == 0 {
+		return nil
+	}
+	if err := audit.Record(tx, actor, entries...); err != nil {
+		return err
+	}
+	if edited.Role != stored.Role {
+		if err := reauthenticateMember(tx, stored); err != nil {
+			return err
+		}
+	}
+	return approval.Reroute(tx, actor, stored.ID)
+}
+
+// ListAuditEntries returns the audit entries for the difference between two versions of a member.
+func ListAuditEntries(stored, edited model.Member) []audit.Entry {
+	var entries []audit.Entry
+	if edited.Role != stored.Role {
+		entries = append(entries, newAuditEntry(audit.ActionRoleChanged, stored.ID, audit.Params{"from": stored.Role, "to": edited.Role}))
+	}
+	if !hasSameManager(stored, edited) {
+		params := audit.Params{"fromMemberId": stored.ManagerID, "toMemberId": edited.ManagerID}
+		entries = append(entries, newAuditEntry(audit.ActionManagerChanged, stored.ID, params))
+	}
+	return entries
+}
+
+func hasSameManager(first, second model.Member) bool {
+	if first.ManagerID == nil || second.ManagerID == nil {
+		return first.ManagerID == second.ManagerID
+	}
+	return *first.ManagerID == *second.ManagerID
+}
+
+func reauthenticateMember(tx *gorm.DB, member model.Member) error {
+	if member.UserID == nil {
+		return nil
+	}
+	return live.Reauthenticate(tx, *member.UserID)
+}
