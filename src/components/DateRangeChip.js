@@ -5,7 +5,13 @@ import {DateRangeSheet} from './sheets/DateRangeSheet';
 import {useSheet} from './sheets/useSheet';
 import {useFormatters} from './useFormatters';
 
-export function DateRangeChip({value, onChange, presets, allLabel}) {
+export function DateRangeChip({
+  value,
+  onChange,
+  presets,
+  allLabel,
+  maxDayCount,
+}) {
   const {t} = useTranslation();
   const {formatDateRange} = useFormatters();
   const sheet = useSheet();
@@ -31,6 +37,7 @@ export function DateRangeChip({value, onChange, presets, allLabel}) {
         value={value}
         onChange={onChange}
         presets={presets}
+        maxDayCount={maxDayCount}
         allLabel={allLabel}
       />
     </>

@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 14,
   },
-  value: {flexShrink: 1},
+  value: {maxWidth: '100%'},
 });

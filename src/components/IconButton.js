@@ -1,3 +1,4 @@
+import {isValidElement} from 'react';
 import {View} from 'react-native';
 
 import {createStyles, DISABLED_OPACITY, MIN_TOUCH_SIZE, radii} from '../theme';
@@ -6,7 +7,7 @@ import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 import {useOnlinePress} from './useOnlinePress';
 
-/** `label` is the accessible name, and should include `badgeCount` when there is one. */
+/** `icon` is a Feather name or an element. `label` is the accessible name, and should include `badgeCount`. */
 export function IconButton({
   icon,
   label,
@@ -33,11 +34,15 @@ export function IconButton({
           filled && styles.filled,
         ]}
         {...pressProps}>
-        <Icon
-          name={icon}
-          size={size}
-          color={filled ? 'onPrimary' : unfilledColor}
-        />
+        {isValidElement(icon) ? (
+          icon
+        ) : (
+          <Icon
+            name={icon}
+            size={size}
+            color={filled ? 'onPrimary' : unfilledColor}
+          />
+        )}
       </Touchable>
       <View aria-hidden style={styles.badge}>
         <CountBadge count={badgeCount} />

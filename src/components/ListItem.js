@@ -4,9 +4,10 @@ import {DISABLED_OPACITY, spacing} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useIsNarrow} from './useIsNarrow';
 import {useOfflineReason} from './useOfflineReason';
 
-function ItemContent({
+function ItemLine({
   title,
   titleLines = 2,
   subtitle,
@@ -15,13 +16,14 @@ function ItemContent({
   iconColor,
   destructive,
   leading,
+  badge,
   value,
   trailing,
   chevron,
-  children,
 }) {
+  const isNarrow = useIsNarrow();
   return (
-    <>
+    <View style={styles.line}>
       {icon ? (
         <Icon name={icon} color={destructive ? 'danger' : iconColor} />
       ) : (
@@ -39,8 +41,11 @@ function ItemContent({
             {subtitle}
           </Text>
         ) : null}
-        {children ? <View style={styles.children}>{children}</View> : null}
+        {badge && isNarrow ? (
+          <View style={styles.badgeBelow}>{badge}</View>
+        ) : null}
       </View>
+      {badge && !isNarrow ? <View style={styles.trailing}>{badge}</View> : null}
       {value === undefined || value === null ? null : (
         <Text
           variant="number"
@@ -59,13 +64,14 @@ function ItemContent({
           style={styles.chevron}
         />
       ) : null}
-    </>
+    </View>
   );
 }
 
 /**
- * A row of a ListSection or PagedList. `leading` and `trailing` are passive. Buttons go in
- * `leadingControl` and `control`, outside the row's own touch area, where screen readers reach them.
+ * A row of a ListSection or PagedList. `leading`, `trailing` and `badge` are passive, and `badge`
+ * moves under the subtitle on a narrow screen. Buttons go in `leadingControl` and `control`,
+ * outside the row's own touch area, where screen readers reach them.
  */
 export function ListItem({
   onPress,
@@ -76,7 +82,8 @@ export function ListItem({
   accessibilityLabel,
   touchableProps,
   testID,
-  ...content
+  children,
+  ...line
 }) {
   const offlineReason = useOfflineReason(onlineOnly);
   const isDisabled = disabled || offlineReason !== null;
@@ -86,14 +93,18 @@ export function ListItem({
     control && styles.beforeControl,
     isDisabled && styles.disabled,
   ];
-  const itemContent = (
-    <ItemContent
-      {...content}
-      subtitle={offlineReason ?? content.subtitle}
-      chevron={
-        content.chevron ?? Boolean(onPress && !content.trailing && !control)
-      }
-    />
+  const hasChevron =
+    line.chevron ??
+    Boolean(onPress && !line.trailing && !line.badge && !control && !children);
+  const content = (
+    <>
+      <ItemLine
+        {...line}
+        subtitle={offlineReason ?? line.subtitle}
+        chevron={hasChevron}
+      />
+      {children ? <View style={styles.children}>{children}</View> : null}
+    </>
   );
 
   return (
@@ -108,11 +119,11 @@ export function ListItem({
           aria-label={accessibilityLabel}
           style={style}
           {...touchableProps}>
-          {itemContent}
+          {content}
         </Touchable>
       ) : (
         <View accessible aria-disabled={isDisabled || undefined} style={style}>
-          {itemContent}
+          {content}
         </View>
       )}
       {control ? <View style={styles.control}>{control}</View> : null}
@@ -125,17 +136,22 @@ const styles = StyleSheet.create({
   item: {
     flex: 1,
     minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: 11,
   },
+  line: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   afterControl: {paddingLeft: 0},
   beforeControl: {paddingRight: spacing.sm},
   disabled: {opacity: DISABLED_OPACITY},
   texts: {flex: 1},
-  children: {marginTop: spacing.sm},
+  children: {marginTop: spacing.sm, marginBottom: 2},
+  badgeBelow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginTop: spacing.xs,
+  },
   value: {maxWidth: '45%'},
   trailing: {
     maxWidth: '45%',

@@ -1,14 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import {createStyles, radii, spacing} from '../theme';
 import {IconButton} from './IconButton';
 import {ListItem} from './ListItem';
 import {ListSection} from './ListSection';
 import {Text} from './Text';
-
-// Below this width, in unscaled points, three buttons leave too little room for the title beside them.
-const MIN_INLINE_WIDTH = 360;
+import {useIsNarrow} from './useIsNarrow';
 
 /** Numbered rows that move with buttons, which screen readers can operate, unlike a drag handle. */
 export function ReorderableList({
@@ -24,8 +22,7 @@ export function ReorderableList({
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {width, fontScale} = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const isStacked = useIsNarrow();
 
   function renderButtons(name, index) {
     const buttonProps = {size: 18, color: 'textSecondary'};

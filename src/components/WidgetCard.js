@@ -5,6 +5,7 @@ import {Card} from './Card';
 import {Icon} from './Icon';
 import {ProgressBar} from './ProgressBar';
 import {Text} from './Text';
+import {useIsNarrow} from './useIsNarrow';
 
 export function WidgetCard({
   icon,
@@ -17,10 +18,13 @@ export function WidgetCard({
   onPress,
   testID,
 }) {
+  const isNarrow = useIsNarrow();
   return (
     <Card onPress={onPress} testID={testID}>
       <View style={styles.heading}>
-        {icon ? <Icon name={icon} size={15} style={styles.icon} /> : null}
+        {icon && !isNarrow ? (
+          <Icon name={icon} size={15} style={styles.icon} />
+        ) : null}
         <Text variant="secondaryStrong" style={styles.label}>
           {label}
         </Text>

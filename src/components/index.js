@@ -83,5 +83,6 @@ export {useDebouncedValue} from './useDebouncedValue';
 export {getEnumTone, useEnums} from './useEnums';
 export {useFormatters} from './useFormatters';
 export {useGoBack} from './useGoBack';
+export {useIsNarrow} from './useIsNarrow';
 export {useOfflineReason} from './useOfflineReason';
 export {WidgetCard} from './WidgetCard';

@@ -1,11 +1,7 @@
-import {useWindowDimensions} from 'react-native';
-
 import {useFormatters} from '../useFormatters';
+import {useIsNarrow} from '../useIsNarrow';
 import {ChooserField} from './ChooserField';
 import {DateTimePickerSheet} from './DateTimePickerSheet';
-
-// Below this width, in unscaled points, a weekday does not fit one of two fields in a row.
-const MIN_WEEKDAY_WIDTH = 360;
 
 function clampDate(date, minimumDate, maximumDate) {
   if (minimumDate && date < minimumDate) {
@@ -17,12 +13,10 @@ function clampDate(date, minimumDate, maximumDate) {
 /** The value is a calendar date, 'YYYY-MM-DD'. */
 export function DateField({minimumDate, maximumDate, ...fieldProps}) {
   const {today, formatDate} = useFormatters();
-  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrow();
 
   function getLabel(date) {
-    const hasRoomForWeekday =
-      width / fontScale >= MIN_WEEKDAY_WIDTH &&
-      date.startsWith(today.slice(0, 4));
+    const hasRoomForWeekday = !isNarrow && date.startsWith(today.slice(0, 4));
     return formatDate(date, hasRoomForWeekday ? 'weekdayShort' : 'short');
   }
 

@@ -1,0 +1,31 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {renderScreen} from '../testing';
+import {QueryBoundary, Text} from '.';
+
+function renderBoundary(query) {
+  return renderScreen(QueryBoundary, {
+    props: {query, children: task => <Text>{task.title}</Text>},
+  });
+}
+
+const CACHED_TASK = {title: 'Checkout flow'};
+
+test('keeps cached data after a failed refetch', async () => {
+  await renderBoundary({
+    data: CACHED_TASK,
+    error: {status: 0, code: 'timeout'},
+  });
+  expect(screen.getByText('Checkout flow')).toBeOnTheScreen();
+});
+
+test.each([403, 404])('hides cached data after a %d', async status => {
+  await renderBoundary({data: CACHED_TASK, error: {status}});
+  expect(screen.queryByText('Checkout flow')).toBeNull();
+});
+
+test('offers a way back from a record that is gone', async () => {
+  const {navigation} = await renderBoundary({error: {status: 404}});
+  fireEvent.press(screen.getByRole('button', {name: 'Go back'}));
+  expect(navigation.getCurrentRoute().name).toBe('Previous');
+});
