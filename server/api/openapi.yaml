@@ -1233,8 +1233,8 @@ paths:
   /leave-types/{id}:
     put:
       operationId: updateLeaveType
-      summary: Change or archive a leave type (HR)
-      tags: [LeaveTypes]
+      summary: Change or archive a leave type (HR); past years keep their entitlement
+      tags: [LeaveTypes, Leave]
       parameters:
         - {$ref: '#/components/parameters/Id'}
       requestBody:
@@ -1253,7 +1253,7 @@ paths:
     get:
       operationId: listLeaveBalances
       summary: List a member's balances for a year
-      tags: [Leave, LeaveTypes]
+      tags: [Leave, LeaveTypes, Members]
       parameters:
         - {name: year, in: query, schema: {type: integer, minimum: 2000, maximum: 2100}}
         - {name: memberId, in: query, schema: {type: string, format: uuid}}
@@ -1267,14 +1267,12 @@ paths:
   /leave-balances/history:
     get:
       operationId: listLeaveLedger
-      summary: List the changes to one balance
-      tags: [Leave, LeaveTypes]
+      summary: List every change to one balance, newest first
+      tags: [Leave, LeaveTypes, Members]
       parameters:
         - {name: leaveTypeId, in: query, required: true, schema: {type: string, format: uuid}}
         - {name: year, in: query, required: true, schema: {type: integer, minimum: 2000, maximum: 2100}}
         - {name: memberId, in: query, schema: {type: string, format: uuid}}
-        - {$ref: '#/components/parameters/Limit'}
-        - {$ref: '#/components/parameters/Cursor'}
       responses:
         '200':
           description: OK
@@ -3355,7 +3353,7 @@ components:
       required: [weekdays, hoursPerDay]
       properties:
         memberId: {type: string, format: uuid, nullable: true}
-        effectiveFrom: {type: string, format: date}
+        effectiveFrom: {type: string, format: date, description: Defaults to today}
         weekdays: {type: array, items: {type: integer, minimum: 1, maximum: 7}, minItems: 1, maxItems: 7}
         hoursPerDay: {type: number, format: double, minimum: 0.25, maximum: 24}
     CalendarAssignmentInput:
@@ -3364,16 +3362,20 @@ components:
         calendarId: {type: string, format: uuid, nullable: true, description: Null follows the default calendar}
     WorkCalendar:
       type: object
-      required: [memberId, calendarId, calendarName, schedules, holidays]
+      required: [memberId, calendarId, calendarName, isAssigned, schedules, holidays]
       properties:
         memberId: {type: string, format: uuid}
         calendarId: {type: string, format: uuid, nullable: true}
         calendarName: {type: string, nullable: true}
+        isAssigned: {type: boolean, description: False when the member follows the default calendar}
         schedules:
           type: array
           items: {$ref: '#/components/schemas/WorkSchedule'}
           description: Those that apply to the member, oldest first
-        holidays: {type: array, items: {$ref: '#/components/schemas/Holiday'}}
+        holidays:
+          type: array
+          items: {$ref: '#/components/schemas/Holiday'}
+          description: From two years before the current one to two years after it
     HolidayCalendarList:
       type: object
       required: [items, nextCursor]
@@ -3399,7 +3401,9 @@ components:
         items: {type: array, items: {$ref: '#/components/schemas/WorkSchedule'}}
         nextCursor: {type: string, nullable: true}
     LeaveStatus: {type: string, enum: [pending, approved, rejected, cancelled]}
-    LedgerKind: {type: string, enum: [grant, approval, cancellation, adjustment, carryOver, recalculation, import]}
+    LedgerKind:
+      type: string
+      enum: [grant, carryOver, policyChange, hireDateChange, approval, cancellation, adjustment, recalculation, import]
     LeaveType:
       type: object
       required: [id, orgId, name, annualDays, requiresApproval, proratesHireYear, carryOverCap, archived]
@@ -3489,14 +3493,25 @@ components:
         status: {$ref: '#/components/schemas/LeaveStatus'}
         currentStep: {type: integer}
         createdAt: {type: string, format: date-time}
+    LeaveYearCharge:
+      type: object
+      required: [year, days, available]
+      properties:
+        year: {type: integer}
+        days: {type: number, format: double}
+        available:
+          type: number
+          format: double
+          nullable: true
+          description: After all used and pending days; null for an uncapped type or a balance that the caller may not read
     LeaveRequestDetail:
       allOf:
         - {$ref: '#/components/schemas/LeaveRequest'}
         - type: object
-          required: [memberTeam, availableAfter, canCancel, approvals]
+          required: [memberTeam, years, canCancel, approvals]
           properties:
             memberTeam: {type: string, nullable: true}
-            availableAfter: {type: number, format: double, nullable: true}
+            years: {type: array, items: {$ref: '#/components/schemas/LeaveYearCharge'}}
             canCancel: {type: boolean}
             approvals: {type: array, items: {$ref: '#/components/schemas/ApprovalStep'}}
     LeaveRequestInput:

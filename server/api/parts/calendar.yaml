@@ -263,7 +263,7 @@ components:
       required: [weekdays, hoursPerDay]
       properties:
         memberId: {type: string, format: uuid, nullable: true}
-        effectiveFrom: {type: string, format: date}
+        effectiveFrom: {type: string, format: date, description: Defaults to today}
         weekdays: {type: array, items: {type: integer, minimum: 1, maximum: 7}, minItems: 1, maxItems: 7}
         hoursPerDay: {type: number, format: double, minimum: 0.25, maximum: 24}
     CalendarAssignmentInput:
@@ -272,16 +272,20 @@ components:
         calendarId: {type: string, format: uuid, nullable: true, description: Null follows the default calendar}
     WorkCalendar:
       type: object
-      required: [memberId, calendarId, calendarName, schedules, holidays]
+      required: [memberId, calendarId, calendarName, isAssigned, schedules, holidays]
       properties:
         memberId: {type: string, format: uuid}
         calendarId: {type: string, format: uuid, nullable: true}
         calendarName: {type: string, nullable: true}
+        isAssigned: {type: boolean, description: False when the member follows the default calendar}
         schedules:
           type: array
           items: {$ref: '#/components/schemas/WorkSchedule'}
           description: Those that apply to the member, oldest first
-        holidays: {type: array, items: {$ref: '#/components/schemas/Holiday'}}
+        holidays:
+          type: array
+          items: {$ref: '#/components/schemas/Holiday'}
+          description: From two years before the current one to two years after it
     HolidayCalendarList:
       type: object
       required: [items, nextCursor]

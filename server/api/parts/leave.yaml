@@ -30,8 +30,8 @@ paths:
   /leave-types/{id}:
     put:
       operationId: updateLeaveType
-      summary: Change or archive a leave type (HR)
-      tags: [LeaveTypes]
+      summary: Change or archive a leave type (HR); past years keep their entitlement
+      tags: [LeaveTypes, Leave]
       parameters:
         - {$ref: '#/components/parameters/Id'}
       requestBody:
@@ -50,7 +50,7 @@ paths:
     get:
       operationId: listLeaveBalances
       summary: List a member's balances for a year
-      tags: [Leave, LeaveTypes]
+      tags: [Leave, LeaveTypes, Members]
       parameters:
         - {name: year, in: query, schema: {type: integer, minimum: 2000, maximum: 2100}}
         - {name: memberId, in: query, schema: {type: string, format: uuid}}
@@ -64,14 +64,12 @@ paths:
   /leave-balances/history:
     get:
       operationId: listLeaveLedger
-      summary: List the changes to one balance
-      tags: [Leave, LeaveTypes]
+      summary: List every change to one balance, newest first
+      tags: [Leave, LeaveTypes, Members]
       parameters:
         - {name: leaveTypeId, in: query, required: true, schema: {type: string, format: uuid}}
         - {name: year, in: query, required: true, schema: {type: integer, minimum: 2000, maximum: 2100}}
         - {name: memberId, in: query, schema: {type: string, format: uuid}}
-        - {$ref: '#/components/parameters/Limit'}
-        - {$ref: '#/components/parameters/Cursor'}
       responses:
         '200':
           description: OK
@@ -173,7 +171,9 @@ paths:
 components:
   schemas:
     LeaveStatus: {type: string, enum: [pending, approved, rejected, cancelled]}
-    LedgerKind: {type: string, enum: [grant, approval, cancellation, adjustment, carryOver, recalculation, import]}
+    LedgerKind:
+      type: string
+      enum: [grant, carryOver, policyChange, hireDateChange, approval, cancellation, adjustment, recalculation, import]
     LeaveType:
       type: object
       required: [id, orgId, name, annualDays, requiresApproval, proratesHireYear, carryOverCap, archived]
@@ -263,14 +263,25 @@ components:
         status: {$ref: '#/components/schemas/LeaveStatus'}
         currentStep: {type: integer}
         createdAt: {type: string, format: date-time}
+    LeaveYearCharge:
+      type: object
+      required: [year, days, available]
+      properties:
+        year: {type: integer}
+        days: {type: number, format: double}
+        available:
+          type: number
+          format: double
+          nullable: true
+          description: After all used and pending days; null for an uncapped type or a balance that the caller may not read
     LeaveRequestDetail:
       allOf:
         - {$ref: '#/components/schemas/LeaveRequest'}
         - type: object
-          required: [memberTeam, availableAfter, canCancel, approvals]
+          required: [memberTeam, years, canCancel, approvals]
           properties:
             memberTeam: {type: string, nullable: true}
-            availableAfter: {type: number, format: double, nullable: true}
+            years: {type: array, items: {$ref: '#/components/schemas/LeaveYearCharge'}}
             canCancel: {type: boolean}
             approvals: {type: array, items: {$ref: '#/components/schemas/ApprovalStep'}}
     LeaveRequestInput:

@@ -2,7 +2,11 @@ package httpapi
 
 import (
 	"crewline/internal/approval"
+	"crewline/internal/leave"
+	"crewline/internal/model"
 )
 
 // approvalSubjects connects the approval engine to the features that import it.
-var approvalSubjects = approval.Subjects{}
+var approvalSubjects = approval.Subjects{
+	model.SubjectTypeLeave: leave.ApprovalSubject{},
+}

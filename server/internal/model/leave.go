@@ -22,6 +22,25 @@ type LeaveType struct {
 	CreatedAt        time.Time `gorm:"autoCreateTime:false"`
 }
 
+// SupersededLeavePolicy holds the values that an edit of a LeaveType replaced.
+type SupersededLeavePolicy struct {
+	ID               int64
+	LeaveTypeID      uuid.UUID
+	AnnualDays       *decimal.Decimal
+	ProratesHireYear bool
+	CarryOverCap     *decimal.Decimal
+	ActorID          *uuid.UUID
+	SupersededAt     time.Time
+}
+
+// SupersededHireDate holds the hire date that an edit of a Member replaced. A trigger writes it.
+type SupersededHireDate struct {
+	ID           int64
+	MemberID     uuid.UUID
+	HireDate     civil.Date
+	SupersededAt time.Time
+}
+
 // LeaveStatus is the status of a LeaveRequest.
 type LeaveStatus string
 
@@ -59,15 +78,21 @@ type LeaveDay struct {
 // LedgerKind is the kind of a LeaveLedgerEntry.
 type LedgerKind string
 
-// Values of LedgerKind.
+// Values of LedgerKind whose entries are stored.
 const (
-	LedgerKindGrant         LedgerKind = "grant"
 	LedgerKindApproval      LedgerKind = "approval"
 	LedgerKindCancellation  LedgerKind = "cancellation"
 	LedgerKindAdjustment    LedgerKind = "adjustment"
-	LedgerKindCarryOver     LedgerKind = "carryOver"
 	LedgerKindRecalculation LedgerKind = "recalculation"
 	LedgerKindImport        LedgerKind = "import"
+)
+
+// Values of LedgerKind whose entries are derived when a ledger is read.
+const (
+	LedgerKindGrant          LedgerKind = "grant"
+	LedgerKindPolicyChange   LedgerKind = "policyChange"
+	LedgerKindHireDateChange LedgerKind = "hireDateChange"
+	LedgerKindCarryOver      LedgerKind = "carryOver"
 )
 
 // LeaveLedgerEntry is one change to a leave balance.

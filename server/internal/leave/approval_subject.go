@@ -1,0 +1,72 @@
+package leave
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"crewline/internal/approval"
+	"crewline/internal/auth"
+	"crewline/internal/model"
+)
+
+// ApprovalSubject applies the approval engine's decisions to leave requests.
+type ApprovalSubject struct{}
+
+// Lock implements approval.Subject.
+func (ApprovalSubject) Lock(tx *gorm.DB, actor auth.Actor, requestID uuid.UUID) error {
+	_, err := lockRequest(tx, actor, requestID)
+	return err
+}
+
+// Advance implements approval.Subject.
+func (ApprovalSubject) Advance(tx *gorm.DB, actor auth.Actor, requestID uuid.UUID, step int) error {
+	return updateRequestColumn(tx, actor, requestID, "current_step", step)
+}
+
+// Reject implements approval.Subject.
+func (ApprovalSubject) Reject(tx *gorm.DB, actor auth.Actor, requestID uuid.UUID) error {
+	return updateRequestColumn(tx, actor, requestID, "status", model.LeaveStatusRejected)
+}
+
+// Approve implements approval.Subject. It checks no balance: the days were reserved while pending.
+func (ApprovalSubject) Approve(tx *gorm.DB, actor auth.Actor, requestID uuid.UUID) error {
+	request, err := fetchRequest(tx, actor, requestID)
+	if err != nil {
+		return err
+	}
+	return approveRequest(tx, actor, request)
+}
+
+func updateRequestColumn(tx *gorm.DB, actor auth.Actor, requestID uuid.UUID, column string, value any) error {
+	request, err := fetchRequest(tx, actor, requestID)
+	if err != nil {
+		return err
+	}
+	if err := tx.Model(&request).Update(column, value).Error; err != nil {
+		return err
+	}
+	return publishRequest(tx, request)
+}
+
+func approveRequest(tx *gorm.DB, actor auth.Actor, request model.LeaveRequest) error {
+	if err := updateRequestColumn(tx, actor, request.ID, "status", model.LeaveStatusApproved); err != nil {
+		return err
+	}
+	charge, err := loadCharge(tx, request.ID)
+	if err != nil {
+		return err
+	}
+	if err := insertRows(tx, newUsageEntries(actor, model.LedgerKindApproval, request, charge)); err != nil {
+		return err
+	}
+	return rerouteOwnApprovals(tx, actor, request)
+}
+
+// rerouteOwnApprovals moves the steps that the member decides to or from their delegate,
+// after leave that covers today was approved or cancelled.
+func rerouteOwnApprovals(tx *gorm.DB, actor auth.Actor, request model.LeaveRequest) error {
+	if today := actor.Today(); request.StartDate.After(today) || request.EndDate.Before(today) {
+		return nil
+	}
+	return approval.Reroute(tx, actor, request.MemberID)
+}

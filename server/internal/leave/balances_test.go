@@ -1,0 +1,118 @@
+package leave_test
+
+import (
+	"testing"
+
+	"github.com/shopspring/decimal"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
+
+	"crewline/internal/apitest"
+	"crewline/internal/leave"
+	"crewline/internal/openapi"
+)
+
+func (f fixture) setHireDate(hireDate string) {
+	apitest.Put[openapi.Member](f.Owner, "/members/"+f.employee.MemberID.String(), apitest.JSON{
+		"displayName": f.employee.Name, "role": "employee", "hireDate": hireDate,
+	})
+}
+
+func (f fixture) importBalance(t *testing.T, entitled, used float64) {
+	imported := leave.ImportedBalance{
+		MemberID: f.employee.MemberID, LeaveTypeID: f.leaveTypeID, Entitled: new(decimal.NewFromFloat(entitled)), Used: new(decimal.NewFromFloat(used)),
+	}
+	actor := f.NewActor(f.Owner)
+	require.NoError(t, f.DB.Transaction(func(tx *gorm.DB) error { return leave.ImportBalances(tx, actor, []leave.ImportedBalance{imported}) }))
+}
+
+func TestBalanceExistsForPastAndNextYear(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 10})
+
+	assert.Equal(t, totals{entitled: 10}, f.getTotals(2026))
+	assert.Equal(t, totals{entitled: 10}, f.getTotals(2028))
+}
+
+func TestAdjustmentIsALedgerEntryWithItsReasonAndAuthor(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 10})
+
+	f.adjustBalance(f.Owner, 2027, 2.5).RequireStatus(200)
+
+	entry := f.listLedger(2027)[0]
+	assert.Equal(t, "Contract change", entry.Reason)
+	assert.Equal(t, &f.Owner.Name, entry.ActorName)
+	assert.Equal(t, totals{entitled: 12.5}, f.getTotals(2027))
+}
+
+func TestZeroAdjustmentIsRefused(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 10})
+
+	f.adjustBalance(f.Owner, 2027, 0).RequireCode(422, "zero_adjustment")
+}
+
+func TestUncappedTypeCannotBeAdjusted(t *testing.T) {
+	f := newFixture(t, nil)
+
+	f.adjustBalance(f.Owner, 2027, 1).RequireCode(422, "leave_type_uncapped")
+}
+
+func TestNewAnnualDaysApplyFromTheCurrentYear(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 10})
+
+	f.updateType(apitest.JSON{"annualDays": 12})
+
+	assert.Equal(t, []string{"grant 10 0"}, f.describeLedger(2026))
+	assert.Equal(t, []string{"policyChange 2 0", "grant 10 0"}, f.describeLedger(2027))
+	assert.Equal(t, []string{"grant 12 0"}, f.describeLedger(2028))
+}
+
+func TestHireDateCorrectionProratesTheCurrentYear(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 24, "proratesHireYear": true})
+
+	f.setHireDate("2027-07-01")
+
+	assert.Equal(t, []string{"hireDateChange -12 0", "grant 24 0"}, f.describeLedger(2027))
+}
+
+func TestHireDateCorrectionKeepsPastYears(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 24, "proratesHireYear": true})
+
+	f.setHireDate("2026-07-01")
+
+	assert.Equal(t, totals{entitled: 24}, f.getTotals(2026))
+}
+
+func TestArchivedTypeIsListedOnlyForYearsWithLeave(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 10})
+	f.createApprovedRequest("2027-03-15", "2027-03-15")
+
+	f.updateType(apitest.JSON{"annualDays": 10, "archived": true})
+
+	assert.Len(t, f.listBalances(2027), 1)
+	assert.Empty(t, f.listBalances(2028))
+}
+
+func TestTypeNamesAreUniqueInAnyLetterCase(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 10})
+
+	f.Owner.Post("/leave-types", apitest.JSON{"name": " annual "}).RequireFieldError("name", "duplicate")
+}
+
+func TestImportSetsTheTotals(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 10})
+	f.createApprovedRequest("2027-03-15", "2027-03-15")
+
+	f.importBalance(t, 27.5, 4)
+
+	assert.Equal(t, totals{entitled: 27.5, used: 4}, f.getTotals(2027))
+}
+
+func TestRepeatedImportWritesNothing(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 10})
+
+	f.importBalance(t, 25, 4)
+	f.importBalance(t, 25, 4)
+
+	assert.Equal(t, []string{"import 15 4", "grant 10 0"}, f.describeLedger(2027))
+}

@@ -1,0 +1,72 @@
+package leave_test
+
+import (
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"crewline/internal/apitest"
+	"crewline/internal/civil"
+)
+
+// raceRepetitions gives both orders of two concurrent calls a chance to occur.
+const raceRepetitions = 8
+
+func TestOnlyOneOfTwoConcurrentRequestsFitsTheBalance(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 10})
+
+	responses := apitest.RunConcurrently(
+		func() *apitest.Response { return f.sendRequest("2027-04-05", "2027-04-12") },
+		func() *apitest.Response { return f.sendRequest("2027-06-07", "2027-06-14") },
+	)
+
+	assert.Equal(t, []int{201, 422}, apitest.SortedStatuses(responses))
+	assert.Equal(t, totals{entitled: 10, pending: 6}, f.getTotals(2027))
+}
+
+func TestConcurrentSendsOfOneIDCreateOneRequest(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 10})
+	body := f.newRequestBody("2027-04-05", "2027-04-12")
+	sendRequest := func() *apitest.Response { return f.employee.Post("/leave-requests", body) }
+
+	assert.Equal(t, []int{200, 200, 201}, apitest.SortedStatuses(apitest.RunConcurrently(sendRequest, sendRequest, sendRequest)))
+}
+
+func TestCancellationRacingApprovalLeavesNoDaysUsed(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 10})
+
+	for range raceRepetitions {
+		request := f.createRequest("2027-04-05", "2027-04-07")
+		approvalID := f.manager.FindApproval(request.ID).ID
+
+		responses := apitest.RunConcurrently(
+			func() *apitest.Response { return cancelRequest(f.employee, request.ID) },
+			func() *apitest.Response { return f.manager.Post("/approvals/"+approvalID.String()+"/approve", nil) },
+		)
+
+		require.Contains(t, [][]int{{200, 200}, {200, 409}}, apitest.SortedStatuses(responses))
+		require.Equal(t, totals{entitled: 10}, f.getTotals(2027))
+	}
+}
+
+func TestRequestRacingANewHolidayIsChargedWithoutIt(t *testing.T) {
+	f := newFixture(t, nil)
+	calendarPath := f.createDefaultCalendar()
+
+	for weekIndex := range raceRepetitions {
+		monday, requestID := civil.MustParseDate("2027-04-05").AddDays(7*weekIndex), uuid.New()
+
+		apitest.RunConcurrently(
+			func() *apitest.Response {
+				return f.sendRequest(monday.String(), monday.AddDays(1).String(), apitest.JSON{"id": requestID})
+			},
+			func() *apitest.Response {
+				return f.Owner.Post(calendarPath+"/holidays", apitest.JSON{"date": monday, "name": "Holiday"})
+			},
+		)
+
+		require.Equal(t, 1.0, f.getRequest(requestID).Days)
+	}
+}
