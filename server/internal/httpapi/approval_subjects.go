@@ -4,9 +4,11 @@ import (
 	"crewline/internal/approval"
 	"crewline/internal/leave"
 	"crewline/internal/model"
+	"crewline/internal/timesheet"
 )
 
 // approvalSubjects connects the approval engine to the features that import it.
 var approvalSubjects = approval.Subjects{
-	model.SubjectTypeLeave: leave.ApprovalSubject{},
+	model.SubjectTypeLeave:     leave.ApprovalSubject{},
+	model.SubjectTypeTimesheet: timesheet.ApprovalSubject{},
 }

@@ -19,6 +19,11 @@ const (
 	TimesheetStatusRejected  TimesheetStatus = "rejected"
 )
 
+// IsLocked reports whether a week in this status takes no new, changed or deleted entry.
+func (s TimesheetStatus) IsLocked() bool {
+	return s == TimesheetStatusSubmitted || s == TimesheetStatusApproved
+}
+
 // Timesheet is the approval state of a member's week.
 type Timesheet struct {
 	ID           uuid.UUID
@@ -44,5 +49,15 @@ type TimeEntry struct {
 	Minutes     int
 	Note        string
 	NeedsReview bool
-	CreatedAt   time.Time `gorm:"autoCreateTime:false"`
+	// OriginID is the entry that this one continues after midnight.
+	OriginID *uuid.UUID
+	// IsInterrupted marks a timer that was ended by another timer and has had no stop of its own.
+	IsInterrupted bool
+	CreatedAt     time.Time `gorm:"autoCreateTime:false"`
+}
+
+// DeletedTimeEntry is the id of an entry that its member deleted.
+type DeletedTimeEntry struct {
+	ID       uuid.UUID
+	MemberID uuid.UUID
 }

@@ -5,6 +5,7 @@ import (
 
 	"crewline/internal/approval"
 	"crewline/internal/auth"
+	"crewline/internal/timesheet"
 )
 
 // Job is recurring work for one organization. Run must be idempotent, because
@@ -19,4 +20,5 @@ type Job struct {
 // Jobs lists the server's recurring work.
 var Jobs = []Job{
 	{Name: "rerouteApprovals", Run: approval.RerouteOrganization},
+	{Name: "timerReminders", Run: timesheet.SendTimerReminders},
 }
