@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {fonts, useTheme} from '../../theme';
+import {fonts, spacing, useTheme} from '../../theme';
 import {useFormatters} from '../useFormatters';
 
 const CHART_HEIGHT = 180;
@@ -57,5 +57,10 @@ export function ChartFrame({points, label, formatValue, children}) {
 }
 
 const styles = StyleSheet.create({
-  frame: {height: CHART_HEIGHT},
+  // The library pads its plot, which would add to the padding of the card.
+  frame: {
+    height: CHART_HEIGHT,
+    marginHorizontal: -spacing.md,
+    marginBottom: -spacing.md,
+  },
 });

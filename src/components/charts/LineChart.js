@@ -9,7 +9,6 @@ export function LineChart(frameProps) {
       {chartProps => (
         <ChartKitLineChart
           {...chartProps}
-          area
           showHorizontalGridLines
           labelStrategy="skip"
           yDomain={{min: 0, nice: true}}

@@ -1,11 +1,11 @@
 import {Button} from '../Button';
 import {useSubmitFormContext} from './Form';
 
-export function SubmitButton({busy, ...buttonProps}) {
+export function SubmitButton(buttonProps) {
   const {form, onlineOnly} = useSubmitFormContext();
   return (
     <Button
-      busy={form.isSaving || busy}
+      busy={form.isSaving}
       onlineOnly={onlineOnly}
       onPress={form.submit}
       {...buttonProps}

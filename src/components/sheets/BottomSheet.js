@@ -6,7 +6,7 @@ import ActionSheet, {
 } from 'react-native-actions-sheet';
 
 import {createStyles, radii, spacing, useTheme} from '../../theme';
-import {FieldScrollView} from '../FieldScrollView';
+import {FieldScrollView, RevealFieldContext} from '../FieldScrollView';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
 import {TextButton} from '../TextButton';
@@ -19,6 +19,9 @@ const BACKDROP_PROPS = {
   tabIndex: -1,
   importantForAccessibility: 'no',
 };
+
+// A field in a sheet that does not scroll must not scroll the screen behind it.
+const ignoreReveal = () => {};
 
 function SheetHeader({title, action, onClose}) {
   const {t} = useTranslation();
@@ -103,7 +106,9 @@ function SheetWindow({
             {children}
           </FieldScrollView>
         ) : (
-          children
+          <RevealFieldContext.Provider value={ignoreReveal}>
+            {children}
+          </RevealFieldContext.Provider>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>

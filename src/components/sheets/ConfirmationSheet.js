@@ -49,10 +49,12 @@ function Confirmation({
           <Button
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
-            busy={isBusy || !sheetProps.visible}
+            busy={isBusy}
             disabled={disabled}
             onlineOnly={onlineOnly}
-            onPress={confirm}
+
+            // A tap on the closing sheet must not repeat the action.
+            onPress={() => sheetProps.visible && confirm()}
           />
           <Button
             label={cancelLabel ?? t('common:actions.cancel')}

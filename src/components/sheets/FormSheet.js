@@ -50,10 +50,11 @@ function SheetForm({
         footer={
           <>
             <FormError />
+            {/* A tap on the closing sheet must not send the form again. */}
             <SubmitButton
+              onPress={() => visible && form.submit()}
               label={submitLabel}
               variant={destructive ? 'danger' : 'primary'}
-              busy={!visible}
             />
             <DiscardSheet {...discardSheet.props} onDiscard={onClose} />
           </>

@@ -91,6 +91,16 @@ test('a confirmation passes the result of its action to onSuccess', async () => 
   await waitFor(() => expect(onSuccess).toHaveBeenCalledWith('result'));
 });
 
+test('a confirmation ignores a tap while it closes', async () => {
+  const onConfirm = jest.fn();
+  await openSheet(ConfirmationSheet, {confirmLabel: 'Archive', onConfirm});
+  jest.useFakeTimers();
+  await pressButton('Archive');
+  await pressButton('Archive');
+  jest.useRealTimers();
+  expect(onConfirm).toHaveBeenCalledTimes(1);
+});
+
 test('a text prompt refuses blank text', async () => {
   await openSheet(TextPromptSheet, {...PROMPT_PROPS, onSubmit: jest.fn()});
   fireEvent.changeText(screen.getByLabelText('Comment'), '  ');
