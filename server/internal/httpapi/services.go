@@ -6,7 +6,6 @@ import (
 	"crewline/internal/audit"
 	"crewline/internal/auth"
 	"crewline/internal/automation"
-	"crewline/internal/budget"
 	"crewline/internal/calendar"
 	"crewline/internal/dashboard"
 	"crewline/internal/dataexport"
@@ -32,7 +31,6 @@ type services struct {
 	expenses      *expense.Service
 	reviews       *review.Service
 	automations   *automation.Service
-	budgets       *budget.Service
 	approvals     *approval.Service
 	onboarding    *onboarding.Service
 	calendars     *calendar.Service
@@ -56,7 +54,6 @@ func newServices(dependencies Dependencies, authenticator *auth.Authenticator) s
 		expenses:      expense.NewService(db, dependencies.Config.StorageDir),
 		reviews:       review.NewService(db),
 		automations:   automation.NewService(db),
-		budgets:       budget.NewService(db),
 		approvals:     approval.NewService(db, approvalSubjects),
 		onboarding:    onboarding.NewService(db),
 		calendars:     calendar.NewService(db),
