@@ -1,0 +1,41 @@
+import {useState} from 'react';
+
+import {useConnectivity, usePagedQuery} from '../../store';
+import {useDebouncedValue} from '../useDebouncedValue';
+import {MAX_SEARCH_LENGTH} from '../useSearchToggle';
+
+// Equals the limit of the prefetched lists, so that a chooser finds them in the cache.
+const PAGE_LIMIT = 200;
+
+export function matchesSearch(text, search) {
+  return text.toLowerCase().includes(search.trim().toLowerCase());
+}
+
+/**
+ * Returns the `query`, `items`, `search` and `onSearchChange` of a ChooserSheet. It searches the
+ * cached list by `getText(item)`, and asks the server only when that list has further pages.
+ */
+export function useChooserQuery(operationId, args, {getText, skip = false}) {
+  const {isOffline} = useConnectivity();
+  const [search, setSearch] = useState('');
+  const serverSearch = useDebouncedValue(
+    search.trim().slice(0, MAX_SEARCH_LENGTH),
+  );
+  const listArgs = {...args, limit: PAGE_LIMIT};
+  const listQuery = usePagedQuery(operationId, listArgs, {skip});
+  const searchesServer = serverSearch !== '' && listQuery.hasMore && !isOffline;
+  const searchQuery = usePagedQuery(
+    operationId,
+    {...listArgs, search: serverSearch},
+    {skip: skip || !searchesServer},
+  );
+
+  return {
+    query: searchesServer ? searchQuery : listQuery,
+    items: searchesServer
+      ? searchQuery.items
+      : listQuery.items.filter(item => matchesSearch(getText(item), search)),
+    search,
+    onSearchChange: setSearch,
+  };
+}

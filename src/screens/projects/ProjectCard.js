@@ -1,0 +1,71 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {
+  Card,
+  Icon,
+  ProgressBar,
+  Row,
+  Stack,
+  StatusLabel,
+  TagBadge,
+  Text,
+  useFormatters,
+} from '../../components';
+import {spacing} from '../../theme';
+
+export function ProjectCard({project}) {
+  const {t} = useTranslation('projects');
+  const {formatDate, formatNumber, formatPercent} = useFormatters();
+  const navigation = useNavigation();
+  const counts = {
+    done: formatNumber(project.doneTaskCount),
+    total: formatNumber(project.taskCount),
+  };
+
+  return (
+    <Card
+      style={styles.card}
+      onPress={() =>
+        navigation.navigate('ProjectDetail', {projectId: project.id})
+      }>
+      <Stack gap="xs">
+        <Text variant="title" numberOfLines={3}>
+          {project.name}
+        </Text>
+        <Row gap="xs" justify="space-between" wrap>
+          <StatusLabel kind="projectStatus" value={project.status} />
+          {project.overdue ? (
+            <TagBadge tone="danger" label={t('common:words.overdue')} />
+          ) : null}
+        </Row>
+      </Stack>
+      <Stack gap="sm">
+        <Row gap="xs" align="baseline" justify="space-between" wrap>
+          <Text variant="metric">{formatPercent(project.progressPercent)}</Text>
+          <Text variant="caption">
+            {project.taskCount === 0
+              ? t('noTasks')
+              : t('common:progress', counts)}
+          </Text>
+        </Row>
+        <ProgressBar
+          value={project.progressPercent / 100}
+          label={t('progress')}
+        />
+        <Row gap="xs">
+          <Icon name="calendar" size={13} color="textTertiary" />
+          <Text variant="caption" style={styles.deadline}>
+            {project.deadline ? formatDate(project.deadline) : t('noDeadline')}
+          </Text>
+        </Row>
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {minHeight: 162, justifyContent: 'space-between', gap: spacing.md},
+  deadline: {flexShrink: 1},
+});

@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+
+import {ChooserSheet, useEnums} from '../../components';
+import {useProjectOptions} from './useProjectOptions';
+
+/** A searchable sheet of projects. It works offline. */
+export function ProjectChooser(sheetProps) {
+  const {t} = useTranslation('projects');
+  const {getEnumLabel} = useEnums();
+  const {chooser} = useProjectOptions();
+  return (
+    <ChooserSheet
+      title={t('project')}
+      emptyTitle={t('empty.title')}
+      {...sheetProps}
+      {...chooser}
+      getLabel={project => project.name}
+      getDescription={({status}) =>
+        status === 'active' ? undefined : getEnumLabel('projectStatus', status)
+      }
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {
+  hasUsableData,
+  ListSkeleton,
+  QueryFallback,
+  ScreenLayout,
+  SegmentedControl,
+  useSheet,
+} from '../../components';
+import {useSearchToggle} from '../../components/useSearchToggle';
+import {
+  useGetProjectQuery,
+  useGetProjectSummaryQuery,
+} from '../../services/api';
+import {ProjectHeader} from './ProjectHeader';
+import {ProjectMemberList} from './ProjectMemberList';
+import {ProjectMenu} from './ProjectMenu';
+import {ProjectTaskList} from './ProjectTaskList';
+import {useProjectOptions} from './useProjectOptions';
+
+const TABS = ['tasks', 'members'];
+
+export function ProjectDetailScreen({route}) {
+  const {t} = useTranslation('projects');
+  const {projectId} = route.params;
+  const [tab, setTab] = useState(TABS[0]);
+  const menuSheet = useSheet();
+  const searchToggle = useSearchToggle(t('tasks:searchPlaceholder'));
+  const query = useGetProjectQuery({id: projectId});
+  const {currentData: summary} = useGetProjectSummaryQuery({id: projectId});
+  // The cached list draws the screen before the first response, and offline.
+  const {projects} = useProjectOptions();
+  const project =
+    query.currentData ?? projects.find(({id}) => id === projectId);
+
+  if (!hasUsableData({...query, data: project})) {
+    return (
+      <ScreenLayout title={t('project')}>
+        <QueryFallback
+          query={query}
+          skeleton={<ListSkeleton variant="detail" />}
+        />
+      </ScreenLayout>
+    );
+  }
+
+  const header = (
+    <>
+      <ProjectHeader project={project} summary={summary} />
+      <SegmentedControl
+        segments={TABS.map(value => ({value, label: t(`tabs.${value}`)}))}
+        value={tab}
+        onChange={setTab}
+      />
+    </>
+  );
+  const menuAction = {
+    icon: 'more-horizontal',
+    label: t('common:actions.more'),
+    onPress: menuSheet.open,
+  };
+
+  return (
+    <ScreenLayout
+      title={project.name}
+      scroll={false}
+      query={query}
+      actions={[tab === 'tasks' && searchToggle.action, menuAction]}>
+      {tab === 'tasks' && (
+        <ProjectTaskList
+          project={project}
+          taskCounts={summary?.taskCounts}
+          searchToggle={searchToggle}
+          header={header}
+        />
+      )}
+      {tab === 'members' && (
+        <ProjectMemberList project={project} header={header} />
+      )}
+      <ProjectMenu {...menuSheet.props} project={project} />
+    </ScreenLayout>
+  );
+}

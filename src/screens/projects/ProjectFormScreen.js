@@ -1,0 +1,151 @@
+import {useTranslation} from 'react-i18next';
+
+import {
+  Columns,
+  DateField,
+  DecimalField,
+  FormLayout,
+  hasUsableData,
+  QueryFallback,
+  ListSkeleton,
+  ScreenLayout,
+  SelectField,
+  TextField,
+  useEnums,
+  useFormatters,
+} from '../../components';
+import {useEditForm} from '../../components/form/useEditForm';
+import {
+  schemaLimits,
+  useCreateProjectMutation,
+  useGetProjectQuery,
+  useUpdateProjectMutation,
+} from '../../services/api';
+import {useSession} from '../../store';
+import {MemberField} from '../people/MemberField';
+import {canOwnProject, isArchivedProject} from './projectRules';
+
+const SELECTABLE_STATUSES = ['active', 'onHold', 'completed'];
+
+function toFormValues(project, {ownerId, today}) {
+  return {
+    name: project?.name ?? '',
+    description: project?.description ?? '',
+    ownerId: project?.ownerId ?? ownerId,
+    status: project?.status ?? 'active',
+    startDate: project?.startDate ?? today,
+    deadline: project?.deadline ?? null,
+    budget: project?.budget ?? null,
+    hourlyRate: project?.hourlyRate ?? null,
+  };
+}
+
+function OwnerFields({ownerName}) {
+  const {t} = useTranslation('projects');
+  const {currency} = useFormatters();
+  return (
+    <>
+      <MemberField
+        name="ownerId"
+        label={t('fields.owner')}
+        hint={t('form.ownerHint')}
+        initialName={ownerName}
+        isEligible={canOwnProject}
+        required
+      />
+      <DecimalField
+        name="budget"
+        label={t('fields.budget')}
+        currency={currency}
+        positive
+        optional
+      />
+      <DecimalField
+        name="hourlyRate"
+        label={t('fields.hourlyRate')}
+        currency={currency}
+        optional
+      />
+    </>
+  );
+}
+
+function ProjectForm({project, navigation}) {
+  const {t} = useTranslation('projects');
+  const {today} = useFormatters();
+  const {getEnumOptions} = useEnums();
+  const {member} = useSession();
+  const [createProject] = useCreateProjectMutation();
+  const [updateProject] = useUpdateProjectMutation();
+  const form = useEditForm({
+    record: project,
+    toValues: record => toFormValues(record, {ownerId: member.id, today}),
+    limits: schemaLimits.ProjectInput,
+    onSubmit: body =>
+      (project
+        ? updateProject({id: project.id, body})
+        : createProject({body})
+      ).unwrap(),
+    successMessage: project ? t('form.saved') : t('form.created'),
+    onSuccess: ({id}) =>
+      project
+        ? navigation.goBack()
+        : navigation.replace('ProjectDetail', {projectId: id}),
+  });
+  const findDeadlineError = (deadline, {startDate}) =>
+    deadline && deadline < startDate
+      ? t('errors.deadline_before_start')
+      : undefined;
+
+  return (
+    <FormLayout
+      form={form}
+      title={project ? t('edit') : t('form.newTitle')}
+      submitLabel={project ? t('common:actions.save') : t('create')}>
+      <TextField name="name" label={t('fields.name')} />
+      <TextField
+        name="description"
+        label={t('fields.description')}
+        multiline
+        optional
+      />
+      <Columns>
+        <DateField name="startDate" label={t('fields.startDate')} />
+        <DateField
+          name="deadline"
+          label={t('fields.deadline')}
+          rules={{validate: findDeadlineError}}
+          optional
+        />
+      </Columns>
+      {project && !isArchivedProject(project) ? (
+        <SelectField
+          name="status"
+          label={t('fields.status')}
+          options={getEnumOptions('projectStatus', SELECTABLE_STATUSES)}
+        />
+      ) : null}
+      {!project || project.hasOwnerRights ? (
+        <OwnerFields ownerName={project?.ownerName ?? member.displayName} />
+      ) : null}
+    </FormLayout>
+  );
+}
+
+export function ProjectFormScreen({route, navigation}) {
+  const {t} = useTranslation('projects');
+  const projectId = route.params?.projectId;
+  const query = useGetProjectQuery({id: projectId}, {skip: !projectId});
+
+  if (projectId && !hasUsableData(query)) {
+    return (
+      <ScreenLayout title={t('edit')}>
+        <QueryFallback
+          query={query}
+          skeleton={<ListSkeleton variant="detail" />}
+        />
+      </ScreenLayout>
+    );
+  }
+  return <ProjectForm project={query.data} navigation={navigation} />;
+}

@@ -1,0 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {
+  ActionMenuSheet,
+  ConfirmationSheet,
+  useAction,
+  useSheet,
+} from '../../components';
+import {
+  useArchiveProjectMutation,
+  useRestoreProjectMutation,
+} from '../../services/api';
+import {isArchivedProject} from './projectRules';
+
+export function ProjectMenu({project, ...sheetProps}) {
+  const {t} = useTranslation('projects');
+  const navigation = useNavigation();
+  const archiveSheet = useSheet();
+  const [archiveProject] = useArchiveProjectMutation();
+  const [restoreProject] = useRestoreProjectMutation();
+  const request = {id: project.id, body: {}};
+  const [restore] = useAction(() => restoreProject(request).unwrap(), {
+    successMessage: t('restored'),
+  });
+  const openScreen = name => navigation.navigate(name, {projectId: project.id});
+  const archiveAction = isArchivedProject(project)
+    ? {icon: 'rotate-ccw', label: t('restore'), onPress: restore}
+    : {
+        icon: 'archive',
+        label: t('archive.action'),
+        destructive: true,
+        onPress: archiveSheet.open,
+      };
+
+  return (
+    <>
+      <ActionMenuSheet
+        {...sheetProps}
+        title={project.name}
+        actions={[
+          project.canEdit && {
+            icon: 'edit-2',
+            label: t('edit'),
+            onlineOnly: true,
+            onPress: () => openScreen('ProjectForm'),
+          },
+          {
+            icon: 'inbox',
+            label: t('tasks:archived.title'),
+            onPress: () => openScreen('ArchivedTasks'),
+          },
+          project.canEdit && {...archiveAction, onlineOnly: true},
+        ]}
+      />
+      <ConfirmationSheet
+        {...archiveSheet.props}
+        title={t('archive.title', {name: project.name})}
+        message={t('archive.message')}
+        confirmLabel={t('archive.action')}
+        successMessage={t('archive.done')}
+        onConfirm={() => archiveProject(request).unwrap()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import {useTranslation} from 'react-i18next';
+
+import {
+  hasUsableData,
+  InlineAlert,
+  ListSkeleton,
+  PagedList,
+  PageHeading,
+  QueryFallback,
+  ScreenLayout,
+  useSheet,
+} from '../../components';
+import {useGetTaskQuery} from '../../services/api';
+import {usePagedQuery} from '../../store';
+import {CommentComposer} from './CommentComposer';
+import {CommentRow} from './CommentRow';
+import {TaskDetails} from './TaskDetails';
+import {TaskMenu} from './TaskMenu';
+import {isFrozenTask} from './taskRules';
+import {TaskStatusControl} from './TaskStatusControl';
+import {useMyOpenTasks} from './useMyOpenTasks';
+
+function TaskHeader({task}) {
+  const {t} = useTranslation('tasks');
+  return (
+    <>
+      <PageHeading title={task.title} />
+      {isFrozenTask(task) ? (
+        <InlineAlert
+          tone="info"
+          icon="archive"
+          message={
+            task.projectArchived
+              ? t('projects:errors.project_archived')
+              : t('errors.task_archived')
+          }
+        />
+      ) : null}
+      <TaskStatusControl task={task} />
+      <TaskDetails task={task} />
+    </>
+  );
+}
+
+export function TaskDetailScreen({route}) {
+  const {t} = useTranslation('tasks');
+  const {taskId} = route.params;
+  const menuSheet = useSheet();
+  const query = useGetTaskQuery({id: taskId});
+  const commentsQuery = usePagedQuery('listComments', {id: taskId});
+  // The cached list draws the screen before the first response, and offline.
+  const myTasks = useMyOpenTasks().items;
+  const task = query.currentData ?? myTasks.find(({id}) => id === taskId);
+
+  if (!hasUsableData({...query, data: task})) {
+    return (
+      <ScreenLayout title={t('task')}>
+        <QueryFallback
+          query={query}
+          skeleton={<ListSkeleton variant="detail" />}
+        />
+      </ScreenLayout>
+    );
+  }
+
+  const menuAction = task.canEdit &&
+    !task.projectArchived && {
+      icon: 'more-horizontal',
+      label: t('common:actions.more'),
+      onPress: menuSheet.open,
+    };
+  const canComment = task.canComment && !isFrozenTask(task);
+  const refetchAll = () =>
+    Promise.all([query.refetch(), commentsQuery.refetch()]);
+
+  return (
+    <ScreenLayout
+      title={t('task')}
+      scroll={false}
+      query={query}
+      actions={[menuAction]}
+      footer={
+        canComment ? <CommentComposer key={taskId} taskId={taskId} /> : null
+      }>
+      <PagedList
+        query={{...commentsQuery, refetch: refetchAll}}
+        header={<TaskHeader key={taskId} task={task} />}
+        getSection={() => t('comments.title')}
+        renderItem={comment => <CommentRow comment={comment} />}
+        empty={{icon: 'message-circle', title: t('comments.empty')}}
+      />
+      <TaskMenu {...menuSheet.props} task={task} />
+    </ScreenLayout>
+  );
+}

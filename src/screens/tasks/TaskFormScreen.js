@@ -1,0 +1,120 @@
+import {useTranslation} from 'react-i18next';
+
+import {
+  Columns,
+  DateField,
+  DecimalField,
+  FormLayout,
+  hasUsableData,
+  ListSkeleton,
+  QueryFallback,
+  ScreenLayout,
+  SelectField,
+  TextField,
+  useEnums,
+} from '../../components';
+import {useEditForm} from '../../components/form/useEditForm';
+import {
+  schemaLimits,
+  useCreateTaskMutation,
+  useGetProjectQuery,
+  useGetTaskQuery,
+  useUpdateTaskMutation,
+} from '../../services/api';
+import {MemberField} from '../people/MemberField';
+import {ProjectField} from '../projects/ProjectField';
+
+function toFormValues(task, projectId) {
+  return {
+    projectId: task?.projectId ?? projectId ?? null,
+    title: task?.title ?? '',
+    description: task?.description ?? '',
+    assigneeId: task?.assigneeId ?? null,
+    dueDate: task?.dueDate ?? null,
+    priority: task?.priority ?? 'medium',
+    estimateHours: task?.estimateHours ?? null,
+  };
+}
+
+function TaskForm({task, projectId, navigation}) {
+  const {t} = useTranslation('tasks');
+  const {getEnumOptions} = useEnums();
+  const {data: project} = useGetProjectQuery(
+    {id: projectId},
+    {skip: !projectId},
+  );
+  const [createTask] = useCreateTaskMutation();
+  const [updateTask] = useUpdateTaskMutation();
+  const form = useEditForm({
+    record: task,
+    toValues: record => toFormValues(record, projectId),
+    limits: schemaLimits.TaskInput,
+    onSubmit: body =>
+      (task ? updateTask({id: task.id, body}) : createTask({body})).unwrap(),
+    successMessage: task ? t('form.saved') : t('form.created'),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <FormLayout
+      form={form}
+      title={task ? t('edit') : t('new')}
+      submitLabel={task ? t('common:actions.save') : t('form.create')}>
+      <TextField name="title" label={t('fields.title')} />
+      {task ? null : (
+        <ProjectField
+          name="projectId"
+          label={t('projects:project')}
+          initialName={project?.name}
+        />
+      )}
+      <MemberField
+        name="assigneeId"
+        label={t('fields.assignee')}
+        placeholder={t('common:words.unassigned')}
+        initialName={task?.assigneeName}
+        optional
+      />
+      <DateField name="dueDate" label={t('fields.dueDate')} optional />
+      <Columns>
+        <SelectField
+          name="priority"
+          label={t('fields.priority')}
+          options={getEnumOptions('priority')}
+        />
+        <DecimalField
+          name="estimateHours"
+          label={t('fields.estimate')}
+          unit={t('form.hoursUnit')}
+          asNumber
+        />
+      </Columns>
+      <TextField
+        name="description"
+        label={t('fields.description')}
+        multiline
+        optional
+      />
+    </FormLayout>
+  );
+}
+
+export function TaskFormScreen({route, navigation}) {
+  const {t} = useTranslation('tasks');
+  const {taskId, projectId} = route.params ?? {};
+  const query = useGetTaskQuery({id: taskId}, {skip: !taskId});
+
+  if (taskId && !hasUsableData(query)) {
+    return (
+      <ScreenLayout title={t('edit')}>
+        <QueryFallback
+          query={query}
+          skeleton={<ListSkeleton variant="detail" />}
+        />
+      </ScreenLayout>
+    );
+  }
+  return (
+    <TaskForm task={query.data} projectId={projectId} navigation={navigation} />
+  );
+}

@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+
+import {PagedList, ScreenLayout, useFormatters} from '../../components';
+import {useSearchToggle} from '../../components/useSearchToggle';
+import {usePagedQuery, useSession} from '../../store';
+import {TaskRow} from './TaskRow';
+import {getDueGroup} from './taskRules';
+
+/** One person's open tasks by due date. Without `assigneeId`, they are the member's own. */
+export function TaskListScreen({route, navigation}) {
+  const {t} = useTranslation('tasks');
+  const {today} = useFormatters();
+  const {member, isManagerOrAbove} = useSession();
+  const {
+    assigneeId = member.id,
+    projectId,
+    dueFrom,
+    dueTo,
+    title,
+  } = route.params ?? {};
+  const searchToggle = useSearchToggle(t('searchPlaceholder'));
+  const {search} = searchToggle;
+  const query = usePagedQuery('listTasks', {
+    assigneeId,
+    projectId,
+    dueFrom,
+    dueTo,
+    search,
+    open: true,
+    limit: 200,
+  });
+  const defaultTitle = assigneeId === member.id ? t('myTasks') : t('openTasks');
+  const createAction = isManagerOrAbove && {
+    icon: 'plus',
+    label: t('new'),
+    onlineOnly: true,
+    onPress: () => navigation.navigate('TaskForm', {projectId}),
+  };
+
+  return (
+    <ScreenLayout
+      title={title ?? defaultTitle}
+      scroll={false}
+      query={query}
+      actions={[searchToggle.action, createAction]}>
+      <PagedList
+        query={query}
+        header={searchToggle.field}
+        getSection={task => t(`groups.${getDueGroup(task, today)}`)}
+        renderItem={task => <TaskRow task={task} showProject />}
+        isFiltered={Boolean(search)}
+        onClearFilters={searchToggle.clear}
+        empty={{
+          icon: 'check-square',
+          title: t('empty.openTitle'),
+          message:
+            dueFrom || dueTo
+              ? t('empty.periodMessage')
+              : t('empty.openMessage'),
+          action: createAction,
+        }}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,40 @@
+import {
+  Row,
+  SegmentedControl,
+  showErrorToast,
+  StatusLabel,
+  useEnums,
+  useOfflineReason,
+} from '../../components';
+import {isFrozenTask} from './taskRules';
+import {useStatusChange} from './useStatusChange';
+
+/** The four statuses, one tap each, or only the current one for a member who may not change it. */
+export function TaskStatusControl({task}) {
+  const {getEnumOptions} = useEnums();
+  const offlineReason = useOfflineReason(true);
+  const {status, changeStatus} = useStatusChange(task);
+
+  function selectStatus(nextStatus) {
+    if (offlineReason) {
+      showErrorToast(offlineReason);
+    } else if (nextStatus !== status) {
+      changeStatus(nextStatus);
+    }
+  }
+
+  if (!task.canChangeStatus || isFrozenTask(task)) {
+    return (
+      <Row>
+        <StatusLabel kind="taskStatus" value={status} />
+      </Row>
+    );
+  }
+  return (
+    <SegmentedControl
+      segments={getEnumOptions('taskStatus')}
+      value={status}
+      onChange={selectStatus}
+    />
+  );
+}
