@@ -29,7 +29,12 @@ const NATIVE_ONLY_PACKAGES = [
   'react-native-share',
 ];
 
-const TEST_FILES = ['**/*.test.js', 'src/testing/**', 'jest.setup.js'];
+const TEST_FILES = [
+  '**/*.test.js',
+  'src/testing/**',
+  'jest.setup.js',
+  'dev/clearTimersAfterTests.js',
+];
 const COLOR_PATTERN = '/^(#[0-9a-f]{3,8}$|rgba?\\(|hsla?\\()/i';
 
 function listPaths(directories) {

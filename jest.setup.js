@@ -1,8 +1,10 @@
 import {configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 
+import {clearTimersAfterTests} from './dev/clearTimersAfterTests';
 import {onMissingKey} from './dev/onMissingKey';
 
+clearTimersAfterTests();
 setUpTests();
 
 onMissingKey(message => {
