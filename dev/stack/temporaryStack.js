@@ -53,6 +53,7 @@ async function startProcesses(cleanups) {
   const serverUrl = `http://${serverAddress}`;
   const settings = {
     DATABASE_URL: database.url,
+    DATABASE_POOL_SIZE: '6',
     JWT_SECRET: randomBytes(32).toString('hex'),
     HTTP_ADDR: serverAddress,
     STORAGE_DIR: path.join(runDirectory, 'storage'),

@@ -21,7 +21,7 @@ const ENUM_SCHEMAS_BY_PREFIX = {
 
 const ERROR_KEY_PATTERN = /:errors\.([a-z_]+)$/;
 const SERVER_CODE_PATTERN =
-  /(?:\b[cC]ode[A-Z]\w*\s+= |apperror\.(?:Conflict|Refused)\()"([a-z_]+)"/g;
+  /(?:\b[cC]ode[A-Z]\w*\s+= |apperror\.(?:Conflict\(|Refused\(|New\([\w.]+, ))"([a-z_]+)"/g;
 
 function findEnumProblems(keys, schemas) {
   return Object.entries(ENUM_SCHEMAS_BY_PREFIX).flatMap(

@@ -1,35 +1,54 @@
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {useEffect, useState} from 'react';
+import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {Logo, ScreenLayout, Text} from '../../components';
 import {spacing} from '../../theme';
 
 const TALL_SCREEN_HEIGHT = 740;
 
-/** The frame of the first screen of a stack outside the tabs: logo and heading, and no header bar. */
+function useIsKeyboardOpen() {
+  const [isOpen, setIsOpen] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setIsOpen(true)),
+      Keyboard.addListener('keyboardDidHide', () => setIsOpen(false)),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+  return isOpen;
+}
+
+/**
+ * The frame of the first screen of a stack outside the tabs: logo and heading, and no header bar.
+ * The heading yields its space to the keyboard, so that the main button stays above it.
+ */
 export function EntryLayout({title, subtitle, children}) {
-  const {height} = useWindowDimensions();
+  const isTall = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
+  const isKeyboardOpen = useIsKeyboardOpen();
+
   return (
     <ScreenLayout variant="plain">
-      <View
-        style={[
-          styles.heading,
-          height >= TALL_SCREEN_HEIGHT && styles.lowered,
-        ]}>
-        <View style={styles.logo}>
-          <Logo size={52} />
+      {!isKeyboardOpen && (
+        <View style={[styles.heading, isTall && styles.tallHeading]}>
+          <View style={styles.logo}>
+            <Logo size={isTall ? 52 : 40} />
+          </View>
+          <Text variant={isTall ? 'display' : 'pageTitle'} role="heading">
+            {title}
+          </Text>
+          <Text color="textSecondary">{subtitle}</Text>
         </View>
-        <Text variant="display" role="heading">
-          {title}
-        </Text>
-        <Text color="textSecondary">{subtitle}</Text>
-      </View>
+      )}
       {children}
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {gap: spacing.xs, paddingBottom: spacing.sm},
-  lowered: {paddingTop: spacing.xxl + spacing.lg},
+  heading: {gap: spacing.xs},
+  tallHeading: {
+    paddingTop: spacing.xxl + spacing.lg,
+    paddingBottom: spacing.sm,
+  },
   logo: {paddingBottom: spacing.md},
 });

@@ -11,7 +11,6 @@ export function JoinOrganizationScreen({route}) {
   const form = useSubmitForm({
     defaultValues: {code: route.params?.code ?? ''},
     limits: schemaLimits.InviteCodeInput,
-    errorFields: {invalid_invite_code: 'code'},
     onSubmit: async body => {
       await acceptInvite({body}).unwrap();
       await refreshSession();

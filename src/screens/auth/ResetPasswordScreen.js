@@ -32,7 +32,6 @@ export function ResetPasswordScreen({route}) {
   const form = useSubmitForm({
     defaultValues: {code: '', password: ''},
     limits: schemaLimits.PasswordResetInput,
-    errorFields: {invalid_reset_code: 'code'},
     successMessage: t('resetPassword.saved'),
     onSubmit: async values => {
       const {token} = await resetPassword({body: {...values, email}}).unwrap();

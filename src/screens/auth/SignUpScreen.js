@@ -17,7 +17,6 @@ export function SignUpScreen() {
   const form = useSubmitForm({
     defaultValues: {displayName: '', email: '', password: ''},
     limits: schemaLimits.SignUpInput,
-    errorFields: {email_taken: 'email'},
     onSubmit: async values => {
       const body = {...values, language: i18n.language};
       const {token} = await signUp({body}).unwrap();

@@ -35,7 +35,9 @@ export function OrganizationOptionsBoundary({title, children}) {
     );
   }
   return children({
-    timeZones: timeZonesQuery.data.items.map(toTimeZoneOption),
+    timeZones: timeZonesQuery.data.items
+      .map(toTimeZoneOption)
+      .sort((first, second) => (first.label < second.label ? -1 : 1)),
     currencies: currenciesQuery.data.items.map(({code}) => ({
       value: code,
       label: code,

@@ -40,13 +40,13 @@ export function ProfileSection({onChangePassword}) {
           title={t('profile.name')}
           subtitle={displayName}
           onPress={nameSheet.open}
-          onlineOnly
         />
         <ListItem icon="mail" title={t('auth:fields.email')} subtitle={email} />
         <ListItem
           icon="globe"
           title={t('profile.language')}
-          subtitle={LANGUAGE_NAMES[language]}
+          value={LANGUAGE_NAMES[language]}
+          chevron
           onPress={languageSheet.open}
           onlineOnly
         />

@@ -1,0 +1,116 @@
+const {createAccount} = require('../dev/accounts');
+const {
+  createEmail,
+  expect,
+  expectAccessible,
+  getTab,
+  getVisibleText,
+  openTab,
+  restartApp,
+  signIn,
+  test,
+  waitForMail,
+} = require('./support');
+
+function pressButton(page, name) {
+  return page.getByRole('button', {name}).click();
+}
+
+function fillField(page, name, text) {
+  return page.getByRole('textbox', {name}).fill(text);
+}
+
+test('a member signs in and stays signed in after a restart', async ({
+  organization,
+  openApp,
+}) => {
+  const page = await openApp();
+  await expectAccessible(page);
+
+  await signIn(page, organization.owner);
+  await expect(getTab(page, 'More')).toBeVisible();
+  await restartApp(page);
+
+  await openTab(page, 'More');
+  await expect(getVisibleText(page, 'Owner · Okafor Studio')).toBeVisible();
+});
+
+test('a new account creates an organization and becomes its owner', async ({
+  openApp,
+}) => {
+  const page = await openApp(null, {
+    locale: 'en-US',
+    timezoneId: 'America/Chicago',
+  });
+
+  await pressButton(page, 'Create an account');
+  await fillField(page, 'Full name', 'Ana Silva');
+  await fillField(page, 'Email', createEmail('ana'));
+  await fillField(page, 'Password', 'a long password');
+  await pressButton(page, 'Create account');
+  await pressButton(page, 'Create organization');
+  await fillField(page, 'Organization name', 'Silva & Co');
+  await expectAccessible(page);
+  await pressButton(page, 'Create organization');
+
+  await openTab(page, 'More');
+  await expect(getVisibleText(page, 'Owner · Silva & Co')).toBeVisible();
+  await pressButton(page, 'Settings');
+  await expect(
+    getVisibleText(page, 'Silva & Co · Chicago · USD'),
+  ).toBeVisible();
+});
+
+test('an invite link that arrives before sign-in fills in the code', async ({
+  organization,
+  openApp,
+  serverUrl,
+}) => {
+  const profile = {email: createEmail('ana'), displayName: 'Ana Silva'};
+  const {inviteCode} = await organization.owner.api.post('/invites', profile);
+  const account = await createAccount(serverUrl, profile);
+  const page = await openApp(null, {path: `join/${inviteCode}`});
+
+  await signIn(page, account);
+  await page.getByRole('button', {name: 'Join', exact: true}).click();
+
+  await openTab(page, 'More');
+  await expect(getVisibleText(page, 'Employee · Okafor Studio')).toBeVisible();
+});
+
+test('a revoked session returns to sign-in with an explanation', async ({
+  organization,
+  openApp,
+}) => {
+  const page = await openApp(organization.owner);
+
+  await organization.owner.api.post('/auth/sign-out');
+  await restartApp(page);
+
+  await expect(getVisibleText(page, 'You were signed out')).toBeVisible();
+});
+
+test('a forgotten password is replaced with the emailed code', async ({
+  organization,
+  openApp,
+}) => {
+  const {email} = organization.owner;
+  const page = await openApp();
+
+  await pressButton(page, 'Forgot password?');
+  await fillField(page, 'Email', email);
+  await pressButton(page, 'Send code');
+  const mail = await waitForMail(email, /password/i);
+  await fillField(
+    page,
+    'Code from the email',
+    mail.text.match(/\b[A-Z0-9]{8}\b/)[0],
+  );
+  await fillField(page, 'New password', 'another password');
+  await pressButton(page, 'Save and sign in');
+  await expect(getTab(page, 'More')).toBeVisible();
+
+  const otherPhone = await openApp();
+  await signIn(otherPhone, {email, password: 'another password'});
+  await expect(getTab(otherPhone, 'More')).toBeVisible();
+});

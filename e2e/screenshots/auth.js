@@ -1,0 +1,82 @@
+function pressButton(page, name) {
+  return page.getByRole('button', {name}).last().click();
+}
+
+function fillField(page, name, text) {
+  return page.getByRole('textbox', {name}).fill(text);
+}
+
+async function submitSignIn({page, t}) {
+  await fillField(page, t('auth:fields.email'), 'nobody@example.com');
+  await fillField(page, t('auth:fields.password'), 'not-the-password');
+  await pressButton(page, t('auth:signIn.submit'));
+}
+
+const openSignUp = ({page, t}) => pressButton(page, t('auth:signUp.title'));
+const openForgotPassword = ({page, t}) =>
+  pressButton(page, t('auth:signIn.forgotPassword'));
+const openCreateOrganization = ({page, t}) =>
+  pressButton(page, t('auth:createOrganization.title'));
+
+const signedOutShots = [
+  {name: 'sign-in'},
+  {name: 'sign-in-refused', steps: submitSignIn},
+  {name: 'sign-in-offline', state: 'offline', steps: submitSignIn},
+  {name: 'sign-up', steps: openSignUp},
+  {
+    name: 'sign-up-invalid',
+    steps: async ({page, t}) => {
+      await openSignUp({page, t});
+      await fillField(page, t('auth:fields.password'), 'short');
+      await pressButton(page, t('auth:signUp.submit'));
+    },
+  },
+  {name: 'forgot-password', steps: openForgotPassword},
+  {
+    name: 'reset-password',
+    steps: async ({page, t}) => {
+      await openForgotPassword({page, t});
+      await fillField(page, t('auth:fields.email'), 'maya@example.com');
+      await pressButton(page, t('auth:forgotPassword.submit'));
+    },
+  },
+  {
+    name: 'server',
+    steps: ({page, t}) => pressButton(page, t('auth:server.change')),
+  },
+];
+
+const withoutOrganizationShots = [
+  {name: 'welcome'},
+  {name: 'create-organization', steps: openCreateOrganization},
+  {
+    name: 'create-organization-loading',
+    state: 'loading',
+    steps: openCreateOrganization,
+  },
+  {
+    name: 'create-organization-error',
+    state: 'error',
+    steps: openCreateOrganization,
+  },
+  {
+    name: 'time-zones',
+    steps: async ({page, t}) => {
+      await openCreateOrganization({page, t});
+      await pressButton(page, t('settings:organization.timeZone'));
+    },
+  },
+  {
+    name: 'join-refused',
+    path: 'join/ABCD2345',
+    steps: ({page, t}) => pressButton(page, t('auth:join.submit')),
+  },
+];
+
+module.exports = [
+  ...signedOutShots.map(shot => ({...shot, role: 'signedOut'})),
+  ...withoutOrganizationShots.map(shot => ({
+    ...shot,
+    role: 'withoutOrganization',
+  })),
+];

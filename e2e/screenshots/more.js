@@ -1,0 +1,5 @@
+module.exports = ['owner', 'hr', 'manager', 'employee'].map(role => ({
+  name: role,
+  role,
+  path: 'more',
+}));

@@ -1,0 +1,128 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+
+import {App} from './App';
+import {i18n} from './i18n';
+import {buildProblem, flushUpdates, startTestRuntime} from './testing';
+
+// The real provider renders nothing until a native view reports the insets.
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+afterEach(() => act(() => i18n.changeLanguage('en')));
+
+/** Starts the app on a phone that an earlier run left in the state that `options` describes. */
+async function launchApp({initialUrl = null, ...options} = {}) {
+  const {runtime, services, fakes, server} = await startTestRuntime(options);
+  await runtime.stop();
+  fakes.linking.setInitialUrl(initialUrl);
+  render(<App services={services} />);
+  await flushUpdates();
+  return {fakes, server, services};
+}
+
+function findHeading(name) {
+  return screen.findByRole('heading', {name});
+}
+
+describe('App', () => {
+  it('starts at sign-in without a session', async () => {
+    await launchApp({session: null});
+
+    expect(await findHeading('Sign in to Crewline')).toBeOnTheScreen();
+  });
+
+  it('offers to join or create an organization to an account without one', async () => {
+    await launchApp({session: {member: null}});
+
+    expect(await screen.findByText('Join by invite code')).toBeOnTheScreen();
+  });
+
+  it("uses the phone's first supported language while signed out", async () => {
+    await launchApp({session: null, device: {languages: ['fr-FR', 'de-AT']}});
+
+    expect(await findHeading('Bei Crewline anmelden')).toBeOnTheScreen();
+  });
+
+  it("prefers the account's language to the phone's", async () => {
+    await launchApp({
+      session: {user: {language: 'es'}},
+      device: {languages: ['de-DE']},
+    });
+
+    expect(await screen.findByTestId('tab-More')).toHaveTextContent(/Más/);
+  });
+
+  it('opens the link that started it', async () => {
+    await launchApp({initialUrl: 'crewline://settings'});
+
+    expect(await findHeading('Settings')).toBeOnTheScreen();
+  });
+
+  it('opens a link that arrives while it runs', async () => {
+    const {fakes} = await launchApp();
+
+    await act(async () => fakes.linking.open('crewline://settings/password'));
+
+    expect(await findHeading('Change password')).toBeOnTheScreen();
+  });
+
+  it('keeps a link until the user has signed in', async () => {
+    await launchApp({
+      session: null,
+      initialUrl: 'crewline://settings',
+      handlers: {signIn: {token: 'new-token'}},
+    });
+
+    fireEvent.changeText(
+      await screen.findByLabelText('Email'),
+      'ana@example.com',
+    );
+    fireEvent.changeText(screen.getByLabelText('Password'), 'a long password');
+    fireEvent.press(screen.getByRole('button', {name: 'Sign in'}));
+
+    expect(await findHeading('Settings')).toBeOnTheScreen();
+  });
+
+  it('returns to sign-in when a request gets a 401', async () => {
+    await launchApp({
+      initialUrl: 'crewline://settings/notifications',
+      handlers: {getNotificationSettings: buildProblem(401, 'unauthenticated')},
+    });
+
+    expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen();
+  });
+
+  it('signs out from Settings without a connection', async () => {
+    const {server} = await launchApp({initialUrl: 'crewline://settings'});
+    server.setReachable(false);
+
+    fireEvent.press(await screen.findByText('Sign out'));
+    await screen.findByText('Sign out of Crewline?');
+    fireEvent.press(screen.getAllByText('Sign out').at(-1));
+
+    expect(await findHeading('Sign in to Crewline')).toBeOnTheScreen();
+  });
+
+  it('marks a tapped alert as read', async () => {
+    const {fakes, server, services} = await launchApp();
+    const data = {
+      notificationId: 'n1',
+      subjectType: 'organization',
+      subjectId: 'o1',
+    };
+    await services.alerts.show({
+      id: 'n1',
+      title: 'Welcome',
+      data,
+      channelName: 'Updates',
+    });
+
+    await act(async () => fakes.notifee.press('n1'));
+
+    expect(server.getRequests('markNotificationRead')[0].params).toEqual({
+      id: 'n1',
+    });
+  });
+});

@@ -1,0 +1,91 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {buildProblem, flushUpdates, renderScreen, TIMEOUT} from '../../testing';
+import {SignInScreen} from './SignInScreen';
+
+function renderSignIn(options) {
+  return renderScreen(SignInScreen, {session: null, ...options});
+}
+
+async function submitSignIn() {
+  fireEvent.changeText(screen.getByLabelText('Email'), 'ana@example.com');
+  fireEvent.changeText(screen.getByLabelText('Password'), 'a long password');
+  await pressSignIn();
+}
+
+async function pressSignIn() {
+  fireEvent.press(screen.getByRole('button', {name: 'Sign in'}));
+  await flushUpdates();
+}
+
+describe('SignInScreen', () => {
+  it('stores the token in the keychain', async () => {
+    const {services} = await renderSignIn({
+      handlers: {signIn: {token: 'new-token'}},
+    });
+
+    await submitSignIn();
+
+    expect(await services.keychain.readToken()).toBe('new-token');
+  });
+
+  it('sends nothing while a field is empty', async () => {
+    const {server} = await renderSignIn();
+
+    await pressSignIn();
+
+    expect(server.getRequests('signIn')).toEqual([]);
+  });
+
+  it.each([
+    [401, 'invalid_credentials', /email and password don't match/],
+    [403, 'member_deactivated', /has been deactivated/],
+    [429, 'rate_limited', /Too many attempts/],
+  ])('explains a %i %s', async (status, code, expected) => {
+    await renderSignIn({handlers: {signIn: buildProblem(status, code)}});
+
+    await submitSignIn();
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  it('asks to try again after the 15 second timeout', async () => {
+    const {server} = await renderSignIn({handlers: {signIn: TIMEOUT}});
+
+    await submitSignIn();
+
+    expect(server.getRequests('signIn')[0].timeout).toBe(15_000);
+    expect(screen.getByText(/taking too long.*Try again/)).toBeOnTheScreen();
+  });
+
+  it('retries with the typed values after a timeout', async () => {
+    const {server} = await renderSignIn({handlers: {signIn: TIMEOUT}});
+    await submitSignIn();
+
+    await pressSignIn();
+
+    const expected = {email: 'ana@example.com', password: 'a long password'};
+    expect(server.getRequests('signIn')[1].body).toEqual(expected);
+  });
+
+  it('carries the typed email to the password reset', async () => {
+    const {navigation} = await renderSignIn();
+
+    fireEvent.changeText(screen.getByLabelText('Email'), 'ana@example.com');
+    fireEvent.press(screen.getByText('Forgot password?'));
+    await flushUpdates();
+
+    const expected = {
+      name: 'ForgotPassword',
+      params: {email: 'ana@example.com'},
+    };
+    expect(navigation.getCurrentRoute()).toMatchObject(expected);
+  });
+
+  it('asks for a server when the build names none', async () => {
+    await renderSignIn({device: {serverUrl: ''}});
+
+    expect(screen.getByText('Enter server address')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Password')).toBeNull();
+  });
+});

@@ -1,0 +1,54 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {
+  buildProblem,
+  flushUpdates,
+  renderScreen,
+  startTestRuntime,
+} from '../../testing';
+import {NotificationSettingsScreen} from './NotificationSettingsScreen';
+
+function renderSettings({result = {}, ...options} = {}) {
+  return renderScreen(NotificationSettingsScreen, {
+    handlers: {
+      getNotificationSettings: {mutedCategories: ['people']},
+      updateNotificationSettings: result,
+    },
+    ...options,
+  });
+}
+
+async function switchOff(label) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', false);
+  await flushUpdates();
+}
+
+describe('NotificationSettingsScreen', () => {
+  it('adds each switched-off category to those already muted', async () => {
+    const {server} = await renderSettings();
+
+    await switchOff('Tasks');
+    await switchOff('Time');
+
+    const actual = server.getRequests('updateNotificationSettings').at(-1).body;
+    expect(actual).toEqual({mutedCategories: ['people', 'tasks', 'time']});
+  });
+
+  it('moves the switch back when saving fails', async () => {
+    await renderSettings({result: buildProblem(500, 'internal_error')});
+
+    await switchOff('Tasks');
+
+    expect(screen.getByLabelText('Tasks')).toBeChecked();
+  });
+
+  it('leads to the system settings when alerts are denied', async () => {
+    const app = await startTestRuntime();
+    app.fakes.notifee.setPermission('denied');
+    await app.services.alerts.requestPermission();
+
+    await renderSettings({app});
+
+    expect(await screen.findByText('Open phone settings')).toBeOnTheScreen();
+  });
+});
