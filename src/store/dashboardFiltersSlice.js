@@ -13,8 +13,13 @@ export const dashboardFiltersSlice = createSlice({
     filtersChanged(state, {payload: {memberKey, filters}}) {
       state.byMemberKey[memberKey] = filters;
     },
+    filtersErased(state, {payload: memberKey}) {
+      delete state.byMemberKey[memberKey];
+    },
   },
 });
+
+export const {filtersChanged, filtersErased} = dashboardFiltersSlice.actions;
 
 export function useDashboardFilters() {
   const dispatch = useDispatch();
@@ -24,12 +29,7 @@ export function useDashboardFilters() {
   );
   const actions = useMemo(() => {
     const setFilters = value =>
-      dispatch(
-        dashboardFiltersSlice.actions.filtersChanged({
-          memberKey,
-          filters: value,
-        }),
-      );
+      dispatch(filtersChanged({memberKey, filters: value}));
     return {setFilters, clearFilters: () => setFilters(NO_FILTERS)};
   }, [dispatch, memberKey]);
   return {filters, ...actions};

@@ -13,7 +13,11 @@ import {
 } from './observeState';
 import {createQueue} from './queue/createQueue';
 import {createSession} from './session/createSession';
-import {selectIsSignedIn, selectMemberKey} from './session/sessionSlice';
+import {selectMemberKey} from './session/sessionSlice';
+
+function selectIdentity(state) {
+  return selectMemberKey(state) ?? state.session.me?.user.id;
+}
 
 /**
  * Builds the store and the objects around it, restores the stored state and
@@ -31,8 +35,8 @@ export async function startRuntime(services) {
   });
   const {store, persistence} = createStore({client, storage: services.storage});
   const context = {store, persistence, client, services, getServerAddress};
-  const session = createSession(context);
   const queue = createQueue(context);
+  const session = createSession({...context, queue});
 
   await persistence.restoreState(store);
   await session.restoreSession();
@@ -42,7 +46,10 @@ export async function startRuntime(services) {
     startClock(context),
     startConnectivity(context),
     observeAppState('background', persistence.flush),
-    runWhileSelected(store, selectIsSignedIn, () => startPrefetch(context)),
+    // One scope, so that the prefetch subscribes again after a lost membership has reset the cache.
+    runWhileSelected(store, selectIdentity, () =>
+      combineCleanups([startPrefetch(context), session.watchMembership()]),
+    ),
     runWhileSelected(store, selectMemberKey, () =>
       combineCleanups([
         startLiveUpdates(context),

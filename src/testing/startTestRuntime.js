@@ -24,6 +24,7 @@ afterEach(async () => {
     await runtime.stop();
     // Clears RTK Query's eviction timers, which would keep Jest running.
     runtime.store.dispatch(api.util.resetApiState());
+    await runtime.persistence.flush();
   }
 });
 

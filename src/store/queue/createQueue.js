@@ -139,6 +139,8 @@ export function createQueue(context) {
         ),
       ),
 
+    eraseItems: memberKey => updateItems(memberKey, () => []),
+
     async loadItems() {
       const memberKey = getMemberKey();
       if (memberKey !== null) {

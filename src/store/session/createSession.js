@@ -1,7 +1,9 @@
 import {api, createApiError} from '../../services/api';
+import {filtersErased} from '../dashboardFiltersSlice';
 import {storageFailed} from '../storageSlice';
 import {
   selectIsSignedIn,
+  selectMemberKey,
   serverAddressChanged,
   sessionEnded,
   sessionLoaded,
@@ -14,9 +16,12 @@ export function createSession({
   client,
   services,
   getServerAddress,
+  queue,
 }) {
   const {alerts, files, keychain} = services;
   const isSignedIn = () => selectIsSignedIn(store.getState());
+  const getMemberKey = () => selectMemberKey(store.getState());
+  const reportStorageFailure = () => store.dispatch(storageFailed());
 
   async function fetchMe() {
     const {data, error} = await client.callOperation('getMe');
@@ -41,20 +46,30 @@ export function createSession({
     }
   }
 
-  async function endSession({hasExpired = false} = {}) {
+  function clearCache() {
+    store.dispatch(api.util.resetApiState());
+    return Promise.all([
+      persistence.flush(),
+      files.clearCache(),
+      alerts.clearAll(),
+    ]);
+  }
+
+  function eraseMemberData(memberKey) {
+    store.dispatch(filtersErased(memberKey));
+    return queue.eraseItems(memberKey);
+  }
+
+  /** `isAccountDeleted` also erases the unsent items and filters, which no later session could use. */
+  async function endSession({hasExpired = false, isAccountDeleted} = {}) {
+    const memberKey = getMemberKey();
     client.setToken(null);
     store.dispatch(sessionEnded({hasExpired}));
-    store.dispatch(api.util.resetApiState());
-    try {
-      await Promise.all([
-        keychain.clearToken(),
-        persistence.flush(),
-        files.clearCache(),
-        alerts.clearAll(),
-      ]);
-    } catch {
-      store.dispatch(storageFailed());
-    }
+    await Promise.all([
+      isAccountDeleted && memberKey && eraseMemberData(memberKey),
+      clearCache(),
+      keychain.clearToken(),
+    ]).catch(reportStorageFailure);
   }
 
   return {
@@ -68,6 +83,18 @@ export function createSession({
       } else if (token !== null || isSignedIn()) {
         await endSession();
       }
+    },
+
+    /** Returns a cleanup that erases the member's data if the account has outlived its organization. */
+    watchMembership() {
+      const memberKey = getMemberKey();
+      return () => {
+        if (memberKey && isSignedIn() && getMemberKey() !== memberKey) {
+          Promise.all([clearCache(), eraseMemberData(memberKey)]).catch(
+            reportStorageFailure,
+          );
+        }
+      };
     },
 
     async startSession(token) {

@@ -1,6 +1,7 @@
 import {api} from '../../services/api';
 import {buildProblem, NO_ANSWER, PENDING} from '../../testing/fakeServer';
 import {advanceTime} from '../../testing/fakeTime';
+import {buildClaimRequest} from '../../testing/queueRequests';
 import {startTestRuntime, TEST_TOKEN} from '../../testing/startTestRuntime';
 import {selectSession} from './sessionSlice';
 
@@ -127,6 +128,47 @@ describe('a 401', () => {
 
     expect(getSession(app).status).toBe('active');
   });
+});
+
+describe('a deleted organization', () => {
+  async function startAndLoseOrganization() {
+    const app = await startTestRuntime({
+      handlers: {getTimer: {note: 'Private note'}},
+    });
+    await advanceTime();
+    app.server.setHandlers({
+      getMe: {...app.me, member: null, organization: null},
+    });
+    await app.runtime.session.refreshSession();
+    return app;
+  }
+
+  it('leaves nothing in the cache', async () => {
+    const app = await startAndLoseOrganization();
+
+    expect(await readStorageText(app)).not.toContain('Private note');
+  });
+
+  it('leaves the session subscribed to getMe', async () => {
+    const app = await startAndLoseOrganization();
+    await advanceTime();
+    app.server.setHandlers({getMe: app.me});
+
+    app.store.dispatch(api.util.invalidateTags(['Me']));
+    await advanceTime();
+
+    expect(getSession(app).status).toBe('active');
+  });
+});
+
+it("erases a deleted account's unsent items", async () => {
+  const app = await startTestRuntime();
+  app.setOffline();
+  await app.runtime.queue.submit(buildClaimRequest({description: 'Dinner'}));
+
+  await app.runtime.session.endSession({isAccountDeleted: true});
+
+  expect(await readStorageText(app)).not.toContain('Dinner');
 });
 
 describe('signing out', () => {
