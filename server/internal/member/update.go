@@ -124,7 +124,7 @@ func checkDelegate(tx *gorm.DB, actor auth.Actor, delegateID *uuid.UUID) error {
 	return err
 }
 
-// applyHierarchyChange audits a new role or manager, and brings approvals and sockets in line with it.
+// applyHierarchyChange audits a new role or manager, and brings invitation, sockets and approvals in line with it.
 func applyHierarchyChange(tx *gorm.DB, actor auth.Actor, stored, edited model.Member) error {
 	entries := ListAuditEntries(stored, edited)
 	if len(entries) == 0 {
@@ -132,6 +132,12 @@ func applyHierarchyChange(tx *gorm.DB, actor auth.Actor, stored, edited model.Me
 	}
 	if err := audit.Record(tx, actor, entries...); err != nil {
 		return err
+	}
+	// HR has seen the code of a lower role, and must not be able to join as an owner with it.
+	if edited.Role == model.RoleOwner && stored.Role != model.RoleOwner && stored.InviteCode != nil {
+		if err := SendInvites(tx, actor, edited); err != nil {
+			return err
+		}
 	}
 	if edited.Role != stored.Role {
 		if err := reauthenticateMember(tx, stored); err != nil {
