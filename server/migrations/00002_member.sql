@@ -11,7 +11,7 @@ CREATE TABLE members (
     email text NOT NULL,
     role text NOT NULL CHECK (role IN ('employee', 'manager', 'hr', 'owner')),
     status text NOT NULL CHECK (status IN ('invited', 'active', 'deactivated')),
-    manager_id uuid REFERENCES members ON DELETE SET NULL CHECK (manager_id <> id),
+    manager_id uuid REFERENCES members ON DELETE SET NULL DEFERRABLE CHECK (manager_id <> id),
     delegate_id uuid REFERENCES members ON DELETE SET NULL CHECK (delegate_id <> id),
     team text,
     hire_date date NOT NULL,

@@ -11,9 +11,11 @@ import (
 	"crewline/internal/auth"
 	"crewline/internal/database"
 	"crewline/internal/i18n"
+	"crewline/internal/leave"
 	"crewline/internal/model"
 	"crewline/internal/notification"
 	"crewline/internal/project"
+	"crewline/internal/timesheet"
 )
 
 const deactivationPreviewQuery = `SELECT
@@ -121,6 +123,12 @@ func revokeAccess(tx *gorm.DB, member model.Member) error {
 // releaseWork ends or hands over everything that waits for a deactivated member.
 func releaseWork(tx *gorm.DB, actor auth.Actor, memberID uuid.UUID) error {
 	if err := tx.Model(&model.Member{}).Where("delegate_id = ?", memberID).Update("delegate_id", nil).Error; err != nil {
+		return err
+	}
+	if err := leave.CancelAfter(tx, actor, memberID, actor.Today()); err != nil {
+		return err
+	}
+	if err := timesheet.StopRunningTimer(tx, actor, memberID); err != nil {
 		return err
 	}
 	if err := project.UnassignTasks(tx, actor, memberID); err != nil {
