@@ -100,7 +100,7 @@ test('a forgotten password is replaced with the emailed code', async ({
   await pressButton(page, 'Forgot password?');
   await fillField(page, 'Email', email);
   await pressButton(page, 'Send code');
-  const mail = await waitForMail(email, /password/i);
+  const mail = await waitForMail(email, /reset code/);
   await fillField(
     page,
     'Code from the email',
