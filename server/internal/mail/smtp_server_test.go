@@ -1,0 +1,105 @@
+package mail_test
+
+import (
+	"bytes"
+	"io"
+	"net"
+	netmail "net/mail"
+	"slices"
+	"sync"
+	"sync/atomic"
+	"testing"
+
+	"github.com/emersion/go-sasl"
+	"github.com/emersion/go-smtp"
+	"github.com/stretchr/testify/require"
+)
+
+const (
+	unknownMailbox = "nobody@example.com"
+	fullMailbox    = "full@example.com"
+)
+
+// smtpServer is a loopback SMTP server that keeps what it receives.
+type smtpServer struct {
+	address string
+	isDown  atomic.Bool
+
+	mutex    sync.Mutex
+	messages []receivedMessage
+}
+
+type receivedMessage struct {
+	*netmail.Message
+	credentials string
+	recipients  []string
+}
+
+func startSMTPServer(t *testing.T) *smtpServer {
+	t.Helper()
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	backend := &smtpServer{address: listener.Addr().String()}
+	server := smtp.NewServer(backend)
+	server.AllowInsecureAuth = true
+	go func() { _ = server.Serve(listener) }()
+	t.Cleanup(func() { _ = listener.Close() })
+	return backend
+}
+
+func (s *smtpServer) listMessages() []receivedMessage {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return slices.Clone(s.messages)
+}
+
+func (s *smtpServer) NewSession(connection *smtp.Conn) (smtp.Session, error) {
+	if s.isDown.Load() {
+		return nil, connection.Conn().Close()
+	}
+	return &smtpSession{server: s}, nil
+}
+
+type smtpSession struct {
+	server      *smtpServer
+	credentials string
+	recipients  []string
+}
+
+func (s *smtpSession) AuthMechanisms() []string { return []string{sasl.Plain} }
+
+func (s *smtpSession) Auth(string) (sasl.Server, error) {
+	return sasl.NewPlainServer(func(_, username, password string) error {
+		s.credentials = username + " " + password
+		return nil
+	}), nil
+}
+
+func (s *smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
+
+func (s *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	switch recipient {
+	case unknownMailbox:
+		return &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 1, 1}, Message: "no such mailbox"}
+	case fullMailbox:
+		return &smtp.SMTPError{Code: 452, EnhancedCode: smtp.EnhancedCode{4, 2, 2}, Message: "mailbox full"}
+	}
+	s.recipients = append(s.recipients, recipient)
+	return nil
+}
+
+func (s *smtpSession) Data(reader io.Reader) error {
+	content, err := io.ReadAll(reader)
+	if err != nil {
+		return err
+	}
+	message, err := netmail.ReadMessage(bytes.NewReader(content))
+	s.server.mutex.Lock()
+	defer s.server.mutex.Unlock()
+	s.server.messages = append(s.server.messages, receivedMessage{message, s.credentials, s.recipients})
+	return err
+}
+
+func (s *smtpSession) Reset() { s.recipients = nil }
+
+func (s *smtpSession) Logout() error { return nil }
