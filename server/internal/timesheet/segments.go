@@ -101,6 +101,14 @@ func splitTimer(start, end time.Time, location *time.Location) []segment {
 	return segments
 }
 
+// mergeSegments returns consecutive segments as one segment on date.
+func mergeSegments(segments []segment, date civil.Date) segment {
+	merged := segments[0]
+	merged.Date, merged.End = date, segments[len(segments)-1].End
+	merged.Minutes = roundToMinutes(merged.End.Sub(merged.Start))
+	return merged
+}
+
 // capSegments makes a timer's segments pass validateSegments, and marks those that lost time.
 // The first segment is always kept: a week cannot be submitted while its timer runs.
 func capSegments(segments []segment, days map[civil.Date]dayState) []segment {

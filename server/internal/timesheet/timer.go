@@ -105,8 +105,7 @@ func planTimerRows(tx *gorm.DB, timer model.TimeEntry, end time.Time, location *
 	segments := splitTimer(timer.StartAt, end, location)
 	// The stored date is known to be unlocked, and differs if the organization changed its time zone.
 	if segments[0].Date != timer.WorkDate {
-		segments = segments[:1]
-		segments[0].Date, segments[0].NeedsReview = timer.WorkDate, true
+		segments = []segment{mergeSegments(segments, timer.WorkDate)}
 	}
 	days, err := loadSegmentDays(tx, timer, segments)
 	return buildRows(timer, capSegments(segments, days)), err
