@@ -1,0 +1,133 @@
+package approval_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"crewline/internal/apitest"
+	"crewline/internal/civil"
+	"crewline/internal/openapi"
+)
+
+// mixedRequests are one pending request of each type, in the order of submission.
+type mixedRequests struct {
+	projectID, leaveID, expenseID, timesheetID uuid.UUID
+}
+
+func (f *fixture) submitMixedRequests() mixedRequests {
+	project := apitest.Post[openapi.Project](f.Owner, "/projects", apitest.JSON{"name": "Harbor", "startDate": "2027-01-04"})
+	f.Owner.Put("/projects/"+project.ID.String()+"/members/"+f.employee.MemberID.String(), nil).RequireSuccess()
+	requests := mixedRequests{projectID: project.ID, leaveID: f.submitRequest(f.employee), expenseID: uuid.New()}
+	f.employee.Post("/expenses", apitest.JSON{
+		"id": requests.expenseID, "projectId": project.ID, "amount": "14.5", "currency": "EUR", "date": "2027-03-02", "category": "meals",
+	}).RequireSuccess()
+	f.employee.Post("/time-entries", apitest.JSON{
+		"id": uuid.New(), "projectId": project.ID, "start": "2027-03-02T08:00:00Z", "end": "2027-03-02T09:30:00Z",
+	}).RequireSuccess()
+	requests.timesheetID = *apitest.Post[openapi.Timesheet](f.employee, "/timesheets/2027-03-01/submit", nil).ID
+	return requests
+}
+
+func listSubjectIDs(client *apitest.Client, query string) []uuid.UUID {
+	var subjectIDs []uuid.UUID
+	for _, approval := range apitest.Get[openapi.ApprovalList](client, "/approvals?"+query).Items {
+		subjectIDs = append(subjectIDs, approval.SubjectID)
+	}
+	return subjectIDs
+}
+
+func TestInboxSummarizesEachTypeOldestFirst(t *testing.T) {
+	f := newFixture(t)
+	f.submitMixedRequests()
+
+	var actual []openapi.RequestSummary
+	for _, approval := range f.manager.ListInbox() {
+		actual = append(actual, approval.Summary)
+	}
+
+	parseDate := civil.MustParseDate
+	expected := []openapi.RequestSummary{
+		{StartDate: parseDate("2027-04-05"), EndDate: parseDate("2027-04-05"), Title: new(leaveTypeName), Days: new(1.0)},
+		{StartDate: parseDate("2027-03-02"), EndDate: parseDate("2027-03-02"), Title: new("Harbor"), Amount: new("14.50"), Currency: new("EUR")},
+		{StartDate: parseDate("2027-03-01"), EndDate: parseDate("2027-03-07"), Minutes: new(90)},
+	}
+	require.Equal(t, expected, actual)
+}
+
+func TestNotificationDescribesEachType(t *testing.T) {
+	f := newFixture(t)
+	f.submitMixedRequests()
+
+	var actual []string
+	for _, notification := range apitest.Get[openapi.NotificationList](f.manager, "/notifications?limit=3").Items {
+		actual = append(actual, notification.Body)
+	}
+
+	name := f.employee.Name
+	expected := []string{name + " submitted 1.5 h for the week of Mar 1, 2027.", name + " claimed €14.50.", name + " asked for leave: Apr 5, 2027."}
+	require.Equal(t, expected, actual)
+}
+
+func TestFiltersNarrowInbox(t *testing.T) {
+	f := newFixture(t)
+	requests := f.submitMixedRequests()
+	colleague := f.AddReport(f.manager)
+	colleagueLeaveID := f.submitRequest(colleague)
+
+	expectedByQuery := map[string][]uuid.UUID{
+		"subjectType=leave":                          {requests.leaveID, colleagueLeaveID},
+		"requesterId=" + colleague.MemberID.String(): {colleagueLeaveID},
+		"projectId=" + requests.projectID.String():   {requests.expenseID, requests.timesheetID},
+		"projectId=" + uuid.NewString():              nil,
+	}
+	for query, expected := range expectedByQuery {
+		assert.Equal(t, expected, listSubjectIDs(f.manager, query), "query %q", query)
+	}
+}
+
+func TestResubmissionStartsNewRoundAndKeepsHistory(t *testing.T) {
+	f := newFixture(t)
+	expenseID := f.submitMixedRequests().expenseID
+	f.manager.Reject(expenseID, "No receipt")
+
+	actual := apitest.Post[openapi.ExpenseDetail](f.employee, "/expenses/"+expenseID.String()+"/submit", nil).Approvals
+
+	require.Len(t, actual, 2)
+	require.Equal(t, []int{1, 2}, []int{actual[0].Round, actual[1].Round})
+	require.Equal(t, []openapi.StepStatus{openapi.StepStatusRejected, openapi.StepStatusPending}, []openapi.StepStatus{actual[0].Status, actual[1].Status})
+}
+
+func TestCursorContinuesInbox(t *testing.T) {
+	f := newFixture(t)
+	f.submitRequest(f.employee)
+	secondID := f.submitRequest(f.employee)
+
+	cursor := apitest.Get[openapi.ApprovalList](f.manager, "/approvals?limit=1").NextCursor
+
+	require.Equal(t, []uuid.UUID{secondID}, listSubjectIDs(f.manager, "cursor="+*cursor))
+}
+
+func TestCountCoversOnlyOwnPendingSteps(t *testing.T) {
+	f := newFixture(t)
+	f.manager.Approve(f.submitRequest(f.employee))
+	f.submitRequest(f.employee)
+	f.submitRequest(f.manager)
+
+	require.Equal(t, 1, apitest.Get[openapi.ApprovalCount](f.manager, "/approvals/count").Count)
+}
+
+func TestHRListsEveryPendingStepOfOwnOrganization(t *testing.T) {
+	f := newFixture(t)
+	requestID := f.submitRequest(f.employee)
+
+	require.Equal(t, []uuid.UUID{requestID}, listSubjectIDs(f.Owner, "organizationWide=true"))
+	require.Empty(t, listSubjectIDs(f.AddOrganization(apitest.OrganizationOptions{}).Owner, "organizationWide=true"))
+}
+
+func TestManagerMayNotListEveryPendingStep(t *testing.T) {
+	newFixture(t).manager.Get("/approvals?organizationWide=true").RequireStatus(http.StatusForbidden)
+}
