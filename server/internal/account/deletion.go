@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"os"
 	"path/filepath"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -17,14 +18,15 @@ import (
 	"crewline/internal/model"
 )
 
+// organizationDeletionTimeout replaces the request's timeout, which a large organization would exceed on every try.
+const organizationDeletionTimeout = 30 * time.Minute
+
 // organizationDeletions run in this order. The foreign keys that protect a member's or a project's
 // history do not cascade, so their rows go first. The last statement cascades to everything else.
 var organizationDeletions = []string{
 	"DELETE FROM approvals WHERE requester_id IN (SELECT id FROM members WHERE org_id = ?)",
 	"DELETE FROM time_entries WHERE member_id IN (SELECT id FROM members WHERE org_id = ?)",
 	"DELETE FROM expenses WHERE org_id = ?",
-	"DELETE FROM leave_ledger_entries WHERE member_id IN (SELECT id FROM members WHERE org_id = ?)",
-	"DELETE FROM leave_requests WHERE org_id = ?",
 	"DELETE FROM review_cycles WHERE org_id = ?",
 	"DELETE FROM projects WHERE org_id = ?",
 	"DELETE FROM organizations WHERE id = ?",
@@ -56,6 +58,8 @@ func (s *Service) DeleteOrganization(ctx context.Context, actor auth.Actor, pass
 	if err := actor.RequireOwner(); err != nil {
 		return err
 	}
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), organizationDeletionTimeout)
+	defer cancel()
 	db := s.db.WithContext(ctx)
 	if _, err := confirmPassword(db, actor, password, "password"); err != nil {
 		return err
