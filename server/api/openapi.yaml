@@ -2567,6 +2567,8 @@ paths:
     post:
       operationId: importMembers
       summary: Preview or apply a CSV or xlsx file of people (HR)
+      description: The file has at most 10,000 rows and 5 MB. A dry run lists row errors in its result. Without dryRun, a file with
+        errors changes nothing and is a 422 with the code import_has_errors.
       tags: [Members, Leave]
       parameters:
         - {name: dryRun, in: query, schema: {type: boolean}}
@@ -4196,8 +4198,6 @@ components:
           runningTimer,
           lastTimeEntry,
           projects,
-          openOnboardingCount,
-          openReviewCount,
           unreadNotificationCount,
           setup
         ]
@@ -4222,8 +4222,6 @@ components:
             - {$ref: '#/components/schemas/TimeEntry'}
           nullable: true
         projects: {type: array, items: {$ref: '#/components/schemas/DashboardProject'}}
-        openOnboardingCount: {type: integer}
-        openReviewCount: {type: integer}
         unreadNotificationCount: {type: integer}
         setup: {$ref: '#/components/schemas/DashboardSetup'}
     ChartPoint:
@@ -4232,9 +4230,16 @@ components:
       properties:
         startDate: {type: string, format: date}
         value: {type: number, format: double}
+    ChartInterval: {type: string, enum: [day, week, month, year]}
+    Chart:
+      type: object
+      required: [interval, points]
+      properties:
+        interval: {$ref: '#/components/schemas/ChartInterval'}
+        points: {type: array, items: {$ref: '#/components/schemas/ChartPoint'}}
     HoursRow:
       type: object
-      required: [memberId, memberName, projectId, projectName, minutes, hours]
+      required: [memberId, memberName, projectId, projectName, minutes, hours, pairCount]
       properties:
         memberId: {type: string, format: uuid, nullable: true}
         memberName: {type: string, nullable: true}
@@ -4242,6 +4247,7 @@ components:
         projectName: {type: string, nullable: true}
         minutes: {type: integer}
         hours: {type: number, format: double}
+        pairCount: {type: integer, description: 'People in the row of a project, or projects in the row of a person'}
     HoursReport:
       type: object
       required: [rows, nextCursor, totalMinutes, chart]
@@ -4249,7 +4255,7 @@ components:
         rows: {type: array, items: {$ref: '#/components/schemas/HoursRow'}}
         nextCursor: {type: string, nullable: true}
         totalMinutes: {type: integer}
-        chart: {type: array, items: {$ref: '#/components/schemas/ChartPoint'}}
+        chart: {$ref: '#/components/schemas/Chart'}
     LeaveRow:
       type: object
       required: [memberId, memberName, leaveTypeId, leaveTypeName, days]
@@ -4266,7 +4272,7 @@ components:
         rows: {type: array, items: {$ref: '#/components/schemas/LeaveRow'}}
         nextCursor: {type: string, nullable: true}
         totalDays: {type: number, format: double}
-        chart: {type: array, items: {$ref: '#/components/schemas/ChartPoint'}}
+        chart: {$ref: '#/components/schemas/Chart'}
     ExpenseRow:
       type: object
       required: [category, currency, amount, submittedAmount, claimCount]
@@ -4297,7 +4303,7 @@ components:
       properties:
         rows: {type: array, items: {$ref: '#/components/schemas/HeadcountRow'}}
         headcount: {type: integer}
-        chart: {type: array, items: {$ref: '#/components/schemas/ChartPoint'}}
+        chart: {$ref: '#/components/schemas/Chart'}
     HoursGrouping: {type: string, enum: [memberAndProject, project, member]}
     DateOrder: {type: string, enum: [dayFirst, monthFirst]}
     ImportChange: {type: string, enum: [create, update, unchanged]}
@@ -4333,9 +4339,8 @@ components:
         value: {type: string}
     ImportResult:
       type: object
-      required: [applied, rows, errors, ignoredColumns, createdCount, updatedCount, unchangedCount]
+      required: [rows, errors, ignoredColumns, createdCount, updatedCount, unchangedCount]
       properties:
-        applied: {type: boolean}
         rows: {type: array, items: {$ref: '#/components/schemas/ImportRow'}}
         errors: {type: array, items: {$ref: '#/components/schemas/ImportError'}}
         ignoredColumns: {type: array, items: {type: string}}

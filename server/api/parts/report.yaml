@@ -173,9 +173,16 @@ components:
       properties:
         startDate: {type: string, format: date}
         value: {type: number, format: double}
+    ChartInterval: {type: string, enum: [day, week, month, year]}
+    Chart:
+      type: object
+      required: [interval, points]
+      properties:
+        interval: {$ref: '#/components/schemas/ChartInterval'}
+        points: {type: array, items: {$ref: '#/components/schemas/ChartPoint'}}
     HoursRow:
       type: object
-      required: [memberId, memberName, projectId, projectName, minutes, hours]
+      required: [memberId, memberName, projectId, projectName, minutes, hours, pairCount]
       properties:
         memberId: {type: string, format: uuid, nullable: true}
         memberName: {type: string, nullable: true}
@@ -183,6 +190,7 @@ components:
         projectName: {type: string, nullable: true}
         minutes: {type: integer}
         hours: {type: number, format: double}
+        pairCount: {type: integer, description: 'People in the row of a project, or projects in the row of a person'}
     HoursReport:
       type: object
       required: [rows, nextCursor, totalMinutes, chart]
@@ -190,7 +198,7 @@ components:
         rows: {type: array, items: {$ref: '#/components/schemas/HoursRow'}}
         nextCursor: {type: string, nullable: true}
         totalMinutes: {type: integer}
-        chart: {type: array, items: {$ref: '#/components/schemas/ChartPoint'}}
+        chart: {$ref: '#/components/schemas/Chart'}
     LeaveRow:
       type: object
       required: [memberId, memberName, leaveTypeId, leaveTypeName, days]
@@ -207,7 +215,7 @@ components:
         rows: {type: array, items: {$ref: '#/components/schemas/LeaveRow'}}
         nextCursor: {type: string, nullable: true}
         totalDays: {type: number, format: double}
-        chart: {type: array, items: {$ref: '#/components/schemas/ChartPoint'}}
+        chart: {$ref: '#/components/schemas/Chart'}
     ExpenseRow:
       type: object
       required: [category, currency, amount, submittedAmount, claimCount]
@@ -238,5 +246,5 @@ components:
       properties:
         rows: {type: array, items: {$ref: '#/components/schemas/HeadcountRow'}}
         headcount: {type: integer}
-        chart: {type: array, items: {$ref: '#/components/schemas/ChartPoint'}}
+        chart: {$ref: '#/components/schemas/Chart'}
     HoursGrouping: {type: string, enum: [memberAndProject, project, member]}

@@ -1,9 +1,17 @@
-// Package report computes the hours, leave, expense and headcount reports.
+// Package report aggregates hours, leave, expenses and headcount. Each report has one
+// selection of rows, from which its table, chart and CSV file are all derived.
 package report
 
-import "gorm.io/gorm"
+import (
+	"context"
+	"database/sql"
 
-// Service implements the operations on reports.
+	"gorm.io/gorm"
+
+	"crewline/internal/auth"
+)
+
+// Service builds reports.
 type Service struct {
 	db *gorm.DB
 }
@@ -11,4 +19,21 @@ type Service struct {
 // NewService returns a Service that works on db.
 func NewService(db *gorm.DB) *Service {
 	return &Service{db: db}
+}
+
+// readSnapshot runs read on one snapshot of the database, so that a concurrent write cannot
+// make a report's table disagree with its chart.
+func readSnapshot[Result any](
+	ctx context.Context, db *gorm.DB, actor auth.Actor, filter Filter, read func(*gorm.DB, selection) (Result, error),
+) (Result, error) {
+	var result Result
+	err := db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		selected, err := newSelection(tx, actor, filter)
+		if err != nil {
+			return err
+		}
+		result, err = read(tx, selected)
+		return err
+	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
+	return result, err
 }
