@@ -3,6 +3,9 @@ paths:
     post:
       operationId: importMembers
       summary: Preview or apply a CSV or xlsx file of people (HR)
+      description: >-
+        The file has at most 10,000 rows and 5 MB. A dry run lists row errors in its result. Without dryRun,
+        a file with errors changes nothing and is a 422 with the code import_has_errors.
       tags: [Members, Leave]
       parameters:
         - {name: dryRun, in: query, schema: {type: boolean}}
@@ -76,9 +79,8 @@ components:
         value: {type: string}
     ImportResult:
       type: object
-      required: [applied, rows, errors, ignoredColumns, createdCount, updatedCount, unchangedCount]
+      required: [rows, errors, ignoredColumns, createdCount, updatedCount, unchangedCount]
       properties:
-        applied: {type: boolean}
         rows: {type: array, items: {$ref: '#/components/schemas/ImportRow'}}
         errors: {type: array, items: {$ref: '#/components/schemas/ImportError'}}
         ignoredColumns: {type: array, items: {type: string}}

@@ -1,0 +1,97 @@
+package memberimport
+
+import (
+	"archive/zip"
+	"bytes"
+	"errors"
+	"fmt"
+	"strings"
+
+	"github.com/xuri/excelize/v2"
+
+	"crewline/internal/apperror"
+)
+
+const maxUnzippedBytes = 50 << 20
+
+// readWorkbookTable reads the one visible sheet that has an email column.
+func readWorkbookTable(content []byte) (table, error) {
+	if err := checkUnzippedSize(content); err != nil {
+		return table{}, err
+	}
+	// Raw values give a date as its serial number, which has no day-month ambiguity.
+	options := excelize.Options{RawCellValue: true, UnzipSizeLimit: maxUnzippedBytes, UnzipXMLSizeLimit: maxUnzippedBytes}
+	workbook, err := excelize.OpenReader(bytes.NewReader(content), options)
+	if err != nil {
+		return table{}, errUnsupportedFile
+	}
+	defer func() { _ = workbook.Close() }()
+
+	var people table
+	var sheetNames []string
+	for _, sheetName := range workbook.GetSheetList() {
+		if isVisible, _ := workbook.GetSheetVisible(sheetName); !isVisible {
+			continue
+		}
+		sheet, err := readSheet(workbook, sheetName)
+		if errors.Is(err, errMissingEmailColumn) {
+			continue
+		}
+		if err != nil {
+			return table{}, err
+		}
+		people, sheetNames = sheet, append(sheetNames, sheetName)
+	}
+	if len(sheetNames) == 0 {
+		return table{}, errMissingEmailColumn
+	}
+	if len(sheetNames) > 1 {
+		return table{}, apperror.Refused(CodeSeveralSheets, fmt.Sprintf("%d sheets have an email column", len(sheetNames))).
+			WithParams(apperror.Params{"sheets": strings.Join(sheetNames, ", ")})
+	}
+	properties, err := workbook.GetWorkbookProps()
+	if err != nil {
+		return table{}, errUnsupportedFile
+	}
+	people.uses1904Epoch = properties.Date1904 != nil && *properties.Date1904
+	return people, nil
+}
+
+// checkUnzippedSize tells an oversized workbook from a damaged one, which excelize reports with the same error type.
+func checkUnzippedSize(content []byte) error {
+	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
+	if err != nil {
+		return errUnsupportedFile
+	}
+	remainingBytes := uint64(maxUnzippedBytes)
+	for _, file := range archive.File {
+		if file.UncompressedSize64 > remainingBytes {
+			return apperror.TooLarge(fmt.Sprintf("workbook unzips to more than %d bytes", maxUnzippedBytes))
+		}
+		remainingBytes -= file.UncompressedSize64
+	}
+	return nil
+}
+
+func readSheet(workbook *excelize.File, sheetName string) (table, error) {
+	rows, err := workbook.Rows(sheetName)
+	if err != nil {
+		return table{}, errUnsupportedFile
+	}
+	defer func() { _ = rows.Close() }()
+
+	var records []record
+	for rowNumber := 1; rows.Next(); rowNumber++ {
+		cells, err := rows.Columns(excelize.Options{RawCellValue: true})
+		if err != nil || rowNumber > excelize.TotalRows {
+			return table{}, errUnsupportedFile
+		}
+		if records, err = appendRecord(records, rowNumber, cells); err != nil {
+			return table{}, err
+		}
+	}
+	if rows.Error() != nil {
+		return table{}, errUnsupportedFile
+	}
+	return splitAtHeader(records)
+}
