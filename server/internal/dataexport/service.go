@@ -1,15 +1,87 @@
-// Package dataexport exports all of an organization's data.
+// Package dataexport writes all of an organization's records and receipts into one zip archive.
 package dataexport
 
-import "gorm.io/gorm"
+import (
+	"archive/zip"
+	"context"
+	"database/sql"
+	"errors"
+	"fmt"
+	"io"
+	"os"
 
-// Service implements the operations on data exports.
+	"github.com/klauspost/compress/flate"
+	"gorm.io/gorm"
+
+	"crewline/internal/auth"
+)
+
+// Service builds exports.
 type Service struct {
 	db               *gorm.DB
 	storageDirectory string
 }
 
-// NewService returns a Service that works on db.
+// NewService returns a Service that reads records from db and receipts from storageDirectory.
 func NewService(db *gorm.DB, storageDirectory string) *Service {
 	return &Service{db: db, storageDirectory: storageDirectory}
+}
+
+// Archive is a finished export in a temporary file, which Close deletes.
+type Archive struct {
+	FileName string
+	Size     int64
+	file     *os.File
+}
+
+func (a *Archive) Read(buffer []byte) (int, error) { return a.file.Read(buffer) }
+
+// Close deletes the temporary file.
+func (a *Archive) Close() error { return errors.Join(a.file.Close(), os.Remove(a.file.Name())) }
+
+// Export builds the archive on disk before anything is sent. Memory use is then independent of its
+// size, a failure is a clean error, and a slow download holds no database connection.
+func (s *Service) Export(ctx context.Context, actor auth.Actor) (*Archive, error) {
+	if err := actor.RequireOwner(); err != nil {
+		return nil, err
+	}
+	file, err := os.CreateTemp("", "crewline-export-*.zip")
+	if err != nil {
+		return nil, err
+	}
+	archive := &Archive{FileName: fmt.Sprintf("crewline-%s.zip", actor.Today()), file: file}
+	if archive.Size, err = s.fillFile(ctx, actor, file); err != nil {
+		return nil, errors.Join(err, archive.Close())
+	}
+	return archive, nil
+}
+
+// fillFile leaves file at its start and returns its size.
+func (s *Service) fillFile(ctx context.Context, actor auth.Actor, file *os.File) (int64, error) {
+	output := zip.NewWriter(file)
+	output.RegisterCompressor(zip.Deflate, func(target io.Writer) (io.WriteCloser, error) {
+		return flate.NewWriter(target, flate.BestSpeed)
+	})
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		export := exporter{tx: tx, actor: actor, output: output}
+		if err := export.writeTables(); err != nil {
+			return err
+		}
+		if err := export.writeLeaveLedger(); err != nil {
+			return err
+		}
+		return export.writeReceipts(s.storageDirectory)
+	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
+	if err != nil {
+		return 0, err
+	}
+	if err := output.Close(); err != nil {
+		return 0, err
+	}
+	size, err := file.Seek(0, io.SeekEnd)
+	if err != nil {
+		return 0, err
+	}
+	_, err = file.Seek(0, io.SeekStart)
+	return size, err
 }
