@@ -49,8 +49,8 @@ components:
           runningTimer,
           lastTimeEntry,
           projects,
-          openOnboardingCount,
-          openReviewCount,
+
+
           unreadNotificationCount,
           setup
         ]
@@ -75,7 +75,5 @@ components:
             - {$ref: '#/components/schemas/TimeEntry'}
           nullable: true
         projects: {type: array, items: {$ref: '#/components/schemas/DashboardProject'}}
-        openOnboardingCount: {type: integer}
-        openReviewCount: {type: integer}
         unreadNotificationCount: {type: integer}
         setup: {$ref: '#/components/schemas/DashboardSetup'}
