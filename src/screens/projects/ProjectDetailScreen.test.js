@@ -1,0 +1,103 @@
+import {screen, userEvent} from '@testing-library/react-native';
+
+import {
+  buildMember,
+  buildPage,
+  buildProblem,
+  renderScreen,
+} from '../../testing';
+import {
+  buildProject,
+  buildProjectSummary,
+  buildTask,
+} from '../../testing/projectBuilders';
+import {ProjectDetailScreen} from './ProjectDetailScreen';
+
+function renderDetail({
+  project = buildProject(),
+  tasks = [],
+  handlers,
+  role,
+} = {}) {
+  const taskCounts = {todo: 8, inProgress: 2, review: 0, done: 0, archived: 0};
+  return renderScreen(ProjectDetailScreen, {
+    role,
+    params: {projectId: project.id},
+    handlers: {
+      getProject: project,
+      getProjectSummary: buildProjectSummary({taskCounts}),
+      listProjects: buildPage([project]),
+      listTasks: ({query}) => buildPage(query.projectId ? tasks : []),
+      ...handlers,
+    },
+  });
+}
+
+test('a status heading counts all of its tasks, not only the loaded ones', async () => {
+  await renderDetail({tasks: [buildTask({status: 'inProgress'}), buildTask()]});
+
+  const actual = screen
+    .getAllByText(/ · \d$/)
+    .map(heading => heading.props.children);
+  expect(actual).toEqual(['In progress · 2', 'To do · 8']);
+});
+
+test('a project with 5,000 tasks mounts only the rows near the viewport', async () => {
+  const tasks = Array.from({length: 5000}, (_, index) =>
+    buildTask({title: `Task ${index}`}),
+  );
+
+  await renderDetail({tasks});
+
+  expect(screen.getAllByTestId('task-row').length).toBeLessThan(40);
+});
+
+test('an archived project offers no new task', async () => {
+  await renderDetail({
+    role: 'manager',
+    project: buildProject({status: 'archived', canEdit: true}),
+  });
+
+  expect(screen.getByText(/This project is archived/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'New task'})).toBeNull();
+});
+
+test('a project that is no longer readable is not drawn from the cached list', async () => {
+  await renderDetail({handlers: {getProject: buildProblem(404, 'not_found')}});
+
+  expect(screen.getByText('This is no longer available')).toBeOnTheScreen();
+});
+
+test('archiving asks first and names the project', async () => {
+  const project = buildProject({canEdit: true});
+  const {server} = await renderDetail({
+    project,
+    handlers: {archiveProject: project},
+  });
+  await userEvent.press(screen.getByRole('button', {name: 'More actions'}));
+  await userEvent.press(
+    await screen.findByRole('button', {name: 'Archive project'}),
+  );
+  await screen.findByText('Archive Web shop?');
+  expect(server.getRequests('archiveProject')).toHaveLength(0);
+
+  await userEvent.press(screen.getByRole('button', {name: 'Archive project'}));
+
+  expect(server.getRequests('archiveProject')).toHaveLength(1);
+});
+
+test('every member but the owner can be removed', async () => {
+  const project = buildProject({canEdit: true});
+  const members = [
+    buildMember({id: project.ownerId, displayName: 'Tomás'}),
+    buildMember({displayName: 'Jonas'}),
+  ];
+  await renderDetail({project, handlers: {listMembers: buildPage(members)}});
+
+  await userEvent.press(screen.getByRole('tab', {name: 'Members'}));
+
+  expect(
+    await screen.findByRole('button', {name: 'Remove Jonas'}),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Remove Tomás'})).toBeNull();
+});

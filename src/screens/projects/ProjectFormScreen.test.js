@@ -1,0 +1,53 @@
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+
+import {buildPage, renderScreen} from '../../testing';
+import {buildProject} from '../../testing/projectBuilders';
+import {ProjectFormScreen} from './ProjectFormScreen';
+
+function renderForm(project) {
+  return renderScreen(ProjectFormScreen, {
+    role: 'manager',
+    params: project && {projectId: project.id},
+    handlers: {
+      getProject: project,
+      createProject: buildProject(),
+      listMembers: buildPage(),
+    },
+  });
+}
+
+test('a budget typed with a comma is sent as a decimal string', async () => {
+  const {server} = await renderForm();
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Web shop');
+  fireEvent.changeText(screen.getByLabelText('Budget (optional)'), '14,50');
+
+  await userEvent.press(screen.getByRole('button', {name: 'Create project'}));
+
+  expect(server.getRequests('createProject')[0].body.budget).toBe('14.50');
+});
+
+test('a deadline before the start is refused at its field', async () => {
+  await renderForm(
+    buildProject({startDate: '2027-02-01', deadline: '2027-01-31'}),
+  );
+
+  await userEvent.press(screen.getByRole('button', {name: 'Save'}));
+
+  expect(
+    await screen.findByText('The deadline cannot be before the start.'),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])(
+  'with hasOwnerRights %s the form has %i budget fields',
+  async (hasOwnerRights, expectedCount) => {
+    await renderForm(buildProject({canEdit: true, hasOwnerRights}));
+
+    expect(screen.queryAllByText('Budget (optional)')).toHaveLength(
+      expectedCount,
+    );
+  },
+);
