@@ -613,7 +613,7 @@ paths:
     get:
       operationId: listTasks
       summary: List readable tasks by due date
-      tags: [Tasks, Projects]
+      tags: [Tasks, Projects, Leave]
       parameters:
         - {name: projectId, in: query, schema: {type: string, format: uuid}}
         - {name: assigneeId, in: query, schema: {type: string, format: uuid}}
@@ -659,7 +659,7 @@ paths:
     get:
       operationId: getTask
       summary: Get a task
-      tags: [Tasks]
+      tags: [Tasks, Projects, Leave]
       parameters:
         - {$ref: '#/components/parameters/Id'}
       responses:

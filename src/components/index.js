@@ -86,3 +86,7 @@ export {useGoBack} from './useGoBack';
 export {useIsNarrow} from './useIsNarrow';
 export {useOfflineReason} from './useOfflineReason';
 export {WidgetCard} from './WidgetCard';
+export {RecordField} from './form/RecordField';
+export {useEditForm} from './form/useEditForm';
+export {matchesSearch, useChooserQuery} from './sheets/useChooserQuery';
+export {useSearchToggle} from './useSearchToggle';

@@ -6,8 +6,11 @@ const DEFAULT_DELAY_MS = 250;
 export function useDebouncedValue(value, delayMs = DEFAULT_DELAY_MS) {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
+    if (value === debouncedValue) {
+      return undefined;
+    }
     const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timeoutId);
-  }, [value, delayMs]);
+  }, [value, debouncedValue, delayMs]);
   return debouncedValue;
 }

@@ -1,5 +1,9 @@
-import {ChooserSheet, MemberAvatar, useEnums} from '../../components';
-import {useChooserQuery} from '../../components/sheets/useChooserQuery';
+import {
+  ChooserSheet,
+  MemberAvatar,
+  useEnums,
+  useChooserQuery,
+} from '../../components';
 import {joinDetails} from '../../utils/joinDetails';
 
 const isNotDeactivated = member => member.status !== 'deactivated';

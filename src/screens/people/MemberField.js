@@ -1,4 +1,4 @@
-import {RecordField} from '../../components/form/RecordField';
+import {RecordField} from '../../components';
 import {MemberChooser} from './MemberChooser';
 
 /** A form field whose value is a member's id. `initialName` is the name of the initial value. */

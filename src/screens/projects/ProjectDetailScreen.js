@@ -8,8 +8,8 @@ import {
   ScreenLayout,
   SegmentedControl,
   useSheet,
+  useSearchToggle,
 } from '../../components';
-import {useSearchToggle} from '../../components/useSearchToggle';
 import {
   useGetProjectQuery,
   useGetProjectSummaryQuery,

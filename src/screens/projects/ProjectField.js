@@ -1,4 +1,4 @@
-import {RecordField} from '../../components/form/RecordField';
+import {RecordField} from '../../components';
 import {ProjectChooser} from './ProjectChooser';
 import {useProjectOptions} from './useProjectOptions';
 

@@ -9,12 +9,12 @@ import {
   QueryFallback,
   ListSkeleton,
   ScreenLayout,
-  SelectField,
+  PickerField,
   TextField,
   useEnums,
   useFormatters,
+  useEditForm,
 } from '../../components';
-import {useEditForm} from '../../components/form/useEditForm';
 import {
   schemaLimits,
   useCreateProjectMutation,
@@ -119,7 +119,7 @@ function ProjectForm({project, navigation}) {
         />
       </Columns>
       {project && !isArchivedProject(project) ? (
-        <SelectField
+        <PickerField
           name="status"
           label={t('fields.status')}
           options={getEnumOptions('projectStatus', SELECTABLE_STATUSES)}

@@ -46,7 +46,7 @@ test.each([
   async (hasOwnerRights, expectedCount) => {
     await renderForm(buildProject({canEdit: true, hasOwnerRights}));
 
-    expect(screen.queryAllByText('Budget (optional)')).toHaveLength(
+    expect(screen.queryAllByLabelText('Budget (optional)')).toHaveLength(
       expectedCount,
     );
   },

@@ -44,7 +44,7 @@ function useMetrics(project, summary) {
     project.budget === null
       ? {
           value: summary ? formatNumber(summary.memberCount) : UNKNOWN_VALUE,
-          label: t('tabs.members'),
+          label: t('metrics.members', {count: summary?.memberCount ?? 0}),
         }
       : {
           value:

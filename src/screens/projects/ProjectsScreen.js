@@ -1,8 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {PagedList, ScreenLayout} from '../../components';
-import {useSearchToggle} from '../../components/useSearchToggle';
+import {PagedList, ScreenLayout, useSearchToggle} from '../../components';
 import {usePagedQuery, useSession} from '../../store';
 import {ProjectCard} from './ProjectCard';
 import {ProjectFilters} from './ProjectFilters';

@@ -1,4 +1,4 @@
-import {useChooserQuery} from '../../components/sheets/useChooserQuery';
+import {useChooserQuery} from '../../components';
 
 /** The readable projects that are not archived, from the list that stays cached for offline use. */
 export function useProjectOptions() {

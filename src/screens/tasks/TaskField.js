@@ -2,12 +2,13 @@ import {useEffect, useRef} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {ChooserSheet, hasUsableData} from '../../components';
-import {RecordField} from '../../components/form/RecordField';
 import {
+  ChooserSheet,
+  hasUsableData,
+  RecordField,
   matchesSearch,
   useChooserQuery,
-} from '../../components/sheets/useChooserQuery';
+} from '../../components';
 import {useMyOpenTasks} from './useMyOpenTasks';
 
 /** The project's open tasks, with the member's own first. Those are cached, so they are there offline. */

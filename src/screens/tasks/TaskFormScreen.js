@@ -9,11 +9,11 @@ import {
   ListSkeleton,
   QueryFallback,
   ScreenLayout,
-  SelectField,
+  PickerField,
   TextField,
   useEnums,
+  useEditForm,
 } from '../../components';
-import {useEditForm} from '../../components/form/useEditForm';
 import {
   schemaLimits,
   useCreateTaskMutation,
@@ -77,7 +77,7 @@ function TaskForm({task, projectId, navigation}) {
       />
       <DateField name="dueDate" label={t('fields.dueDate')} optional />
       <Columns>
-        <SelectField
+        <PickerField
           name="priority"
           label={t('fields.priority')}
           options={getEnumOptions('priority')}

@@ -1,7 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
-import {PagedList, ScreenLayout, useFormatters} from '../../components';
-import {useSearchToggle} from '../../components/useSearchToggle';
+import {
+  PagedList,
+  ScreenLayout,
+  useFormatters,
+  useSearchToggle,
+} from '../../components';
 import {usePagedQuery, useSession} from '../../store';
 import {TaskRow} from './TaskRow';
 import {getDueGroup} from './taskRules';
