@@ -38,7 +38,8 @@ func CreateDatabase(t testing.TB) string {
 	require.NoError(t, err, "parse TEST_DATABASE_URL")
 
 	// The options carry what pgtestdb would not escape in a URL: a socket directory and a password.
-	options := url.Values{"host": {server.Host}, "password": {server.Password}}
+	// A test's data need not survive a crash of PostgreSQL, so commits do not wait for the disk.
+	options := url.Values{"host": {server.Host}, "password": {server.Password}, "synchronous_commit": {"off"}}
 	return pgtestdb.Custom(t, pgtestdb.Config{
 		DriverName:                "pgx",
 		Host:                      "localhost",

@@ -49,9 +49,8 @@ type Server struct {
 // NewServer marks the test as parallel and starts a server for it. Each of options may change the settings.
 func NewServer(t *testing.T, options ...func(*config.Config)) *Server {
 	t.Helper()
-	t.Parallel()
 	settings := config.Config{
-		DatabaseURL:      CreateDatabase(t),
+		DatabaseURL:      databases.acquire(t),
 		DatabasePoolSize: poolSize,
 		JWTSecret:        jwtSecret,
 		StorageDir:       t.TempDir(),
