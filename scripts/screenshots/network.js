@@ -33,6 +33,8 @@ function fulfillWithError(route) {
 async function simulateNetwork(page, {state, hasLongNames}) {
   if (hasLongNames) {
     await page.route(API_PATTERN, fulfillWithLongNames);
+    // A time zone's `name` is an identifier.
+    await page.route('**/time-zones', route => route.continue());
   }
   if (state === 'loading' || state === 'error') {
     await page.route(API_PATTERN, async route => {

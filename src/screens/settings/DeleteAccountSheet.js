@@ -16,15 +16,19 @@ export function DeleteAccountSheet(sheetProps) {
       })
     : t('deleteAccount.message', {email: user.email});
 
+  async function submitDeletion(body) {
+    await deleteAccount({body}).unwrap();
+    await endSession({isAccountDeleted: true});
+  }
+
   return (
     <PasswordConfirmationSheet
       {...sheetProps}
       title={t('deleteAccount.question')}
       message={message}
       submitLabel={t('deleteAccount.submit')}
-      onSubmit={body => deleteAccount({body}).unwrap()}
+      onSubmit={submitDeletion}
       successMessage={t('deleteAccount.deleted')}
-      onSuccess={() => endSession()}
     />
   );
 }
