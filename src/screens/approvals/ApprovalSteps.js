@@ -5,11 +5,13 @@ import {
   ListSection,
   Stack,
   Text,
+  TextButton,
   useEnums,
   useFormatters,
+  useSheet,
 } from '../../components';
 import {joinDetails} from '../../utils/joinDetails';
-import {ReassignButton} from './ReassignButton';
+import {ReassignSheet} from './ReassignSheet';
 import {useApproverLabel} from './useApproverLabel';
 
 const STATUS_ICONS = {
@@ -19,6 +21,27 @@ const STATUS_ICONS = {
   rejected: {icon: 'x-circle', iconColor: 'danger'},
   withdrawn: {icon: 'slash', iconColor: 'textTertiary'},
 };
+
+function ReassignButton({step, requesterId}) {
+  const {t} = useTranslation('approvals');
+  const sheet = useSheet();
+  return (
+    <>
+      <TextButton
+        label={t('reassign.action')}
+        accessibilityLabel={t('reassign.label')}
+        onPress={sheet.open}
+        onlineOnly
+      />
+      <ReassignSheet
+        {...sheet.props}
+        approvalId={step.approvalId}
+        approverId={step.approverId}
+        requesterId={requesterId}
+      />
+    </>
+  );
+}
 
 function StepRow({step, isNext, requesterId}) {
   const {t} = useTranslation('approvals');
@@ -53,11 +76,7 @@ function StepRow({step, isNext, requesterId}) {
       subtitle={describeStatus()}
       control={
         step.canReassign ? (
-          <ReassignButton
-            approvalId={step.approvalId}
-            approverId={step.approverId}
-            requesterId={requesterId}
-          />
+          <ReassignButton step={step} requesterId={requesterId} />
         ) : null
       }>
       {step.comment ? (

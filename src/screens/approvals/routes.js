@@ -1,3 +1,14 @@
-export const routes = [];
+import {ApprovalInbox} from './ApprovalInbox';
+import {DelegateScreen} from './DelegateScreen';
+import {PendingApprovalsScreen} from './PendingApprovalsScreen';
 
-export const requestSegments = [];
+export const routes = [
+  {
+    name: 'PendingApprovals',
+    component: PendingApprovalsScreen,
+    path: 'approvals',
+  },
+  {name: 'Delegate', component: DelegateScreen, path: 'settings/delegate'},
+];
+
+export const requestSegments = [{name: 'approvals', component: ApprovalInbox}];

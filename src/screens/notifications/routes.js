@@ -1,1 +1,9 @@
-export const routes = [];
+import {NotificationsScreen} from './NotificationsScreen';
+
+export const routes = [
+  {
+    name: 'Notifications',
+    component: NotificationsScreen,
+    path: 'notifications',
+  },
+];

@@ -1,1 +1,11 @@
-export const routes = [];
+import {WorkflowFormScreen} from './WorkflowFormScreen';
+import {WorkflowsScreen} from './WorkflowsScreen';
+
+export const routes = [
+  {name: 'Workflows', component: WorkflowsScreen, path: 'workflows'},
+  {
+    name: 'WorkflowForm',
+    component: WorkflowFormScreen,
+    path: 'workflows/approval/:subjectType',
+  },
+];

@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+
+import {useAction} from '../../components';
+import {useReassignApprovalMutation} from '../../services/api';
+import {MemberChooser} from '../people/MemberChooser';
+
+const ACTIVE_MEMBERS = {status: 'active'};
+
+/** Lets HR give a pending step to any active member except its requester. */
+export function ReassignSheet({
+  approvalId,
+  approverId,
+  requesterId,
+  ...sheetProps
+}) {
+  const {t} = useTranslation('approvals');
+  const [reassignApproval] = useReassignApprovalMutation();
+  const [reassignTo] = useAction(
+    member =>
+      reassignApproval({
+        id: approvalId,
+        body: {approverId: member.id},
+      }).unwrap(),
+    {
+      successMessage: approval =>
+        t('reassign.done', {name: approval.approverName}),
+    },
+  );
+
+  return (
+    <MemberChooser
+      {...sheetProps}
+      title={t('reassign.title')}
+      filter={ACTIVE_MEMBERS}
+      isEligible={member => member.id !== requesterId}
+      selectedId={approverId}
+      onSelect={reassignTo}
+    />
+  );
+}

@@ -1,0 +1,119 @@
+import {useFieldArray} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {
+  Button,
+  FormLayout,
+  hasUsableData,
+  InlineAlert,
+  ListSkeleton,
+  OptionSheet,
+  QueryFallback,
+  ReorderableList,
+  ScreenLayout,
+  useEnums,
+  useGoBack,
+  useSheet,
+  useSubmitForm,
+} from '../../components';
+import {
+  schemaLimits,
+  useListWorkflowsQuery,
+  useUpdateWorkflowMutation,
+} from '../../services/api';
+
+const MAX_STEP_COUNT = schemaLimits.WorkflowInput.steps.maxItems;
+
+function WorkflowForm({workflow: {subjectType, steps: savedSteps}}) {
+  const {t} = useTranslation('workflows');
+  const {getEnumLabel, getEnumOptions} = useEnums();
+  const goBack = useGoBack();
+  // The payload is the index of the step to set. The index after the last step adds one.
+  const roleSheet = useSheet();
+  const [updateWorkflow] = useUpdateWorkflowMutation();
+  const form = useSubmitForm({
+    // useFieldArray takes objects, not strings.
+    defaultValues: {approvers: savedSteps.map(role => ({role}))},
+    onSubmit: ({approvers}) =>
+      updateWorkflow({
+        subjectType,
+        body: {steps: approvers.map(({role}) => role)},
+      }).unwrap(),
+    successMessage: t('steps.saved'),
+    onSuccess: () => goBack(),
+  });
+  const {fields, append, update, move, remove} = useFieldArray({
+    control: form.control,
+    name: 'approvers',
+  });
+  const describeRole = role => t(`steps.descriptions.${role}`);
+
+  function setRole(role) {
+    if (roleSheet.payload < fields.length) {
+      update(roleSheet.payload, {role});
+    } else {
+      append({role});
+    }
+  }
+
+  return (
+    <FormLayout
+      form={form}
+      title={t(`approvals.types.${subjectType}`)}
+      submitLabel={t('common:actions.save')}>
+      <ReorderableList
+        title={t('steps.title')}
+        items={fields}
+        getKey={field => field.id}
+        getTitle={field => getEnumLabel('approverRole', field.role)}
+        getSubtitle={field => describeRole(field.role)}
+        onPressItem={roleSheet.open}
+        onMove={move}
+        onRemove={remove}
+        minCount={1}
+      />
+      <Button
+        variant="secondary"
+        icon="plus"
+        label={t('steps.add')}
+        onPress={() => roleSheet.open(fields.length)}
+        disabled={fields.length >= MAX_STEP_COUNT}
+        disabledReason={t('steps.limit', {max: MAX_STEP_COUNT})}
+      />
+      <InlineAlert tone="info" message={t('steps.note')} />
+      <OptionSheet
+        {...roleSheet.props}
+        title={t('steps.choose')}
+        options={getEnumOptions('approverRole').map(option => ({
+          ...option,
+          description: describeRole(option.value),
+        }))}
+        value={fields[roleSheet.payload]?.role}
+        onSelect={setRole}
+      />
+    </FormLayout>
+  );
+}
+
+export function WorkflowFormScreen({route}) {
+  const {t} = useTranslation('workflows');
+  const query = useListWorkflowsQuery();
+  const workflow =
+    hasUsableData(query) &&
+    query.data.items.find(
+      item => item.subjectType === route.params.subjectType,
+    );
+
+  if (workflow) {
+    return <WorkflowForm workflow={workflow} />;
+  }
+  return (
+    <ScreenLayout title={t('title')}>
+      <QueryFallback
+        // A link can name a request type that does not exist.
+        query={hasUsableData(query) ? {error: {status: 404}} : query}
+        skeleton={<ListSkeleton count={2} />}
+      />
+    </ScreenLayout>
+  );
+}
