@@ -101,6 +101,17 @@ func TestStepReturnsWhenDelegateIsAwayToo(t *testing.T) {
 	require.Len(t, f.Owner.ListNotifications("approvalWaiting"), 1)
 }
 
+func TestStepMovesWhenDelegateReturnsEarly(t *testing.T) {
+	f, delegate := newFixtureWithDelegate(t)
+	f.addApprovedLeave(f.manager, today, today)
+	delegateLeaveID := f.addApprovedLeave(delegate, today, today)
+	requestID := f.submitRequest(f.employee)
+
+	f.Owner.Post(formatRequestPath(delegateLeaveID)+"/cancel", nil).RequireSuccess()
+
+	require.Equal(t, listNames(delegate), listApprovers(requestID, f.manager, delegate))
+}
+
 func TestHRIsToldOnceOfStepWithoutDelegate(t *testing.T) {
 	f := newFixture(t)
 	f.addApprovedLeave(f.manager, "2027-03-15", "2027-03-19")

@@ -104,13 +104,16 @@ func selectPending(db *gorm.DB, orgID uuid.UUID) *gorm.DB {
 	return db.Model(&model.Approval{}).Where("approvals.org_id = ? AND approvals.decision = 'pending'", orgID)
 }
 
-// whereRouteDependsOn leaves out the steps that rest with the requester's manager, unless
-// memberIDs include that manager or the requester. Any other route can depend on any member.
+// whereRouteDependsOn keeps the steps that memberIDs can affect as requester, approver, manager or manager's
+// delegate. A step of a role, an assignee or a sole owner can depend on any member, so it is always kept.
 func whereRouteDependsOn(query *gorm.DB, memberIDs database.UUIDArray) *gorm.DB {
-	return query.Where(`approver_id = ANY(?) OR requester_id = ANY(?)
-		OR approver_role IS NOT NULL OR assignee_id IS NOT NULL OR is_unattended
-		OR NOT EXISTS (SELECT FROM members WHERE members.id = requester_id AND members.manager_id = approver_id)`,
-		memberIDs, memberIDs)
+	return query.Where(`(requester_id = ANY(@memberIDs) OR approver_id = ANY(@memberIDs)
+		OR requester_id IN (
+			SELECT id FROM members
+			WHERE manager_id = ANY(@memberIDs) OR manager_id = ANY(ARRAY(SELECT id FROM members WHERE delegate_id = ANY(@memberIDs)))
+		)
+		OR approver_role IS NOT NULL OR assignee_id IS NOT NULL OR approver_id = requester_id)`,
+		map[string]any{"memberIDs": memberIDs})
 }
 
 func findRouteChanges(tx *gorm.DB, actor auth.Actor, pendingQuery *gorm.DB) ([]routeChange, error) {
