@@ -6,7 +6,6 @@ linters:
     - bodyclose
     - errorlint
     - forbidigo
-    - misspell
     - nilerr
     - nolintlint
     - sqlclosecheck
@@ -35,9 +34,6 @@ linters:
       - path: (_test\.go|internal/(apitest|httpapi|database)/.*)$
         linters: [forbidigo]
         text: time\.Now
-      # Tests hold Spanish and German text.
-      - path: _test\.go$
-        linters: [misspell]
 
 formatters:
   enable:

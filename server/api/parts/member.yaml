@@ -3,7 +3,7 @@ paths:
     get:
       operationId: listMembers
       summary: List the directory by name
-      tags: [Members]
+      tags: [Members, Projects]
       parameters:
         - {name: search, in: query, schema: {type: string, maxLength: 100}}
         - {name: status, in: query, schema: {$ref: '#/components/schemas/MemberStatus'}}

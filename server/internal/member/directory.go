@@ -81,7 +81,8 @@ func selectMembers(db *gorm.DB, actor auth.Actor) *gorm.DB {
 
 func (filter Filter) applyTo(query *gorm.DB, actor auth.Actor) *gorm.DB {
 	if filter.Search != nil {
-		query = query.Where("members.search_text LIKE fold_text(?)", database.ContainsPattern(*filter.Search))
+		// The subquery folds the pattern once. A prepared statement would otherwise fold it for every row.
+		query = query.Where("members.search_text LIKE (SELECT fold_text(?))", database.ContainsPattern(*filter.Search))
 	}
 	if filter.Status != nil {
 		query = query.Where("members.status = ?", *filter.Status)

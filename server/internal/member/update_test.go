@@ -14,7 +14,7 @@ import (
 func listAuditActions(org *apitest.Organization, client *apitest.Client) []string {
 	actions := []string{}
 	for _, entry := range apitest.Get[openapi.AuditEntryList](org.Owner, "/audit-entries?memberId="+client.MemberID.String()).Items {
-		actions = append(actions, string(entry.Action))
+		actions = append(actions, entry.Action)
 	}
 	return actions
 }
