@@ -33,3 +33,7 @@ export function countDaysBetween(from, to) {
 export function getWeekStart(calendarDate) {
   return toCalendarDate(startOfISOWeek(parseCalendarDate(calendarDate)));
 }
+
+export function getCalendarYear(calendarDate) {
+  return Number(calendarDate.slice(0, 4));
+}

@@ -194,7 +194,7 @@ func TestIDOfAnotherMembersRequestIsAConflict(t *testing.T) {
 
 	response := f.manager.Post("/leave-requests", f.newRequestBody("2027-03-15", "2027-03-15", apitest.JSON{"id": request.ID}))
 
-	response.RequireCode(409, "id_in_use")
+	response.RequireCode(409, "leave_id_in_use")
 }
 
 func TestHREntersLeaveForAMember(t *testing.T) {

@@ -17,7 +17,7 @@ var (
 				WithParams(apperror.Params{"maxCount": maxTypeCount})
 	errAlreadyStarted  = apperror.Refused("leave_already_started", "only HR can cancel approved leave that has started")
 	errAlreadyRejected = apperror.Conflict("leave_already_rejected", "a rejected request cannot be cancelled")
-	errIDInUse         = apperror.Conflict("id_in_use", "id belongs to a request of another member")
+	errIDInUse         = apperror.Conflict("leave_id_in_use", "id belongs to a request of another member")
 )
 
 func newInsufficientBalanceError(shortfall shortfall) error {

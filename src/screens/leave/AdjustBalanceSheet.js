@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+
+import {DecimalField, FormSheet, TextField} from '../../components';
+import {schemaLimits, useAdjustLeaveBalanceMutation} from '../../services/api';
+
+export function AdjustBalanceSheet({balance, ...sheetProps}) {
+  const {t} = useTranslation('leave');
+  const [adjustLeaveBalance] = useAdjustLeaveBalanceMutation();
+  const {memberId, leaveTypeId, leaveTypeName, year} = balance;
+  return (
+    <FormSheet
+      {...sheetProps}
+      title={t('adjust.title', {name: leaveTypeName, year})}
+      submitLabel={t('common:actions.save')}
+      defaultValues={{days: null, reason: ''}}
+      limits={schemaLimits.LeaveAdjustmentInput}
+      onSubmit={values =>
+        adjustLeaveBalance({
+          body: {...values, memberId, leaveTypeId, year},
+        }).unwrap()
+      }
+      successMessage={t('adjust.saved')}>
+      <DecimalField
+        name="days"
+        label={t('adjust.days')}
+        hint={t('adjust.daysHint')}
+        signed
+        asNumber
+        required
+      />
+      <TextField
+        name="reason"
+        label={t('form.reason')}
+        hint={t('adjust.reasonHint')}
+      />
+    </FormSheet>
+  );
+}

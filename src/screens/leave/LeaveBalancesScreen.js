@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+
+import {ListItem, ListSection, PagedList, ScreenLayout} from '../../components';
+import {useGetMemberQuery} from '../../services/api';
+import {useSession, useToday} from '../../store';
+import {BalanceGrid} from './BalanceGrid';
+import {LeaveRequestRow} from './LeaveRequestRow';
+import {shouldShowBalances, useMemberLeave} from './useMemberLeave';
+
+/** The balances and requests of one member, for themselves, their manager and HR. */
+export function LeaveBalancesScreen({navigation, route}) {
+  const {t} = useTranslation('leave');
+  const session = useSession();
+  const today = useToday();
+  const memberId = route.params?.memberId ?? session.member.id;
+  const isOwn = memberId === session.member.id;
+  const memberName = useGetMemberQuery({id: memberId}).data?.displayName;
+  const {balances, requests} = useMemberLeave(isOwn ? undefined : memberId);
+
+  const createAction = (isOwn || session.isHr) && {
+    icon: 'plus',
+    label: isOwn ? t('form.title') : t('form.titleForMember'),
+    onPress: () =>
+      navigation.navigate('LeaveRequestForm', isOwn ? undefined : {memberId}),
+  };
+  const header = shouldShowBalances({balances, requests}) && (
+    <>
+      <BalanceGrid query={balances} memberId={isOwn ? undefined : memberId} />
+      <ListSection>
+        <ListItem
+          icon="calendar"
+          title={t('calendar:schedule.memberTitle')}
+          onPress={() => navigation.navigate('WorkSchedule', {memberId})}
+        />
+      </ListSection>
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      title={
+        memberName && !isOwn
+          ? t('list.titleOfMember', {name: memberName})
+          : t('list.title')
+      }
+      actions={[createAction]}
+      scroll={false}
+      query={requests}>
+      <PagedList
+        query={requests}
+        header={header}
+        getSection={request =>
+          request.endDate >= today ? t('list.upcoming') : t('list.past')
+        }
+        renderItem={request => <LeaveRequestRow request={request} />}
+        empty={{
+          icon: 'sun',
+          title: t('list.emptyTitle'),
+          message: t('list.emptyOfMember'),
+          action: createAction || undefined,
+        }}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,83 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {
+  Card,
+  MemberAvatar,
+  Row,
+  Stack,
+  StatusLabel,
+  Text,
+  useFormatters,
+} from '../../components';
+import {joinDetails} from '../../utils/joinDetails';
+
+export function RequestSummaryCard({request}) {
+  const {t} = useTranslation('leave');
+  const {formatDateRange, formatDays, formatNumber} = useFormatters();
+  const isActive =
+    request.status === 'pending' || request.status === 'approved';
+  const spansYears = request.years.length > 1;
+  const isOverdrawn =
+    isActive && request.years.some(({available}) => available < 0);
+
+  function describeRemainder({available}) {
+    return isActive && available !== null
+      ? t('detail.leftAfter', {days: formatNumber(available)})
+      : null;
+  }
+
+  return (
+    <Card>
+      <Stack gap="md">
+        <Row gap="md">
+          <MemberAvatar name={request.memberName} size="large" decorative />
+          <View style={styles.member}>
+            <Text variant="title">{request.memberName}</Text>
+            {request.memberTeam ? (
+              <Text variant="secondary">{request.memberTeam}</Text>
+            ) : null}
+          </View>
+          <StatusLabel kind="leaveStatus" value={request.status} />
+        </Row>
+        <Stack gap="xs">
+          <Text variant="tabTitle">
+            {formatDateRange(request.startDate, request.endDate)}
+          </Text>
+          <Text variant="secondary">
+            {joinDetails(
+              request.leaveTypeName,
+              formatDays(request.days),
+              ...(spansYears ? [] : request.years.map(describeRemainder)),
+            )}
+          </Text>
+          {spansYears
+            ? request.years.map(charge => (
+                <Text key={charge.year} variant="secondary">
+                  {joinDetails(
+                    t('detail.daysInYear', {
+                      days: formatDays(charge.days),
+                      year: charge.year,
+                    }),
+                    describeRemainder(charge),
+                  )}
+                </Text>
+              ))
+            : null}
+          {isOverdrawn ? (
+            <Text variant="secondary" color="danger">
+              {t('balance.overdrawn')}
+            </Text>
+          ) : null}
+        </Stack>
+        {request.reason ? (
+          <Text color="textSecondary">{request.reason}</Text>
+        ) : null}
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  member: {flex: 1},
+});
