@@ -14,6 +14,7 @@ CREATE TABLE expenses (
     receipt_path text,
     status text NOT NULL CHECK (status IN ('draft', 'submitted', 'approved', 'rejected', 'reimbursed')),
     current_step integer NOT NULL,
+    last_edit_id uuid,
     reimbursed_at timestamptz,
     created_at timestamptz NOT NULL,
     updated_at timestamptz NOT NULL

@@ -1,15 +1,19 @@
 // Package expense manages expense claims, receipts and reimbursements.
 package expense
 
-import "gorm.io/gorm"
+import (
+	"gorm.io/gorm"
+
+	"crewline/internal/filestore"
+)
 
 // Service implements the operations on expense claims.
 type Service struct {
-	db               *gorm.DB
-	storageDirectory string
+	db    *gorm.DB
+	files *filestore.Store
 }
 
-// NewService returns a Service that works on db.
-func NewService(db *gorm.DB, storageDirectory string) *Service {
-	return &Service{db: db, storageDirectory: storageDirectory}
+// NewService returns a Service that works on db and keeps receipts in files.
+func NewService(db *gorm.DB, files *filestore.Store) *Service {
+	return &Service{db: db, files: files}
 }

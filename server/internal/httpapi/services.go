@@ -10,6 +10,7 @@ import (
 	"crewline/internal/dashboard"
 	"crewline/internal/dataexport"
 	"crewline/internal/expense"
+	"crewline/internal/filestore"
 	"crewline/internal/leave"
 	"crewline/internal/member"
 	"crewline/internal/memberimport"
@@ -51,7 +52,7 @@ func newServices(dependencies Dependencies, authenticator *auth.Authenticator) s
 		projects:      project.NewService(db),
 		timesheets:    timesheet.NewService(db),
 		leave:         leave.NewService(db),
-		expenses:      expense.NewService(db, dependencies.Config.StorageDir),
+		expenses:      expense.NewService(db, filestore.New(dependencies.Config.StorageDir)),
 		reviews:       review.NewService(db),
 		automations:   automation.NewService(db),
 		approvals:     approval.NewService(db, approvalSubjects),

@@ -49,6 +49,7 @@ type Expense struct {
 	ReceiptPath       *string
 	Status            ExpenseStatus
 	CurrentStep       int
+	LastEditID        *uuid.UUID
 	ReimbursedAt      *time.Time
 	CreatedAt         time.Time `gorm:"autoCreateTime:false"`
 	UpdatedAt         time.Time `gorm:"autoUpdateTime:false"`
