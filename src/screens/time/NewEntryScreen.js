@@ -1,0 +1,38 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useServices} from '../../services/ServicesContext';
+import {useOrganizationTime} from '../../store';
+import {EntryForm} from './EntryForm';
+import {pickWork} from './entryRequests';
+import {getTimeValues} from './entryTimes';
+import {useEntryWrites} from './useEntryWrites';
+import {useTimer} from './useTimer';
+import {readDateParam} from './weekDays';
+import {EMPTY_WORK} from './WorkFields';
+
+const DEFAULT_TIMES = {startTime: '09:00', endTime: '10:00', endsNextDay: false};
+
+/** Params: `date`, and `template`, which is a project or task to log on, or an entry to repeat. */
+export function NewEntryScreen({route}) {
+  const {t} = useTranslation('time');
+  const {date, template} = route.params ?? {};
+  const clock = useOrganizationTime();
+  const [entryId] = useState(useServices().createUuid);
+  const {createEntry} = useEntryWrites();
+  const {lastEntry} = useTimer();
+
+  const lastWork = lastEntry ? {...pickWork(lastEntry), note: ''} : EMPTY_WORK;
+  const defaultValues = {
+    ...(template?.projectId ? pickWork(template) : lastWork),
+    ...(template?.end ? getTimeValues(template, clock) : DEFAULT_TIMES),
+    date: readDateParam(date) ?? clock.today,
+  };
+  return (
+    <EntryForm
+      title={t('logTime')}
+      defaultValues={defaultValues}
+      onSave={fields => createEntry({...fields, id: entryId})}
+    />
+  );
+}

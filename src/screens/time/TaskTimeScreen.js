@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+
+import {PagedList, ScreenLayout, useSheet} from '../../components';
+import {EntryMenu} from './EntryMenu';
+import {EntryRow} from './EntryRow';
+import {useBookedEntries} from './useBookedEntries';
+
+export function TaskTimeScreen({route}) {
+  const {t} = useTranslation('time');
+  const {query, entries} = useBookedEntries('taskId', route.params.taskId);
+  const entrySheet = useSheet();
+  return (
+    <ScreenLayout title={t('title')} scroll={false} query={query}>
+      <PagedList
+        query={query}
+        items={entries}
+        getSection={entry => entry.taskTitle}
+        renderItem={entry => <EntryRow entry={entry} scope="task" onPress={entrySheet.open} />}
+        empty={{icon: 'clock', title: t('booked.emptyTitle')}}
+      />
+      <EntryMenu sheet={entrySheet} />
+    </ScreenLayout>
+  );
+}

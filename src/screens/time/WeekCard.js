@@ -1,0 +1,75 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Card, PeriodSelector, SimpleBars, Stack, Text, useFormatters} from '../../components';
+import {joinDetails} from '../../utils/joinDetails';
+import {getWeekEnd} from './weekDays';
+
+function describeAbsence({holidayName, leaveDays}, t) {
+  if (holidayName) {
+    return {tone: 'info', label: t('week.holiday'), name: holidayName};
+  }
+  if (leaveDays > 0) {
+    return {tone: 'purple', label: t('week.leave'), name: leaveDays < 1 ? t('week.halfDayLeave') : t('week.leave')};
+  }
+  return undefined;
+}
+
+/** A week's daily bars, with leave and holidays. With `onPrevious` and `onNext` it also changes the week. */
+export function WeekCard({week, onPrevious, onNext}) {
+  const {t} = useTranslation('time');
+  const {formatDate, formatDateRange, formatDuration, today} = useFormatters();
+
+  function buildBar(day) {
+    const absence = describeAbsence(day, t);
+    const duration = formatDuration(day.minutes);
+    return {
+      key: day.date,
+      label: formatDate(day.date, 'weekdayAbbreviated'),
+      value: day.minutes,
+      valueLabel: day.minutes > 0 ? duration : absence?.label,
+      tone: absence?.tone,
+      accessibilityLabel: joinDetails(formatDate(day.date, 'weekdayLong'), duration, absence?.name),
+    };
+  }
+
+  const title = formatDateRange(week.weekStart, getWeekEnd(week.weekStart));
+  const total = formatDuration(week.totalMinutes);
+  const subtitle = week.expectedMinutes
+    ? t('week.progress', {total, expected: formatDuration(week.expectedMinutes)})
+    : t('week.total', {total});
+  // A bar's own label has no room for a holiday's name or for half a day.
+  const absenceNotes = week.days
+    .filter(day => day.holidayName || day.leaveDays === 0.5)
+    .map(day => `${formatDate(day.date, 'weekdayAbbreviated')}: ${describeAbsence(day, t).name}`);
+
+  return (
+    <Card>
+      <Stack gap="xs">
+        {onPrevious ? (
+          <PeriodSelector
+            title={title}
+            subtitle={subtitle}
+            previousLabel={t('week.previous')}
+            nextLabel={t('week.next')}
+            onPrevious={onPrevious}
+            onNext={onNext}
+          />
+        ) : (
+          <View accessible>
+            <Text variant="title" align="center">{title}</Text>
+            <Text variant="secondary" align="center">{subtitle}</Text>
+          </View>
+        )}
+        <SimpleBars
+          bars={week.days.map(buildBar)}
+          maxValue={Math.max(...week.days.map(day => day.expectedMinutes ?? 0))}
+          selectedKey={today}
+        />
+        {absenceNotes.length > 0 ? (
+          <Text variant="caption" align="center">{joinDetails(...absenceNotes)}</Text>
+        ) : null}
+      </Stack>
+    </Card>
+  );
+}

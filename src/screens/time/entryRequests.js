@@ -1,0 +1,43 @@
+// Each request's `display` is the whole entry after that write, so the last one describes a queued entry.
+
+export const QUEUE_KIND = 'timeEntry';
+
+function buildRequest(operation, entry, args) {
+  const {id, projectId, projectName, taskId, taskTitle, start, end, note} = entry;
+  return {
+    kind: QUEUE_KIND,
+    recordId: id,
+    operation,
+    args,
+    display: {id, projectId, projectName, taskId, taskTitle, start, end, note},
+  };
+}
+
+function buildBody({projectId, taskId, start, end, note}) {
+  return {projectId, taskId, start, end, note};
+}
+
+/** Returns the fields that say what was worked on, for a new timer or a repeated entry. */
+export function pickWork({projectId, projectName, taskId = null, taskTitle = null, note = ''}) {
+  return {projectId, projectName, taskId, taskTitle, note};
+}
+
+export function getTaskWork({id, title, projectId, projectName}) {
+  return pickWork({projectId, projectName, taskId: id, taskTitle: title});
+}
+
+export function buildCreateRequest(entry) {
+  return buildRequest('createTimeEntry', entry, {body: {id: entry.id, ...buildBody(entry)}});
+}
+
+export function buildUpdateRequest(entry) {
+  return buildRequest('updateTimeEntry', entry, {id: entry.id, body: buildBody(entry)});
+}
+
+export function buildStopRequest(entry, end) {
+  return buildRequest('stopTimer', {...entry, end}, {id: entry.id, body: {end}});
+}
+
+export function buildDeleteRequest(entry) {
+  return buildRequest('deleteTimeEntry', entry, {id: entry.id});
+}

@@ -1,0 +1,11 @@
+import {getQueryItems} from '../../components/QueryFallback';
+import {usePagedQuery} from '../../store';
+import {mergeEntries} from './queuedEntries';
+import {useQueuedEntries} from './useQueuedEntries';
+
+/** Returns the readable entries whose `field` ('projectId' or 'taskId') is `id`, with the queued ones. */
+export function useBookedEntries(field, id) {
+  const query = usePagedQuery('listTimeEntries', {[field]: id});
+  const entries = mergeEntries(getQueryItems(query), useQueuedEntries(), entry => entry[field] === id);
+  return {query, entries};
+}

@@ -1,0 +1,31 @@
+import {useEffect} from 'react';
+
+import {useGetTimesheetQuery} from '../../services/api';
+import {usePagedQuery} from '../../store';
+import {mergeEntries} from './queuedEntries';
+import {useQueuedEntries} from './useQueuedEntries';
+import {applyEntryTotals, getWeekEnd, isInWeek} from './weekDays';
+
+// The same arguments as in prefetchedQueries.js, so that this week is cached for offline use.
+const PAGE_SIZE = 200;
+
+/** Returns the member's `week` and its `entries`, both with the offline queue applied, and their `query`. */
+export function useOwnWeek(weekStart) {
+  const timesheetQuery = useGetTimesheetQuery({weekStart});
+  const entriesQuery = usePagedQuery('listTimeEntries', {from: weekStart, to: getWeekEnd(weekStart), limit: PAGE_SIZE});
+  const entries = mergeEntries(entriesQuery.items, useQueuedEntries(), entry => isInWeek(entry.date, weekStart));
+
+  // The totals need every page.
+  const {loadMore, error} = entriesQuery;
+  useEffect(() => {
+    if (!error) {
+      loadMore();
+    }
+  }, [loadMore, error]);
+
+  return {
+    entries,
+    week: applyEntryTotals(timesheetQuery.currentData, weekStart, entries),
+    query: {...entriesQuery, refetch: () => Promise.all([timesheetQuery.refetch(), entriesQuery.refetch()])},
+  };
+}
