@@ -78,7 +78,7 @@ func buildRows(entry model.TimeEntry, segments []segment) []model.TimeEntry {
 // write left on the same dates are replaced, so a resent edit adds nothing.
 func replaceRows(tx *gorm.DB, rows []model.TimeEntry) error {
 	first, last, continuations := rows[0], rows[len(rows)-1], rows[1:]
-	if err := tx.Save(&first).Error; err != nil {
+	if err := tx.Select("*").Updates(&first).Error; err != nil {
 		return err
 	}
 	if len(continuations) == 0 {

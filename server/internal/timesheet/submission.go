@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"crewline/internal/approval"
 	"crewline/internal/audit"
@@ -79,7 +80,7 @@ func submitTimesheet(tx *gorm.DB, actor auth.Actor, timesheet model.Timesheet) e
 	}
 	timesheet.Status, timesheet.CurrentStep = model.TimesheetStatusSubmitted, 1
 	timesheet.TotalMinutes, timesheet.SubmittedAt = totalMinutes, &actor.Now
-	if err := tx.Save(&timesheet).Error; err != nil {
+	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&timesheet).Error; err != nil {
 		return err
 	}
 	request := approval.Request{SubjectType: model.SubjectTypeTimesheet, SubjectID: timesheet.ID, RequesterID: actor.MemberID}

@@ -17,11 +17,17 @@ export function DeleteEntrySheet({entry, ...sheetProps}) {
     <ConfirmationSheet
       {...sheetProps}
       title={isRunning(entry) ? t('delete.timerTitle') : t('delete.title')}
-      message={isRunning(entry) ? t('delete.timerMessage', details) : t('delete.message', details)}
+      message={
+        isRunning(entry)
+          ? t('delete.timerMessage', details)
+          : t('delete.message', details)
+      }
       confirmLabel={t('common:actions.delete')}
       onlineOnly={false}
       onConfirm={() => deleteEntry(entry)}
-      successMessage={result => (result?.outcome === 'queued' ? t('delete.queued') : t('delete.done'))}
+      successMessage={result =>
+        result?.outcome === 'queued' ? t('delete.queued') : t('delete.done')
+      }
     />
   );
 }

@@ -21,17 +21,34 @@ export function EditEntryScreen({route, navigation}) {
   return (
     <EntryForm
       title={isRunning(entry) ? t('timer.edit') : t('form.editTitle')}
-      actions={[{icon: 'trash-2', label: t('common:actions.delete'), onPress: deleteSheet.open}]}
+      actions={[
+        {
+          icon: 'trash-2',
+          label: t('common:actions.delete'),
+          onPress: deleteSheet.open,
+        },
+      ]}
       storedEntry={entry}
       defaultValues={{...pickWork(entry), ...getTimeValues(entry, clock)}}
       onSave={fields => updateEntry({...fields, id: entry.id})}>
       {entry.queueError ? (
-        <InlineAlert title={t('common:enums.queueStatus.refused')} message={getErrorText(entry.queueError)} />
+        <InlineAlert
+          title={t('common:enums.queueStatus.refused')}
+          message={getErrorText(entry.queueError)}
+        />
       ) : null}
       {entry.needsReview ? (
-        <InlineAlert tone="warning" title={t('entry.needsReview')} message={t('form.reviewHint')} />
+        <InlineAlert
+          tone="warning"
+          title={t('entry.needsReview')}
+          message={t('form.reviewHint')}
+        />
       ) : null}
-      <DeleteEntrySheet {...deleteSheet.props} entry={entry} onSuccess={() => navigation.goBack()} />
+      <DeleteEntrySheet
+        {...deleteSheet.props}
+        entry={entry}
+        onSuccess={() => navigation.goBack()}
+      />
     </EntryForm>
   );
 }

@@ -16,7 +16,13 @@ const ERROR_FIELDS = {
 };
 
 /** `onSave` gets the entry's work and interval. `children` go above the fields. */
-export function EntryForm({defaultValues, storedEntry, onSave, children, ...layoutProps}) {
+export function EntryForm({
+  defaultValues,
+  storedEntry,
+  onSave,
+  children,
+  ...layoutProps
+}) {
   const {t} = useTranslation('time');
   const navigation = useNavigation();
   const clock = useOrganizationTime();
@@ -24,12 +30,21 @@ export function EntryForm({defaultValues, storedEntry, onSave, children, ...layo
     defaultValues,
     limits: schemaLimits.TimeEntryInput,
     errorFields: ERROR_FIELDS,
-    onSubmit: values => onSave({...readWork(values), ...buildInterval(values, storedEntry, clock)}),
-    successMessage: ({outcome}) => (outcome === 'queued' ? t('form.queued') : t('form.saved')),
+    onSubmit: values =>
+      onSave({
+        ...readWork(values),
+        ...buildInterval(values, storedEntry, clock),
+      }),
+    successMessage: ({outcome}) =>
+      outcome === 'queued' ? t('form.queued') : t('form.saved'),
     onSuccess: () => navigation.goBack(),
   });
   return (
-    <FormLayout form={form} submitLabel={t('common:actions.save')} onlineOnly={false} {...layoutProps}>
+    <FormLayout
+      form={form}
+      submitLabel={t('common:actions.save')}
+      onlineOnly={false}
+      {...layoutProps}>
       {children}
       <WorkFields />
       <EntryTimeFields storedEntry={storedEntry} />

@@ -1,7 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {ActionMenuSheet, ConfirmationSheet, useAction, useSheet} from '../../components';
+import {
+  ActionMenuSheet,
+  ConfirmationSheet,
+  useAction,
+  useSheet,
+} from '../../components';
 import {useQueueActions} from '../../store';
 import {DeleteEntrySheet} from './DeleteEntrySheet';
 import {isRunning} from './queuedEntries';
@@ -15,7 +20,9 @@ function EntryActions({entry, ...sheetProps}) {
   const {discardRecord, retryRecord} = useQueueActions();
   const {startTimer} = useTimer();
   const [retryEntry] = useAction(() => retryRecord(entry.id));
-  const [continueEntry] = useAction(() => startTimer(entry), {successMessage: t('timer.started')});
+  const [continueEntry] = useAction(() => startTimer(entry), {
+    successMessage: t('timer.started'),
+  });
 
   const isRefused = entry.queueStatus === 'refused';
   const canChange = !entry.locked && !entry.isDeleted;
@@ -31,15 +38,29 @@ function EntryActions({entry, ...sheetProps}) {
       label: t('entry.repeat'),
       onPress: () => navigation.navigate('TimeEntryForm', {template: entry}),
     },
-    canRepeat && {icon: 'play', label: t('entry.continue'), onPress: continueEntry},
-    isRefused && {icon: 'refresh-cw', label: t('common:actions.retry'), onPress: retryEntry},
-    isRefused && {icon: 'x', label: t('common:actions.discard'), onPress: discardSheet.open, destructive: true},
-    canChange && !isRefused && {
-      icon: 'trash-2',
-      label: t('common:actions.delete'),
-      onPress: deleteSheet.open,
+    canRepeat && {
+      icon: 'play',
+      label: t('entry.continue'),
+      onPress: continueEntry,
+    },
+    isRefused && {
+      icon: 'refresh-cw',
+      label: t('common:actions.retry'),
+      onPress: retryEntry,
+    },
+    isRefused && {
+      icon: 'x',
+      label: t('common:actions.discard'),
+      onPress: discardSheet.open,
       destructive: true,
     },
+    canChange &&
+      !isRefused && {
+        icon: 'trash-2',
+        label: t('common:actions.delete'),
+        onPress: deleteSheet.open,
+        destructive: true,
+      },
   ];
   const name = entry.taskTitle ?? entry.projectName;
 
@@ -61,5 +82,7 @@ function EntryActions({entry, ...sheetProps}) {
 
 /** The actions on the member's own entry. `sheet` comes from useSheet, and is opened with that entry. */
 export function EntryMenu({sheet}) {
-  return sheet.payload ? <EntryActions {...sheet.props} entry={sheet.payload} /> : null;
+  return sheet.payload ? (
+    <EntryActions {...sheet.props} entry={sheet.payload} />
+  ) : null;
 }

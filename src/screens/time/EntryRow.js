@@ -1,6 +1,15 @@
 import {useTranslation} from 'react-i18next';
 
-import {ListItem, MemberAvatar, Row, Stack, StatusLabel, TagBadge, Text, useFormatters} from '../../components';
+import {
+  ListItem,
+  MemberAvatar,
+  Row,
+  Stack,
+  StatusLabel,
+  TagBadge,
+  Text,
+  useFormatters,
+} from '../../components';
 import {useSession} from '../../store';
 import {getErrorText} from '../../utils/errors';
 import {joinDetails} from '../../utils/joinDetails';
@@ -17,10 +26,18 @@ function EntryDetails({entry, note}) {
       {note ? <Text variant="secondary">{note}</Text> : null}
       {hasBadges(entry) ? (
         <Row wrap>
-          {isUnsent(entry) ? <StatusLabel kind="queueStatus" value={entry.queueStatus} /> : null}
-          {entry.isDeleted ? <TagBadge tone="neutral" label={t('entry.deleting')} /> : null}
-          {entry.needsReview ? <TagBadge tone="danger" label={t('entry.needsReview')} /> : null}
-          {entry.overlaps ? <TagBadge tone="warning" label={t('entry.overlaps')} /> : null}
+          {isUnsent(entry) ? (
+            <StatusLabel kind="queueStatus" value={entry.queueStatus} />
+          ) : null}
+          {entry.isDeleted ? (
+            <TagBadge tone="neutral" label={t('entry.deleting')} />
+          ) : null}
+          {entry.needsReview ? (
+            <TagBadge tone="danger" label={t('entry.needsReview')} />
+          ) : null}
+          {entry.overlaps ? (
+            <TagBadge tone="warning" label={t('entry.overlaps')} />
+          ) : null}
         </Row>
       ) : null}
       {entry.queueError ? (
@@ -38,13 +55,22 @@ function EntryDetails({entry, note}) {
  */
 export function EntryRow({entry, scope = 'member', onPress}) {
   const {t} = useTranslation('time');
-  const {formatDate, formatDuration, formatTime, formatTimeRange} = useFormatters();
+  const {formatDate, formatDuration, formatTime, formatTimeRange} =
+    useFormatters();
   const {member} = useSession();
   // A queued entry has no member fields.
-  const {memberId = member.id, memberName = member.displayName, projectName, taskTitle, note} = entry;
+  const {
+    memberId = member.id,
+    memberName = member.displayName,
+    projectName,
+    taskTitle,
+    note,
+  } = entry;
 
   const workName = taskTitle ?? (note || projectName);
-  const times = entry.end ? formatTimeRange(entry.start, entry.end) : t('entry.since', {time: formatTime(entry.start)});
+  const times = entry.end
+    ? formatTimeRange(entry.start, entry.end)
+    : t('entry.since', {time: formatTime(entry.start)});
   const {title, context} = {
     member: {title: workName, context: workName !== projectName && projectName},
     project: {title: workName, context: memberName},
@@ -57,11 +83,21 @@ export function EntryRow({entry, scope = 'member', onPress}) {
       testID="time-entry"
       title={title}
       subtitle={joinDetails(context, times)}
-      leading={scope === 'member' ? null : <MemberAvatar name={memberName} decorative />}
-      value={isRunning(entry) ? t('entry.running') : formatDuration(entry.minutes)}
+      leading={
+        scope === 'member' ? null : (
+          <MemberAvatar name={memberName} decorative />
+        )
+      }
+      value={
+        isRunning(entry) ? t('entry.running') : formatDuration(entry.minutes)
+      }
       chevron={false}
-      onPress={onPress && memberId === member.id ? () => onPress(entry) : undefined}>
-      {extraNote || hasBadges(entry) ? <EntryDetails entry={entry} note={extraNote} /> : null}
+      onPress={
+        onPress && memberId === member.id ? () => onPress(entry) : undefined
+      }>
+      {extraNote || hasBadges(entry) ? (
+        <EntryDetails entry={entry} note={extraNote} />
+      ) : null}
     </ListItem>
   );
 }

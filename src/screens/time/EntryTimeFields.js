@@ -1,7 +1,13 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {Columns, DateField, SwitchField, TimeField, useFormatters} from '../../components';
+import {
+  Columns,
+  DateField,
+  SwitchField,
+  TimeField,
+  useFormatters,
+} from '../../components';
 import {useOrganizationTime} from '../../store';
 import {getErrorText} from '../../utils/errors';
 import {buildInterval, canEndNextDay, findIntervalError} from './entryTimes';
@@ -19,19 +25,35 @@ export function EntryTimeFields({storedEntry}) {
 
   function validateTimerStart(_startTime, formValues) {
     const {start} = buildInterval(formValues, storedEntry, clock);
-    return start === storedEntry.start || Date.parse(start) <= Date.now() || t('form.startInFuture');
+    return (
+      start === storedEntry.start ||
+      Date.parse(start) <= Date.now() ||
+      t('form.startInFuture')
+    );
   }
 
   function validateEnd(_endTime, formValues) {
-    const code = findIntervalError(buildInterval(formValues, storedEntry, clock));
+    const code = findIntervalError(
+      buildInterval(formValues, storedEntry, clock),
+    );
     return code === null || getErrorText({code});
   }
 
   if (interval.end === null) {
     return (
       <Columns>
-        <DateField name="date" label={t('form.date')} required maximumDate={clock.today} />
-        <TimeField name="startTime" label={t('form.start')} required rules={{validate: validateTimerStart}} />
+        <DateField
+          name="date"
+          label={t('form.date')}
+          required
+          maximumDate={clock.today}
+        />
+        <TimeField
+          name="startTime"
+          label={t('form.start')}
+          required
+          rules={{validate: validateTimerStart}}
+        />
       </Columns>
     );
   }
@@ -43,11 +65,27 @@ export function EntryTimeFields({storedEntry}) {
     <>
       <DateField name="date" label={t('form.date')} required />
       <Columns>
-        <TimeField name="startTime" label={t('form.start')} required rules={END_DEPENDENCY} />
-        <TimeField name="endTime" label={t('form.end')} required hint={durationHint} rules={{validate: validateEnd}} />
+        <TimeField
+          name="startTime"
+          label={t('form.start')}
+          required
+          rules={END_DEPENDENCY}
+        />
+        <TimeField
+          name="endTime"
+          label={t('form.end')}
+          required
+          hint={durationHint}
+          rules={{validate: validateEnd}}
+        />
       </Columns>
       {canEndNextDay(values) ? (
-        <SwitchField name="endsNextDay" label={t('form.endsNextDay')} hint={t('form.endsNextDayHint')} rules={END_DEPENDENCY} />
+        <SwitchField
+          name="endsNextDay"
+          label={t('form.endsNextDay')}
+          hint={t('form.endsNextDayHint')}
+          rules={END_DEPENDENCY}
+        />
       ) : null}
     </>
   );

@@ -2,8 +2,17 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
-  FilterBar, FilterChip, ListItem, MemberAvatar, OptionChip, PagedList, ScreenLayout, StatusLabel,
-  useEnums, useFormatters, useSheet,
+  FilterBar,
+  FilterChip,
+  ListItem,
+  MemberAvatar,
+  OptionChip,
+  PagedList,
+  ScreenLayout,
+  StatusLabel,
+  useEnums,
+  useFormatters,
+  useSheet,
 } from '../../components';
 import {usePagedQuery, useSession} from '../../store';
 import {MemberChooser} from '../people/MemberChooser';
@@ -26,7 +35,9 @@ function PersonChip({person, onChange}) {
         noneLabel={t('common:words.everyone')}
         selectedId={person?.id}
         filter={{workReadable: true}}
-        isEligible={({id, managerId}) => isHr || id === member.id || managerId === member.id}
+        isEligible={({id, managerId}) =>
+          isHr || id === member.id || managerId === member.id
+        }
         onSelect={onChange}
       />
     </>
@@ -42,10 +53,14 @@ export function MemberTimesheets({route, navigation}) {
   const [status, setStatus] = useState(null);
   const [person, setPerson] = useState(null);
   const {memberId, memberName} = route.params ?? {};
-  const query = usePagedQuery('listSubmittedTimesheets', {memberId: memberId ?? person?.id, status});
+  const query = usePagedQuery('listSubmittedTimesheets', {
+    memberId: memberId ?? person?.id,
+    status,
+  });
 
   const listsPeople = !memberId && (isHr || hasDirectReports);
-  const formatWeek = ({weekStart}) => formatDateRange(weekStart, getWeekEnd(weekStart));
+  const formatWeek = ({weekStart}) =>
+    formatDateRange(weekStart, getWeekEnd(weekStart));
 
   function clearFilters() {
     setStatus(null);
@@ -74,15 +89,31 @@ export function MemberTimesheets({route, navigation}) {
         renderItem={timesheet => (
           <ListItem
             title={listsPeople ? timesheet.memberName : formatWeek(timesheet)}
-            subtitle={t('week.total', {total: formatDuration(timesheet.totalMinutes)})}
-            leading={listsPeople ? <MemberAvatar name={timesheet.memberName} decorative /> : null}
-            badge={<StatusLabel kind="timesheetStatus" value={timesheet.status} />}
-            onPress={() => navigation.navigate('TimesheetDetail', {timesheetId: timesheet.id})}
+            subtitle={t('week.total', {
+              total: formatDuration(timesheet.totalMinutes),
+            })}
+            leading={
+              listsPeople ? (
+                <MemberAvatar name={timesheet.memberName} decorative />
+              ) : null
+            }
+            badge={
+              <StatusLabel kind="timesheetStatus" value={timesheet.status} />
+            }
+            onPress={() =>
+              navigation.navigate('TimesheetDetail', {
+                timesheetId: timesheet.id,
+              })
+            }
           />
         )}
         isFiltered={status !== null || person !== null}
         onClearFilters={clearFilters}
-        empty={{icon: 'file-text', title: t('timesheets.emptyTitle'), message: t('timesheets.emptyMessage')}}
+        empty={{
+          icon: 'file-text',
+          title: t('timesheets.emptyTitle'),
+          message: t('timesheets.emptyMessage'),
+        }}
       />
     </ScreenLayout>
   );

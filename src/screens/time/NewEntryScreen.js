@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useServices} from '../../services/ServicesContext';
+import {useServices} from '../../services/device/ServicesContext';
 import {useOrganizationTime} from '../../store';
 import {EntryForm} from './EntryForm';
 import {pickWork} from './entryRequests';
@@ -11,7 +11,11 @@ import {useTimer} from './useTimer';
 import {readDateParam} from './weekDays';
 import {EMPTY_WORK} from './WorkFields';
 
-const DEFAULT_TIMES = {startTime: '09:00', endTime: '10:00', endsNextDay: false};
+const DEFAULT_TIMES = {
+  startTime: '09:00',
+  endTime: '10:00',
+  endsNextDay: false,
+};
 
 /** Params: `date`, and `template`, which is a project or task to log on, or an entry to repeat. */
 export function NewEntryScreen({route}) {

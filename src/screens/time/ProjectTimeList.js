@@ -19,7 +19,10 @@ export function ProjectTimeList({projectId, header}) {
 
   const logAction = project && {
     label: t('logTime'),
-    onPress: () => navigation.navigate('TimeEntryForm', {template: {projectId, projectName: project.name}}),
+    onPress: () =>
+      navigation.navigate('TimeEntryForm', {
+        template: {projectId, projectName: project.name},
+      }),
   };
   return (
     <>
@@ -31,8 +34,15 @@ export function ProjectTimeList({projectId, header}) {
           title: getDayTitle(entry),
           action: entry.date === entries[0].date ? logAction : undefined,
         })}
-        renderItem={entry => <EntryRow entry={entry} scope="project" onPress={entrySheet.open} />}
-        empty={{icon: 'clock', title: t('booked.emptyTitle'), message: t('booked.emptyMessage'), action: logAction}}
+        renderItem={entry => (
+          <EntryRow entry={entry} scope="project" onPress={entrySheet.open} />
+        )}
+        empty={{
+          icon: 'clock',
+          title: t('booked.emptyTitle'),
+          message: t('booked.emptyMessage'),
+          action: logAction,
+        }}
       />
       <EntryMenu sheet={entrySheet} />
     </>

@@ -1,6 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
-import {ListItem, ListSection, ProgressBar, useFormatters} from '../../components';
+import {
+  ListItem,
+  ListSection,
+  ProgressBar,
+  useFormatters,
+} from '../../components';
 
 export function ProjectTotals({week}) {
   const {t} = useTranslation('time');
@@ -11,8 +16,14 @@ export function ProjectTotals({week}) {
   return (
     <ListSection title={t('week.byProject')}>
       {week.projects.map(({projectId, projectName, minutes}) => (
-        <ListItem key={projectId} title={projectName} value={formatDuration(minutes)}>
-          <ProgressBar value={minutes / week.totalMinutes} label={projectName} />
+        <ListItem
+          key={projectId}
+          title={projectName}
+          value={formatDuration(minutes)}>
+          <ProgressBar
+            value={minutes / week.totalMinutes}
+            label={projectName}
+          />
         </ListItem>
       ))}
     </ListSection>

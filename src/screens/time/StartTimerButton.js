@@ -16,6 +16,11 @@ export function StartTimerButton({task}) {
   return running?.taskId === task.id ? (
     <RunningTimer entry={running} onStop={stopTimer} />
   ) : (
-    <Button variant="secondary" icon="play" label={t('timer.start')} onPress={startTaskTimer} />
+    <Button
+      variant="secondary"
+      icon="play"
+      label={t('timer.start')}
+      onPress={startTaskTimer}
+    />
   );
 }

@@ -1,6 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
-import {Button, ConfirmationSheet, useFormatters, useSheet} from '../../components';
+import {
+  Button,
+  ConfirmationSheet,
+  useFormatters,
+  useSheet,
+} from '../../components';
 import {useSubmitTimesheetMutation} from '../../services/api';
 import {ApproverPreview} from '../approvals/ApproverPreview';
 import {isRunning} from './queuedEntries';

@@ -15,7 +15,9 @@ export function TaskTimeScreen({route}) {
         query={query}
         items={entries}
         getSection={entry => entry.taskTitle}
-        renderItem={entry => <EntryRow entry={entry} scope="task" onPress={entrySheet.open} />}
+        renderItem={entry => (
+          <EntryRow entry={entry} scope="task" onPress={entrySheet.open} />
+        )}
         empty={{icon: 'clock', title: t('booked.emptyTitle')}}
       />
       <EntryMenu sheet={entrySheet} />

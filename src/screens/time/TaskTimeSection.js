@@ -36,14 +36,20 @@ export function TaskTimeSection({task, canLog}) {
   const entrySheet = useSheet();
   const logAction = {
     label: t('logTime'),
-    onPress: () => navigation.navigate('TimeEntryForm', {template: getTaskWork(task)}),
+    onPress: () =>
+      navigation.navigate('TimeEntryForm', {template: getTaskWork(task)}),
   };
 
   return (
     <>
       <ListSection title={t('title')} action={canLog ? logAction : undefined}>
         {entries.slice(0, PREVIEW_COUNT).map(entry => (
-          <EntryRow key={entry.id} entry={entry} scope="task" onPress={entrySheet.open} />
+          <EntryRow
+            key={entry.id}
+            entry={entry}
+            scope="task"
+            onPress={entrySheet.open}
+          />
         ))}
         {entries.length === 0 ? <NoEntriesRow query={query} /> : null}
         {entries.length > PREVIEW_COUNT ? (

@@ -13,7 +13,12 @@ import {useDayTitle} from './useDayTitle';
 import {useOwnWeek} from './useOwnWeek';
 import {useQueuedEntries} from './useQueuedEntries';
 import {WeekCard} from './WeekCard';
-import {DAYS_PER_WEEK, isInWeek, isLockedStatus, readDateParam} from './weekDays';
+import {
+  DAYS_PER_WEEK,
+  isInWeek,
+  isLockedStatus,
+  readDateParam,
+} from './weekDays';
 import {WeekStatusAlert} from './WeekStatusAlert';
 
 // TimerCard shows the running timer. A refused one also gets a row, which has the reason and the actions.
@@ -22,12 +27,16 @@ const hasRow = entry => !isRunning(entry) || entry.queueStatus === 'refused';
 function RefusedElsewhereAlert({weekStart, onShowDate}) {
   const {t} = useTranslation('time');
   const entry = useQueuedEntries().find(
-    ({queueStatus, date}) => queueStatus === 'refused' && !isInWeek(date, weekStart),
+    ({queueStatus, date}) =>
+      queueStatus === 'refused' && !isInWeek(date, weekStart),
   );
   return entry ? (
     <InlineAlert
       message={t('week.refusedElsewhere')}
-      action={{label: t('week.showRefused'), onPress: () => onShowDate(entry.date)}}
+      action={{
+        label: t('week.showRefused'),
+        onPress: () => onShowDate(entry.date),
+      }}
     />
   ) : null;
 }
@@ -42,8 +51,14 @@ export function TimeScreen({route, navigation}) {
   const entrySheet = useSheet();
 
   const isThisWeek = isInWeek(today, weekStart);
-  const showDate = date => navigation.setParams({date: isInWeek(today, getWeekStart(date)) ? undefined : date});
-  const openForm = () => navigation.navigate('TimeEntryForm', {date: isThisWeek ? today : weekStart});
+  const showDate = date =>
+    navigation.setParams({
+      date: isInWeek(today, getWeekStart(date)) ? undefined : date,
+    });
+  const openForm = () =>
+    navigation.navigate('TimeEntryForm', {
+      date: isThisWeek ? today : weekStart,
+    });
 
   const header = (
     <>
@@ -71,8 +86,16 @@ export function TimeScreen({route, navigation}) {
       scroll={false}
       query={query}
       actions={[
-        !isThisWeek && {icon: 'calendar', label: t('week.current'), onPress: () => showDate(today)},
-        {icon: 'file-text', label: t('timesheets.title'), onPress: () => navigation.navigate('MemberTimesheets')},
+        !isThisWeek && {
+          icon: 'calendar',
+          label: t('week.current'),
+          onPress: () => showDate(today),
+        },
+        {
+          icon: 'file-text',
+          label: t('timesheets.title'),
+          onPress: () => navigation.navigate('MemberTimesheets'),
+        },
         {icon: 'plus', label: t('logTime'), onPress: openForm},
       ]}>
       <PagedList
@@ -81,7 +104,9 @@ export function TimeScreen({route, navigation}) {
         header={header}
         footer={footer}
         getSection={getDayTitle}
-        renderItem={entry => <EntryRow entry={entry} onPress={entrySheet.open} />}
+        renderItem={entry => (
+          <EntryRow entry={entry} onPress={entrySheet.open} />
+        )}
         empty={{
           icon: 'clock',
           title: t('week.emptyTitle'),

@@ -2,7 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Card, IconButton, Row, StatusLabel, Text, Touchable, useAction, useSheet} from '../../components';
+import {
+  Card,
+  IconButton,
+  Row,
+  StatusLabel,
+  Text,
+  Touchable,
+  useAction,
+  useSheet,
+} from '../../components';
 import {createStyles, MIN_TOUCH_SIZE} from '../../theme';
 import {joinDetails} from '../../utils/joinDetails';
 import {isUnsent} from './queuedEntries';
@@ -28,13 +37,20 @@ export function RunningTimer({entry, onStop}) {
           style={styles.texts}>
           <Row gap="md" wrap>
             <TimerClock start={entry.start} />
-            {isUnsent(entry) ? <StatusLabel kind="queueStatus" value={entry.queueStatus} /> : null}
+            {isUnsent(entry) ? (
+              <StatusLabel kind="queueStatus" value={entry.queueStatus} />
+            ) : null}
           </Row>
           <Text variant="secondary" numberOfLines={2}>
             {describeWork(entry)}
           </Text>
         </Touchable>
-        <IconButton filled icon={<View style={styles.stopIcon} />} label={t('timer.stop')} onPress={onStop} />
+        <IconButton
+          filled
+          icon={<View style={styles.stopIcon} />}
+          label={t('timer.stop')}
+          onPress={onStop}
+        />
       </Row>
     </Card>
   );
@@ -47,13 +63,20 @@ function IdleTimer({lastEntry, onResume, onChoose}) {
     <Card>
       <Row gap="xs">
         <View accessible style={styles.texts}>
-          <Text variant="title">{lastEntry ? t('timer.resumeTitle') : t('timer.idleTitle')}</Text>
+          <Text variant="title">
+            {lastEntry ? t('timer.resumeTitle') : t('timer.idleTitle')}
+          </Text>
           <Text variant="secondary" numberOfLines={2}>
             {lastEntry ? describeWork(lastEntry) : t('timer.idleMessage')}
           </Text>
         </View>
         {lastEntry ? (
-          <IconButton icon="list" color="textSecondary" label={t('timer.chooseWork')} onPress={onChoose} />
+          <IconButton
+            icon="list"
+            color="textSecondary"
+            label={t('timer.chooseWork')}
+            onPress={onChoose}
+          />
         ) : null}
         <IconButton
           filled
@@ -81,7 +104,11 @@ export function TimerCard({projectId}) {
       {running ? (
         <RunningTimer entry={running} onStop={stopTimer} />
       ) : (
-        <IdleTimer lastEntry={lastEntry} onResume={resumeTimer} onChoose={startSheet.open} />
+        <IdleTimer
+          lastEntry={lastEntry}
+          onResume={resumeTimer}
+          onChoose={startSheet.open}
+        />
       )}
       <StartTimerSheet {...startSheet.props} onStart={startTimer} />
     </>
@@ -90,5 +117,10 @@ export function TimerCard({projectId}) {
 
 const useStyles = createStyles(({colors}) => ({
   texts: {flex: 1, minHeight: MIN_TOUCH_SIZE + 8, justifyContent: 'center'},
-  stopIcon: {width: 14, height: 14, borderRadius: 3, backgroundColor: colors.onPrimary},
+  stopIcon: {
+    width: 14,
+    height: 14,
+    borderRadius: 3,
+    backgroundColor: colors.onPrimary,
+  },
 }));

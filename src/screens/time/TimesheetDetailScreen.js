@@ -1,13 +1,28 @@
 import {useTranslation} from 'react-i18next';
 
 import {
-  Button, hasUsableData, ListItem, ListSection, ListSkeleton, MemberAvatar, PagedList, QueryFallback,
-  ScreenLayout, StatusLabel, TextPromptSheet, useFormatters, useSheet,
+  Button,
+  hasUsableData,
+  ListItem,
+  ListSection,
+  ListSkeleton,
+  MemberAvatar,
+  PagedList,
+  QueryFallback,
+  ScreenLayout,
+  StatusLabel,
+  TextPromptSheet,
+  useFormatters,
+  useSheet,
 } from '../../components';
-import {getFieldLimits, useGetSubmittedTimesheetQuery, useReopenTimesheetMutation} from '../../services/api';
+import {
+  getFieldLimits,
+  useGetSubmittedTimesheetQuery,
+  useReopenTimesheetMutation,
+} from '../../services/api';
 import {usePagedQuery, useSession} from '../../store';
 import {ApprovalSteps} from '../approvals/ApprovalSteps';
-import {DecisionBar} from '../approvals/DecisionBar';
+import {canDecide, DecisionBar} from '../approvals/DecisionBar';
 import {EntryRow} from './EntryRow';
 import {ProjectTotals} from './ProjectTotals';
 import {useDayTitle} from './useDayTitle';
@@ -29,7 +44,9 @@ function ReopenSheet({week, ...sheetProps}) {
       required={false}
       maxLength={getFieldLimits('TimesheetReopenInput', 'comment').maxLength}
       submitLabel={t('reopen.action')}
-      onSubmit={comment => reopenTimesheet({id: week.id, body: {comment}}).unwrap()}
+      onSubmit={comment =>
+        reopenTimesheet({id: week.id, body: {comment}}).unwrap()
+      }
       successMessage={t('reopen.done')}
     />
   );
@@ -44,16 +61,26 @@ function TimesheetHeader({week, onEdit, onReopen}) {
       <ListSection>
         <ListItem
           title={week.memberName}
-          leading={<MemberAvatar name={week.memberName} size="large" decorative />}
+          leading={
+            <MemberAvatar name={week.memberName} size="large" decorative />
+          }
           badge={<StatusLabel kind="timesheetStatus" value={week.status} />}
         />
       </ListSection>
       <WeekCard week={week} />
       <ProjectTotals week={week} />
-      <ApprovalSteps approvals={week.approvals} />
-      {!isLocked && week.memberId === member.id ? <Button label={t('timesheets.edit')} onPress={onEdit} /> : null}
+      <ApprovalSteps approvals={week.approvals} requesterId={week.memberId} />
+      {!isLocked && week.memberId === member.id ? (
+        <Button label={t('timesheets.edit')} onPress={onEdit} />
+      ) : null}
       {isLocked && isHr ? (
-        <Button variant="secondary" icon="unlock" label={t('reopen.action')} onlineOnly onPress={onReopen} />
+        <Button
+          variant="secondary"
+          icon="unlock"
+          label={t('reopen.action')}
+          onlineOnly
+          onPress={onReopen}
+        />
       ) : null}
     </>
   );
@@ -72,23 +99,45 @@ export function TimesheetDetailScreen({route, navigation}) {
   if (!hasUsableData({...query, data: week})) {
     return (
       <ScreenLayout title={t('timesheets.detailTitle')}>
-        <QueryFallback query={query} skeleton={<ListSkeleton variant="detail" />} />
+        <QueryFallback
+          query={query}
+          skeleton={<ListSkeleton variant="detail" />}
+        />
       </ScreenLayout>
     );
   }
 
-  const refetchAll = () => Promise.all([query.refetch(), entriesQuery.refetch()]);
-  const openWeek = () => navigation.navigate('Tabs', {screen: 'Time', params: {date: week.weekStart}}, {pop: true});
+  const refetchAll = () =>
+    Promise.all([query.refetch(), entriesQuery.refetch()]);
+  const openWeek = () =>
+    navigation.navigate(
+      'Tabs',
+      {screen: 'Time', params: {date: week.weekStart}},
+      {pop: true},
+    );
   return (
-    <ScreenLayout title={t('timesheets.detailTitle')} scroll={false} query={query}>
+    <ScreenLayout
+      title={t('timesheets.detailTitle')}
+      scroll={false}
+      query={query}
+      footer={
+        canDecide(week.approvals) ? (
+          <DecisionBar approvals={week.approvals} />
+        ) : null
+      }>
       <PagedList
         query={{...entriesQuery, refetch: refetchAll}}
-        header={<TimesheetHeader week={week} onEdit={openWeek} onReopen={reopenSheet.open} />}
+        header={
+          <TimesheetHeader
+            week={week}
+            onEdit={openWeek}
+            onReopen={reopenSheet.open}
+          />
+        }
         getSection={getDayTitle}
         renderItem={entry => <EntryRow entry={entry} />}
         empty={{icon: 'clock', title: t('week.emptyTitle')}}
       />
-      <DecisionBar approvals={week.approvals} />
       <ReopenSheet {...reopenSheet.props} week={week} />
     </ScreenLayout>
   );

@@ -1,7 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Card, PeriodSelector, SimpleBars, Stack, Text, useFormatters} from '../../components';
+import {
+  Card,
+  PeriodSelector,
+  SimpleBars,
+  Stack,
+  Text,
+  useFormatters,
+} from '../../components';
 import {joinDetails} from '../../utils/joinDetails';
 import {getWeekEnd} from './weekDays';
 
@@ -10,7 +17,11 @@ function describeAbsence({holidayName, leaveDays}, t) {
     return {tone: 'info', label: t('week.holiday'), name: holidayName};
   }
   if (leaveDays > 0) {
-    return {tone: 'purple', label: t('week.leave'), name: leaveDays < 1 ? t('week.halfDayLeave') : t('week.leave')};
+    return {
+      tone: 'purple',
+      label: t('week.leave'),
+      name: leaveDays < 1 ? t('week.halfDayLeave') : t('week.leave'),
+    };
   }
   return undefined;
 }
@@ -29,19 +40,29 @@ export function WeekCard({week, onPrevious, onNext}) {
       value: day.minutes,
       valueLabel: day.minutes > 0 ? duration : absence?.label,
       tone: absence?.tone,
-      accessibilityLabel: joinDetails(formatDate(day.date, 'weekdayLong'), duration, absence?.name),
+      accessibilityLabel: joinDetails(
+        formatDate(day.date, 'weekdayLong'),
+        duration,
+        absence?.name,
+      ),
     };
   }
 
   const title = formatDateRange(week.weekStart, getWeekEnd(week.weekStart));
   const total = formatDuration(week.totalMinutes);
   const subtitle = week.expectedMinutes
-    ? t('week.progress', {total, expected: formatDuration(week.expectedMinutes)})
+    ? t('week.progress', {
+        total,
+        expected: formatDuration(week.expectedMinutes),
+      })
     : t('week.total', {total});
   // A bar's own label has no room for a holiday's name or for half a day.
   const absenceNotes = week.days
     .filter(day => day.holidayName || day.leaveDays === 0.5)
-    .map(day => `${formatDate(day.date, 'weekdayAbbreviated')}: ${describeAbsence(day, t).name}`);
+    .map(
+      day =>
+        `${formatDate(day.date, 'weekdayAbbreviated')}: ${describeAbsence(day, t).name}`,
+    );
 
   return (
     <Card>
@@ -57,8 +78,12 @@ export function WeekCard({week, onPrevious, onNext}) {
           />
         ) : (
           <View accessible>
-            <Text variant="title" align="center">{title}</Text>
-            <Text variant="secondary" align="center">{subtitle}</Text>
+            <Text variant="title" align="center">
+              {title}
+            </Text>
+            <Text variant="secondary" align="center">
+              {subtitle}
+            </Text>
           </View>
         )}
         <SimpleBars
@@ -67,7 +92,9 @@ export function WeekCard({week, onPrevious, onNext}) {
           selectedKey={today}
         />
         {absenceNotes.length > 0 ? (
-          <Text variant="caption" align="center">{joinDetails(...absenceNotes)}</Text>
+          <Text variant="caption" align="center">
+            {joinDetails(...absenceNotes)}
+          </Text>
         ) : null}
       </Stack>
     </Card>

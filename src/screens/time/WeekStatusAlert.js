@@ -17,15 +17,21 @@ export function WeekStatusAlert({week}) {
   if (!week.id) {
     return null;
   }
-  const rejection = week.approvals.filter(step => step.status === 'rejected').pop();
+  const rejection = week.approvals
+    .filter(step => step.status === 'rejected')
+    .pop();
   return (
     <InlineAlert
       {...APPEARANCES[week.status]}
       title={t(`status.${week.status}.title`)}
-      message={t(`status.${week.status}.message`, {name: rejection?.approverName, comment: rejection?.comment})}
+      message={t(`status.${week.status}.message`, {
+        name: rejection?.approverName,
+        comment: rejection?.comment,
+      })}
       action={{
         label: t('week.viewSteps'),
-        onPress: () => navigation.navigate('TimesheetDetail', {timesheetId: week.id}),
+        onPress: () =>
+          navigation.navigate('TimesheetDetail', {timesheetId: week.id}),
       }}
     />
   );

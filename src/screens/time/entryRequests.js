@@ -3,7 +3,8 @@
 export const QUEUE_KIND = 'timeEntry';
 
 function buildRequest(operation, entry, args) {
-  const {id, projectId, projectName, taskId, taskTitle, start, end, note} = entry;
+  const {id, projectId, projectName, taskId, taskTitle, start, end, note} =
+    entry;
   return {
     kind: QUEUE_KIND,
     recordId: id,
@@ -18,7 +19,13 @@ function buildBody({projectId, taskId, start, end, note}) {
 }
 
 /** Returns the fields that say what was worked on, for a new timer or a repeated entry. */
-export function pickWork({projectId, projectName, taskId = null, taskTitle = null, note = ''}) {
+export function pickWork({
+  projectId,
+  projectName,
+  taskId = null,
+  taskTitle = null,
+  note = '',
+}) {
   return {projectId, projectName, taskId, taskTitle, note};
 }
 
@@ -27,15 +34,24 @@ export function getTaskWork({id, title, projectId, projectName}) {
 }
 
 export function buildCreateRequest(entry) {
-  return buildRequest('createTimeEntry', entry, {body: {id: entry.id, ...buildBody(entry)}});
+  return buildRequest('createTimeEntry', entry, {
+    body: {id: entry.id, ...buildBody(entry)},
+  });
 }
 
 export function buildUpdateRequest(entry) {
-  return buildRequest('updateTimeEntry', entry, {id: entry.id, body: buildBody(entry)});
+  return buildRequest('updateTimeEntry', entry, {
+    id: entry.id,
+    body: buildBody(entry),
+  });
 }
 
 export function buildStopRequest(entry, end) {
-  return buildRequest('stopTimer', {...entry, end}, {id: entry.id, body: {end}});
+  return buildRequest(
+    'stopTimer',
+    {...entry, end},
+    {id: entry.id, body: {end}},
+  );
 }
 
 export function buildDeleteRequest(entry) {

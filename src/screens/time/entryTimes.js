@@ -13,7 +13,9 @@ export function getTimeValues({start, end}, clock) {
     date: localStart.date,
     startTime: localStart.time,
     endTime: localEnd?.time ?? null,
-    endsNextDay: Boolean(localEnd && localEnd.date > localStart.date && localEnd.time !== MIDNIGHT),
+    endsNextDay: Boolean(
+      localEnd && localEnd.date > localStart.date && localEnd.time !== MIDNIGHT,
+    ),
   };
 }
 
@@ -25,12 +27,15 @@ export function canEndNextDay({startTime, endTime}) {
 /** An unchanged field keeps its stored instant, with its seconds and its side of a clock change. */
 function resolveInstant(date, time, storedInstant, clock) {
   const stored = storedInstant && clock.toLocal(storedInstant);
-  return stored?.date === date && stored.time === time ? storedInstant : clock.toInstant(date, time);
+  return stored?.date === date && stored.time === time
+    ? storedInstant
+    : clock.toInstant(date, time);
 }
 
 export function buildInterval(values, storedEntry, clock) {
   const {date, startTime, endTime, endsNextDay} = values;
-  const isNextDay = endTime === MIDNIGHT || (endsNextDay && canEndNextDay(values));
+  const isNextDay =
+    endTime === MIDNIGHT || (endsNextDay && canEndNextDay(values));
   const endDate = isNextDay ? addCalendarDays(date, 1) : date;
   return {
     start: resolveInstant(date, startTime, storedEntry?.start, clock),

@@ -3,7 +3,9 @@ import {differenceInMinutes} from 'date-fns';
 export const MAX_ENTRY_MINUTES = 24 * 60;
 
 export function countMinutes({start, end}) {
-  return differenceInMinutes(new Date(end), new Date(start), {roundingMethod: 'round'});
+  return differenceInMinutes(new Date(end), new Date(start), {
+    roundingMethod: 'round',
+  });
 }
 
 export function isRunning(entry) {
@@ -35,20 +37,31 @@ export function buildQueuedEntry(record, getLocalDate) {
 }
 
 /** Returns `serverEntries` with the `queuedEntries` that satisfy `isListed` in their place, newest first. */
-export function mergeEntries(serverEntries, queuedEntries, isListed = () => true) {
+export function mergeEntries(
+  serverEntries,
+  queuedEntries,
+  isListed = () => true,
+) {
   const queuedIds = new Set(queuedEntries.map(entry => entry.id));
   return [
     ...serverEntries.filter(entry => !queuedIds.has(entry.id)),
-    ...queuedEntries.filter(entry => isListed(entry) && (!entry.isDeleted || isUnsent(entry))),
+    ...queuedEntries.filter(
+      entry => isListed(entry) && (!entry.isDeleted || isUnsent(entry)),
+    ),
   ].sort(compareNewestFirst);
 }
 
 /** Applies the queue to the server's timer. Of two running timers the later one wins, as on the server. */
 export function deriveTimer(serverTimer, queuedEntries, today) {
-  const serverEntries = [serverTimer?.running, serverTimer?.lastEntry].filter(Boolean);
+  const serverEntries = [serverTimer?.running, serverTimer?.lastEntry].filter(
+    Boolean,
+  );
   const entries = mergeEntries(serverEntries, queuedEntries);
   const canResume = entry =>
-    entry.end !== null && !entry.isDeleted && entry.queueStatus !== 'refused' && entry.date <= today;
+    entry.end !== null &&
+    !entry.isDeleted &&
+    entry.queueStatus !== 'refused' &&
+    entry.date <= today;
   return {
     running: entries.find(isRunning) ?? null,
     lastEntry: entries.find(canResume) ?? null,

@@ -11,5 +11,9 @@ export const routes = [
   {name: 'TimeEntryEdit', component: EditEntryScreen},
   {name: 'TaskTime', component: TaskTimeScreen, path: 'tasks/:taskId/time'},
   {name: 'MemberTimesheets', component: MemberTimesheets, path: 'timesheets'},
-  {name: 'TimesheetDetail', component: TimesheetDetailScreen, path: 'timesheets/:timesheetId'},
+  {
+    name: 'TimesheetDetail',
+    component: TimesheetDetailScreen,
+    path: 'timesheets/:timesheetId',
+  },
 ];

@@ -6,6 +6,10 @@ import {useQueuedEntries} from './useQueuedEntries';
 /** Returns the readable entries whose `field` ('projectId' or 'taskId') is `id`, with the queued ones. */
 export function useBookedEntries(field, id) {
   const query = usePagedQuery('listTimeEntries', {[field]: id});
-  const entries = mergeEntries(getQueryItems(query), useQueuedEntries(), entry => entry[field] === id);
+  const entries = mergeEntries(
+    getQueryItems(query),
+    useQueuedEntries(),
+    entry => entry[field] === id,
+  );
   return {query, entries};
 }

@@ -1,5 +1,14 @@
-import {useQueueActions, useQueuedMutation, useQueuedRecords} from '../../store';
-import {buildCreateRequest, buildDeleteRequest, buildUpdateRequest, QUEUE_KIND} from './entryRequests';
+import {
+  useQueueActions,
+  useQueuedMutation,
+  useQueuedRecords,
+} from '../../store';
+import {
+  buildCreateRequest,
+  buildDeleteRequest,
+  buildUpdateRequest,
+  QUEUE_KIND,
+} from './entryRequests';
 
 /** Returns the queue's `submit`, changed to reject with the server's error when it refuses at once. */
 export function useEntrySubmit() {

@@ -12,8 +12,14 @@ const PAGE_SIZE = 200;
 /** Returns the member's `week` and its `entries`, both with the offline queue applied, and their `query`. */
 export function useOwnWeek(weekStart) {
   const timesheetQuery = useGetTimesheetQuery({weekStart});
-  const entriesQuery = usePagedQuery('listTimeEntries', {from: weekStart, to: getWeekEnd(weekStart), limit: PAGE_SIZE});
-  const entries = mergeEntries(entriesQuery.items, useQueuedEntries(), entry => isInWeek(entry.date, weekStart));
+  const entriesQuery = usePagedQuery('listTimeEntries', {
+    from: weekStart,
+    to: getWeekEnd(weekStart),
+    limit: PAGE_SIZE,
+  });
+  const entries = mergeEntries(entriesQuery.items, useQueuedEntries(), entry =>
+    isInWeek(entry.date, weekStart),
+  );
 
   // The totals need every page.
   const {loadMore, error} = entriesQuery;
@@ -26,6 +32,10 @@ export function useOwnWeek(weekStart) {
   return {
     entries,
     week: applyEntryTotals(timesheetQuery.currentData, weekStart, entries),
-    query: {...entriesQuery, refetch: () => Promise.all([timesheetQuery.refetch(), entriesQuery.refetch()])},
+    query: {
+      ...entriesQuery,
+      refetch: () =>
+        Promise.all([timesheetQuery.refetch(), entriesQuery.refetch()]),
+    },
   };
 }

@@ -9,7 +9,10 @@ export function useQueuedEntries() {
   const records = useQueuedRecords(QUEUE_KIND);
   const {toLocal} = useOrganizationTime();
   return useMemo(
-    () => records.map(record => buildQueuedEntry(record, instant => toLocal(instant).date)),
+    () =>
+      records.map(record =>
+        buildQueuedEntry(record, instant => toLocal(instant).date),
+      ),
     [records, toLocal],
   );
 }

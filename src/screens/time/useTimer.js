@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useAction} from '../../components';
 import {useGetTimerQuery} from '../../services/api';
-import {useServices} from '../../services/ServicesContext';
+import {useServices} from '../../services/device/ServicesContext';
 import {useToday} from '../../store';
 import {buildCreateRequest, buildStopRequest, pickWork} from './entryRequests';
 import {deriveTimer} from './queuedEntries';
@@ -18,7 +18,11 @@ export function useTimer() {
   const {createUuid} = useServices();
   const submit = useEntrySubmit();
   const {data} = useGetTimerQuery();
-  const {running, lastEntry} = deriveTimer(data, useQueuedEntries(), useToday());
+  const {running, lastEntry} = deriveTimer(
+    data,
+    useQueuedEntries(),
+    useToday(),
+  );
 
   function startTimer(work) {
     const start = new Date().toISOString();
@@ -28,9 +32,15 @@ export function useTimer() {
     return submit([buildCreateRequest(entry), ...stopRequests]);
   }
 
-  const [stopTimer] = useAction(() => submit(buildStopRequest(running, new Date().toISOString())), {
-    successMessage: result => (result.data?.needsReview ? t('timer.stoppedForReview') : t('timer.stopped')),
-  });
+  const [stopTimer] = useAction(
+    () => submit(buildStopRequest(running, new Date().toISOString())),
+    {
+      successMessage: result =>
+        result.data?.needsReview
+          ? t('timer.stoppedForReview')
+          : t('timer.stopped'),
+    },
+  );
 
   return {running, lastEntry, startTimer, stopTimer};
 }

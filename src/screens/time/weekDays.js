@@ -14,7 +14,9 @@ export function isInWeek(date, weekStart) {
 
 /** Returns a route's date param, or null when it is absent or a link made it invalid. */
 export function readDateParam(param) {
-  return /^\d{4}-\d\d-\d\d$/.test(param) && isMatch(param, 'yyyy-MM-dd') ? param : null;
+  return /^\d{4}-\d\d-\d\d$/.test(param) && isMatch(param, 'yyyy-MM-dd')
+    ? param
+    : null;
 }
 
 export function isLockedStatus(status) {
@@ -29,9 +31,15 @@ function sumByProject(entries) {
   const totals = new Map();
   for (const {projectId, projectName, minutes} of entries) {
     const earlierMinutes = totals.get(projectId)?.minutes ?? 0;
-    totals.set(projectId, {projectId, projectName, minutes: earlierMinutes + minutes});
+    totals.set(projectId, {
+      projectId,
+      projectName,
+      minutes: earlierMinutes + minutes,
+    });
   }
-  return [...totals.values()].sort((first, second) => second.minutes - first.minutes);
+  return [...totals.values()].sort(
+    (first, second) => second.minutes - first.minutes,
+  );
 }
 
 /**
@@ -39,10 +47,14 @@ function sumByProject(entries) {
  * at once. `timesheet` is undefined for a week that is not cached.
  */
 export function applyEntryTotals(timesheet, weekStart, entries) {
-  const countedEntries = entries.filter(entry => entry.minutes > 0 && entry.queueStatus !== 'refused');
+  const countedEntries = entries.filter(
+    entry => entry.minutes > 0 && entry.queueStatus !== 'refused',
+  );
   const days = Array.from({length: DAYS_PER_WEEK}, (_, index) => {
     const date = addCalendarDays(weekStart, index);
-    const minutes = sumMinutes(countedEntries.filter(entry => entry.date === date));
+    const minutes = sumMinutes(
+      countedEntries.filter(entry => entry.date === date),
+    );
     return {...timesheet?.days[index], date, minutes};
   });
   return {
