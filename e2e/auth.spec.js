@@ -3,22 +3,16 @@ const {
   createEmail,
   expect,
   expectAccessible,
+  fillField,
   getTab,
   getVisibleText,
   openTab,
+  pressButton,
   restartApp,
   signIn,
   test,
   waitForMail,
 } = require('./support');
-
-function pressButton(page, name) {
-  return page.getByRole('button', {name}).click();
-}
-
-function fillField(page, name, text) {
-  return page.getByRole('textbox', {name}).fill(text);
-}
 
 test('a member signs in and stays signed in after a restart', async ({
   organization,

@@ -1,10 +1,4 @@
-function pressButton(page, name) {
-  return page.getByRole('button', {name}).last().click();
-}
-
-function fillField(page, name, text) {
-  return page.getByRole('textbox', {name}).fill(text);
-}
+const {fillField, pressButton} = require('../support/app');
 
 async function submitSignIn({page, t}) {
   await fillField(page, t('auth:fields.email'), 'nobody@example.com');

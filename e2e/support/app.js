@@ -1,7 +1,16 @@
+/** Presses the last button whose name contains `name`, which is a sheet's when one is open. */
+function pressButton(page, name) {
+  return page.getByRole('button', {name}).last().click();
+}
+
+function fillField(page, name, text) {
+  return page.getByRole('textbox', {name}).fill(text);
+}
+
 /** Fills in and submits the sign-in form, which must be on screen in English. */
 async function signIn(page, {email, password}) {
-  await page.getByRole('textbox', {name: 'Email'}).fill(email);
-  await page.getByRole('textbox', {name: 'Password'}).fill(password);
+  await fillField(page, 'Email', email);
+  await fillField(page, 'Password', password);
   await page.getByRole('button', {name: 'Sign in', exact: true}).click();
 }
 
@@ -57,12 +66,14 @@ async function restartApp(page) {
 }
 
 module.exports = {
+  fillField,
   getTab,
   getVisibleText,
   goOffline,
   goOnline,
   openLink,
   openTab,
+  pressButton,
   restartApp,
   signIn,
   waitForApp,
