@@ -194,3 +194,16 @@ func TestUnrelatedManagerGetsNoLiveEventForRequest(t *testing.T) {
 
 	require.Empty(t, stream.Drain())
 }
+
+func TestOrganizationWithDecidedAndPendingStepsCanBeDeleted(t *testing.T) {
+	f := newFixture(t)
+	f.manager.Approve(f.submitRequest(f.employee))
+	pending := f.manager.FindApproval(f.submitRequest(f.employee))
+	f.Owner.Post(formatActionPath(pending.ID, "reassign"), apitest.JSON{"approverId": f.Owner.MemberID}).RequireSuccess()
+
+	f.Owner.Post("/organization/delete", apitest.JSON{"password": apitest.Password}).RequireSuccess()
+
+	var approvals []model.Approval
+	require.NoError(t, f.DB.Find(&approvals).Error)
+	require.Empty(t, approvals)
+}

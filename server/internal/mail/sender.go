@@ -119,7 +119,7 @@ func (s *Sender) sendEmail(ctx context.Context, connection *smtp.Client, email m
 	message.Subject(email.Subject)
 	message.SetGenHeader("Auto-Submitted", "auto-generated")
 	message.SetBodyString(gomail.TypeTextPlain, email.Body)
-	if message.To(email.Recipient) != nil {
+	if isMalformed := message.To(email.Recipient) != nil; isMalformed {
 		slog.WarnContext(ctx, "discarded an email with a malformed recipient", "emailId", email.ID)
 		return nil
 	}
