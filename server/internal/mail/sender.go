@@ -2,6 +2,7 @@ package mail
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	netmail "net/mail"
@@ -23,6 +24,9 @@ const (
 	firstRetryDelay = 5 * time.Second
 	maxRetryDelay   = 5 * time.Minute
 )
+
+// errUndeliverable marks a failure that no retry can correct.
+var errUndeliverable = errors.New("the email is undeliverable")
 
 // Sender empties the outbox. Every replica runs one; row locks give each email to a single sender.
 type Sender struct {
@@ -100,10 +104,9 @@ func (s *Sender) sendBatch(ctx context.Context, tx *gorm.DB, now time.Time) (boo
 		case ctx.Err() != nil:
 			return false, nil
 		case !now.Before(email.ExpiresAt):
-			slog.WarnContext(ctx, "discarded an expired email", "emailId", email.ID, "attemptCount", email.AttemptCount)
-			sendErr = nil
+			sendErr = fmt.Errorf("%w: it expired after %d attempts", errUndeliverable, email.AttemptCount)
 		case dialErr == nil:
-			sendErr = s.sendEmail(ctx, connection, email)
+			sendErr = s.sendEmail(connection, email)
 		}
 		if err := recordAttempt(ctx, tx, email, sendErr, now); err != nil {
 			return false, err
@@ -112,21 +115,18 @@ func (s *Sender) sendBatch(ctx context.Context, tx *gorm.DB, now time.Time) (boo
 	return dialErr == nil && len(emails) == sendBatchSize, nil
 }
 
-// sendEmail returns an error only if a later attempt can succeed.
-func (s *Sender) sendEmail(ctx context.Context, connection *smtp.Client, email model.OutboxEmail) error {
+func (s *Sender) sendEmail(connection *smtp.Client, email model.OutboxEmail) error {
 	message := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
 	message.FromMailAddress(s.from)
 	message.Subject(email.Subject)
 	message.SetGenHeader("Auto-Submitted", "auto-generated")
 	message.SetBodyString(gomail.TypeTextPlain, email.Body)
-	if isMalformed := message.To(email.Recipient) != nil; isMalformed {
-		slog.WarnContext(ctx, "discarded an email with a malformed recipient", "emailId", email.ID)
-		return nil
+	if err := message.To(email.Recipient); err != nil {
+		return fmt.Errorf("%w: the recipient is malformed", errUndeliverable)
 	}
 	err := s.client.SendWithSMTPClient(connection, message)
 	if isRecipientRefused(err) {
-		slog.WarnContext(ctx, "discarded an email to an unknown mailbox", "emailId", email.ID)
-		return nil
+		return fmt.Errorf("%w: the mailbox does not exist", errUndeliverable)
 	}
 	if message.IsDelivered() {
 		return nil
@@ -138,7 +138,10 @@ func recordAttempt(ctx context.Context, tx *gorm.DB, email model.OutboxEmail, se
 	if sendErr == nil {
 		return tx.Delete(&email).Error
 	}
-	slog.WarnContext(ctx, "email not sent; it will be retried", "emailId", email.ID, "error", sendErr)
+	slog.WarnContext(ctx, "email not sent", "emailId", email.ID, "error", sendErr)
+	if errors.Is(sendErr, errUndeliverable) {
+		return tx.Delete(&email).Error
+	}
 	return tx.Model(&email).Updates(map[string]any{
 		"attempt_count":   email.AttemptCount + 1,
 		"next_attempt_at": now.Add(getRetryDelay(email.AttemptCount)),
