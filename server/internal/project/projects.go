@@ -92,7 +92,7 @@ func (s *Service) changeProject(ctx context.Context, actor auth.Actor, id uuid.U
 
 func saveProject(tx *gorm.DB, actor auth.Actor, previous, project model.Project) error {
 	project.UpdatedAt = getNextUpdatedAt(actor, previous.UpdatedAt)
-	if err := tx.Save(&project).Error; err != nil {
+	if err := tx.Select("*").Updates(&project).Error; err != nil {
 		return err
 	}
 	if project.OwnerID != previous.OwnerID {

@@ -131,7 +131,7 @@ func (s *Service) changeTask(ctx context.Context, actor auth.Actor, id uuid.UUID
 			}
 		}
 		task.UpdatedAt = getNextUpdatedAt(actor, previous.UpdatedAt)
-		if err := tx.Save(&task.Task).Error; err != nil {
+		if err := tx.Select("*").Updates(&task.Task).Error; err != nil {
 			return Task{}, err
 		}
 		if err := announceTaskChange(tx, actor, previous, task); err != nil {

@@ -1,29 +1,33 @@
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 
 import {isStaleError} from '../../utils/errors';
-import {useLatest} from '../useLatest';
 import {useSubmitForm} from './useSubmitForm';
 
 /**
  * `useSubmitForm` for a `record` that others can change meanwhile, or for a new one when it is
- * undefined. The values carry the `updatedAt` that they are based on. An untouched form follows the
- * record. An edited one does so only after the server refused it as stale, and keeps the edited fields.
+ * undefined. The values carry the `updatedAt` that they are based on. Untouched fields follow the
+ * record, but an edited form takes a newer version only after the server refused it as stale.
  */
 export function useEditForm({record, toValues, ...formOptions}) {
   const recordValues = {...toValues(record), updatedAt: record?.updatedAt};
   const form = useSubmitForm({...formOptions, defaultValues: recordValues});
-  const latestValues = useLatest(recordValues);
-  const {getValues, reset} = form;
   // Reading `dirtyFields` subscribes to it, which `keepDirtyValues` requires.
   const isEdited = Object.keys(form.formState.dirtyFields).length > 0;
-  const followsRecord = !isEdited || isStaleError(form.submitError);
-  const {updatedAt} = recordValues;
+  const appliedValuesRef = useRef(recordValues);
 
   useEffect(() => {
-    if (followsRecord && getValues('updatedAt') !== updatedAt) {
-      reset(latestValues.current, {keepDirtyValues: true, keepErrors: true});
+    const appliedValues = appliedValuesRef.current;
+    const isSameVersion = appliedValues.updatedAt === recordValues.updatedAt;
+    const mayFollow =
+      isSameVersion || !isEdited || isStaleError(form.submitError);
+    if (
+      mayFollow &&
+      JSON.stringify(appliedValues) !== JSON.stringify(recordValues)
+    ) {
+      appliedValuesRef.current = recordValues;
+      form.reset(recordValues, {keepDirtyValues: true, keepErrors: true});
     }
-  }, [followsRecord, getValues, latestValues, reset, updatedAt]);
+  });
 
   return form;
 }

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
 import {
-  Columns,
   DateField,
   DecimalField,
   FormLayout,
@@ -27,11 +26,12 @@ import {canOwnProject, isArchivedProject} from './projectRules';
 
 const SELECTABLE_STATUSES = ['active', 'onHold', 'completed'];
 
-function toFormValues(project, {ownerId, today}) {
+function toFormValues(project, {member, today}) {
   return {
     name: project?.name ?? '',
     description: project?.description ?? '',
-    ownerId: project?.ownerId ?? ownerId,
+    ownerId: project?.ownerId ?? member.id,
+    ownerName: project?.ownerName ?? member.displayName,
     status: project?.status ?? 'active',
     startDate: project?.startDate ?? today,
     deadline: project?.deadline ?? null,
@@ -79,7 +79,7 @@ function ProjectForm({project, navigation}) {
   const [updateProject] = useUpdateProjectMutation();
   const form = useEditForm({
     record: project,
-    toValues: record => toFormValues(record, {ownerId: member.id, today}),
+    toValues: record => toFormValues(record, {member, today}),
     limits: schemaLimits.ProjectInput,
     onSubmit: body =>
       (project
@@ -109,15 +109,13 @@ function ProjectForm({project, navigation}) {
         multiline
         optional
       />
-      <Columns>
-        <DateField name="startDate" label={t('fields.startDate')} />
-        <DateField
-          name="deadline"
-          label={t('fields.deadline')}
-          rules={{validate: findDeadlineError}}
-          optional
-        />
-      </Columns>
+      <DateField name="startDate" label={t('fields.startDate')} />
+      <DateField
+        name="deadline"
+        label={t('fields.deadline')}
+        rules={{validate: findDeadlineError}}
+        optional
+      />
       {project && !isArchivedProject(project) ? (
         <PickerField
           name="status"
@@ -126,7 +124,7 @@ function ProjectForm({project, navigation}) {
         />
       ) : null}
       {!project || project.hasOwnerRights ? (
-        <OwnerFields ownerName={project?.ownerName ?? member.displayName} />
+        <OwnerFields ownerName={form.formState.defaultValues.ownerName} />
       ) : null}
     </FormLayout>
   );

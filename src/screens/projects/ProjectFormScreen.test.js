@@ -1,5 +1,6 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
 
+import {api} from '../../services/api';
 import {buildPage, renderScreen} from '../../testing';
 import {buildProject} from '../../testing/projectBuilders';
 import {ProjectFormScreen} from './ProjectFormScreen';
@@ -51,3 +52,22 @@ test.each([
     );
   },
 );
+
+test('a budget that becomes visible while the form is open is not erased', async () => {
+  const project = buildProject({canEdit: true});
+  const {server, store} = await renderForm(project);
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Online shop');
+  server.setHandlers({
+    getProject: {...project, hasOwnerRights: true, budget: '1000.00'},
+    updateProject: project,
+  });
+  await act(async () => store.dispatch(api.util.invalidateTags(['Projects'])));
+  await screen.findByLabelText('Budget (optional)');
+
+  await userEvent.press(screen.getByRole('button', {name: 'Save'}));
+
+  expect(server.getRequests('updateProject')[0].body).toMatchObject({
+    name: 'Online shop',
+    budget: '1000.00',
+  });
+});

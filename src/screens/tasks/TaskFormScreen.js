@@ -30,6 +30,7 @@ function toFormValues(task, projectId) {
     title: task?.title ?? '',
     description: task?.description ?? '',
     assigneeId: task?.assigneeId ?? null,
+    assigneeName: task?.assigneeName ?? null,
     dueDate: task?.dueDate ?? null,
     priority: task?.priority ?? 'medium',
     estimateHours: task?.estimateHours ?? null,
@@ -72,7 +73,7 @@ function TaskForm({task, projectId, navigation}) {
         name="assigneeId"
         label={t('fields.assignee')}
         placeholder={t('common:words.unassigned')}
-        initialName={task?.assigneeName}
+        initialName={form.formState.defaultValues.assigneeName}
         optional
       />
       <DateField name="dueDate" label={t('fields.dueDate')} optional />
