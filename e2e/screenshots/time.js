@@ -1,0 +1,78 @@
+const getWeekPath = weekOffset => demo =>
+  `time?date=${demo.dates.getWeekday(weekOffset, 0)}`;
+
+function pressButton(page, name) {
+  return page.getByRole('button', {name, exact: true}).first().click();
+}
+
+async function setTime({page, t}, label, time) {
+  await page.getByRole('button', {name: new RegExp(`^${label},`)}).click();
+  await page.getByTestId('date-time-picker').fill(time);
+  await pressButton(page, t('common:actions.done'));
+  await page.getByTestId('sheet').waitFor({state: 'hidden'});
+}
+
+module.exports = [
+  {name: 'week', role: 'employee', path: 'time'},
+  {name: 'week-idle', role: 'manager', path: 'time'},
+  {name: 'week-rejected', role: 'employee', path: getWeekPath(-1)},
+  {name: 'week-approved', role: 'employee', path: getWeekPath(-2)},
+  {name: 'week-leave', role: 'employee', path: getWeekPath(-5)},
+  {name: 'week-empty', path: 'time', state: 'empty'},
+  {name: 'week-loading', path: 'time', state: 'loading'},
+  {name: 'week-error', path: 'time', state: 'error'},
+  {name: 'week-offline', role: 'employee', path: 'time', state: 'offline'},
+  {
+    name: 'start-timer',
+    role: 'manager',
+    path: 'time',
+    steps: ({page, t}) => pressButton(page, t('time:timer.chooseWork')),
+  },
+  {
+    name: 'entry-menu',
+    role: 'employee',
+    path: getWeekPath(-1),
+    steps: ({page}) => page.getByTestId('time-entry').first().click(),
+  },
+  {
+    name: 'submit',
+    role: 'employee',
+    path: getWeekPath(-1),
+    steps: ({page, t}) => pressButton(page, t('time:submit.action')),
+  },
+  {name: 'form', role: 'employee', path: 'time-entries/new'},
+  {
+    name: 'form-invalid',
+    role: 'employee',
+    path: 'time-entries/new',
+    async steps({page, t}) {
+      await setTime({page, t}, t('time:form.end'), '02:00');
+      await pressButton(page, t('common:actions.save'));
+    },
+  },
+  {name: 'timesheets', role: 'manager', path: 'timesheets'},
+  {name: 'timesheets-empty', path: 'timesheets', state: 'empty'},
+  {
+    name: 'timesheet',
+    role: 'manager',
+    path: demo => `timesheets/${demo.timesheets.aiko.id}`,
+  },
+  {
+    name: 'timesheet-reopen',
+    role: 'hr',
+    path: demo => `timesheets/${demo.timesheets.mateo.id}`,
+    steps: ({page, t}) => pressButton(page, t('time:reopen.action')),
+  },
+  {
+    name: 'task',
+    role: 'employee',
+    path: demo => `tasks/${demo.tasks.checkout.id}/time`,
+  },
+  {
+    name: 'project',
+    role: 'manager',
+    path: demo => `projects/${demo.projects.webShop.id}`,
+    steps: ({page, t}) =>
+      page.getByRole('tab', {name: t('projects:tabs.time')}).click(),
+  },
+];

@@ -1,0 +1,192 @@
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+
+import {buildPage, buildProblem, renderScreen} from '../../testing';
+import {
+  buildRunningEntry,
+  buildTimeEntry,
+  buildTimesheet,
+  NOW,
+} from '../../testing/timeBuilders';
+import {EditEntryScreen} from './EditEntryScreen';
+import {NewEntryScreen} from './NewEntryScreen';
+import {TimeScreen} from './TimeScreen';
+
+beforeEach(() => jest.useFakeTimers({now: new Date(NOW), advanceTimers: true}));
+afterEach(() => jest.useRealTimers());
+
+const entry = buildTimeEntry();
+
+function renderWeek({entries = [entry], timesheet, handlers, ...options} = {}) {
+  return renderScreen(TimeScreen, {
+    session: {member: {id: entry.memberId}},
+    screens: {TimeEntryForm: NewEntryScreen, TimeEntryEdit: EditEntryScreen},
+    handlers: {
+      getTimer: {
+        running: entries.find(({end}) => end === null) ?? null,
+        lastEntry: entry,
+      },
+      getTimesheet: buildTimesheet(timesheet),
+      listTimeEntries: buildPage(entries),
+      createTimeEntry: ({body}) => buildTimeEntry(body),
+      ...handlers,
+    },
+    ...options,
+  });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', {name}));
+}
+
+async function saveWithNote(note) {
+  fireEvent.changeText(await screen.findByLabelText('Note (optional)'), note);
+  await pressButton('Save');
+}
+
+async function setEnd(time) {
+  await pressButton(/^End,/);
+  fireEvent.changeText(await screen.findByTestId('date-time-picker'), time);
+  await pressButton('Done');
+}
+
+async function queueRefusedEntry() {
+  const app = await renderWeek({
+    isOffline: true,
+    handlers: {createTimeEntry: buildProblem(422, 'timesheet_locked')},
+  });
+  await pressButton('Log time');
+  await saveWithNote('Travel');
+  await screen.findByText('Queued');
+  await app.setOffline(false);
+  await screen.findByText('Refused');
+  return app;
+}
+
+describe('the week', () => {
+  test('shows the hours against the expected ones, and a holiday by name', async () => {
+    await renderWeek({
+      timesheet: {
+        expectedMinutes: 1920,
+        days: {0: {holidayName: 'Women’s Day', expectedMinutes: 0}},
+      },
+    });
+
+    expect(screen.getByText('2:00 of 32:00 expected')).toBeOnTheScreen();
+    expect(screen.getByText('Mon: Women’s Day')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Stop the timer first.', buildRunningEntry()],
+    [
+      'Correct the entries that need review first.',
+      buildTimeEntry({needsReview: true}),
+    ],
+  ])('cannot be submitted, and says "%s"', async (reason, blockingEntry) => {
+    await renderWeek({entries: [blockingEntry]});
+
+    expect(screen.getByRole('button', {name: 'Submit week'})).toBeDisabled();
+    expect(screen.getByText(reason)).toBeOnTheScreen();
+  });
+
+  test('offers no edit or deletion of a locked entry', async () => {
+    await renderWeek({entries: [buildTimeEntry({locked: true})]});
+
+    await pressButton(/^Workshop/);
+
+    expect(
+      await screen.findByRole('button', {name: 'Repeat'}),
+    ).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: /^(Edit|Delete)$/})).toBeNull();
+  });
+});
+
+describe('the entry form', () => {
+  test('refuses an end before the start', async () => {
+    const {server} = await renderWeek();
+    await pressButton('Log time');
+    await setEnd('02:00');
+
+    await pressButton('Save');
+
+    expect(
+      await screen.findByText('The end must be after the start.'),
+    ).toBeOnTheScreen();
+    expect(server.getRequests('createTimeEntry')).toEqual([]);
+  });
+
+  test("keeps what was typed after the server's refusal", async () => {
+    await renderWeek({
+      handlers: {createTimeEntry: buildProblem(422, 'timesheet_locked')},
+    });
+    await pressButton('Log time');
+
+    await saveWithNote('Travel');
+
+    expect(await screen.findByText(/its time is locked/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue(
+      'Travel',
+    );
+  });
+
+  test('repeats an entry today under a new id', async () => {
+    const {server} = await renderWeek();
+    await pressButton(/^Workshop/);
+    await pressButton('Repeat');
+
+    await pressButton('Save');
+
+    const [{body}] = server.getRequests('createTimeEntry');
+    expect(body).toMatchObject({
+      note: 'Workshop',
+      start: '2027-03-10T09:00:00.000Z',
+      end: '2027-03-10T11:00:00.000Z',
+    });
+    expect(body.id).not.toBe(entry.id);
+  });
+});
+
+describe('offline', () => {
+  test('a queued entry counts in the totals and holds back the submission', async () => {
+    await renderWeek({isOffline: true});
+    await pressButton('Log time');
+
+    await saveWithNote('Travel');
+
+    expect(await screen.findByText('3:00 of 40:00 expected')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Waiting for queued entries to be sent.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('an edited refused entry is sent again under its id', async () => {
+    const {server} = await queueRefusedEntry();
+    server.setHandlers({createTimeEntry: ({body}) => buildTimeEntry(body)});
+    await pressButton(/^Travel/);
+    await pressButton('Edit');
+
+    await saveWithNote('Train');
+
+    await waitFor(() =>
+      expect(server.getRequests('createTimeEntry')).toHaveLength(2),
+    );
+    const [refused, resent] = server.getRequests('createTimeEntry');
+    expect(resent.body).toEqual({...refused.body, note: 'Train'});
+  });
+
+  test('a refused entry shows its reason until it is discarded', async () => {
+    await queueRefusedEntry();
+    expect(screen.getByText(/its time is locked/)).toBeOnTheScreen();
+
+    await pressButton(/^Travel/);
+    await pressButton('Discard');
+    await screen.findByText('Discard this change?');
+    await pressButton('Discard');
+
+    await waitFor(() => expect(screen.queryByText('Travel')).toBeNull());
+  });
+});

@@ -1,0 +1,66 @@
+import {act, screen, userEvent} from '@testing-library/react-native';
+
+import {renderScreen} from '../../testing';
+import {
+  buildRunningEntry,
+  buildTimeEntry,
+  NOW,
+} from '../../testing/timeBuilders';
+import {TimerCard} from './TimerCard';
+
+beforeEach(() => jest.useFakeTimers({now: new Date(NOW), advanceTimers: true}));
+afterEach(() => jest.useRealTimers());
+
+function renderCard(timer, options) {
+  const getTimer = {running: null, lastEntry: null, ...timer};
+  return renderScreen(TimerCard, {
+    handlers: {getTimer, createTimeEntry: ({body}) => buildRunningEntry(body)},
+    ...options,
+  });
+}
+
+test('a tick renders only the clock', async () => {
+  await renderCard({running: buildRunningEntry()});
+  // An element gets a new props object whenever its parent renders.
+  const getCardProps = () => screen.UNSAFE_getByProps({tone: 'accent'}).props;
+  const expected = getCardProps();
+  const earlierText = screen.getByRole('timer').props.children;
+
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.getByRole('timer').props.children).not.toBe(earlierText);
+  expect(getCardProps()).toBe(expected);
+});
+
+test('one tap resumes the last work', async () => {
+  const lastEntry = buildTimeEntry();
+  const {server} = await renderCard({lastEntry});
+
+  await userEvent.press(screen.getByRole('button', {name: 'Resume timer'}));
+
+  expect(server.getRequests('createTimeEntry').map(({body}) => body)).toEqual([
+    expect.objectContaining({
+      projectId: lastEntry.projectId,
+      note: 'Workshop',
+      end: null,
+    }),
+  ]);
+});
+
+test('a timer starts offline and shows as queued', async () => {
+  await renderCard({lastEntry: buildTimeEntry()}, {isOffline: true});
+
+  await userEvent.press(screen.getByRole('button', {name: 'Resume timer'}));
+
+  expect(await screen.findByRole('timer')).toHaveTextContent(/^0:00:0\d$/);
+  expect(screen.getByText('Queued')).toBeOnTheScreen();
+});
+
+test("a project filter hides another project's timer", async () => {
+  await renderCard(
+    {running: buildRunningEntry()},
+    {props: {projectId: 'other'}},
+  );
+
+  expect(screen.queryByRole('timer')).toBeNull();
+});
