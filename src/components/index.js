@@ -68,6 +68,7 @@ export {FormSheet} from './sheets/FormSheet';
 export {OptionRow} from './sheets/OptionRow';
 export {OptionSheet} from './sheets/OptionSheet';
 export {TextPromptSheet} from './sheets/TextPromptSheet';
+export {UnsentRecordMenu} from './sheets/UnsentRecordMenu';
 export {useSheet} from './sheets/useSheet';
 export {Stack} from './Stack';
 export {StatusLabel} from './StatusLabel';
