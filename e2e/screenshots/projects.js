@@ -25,6 +25,7 @@ module.exports = [
   {name: 'detail-employee', role: 'employee', path: getDetailPath('payroll')},
   {name: 'detail-no-tasks', path: getDetailPath('portal')},
   {name: 'detail-archived', path: getDetailPath('oldSite')},
+  {name: 'detail-time', path: getDetailPath('webShop'), steps: openTab('time')},
   {
     name: 'detail-members',
     path: getDetailPath('webShop'),

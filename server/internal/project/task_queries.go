@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"crewline/internal/approval"
 	"crewline/internal/auth"
 	"crewline/internal/civil"
 	"crewline/internal/database"
@@ -128,6 +129,6 @@ func buildIsDueDuringLeave(actor auth.Actor) clause.Expr {
 		SELECT FROM leave_requests
 		WHERE member_id = tasks.assignee_id AND start_date <= tasks.due_date AND end_date >= tasks.due_date
 			AND (status = 'approved' OR (status = 'pending'
-				AND (? OR (SELECT ? IN (id, manager_id) FROM members WHERE id = member_id))))
-	), FALSE)`, actor.Today(), actor.IsHR(), actor.MemberID)
+				AND (? OR (SELECT ? IN (id, manager_id) FROM members WHERE id = member_id) OR ?)))
+	), FALSE)`, actor.Today(), actor.IsHR(), actor.MemberID, approval.IsApproverOf(actor, "leave_requests.id"))
 }

@@ -82,3 +82,17 @@ func TestCancelledLeaveIsNotFlagged(t *testing.T) {
 
 	require.False(t, f.createTask(apitest.JSON{"assigneeId": f.employee.MemberID, "dueDate": "2027-03-23"}).AssigneeAway)
 }
+
+func TestPendingLeaveIsFlaggedForAnApproverWhoIsNotTheManager(t *testing.T) {
+	f := newFixture(t)
+	approver := f.AddManager()
+	f.SetWorkflow("leave", "manager")
+	leaveType := apitest.Post[openapi.LeaveType](f.Owner, "/leave-types", apitest.JSON{"name": "Annual", "annualDays": 20})
+	f.employee.Post("/leave-requests", apitest.JSON{
+		"id": model.NewID(), "leaveTypeId": leaveType.ID, "startDate": "2027-03-22", "endDate": "2027-03-26",
+	}).RequireStatus(201)
+
+	task := f.createTask(apitest.JSON{"assigneeId": f.employee.MemberID, "dueDate": "2027-03-23"})
+
+	require.True(t, apitest.Get[openapi.Task](approver, getTaskPath(task)).AssigneeAway)
+}

@@ -14,13 +14,14 @@ import {
   useGetProjectQuery,
   useGetProjectSummaryQuery,
 } from '../../services/api';
+import {ProjectTimeList} from '../time/ProjectTimeList';
 import {ProjectHeader} from './ProjectHeader';
 import {ProjectMemberList} from './ProjectMemberList';
 import {ProjectMenu} from './ProjectMenu';
 import {ProjectTaskList} from './ProjectTaskList';
 import {useProjectOptions} from './useProjectOptions';
 
-const TABS = ['tasks', 'members'];
+const TABS = ['tasks', 'time', 'members'];
 
 export function ProjectDetailScreen({route}) {
   const {t} = useTranslation('projects');
@@ -75,6 +76,9 @@ export function ProjectDetailScreen({route}) {
           searchToggle={searchToggle}
           header={header}
         />
+      )}
+      {tab === 'time' && (
+        <ProjectTimeList projectId={projectId} header={header} />
       )}
       {tab === 'members' && (
         <ProjectMemberList project={project} header={header} />

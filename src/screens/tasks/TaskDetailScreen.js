@@ -12,6 +12,8 @@ import {
 } from '../../components';
 import {useGetTaskQuery} from '../../services/api';
 import {usePagedQuery} from '../../store';
+import {StartTimerButton} from '../time/StartTimerButton';
+import {TaskTimeSection} from '../time/TaskTimeSection';
 import {CommentComposer} from './CommentComposer';
 import {CommentRow} from './CommentRow';
 import {TaskDetails} from './TaskDetails';
@@ -37,7 +39,9 @@ function TaskHeader({task}) {
         />
       ) : null}
       <TaskStatusControl task={task} />
+      {isFrozenTask(task) ? null : <StartTimerButton task={task} />}
       <TaskDetails task={task} />
+      <TaskTimeSection task={task} canLog={!isFrozenTask(task)} />
     </>
   );
 }
