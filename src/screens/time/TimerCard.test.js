@@ -1,6 +1,7 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
 
 import {renderScreen} from '../../testing';
+import {advanceTime} from '../../testing/fakeTime';
 import {
   buildRunningEntry,
   buildTimeEntry,
@@ -26,7 +27,7 @@ test('a tick renders only the clock', async () => {
   const expected = getCardProps();
   const earlierText = screen.getByRole('timer').props.children;
 
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await act(() => advanceTime(1000));
 
   expect(screen.getByRole('timer').props.children).not.toBe(earlierText);
   expect(getCardProps()).toBe(expected);

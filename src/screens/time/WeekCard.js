@@ -70,7 +70,7 @@ export function WeekCard({week, onPrevious, onNext}) {
         {onPrevious ? (
           <PeriodSelector
             title={title}
-            subtitle={subtitle}
+            subtitle={week.isPartial ? undefined : subtitle}
             previousLabel={t('week.previous')}
             nextLabel={t('week.next')}
             onPrevious={onPrevious}

@@ -9,7 +9,10 @@ import {applyEntryTotals, getWeekEnd, isInWeek} from './weekDays';
 // The same arguments as in prefetchedQueries.js, so that this week is cached for offline use.
 const PAGE_SIZE = 200;
 
-/** Returns the member's `week` and its `entries`, both with the offline queue applied, and their `query`. */
+/**
+ * Returns the member's `week` and its `entries`, both with the offline queue applied, and their
+ * `query`. `week.isPartial` means that nothing of it has loaded, so only queued time is counted.
+ */
 export function useOwnWeek(weekStart) {
   const timesheetQuery = useGetTimesheetQuery({weekStart});
   const entriesQuery = usePagedQuery('listTimeEntries', {
@@ -29,9 +32,14 @@ export function useOwnWeek(weekStart) {
     }
   }, [loadMore, error]);
 
+  const timesheet = timesheetQuery.currentData;
+  const summedWeek = applyEntryTotals(timesheet, weekStart, entries);
+  const hasEntries = entriesQuery.data !== undefined;
   return {
     entries,
-    week: applyEntryTotals(timesheetQuery.currentData, weekStart, entries),
+    week: hasEntries
+      ? summedWeek
+      : (timesheet ?? {...summedWeek, isPartial: true}),
     query: {
       ...entriesQuery,
       refetch: () =>
