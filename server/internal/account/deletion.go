@@ -4,8 +4,6 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
-	"os"
-	"path/filepath"
 	"time"
 
 	"github.com/google/uuid"
@@ -68,7 +66,7 @@ func (s *Service) DeleteOrganization(ctx context.Context, actor auth.Actor, pass
 		return err
 	}
 	// The deletion is committed, so a storage failure is the operator's to resolve and not the caller's.
-	if err := os.RemoveAll(filepath.Join(s.storageDirectory, actor.OrgID.String())); err != nil {
+	if err := s.files.RemoveOrganization(actor.OrgID); err != nil {
 		slog.ErrorContext(ctx, "cannot delete the files of a deleted organization", "orgId", actor.OrgID, "error", err)
 	}
 	return nil

@@ -1,6 +1,7 @@
 package account_test
 
 import (
+	"path/filepath"
 	"testing"
 
 	"github.com/google/uuid"
@@ -8,13 +9,14 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"crewline/internal/apitest"
+	"crewline/internal/filestore"
 	"crewline/internal/model"
 	"crewline/internal/openapi"
 )
 
 var passwordConfirmation = apitest.JSON{"password": apitest.Password}
 
-// addWorkHistory gives member a finished task, a comment, a submitted week and approved leave.
+// addWorkHistory gives member a finished task, a comment, a submitted week, an expense and approved leave.
 func addWorkHistory(org *apitest.Organization, member *apitest.Client) openapi.Task {
 	project := apitest.Post[openapi.Project](org.Owner, "/projects", apitest.JSON{"name": "Website", "startDate": "2027-01-04"})
 	task := apitest.Post[openapi.Task](org.Owner, "/tasks", apitest.JSON{"projectId": project.ID, "title": "Launch", "assigneeId": member.MemberID})
@@ -24,6 +26,9 @@ func addWorkHistory(org *apitest.Organization, member *apitest.Client) openapi.T
 		"id": uuid.New(), "projectId": project.ID, "taskId": task.ID, "start": "2027-03-02T09:00:00Z", "end": "2027-03-02T10:00:00Z",
 	}).RequireSuccess()
 	member.Post("/timesheets/2027-03-01/submit", nil).RequireSuccess()
+	member.Post("/expenses", apitest.JSON{
+		"id": uuid.New(), "projectId": project.ID, "amount": "14.50", "currency": "EUR", "date": "2027-03-02", "category": "meals",
+	}).RequireSuccess()
 	leaveType := apitest.Post[openapi.LeaveType](org.Owner, "/leave-types", apitest.JSON{"name": "Annual", "annualDays": 20, "requiresApproval": true})
 	leave := apitest.Post[openapi.LeaveRequest](member, "/leave-requests", apitest.JSON{
 		"id": uuid.New(), "leaveTypeId": leaveType.ID, "startDate": "2027-02-01", "endDate": "2027-02-02",
@@ -129,6 +134,19 @@ func TestOrganizationDeletionSparesOtherOrganizations(t *testing.T) {
 	org.Owner.Post("/organization/delete", passwordConfirmation).RequireStatus(204)
 
 	assert.Equal(t, expected, listTablesContaining(t, org, other.ID.String()))
+}
+
+func TestOrganizationDeletionRemovesOnlyItsFiles(t *testing.T) {
+	org := apitest.NewOrganization(t)
+	ownPath, otherPath := filestore.NewPath(org.ID, ".jpg"), filestore.NewPath(uuid.New(), ".jpg")
+	for _, path := range []string{ownPath, otherPath} {
+		require.NoError(t, filestore.New(org.StorageDirectory).WriteFile(path, []byte("receipt")))
+	}
+
+	org.Owner.Post("/organization/delete", passwordConfirmation).RequireStatus(204)
+
+	assert.NoFileExists(t, filepath.Join(org.StorageDirectory, ownPath))
+	assert.FileExists(t, filepath.Join(org.StorageDirectory, otherPath))
 }
 
 func TestAccountsOutliveTheirOrganization(t *testing.T) {

@@ -7,20 +7,21 @@ import (
 	"gorm.io/gorm"
 
 	"crewline/internal/auth"
+	"crewline/internal/filestore"
 )
 
 // Service implements the operations on accounts and organizations.
 type Service struct {
-	db               *gorm.DB
-	authenticator    *auth.Authenticator
-	bcryptCost       int
-	storageDirectory string
-	getDecoyHash     func() (string, error)
+	db            *gorm.DB
+	authenticator *auth.Authenticator
+	bcryptCost    int
+	files         *filestore.Store
+	getDecoyHash  func() (string, error)
 }
 
 // NewService returns a Service that works on db and hashes passwords at bcryptCost.
-func NewService(db *gorm.DB, authenticator *auth.Authenticator, bcryptCost int, storageDirectory string) *Service {
-	s := &Service{db: db, authenticator: authenticator, bcryptCost: bcryptCost, storageDirectory: storageDirectory}
+func NewService(db *gorm.DB, authenticator *auth.Authenticator, bcryptCost int, files *filestore.Store) *Service {
+	s := &Service{db: db, authenticator: authenticator, bcryptCost: bcryptCost, files: files}
 	s.getDecoyHash = sync.OnceValues(func() (string, error) { return s.hashPassword(auth.GenerateCode(), "password") })
 	return s
 }

@@ -48,7 +48,7 @@ type services struct {
 func newServices(dependencies Dependencies, authenticator *auth.Authenticator) services {
 	db := dependencies.DB
 	return services{
-		accounts:      account.NewService(db, authenticator, dependencies.BcryptCost, dependencies.Config.StorageDir),
+		accounts:      account.NewService(db, authenticator, dependencies.BcryptCost, filestore.New(dependencies.Config.StorageDir)),
 		projects:      project.NewService(db),
 		timesheets:    timesheet.NewService(db),
 		leave:         leave.NewService(db),
