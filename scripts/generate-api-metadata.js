@@ -76,6 +76,13 @@ function getBodyType(document, operation) {
   return content[JSON_TYPE] ? 'json' : 'multipart';
 }
 
+// A short list has `nextCursor` in its response too, but comes whole and takes no cursor.
+function hasCursorParameter(document, {parameters = []}) {
+  return parameters.some(
+    parameter => resolveNode(document, parameter).name === 'cursor',
+  );
+}
+
 function collectOperations(document) {
   return Object.fromEntries(
     listOperations(document).map(({path, method, operation}) => {
@@ -90,7 +97,8 @@ function collectOperations(document) {
           bodyType: getBodyType(document, operation),
           responseType: getResponseType(content),
           isPublic: operation.security?.length === 0 || undefined,
-          isPaged: 'nextCursor' in properties || undefined,
+          isList: 'nextCursor' in properties || undefined,
+          isPaged: hasCursorParameter(document, operation) || undefined,
         },
       ];
     }),

@@ -57,7 +57,7 @@ function parseRequest({method, baseURL, url, params, data, headers, timeout}) {
 }
 
 function getDefaultResult(operationId) {
-  return operations[operationId].isPaged
+  return operations[operationId].isList
     ? buildPage()
     : buildProblem(501, 'no_handler');
 }
