@@ -1,4 +1,3 @@
-import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -23,7 +22,6 @@ import {
   useUpdateTaskMutation,
 } from '../../services/api';
 import {MemberField} from '../people/MemberField';
-import {AssigneeAwayWarning} from '../planning/AssigneeAwayWarning';
 import {ProjectField} from '../projects/ProjectField';
 
 function toFormValues(task, projectId) {
@@ -57,10 +55,6 @@ function TaskForm({task, projectId, navigation}) {
     successMessage: task ? t('form.saved') : t('form.created'),
     onSuccess: () => navigation.goBack(),
   });
-  const [assigneeId, dueDate] = useWatch({
-    control: form.control,
-    name: ['assigneeId', 'dueDate'],
-  });
 
   return (
     <FormLayout
@@ -83,7 +77,6 @@ function TaskForm({task, projectId, navigation}) {
         optional
       />
       <DateField name="dueDate" label={t('fields.dueDate')} optional />
-      <AssigneeAwayWarning memberId={assigneeId} date={dueDate} />
       <Columns>
         <PickerField
           name="priority"
