@@ -34,12 +34,16 @@ describe('NotificationSettingsScreen', () => {
     expect(actual).toEqual({mutedCategories: ['people', 'tasks', 'time']});
   });
 
-  it('moves the switch back when saving fails', async () => {
-    await renderSettings({result: buildProblem(500, 'internal_error')});
-
+  it('drops a change that could not be saved', async () => {
+    const {server} = await renderSettings({
+      result: buildProblem(500, 'internal_error'),
+    });
     await switchOff('Tasks');
 
-    expect(screen.getByLabelText('Tasks')).toBeChecked();
+    await switchOff('Time');
+
+    const actual = server.getRequests('updateNotificationSettings').at(-1).body;
+    expect(actual).toEqual({mutedCategories: ['people', 'time']});
   });
 
   it('leads to the system settings when alerts are denied', async () => {
