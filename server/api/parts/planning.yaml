@@ -3,10 +3,10 @@ paths:
     get:
       operationId: listAbsences
       summary: List who is away
-      tags: [Leave]
+      tags: [Leave, Members]
       parameters:
-        - {name: from, in: query, required: true, schema: {type: string, format: date}}
-        - {name: to, in: query, required: true, schema: {type: string, format: date}}
+        - {$ref: '#/components/parameters/PlanningFrom'}
+        - {$ref: '#/components/parameters/PlanningTo'}
         - {name: memberId, in: query, schema: {type: string, format: uuid}}
         - {name: team, in: query, schema: {type: string, maxLength: 80}}
         - {$ref: '#/components/parameters/Limit'}
@@ -24,8 +24,8 @@ paths:
       summary: Count who is away on each date
       tags: [Leave, Calendars]
       parameters:
-        - {name: from, in: query, required: true, schema: {type: string, format: date}}
-        - {name: to, in: query, required: true, schema: {type: string, format: date}}
+        - {$ref: '#/components/parameters/PlanningFrom'}
+        - {$ref: '#/components/parameters/PlanningTo'}
         - {name: team, in: query, schema: {type: string, maxLength: 80}}
       responses:
         '200':
@@ -38,7 +38,7 @@ paths:
     get:
       operationId: getLeaveImpact
       summary: List tasks due and teammates away during a request
-      tags: [Leave, Tasks]
+      tags: [Leave, Tasks, TimeEntries]
       parameters:
         - {$ref: '#/components/parameters/Id'}
       responses:
@@ -51,11 +51,15 @@ paths:
   /leave-impact:
     get:
       operationId: previewLeaveImpact
-      summary: List the same for dates that the caller considers
-      tags: [Leave, Tasks]
+      summary: List tasks due and teammates away during dates that are not requested yet
+      tags: [Leave, Tasks, TimeEntries]
       parameters:
-        - {name: from, in: query, required: true, schema: {type: string, format: date}}
-        - {name: to, in: query, required: true, schema: {type: string, format: date}}
+        - {$ref: '#/components/parameters/PlanningFrom'}
+        - {$ref: '#/components/parameters/PlanningTo'}
+        - name: memberId
+          in: query
+          description: Whose leave it would be. The default is the caller
+          schema: {type: string, format: uuid}
       responses:
         '200':
           description: OK
@@ -67,12 +71,16 @@ paths:
     get:
       operationId: listWorkload
       summary: Compare remaining estimates with available hours (Manager+)
-      tags: [Tasks, Leave, Calendars, TimeEntries]
+      tags: [Tasks, Leave, Calendars, TimeEntries, Members, Projects]
       parameters:
-        - {name: from, in: query, required: true, schema: {type: string, format: date}}
-        - {name: to, in: query, required: true, schema: {type: string, format: date}}
+        - {$ref: '#/components/parameters/PlanningFrom'}
+        - {$ref: '#/components/parameters/PlanningTo'}
         - {name: team, in: query, schema: {type: string, maxLength: 80}}
-        - {name: projectId, in: query, schema: {type: string, format: uuid}}
+        - {name: managerId, in: query, schema: {type: string, format: uuid}}
+        - name: projectId
+          in: query
+          description: Members of this project, with their tasks in every project
+          schema: {type: string, format: uuid}
         - {$ref: '#/components/parameters/Limit'}
         - {$ref: '#/components/parameters/Cursor'}
       responses:
@@ -83,6 +91,14 @@ paths:
               schema: {$ref: '#/components/schemas/WorkloadList'}
         default: {$ref: '#/components/responses/Problem'}
 components:
+  parameters:
+    PlanningFrom: {name: from, in: query, required: true, schema: {type: string, format: date}}
+    PlanningTo:
+      name: to
+      in: query
+      required: true
+      description: The range covers at most 366 days
+      schema: {type: string, format: date}
   schemas:
     Absence:
       type: object
@@ -93,7 +109,7 @@ components:
         team: {type: string, nullable: true}
         startDate: {type: string, format: date}
         endDate: {type: string, format: date}
-        halfDay: {type: boolean}
+        halfDay: {type: boolean, description: False unless the caller may read the request}
         requestId:
           type: string
           format: uuid
@@ -103,10 +119,11 @@ components:
         isPending: {type: boolean}
     AbsenceDay:
       type: object
-      required: [date, awayCount, holidayName]
+      required: [date, awayCount, pendingCount, holidayName]
       properties:
         date: {type: string, format: date}
         awayCount: {type: integer}
+        pendingCount: {type: integer, description: Pending requests that the caller may read}
         holidayName: {type: string, nullable: true}
     DueTask:
       type: object
@@ -121,8 +138,14 @@ components:
         canReassign: {type: boolean}
     LeaveImpact:
       type: object
-      required: [dueTasks, absentMembers]
+      description: Each list holds its first 50 items, and its count covers all
+      required: [memberId, startDate, endDate, dueTasks, dueTaskCount, absentMembers, absenceCount]
       properties:
+        memberId: {type: string, format: uuid}
+        startDate: {type: string, format: date}
+        endDate: {type: string, format: date}
+        dueTaskCount: {type: integer}
+        absenceCount: {type: integer}
         dueTasks: {type: array, items: {$ref: '#/components/schemas/DueTask'}}
         absentMembers: {type: array, items: {$ref: '#/components/schemas/Absence'}}
     WorkloadWeek:

@@ -7,9 +7,9 @@ import {
   useEnums,
   useSheet,
 } from '../../components';
-import {useGetMemberQuery, useGetProjectQuery} from '../../services/api';
+import {useGetMemberQuery} from '../../services/api';
 import {MemberChooser} from '../people/MemberChooser';
-import {ProjectChooser} from '../projects/ProjectChooser';
+import {ProjectChip} from '../projects/ProjectChip';
 
 function RequesterChip({requesterId, onChange}) {
   const {t} = useTranslation('approvals');
@@ -36,31 +36,6 @@ function RequesterChip({requesterId, onChange}) {
         noneLabel={everyoneLabel}
         selectedId={requesterId}
         onSelect={member => onChange(member?.id)}
-      />
-    </>
-  );
-}
-
-function ProjectChip({projectId, onChange}) {
-  const {t} = useTranslation('approvals');
-  const sheet = useSheet();
-  const {currentData: project} = useGetProjectQuery(
-    {id: projectId},
-    {skip: !projectId},
-  );
-  const allLabel = t('filters.allProjects');
-  return (
-    <>
-      <FilterChip
-        label={projectId ? (project?.name ?? t('filters.project')) : allLabel}
-        onPress={sheet.open}
-        onClear={projectId ? () => onChange(undefined) : undefined}
-      />
-      <ProjectChooser
-        {...sheet.props}
-        noneLabel={allLabel}
-        selectedId={projectId}
-        onSelect={selected => onChange(selected?.id)}
       />
     </>
   );

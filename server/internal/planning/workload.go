@@ -1,0 +1,132 @@
+package planning
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
+	"gorm.io/gorm"
+
+	"crewline/internal/auth"
+	"crewline/internal/civil"
+	"crewline/internal/database"
+	"crewline/internal/model"
+	"crewline/internal/projectaccess"
+)
+
+// Load compares the remaining estimates of the tasks due in a period with the hours available in it.
+// TaskCount includes UnestimatedTaskCount.
+type Load struct {
+	AvailableHours       decimal.Decimal
+	AssignedHours        decimal.Decimal
+	TaskCount            int
+	UnestimatedTaskCount int
+}
+
+func (l Load) add(other Load) Load {
+	return Load{
+		AvailableHours:       l.AvailableHours.Add(other.AvailableHours),
+		AssignedHours:        l.AssignedHours.Add(other.AssignedHours),
+		TaskCount:            l.TaskCount + other.TaskCount,
+		UnestimatedTaskCount: l.UnestimatedTaskCount + other.UnestimatedTaskCount,
+	}
+}
+
+func (l Load) round() Load {
+	l.AvailableHours, l.AssignedHours = l.AvailableHours.Round(hourDigits), l.AssignedHours.Round(hourDigits)
+	return l
+}
+
+// WeekLoad is the Load of those days of one week that lie in the requested range.
+type WeekLoad struct {
+	Load
+	WeekStart civil.Date
+}
+
+// Workload is one member's Load in the requested range, in total and by week.
+type Workload struct {
+	Load
+	Member model.Member
+	Weeks  []WeekLoad
+}
+
+// WorkloadFilter selects members. It never narrows their tasks, since hours are shared by all projects.
+type WorkloadFilter struct {
+	DateRange
+	Team      *string
+	ManagerID *uuid.UUID
+	ProjectID *uuid.UUID
+}
+
+// ListWorkloads returns the workload of one page of members, by name. It requires Manager+.
+func (s *Service) ListWorkloads(ctx context.Context, actor auth.Actor, filter WorkloadFilter, request database.PageRequest) (database.Page[Workload], error) {
+	db := s.db.WithContext(ctx)
+	if err := actor.RequireManagerOrAbove(); err != nil {
+		return database.Page[Workload]{}, err
+	}
+	if err := validateWorkloadFilter(db, actor, filter); err != nil {
+		return database.Page[Workload]{}, err
+	}
+	members, err := database.FetchPage(selectWorkloadMembers(db, actor, filter), request,
+		database.Ascending("members.display_name", func(member model.Member) string { return member.DisplayName }),
+		database.Ascending("members.id", func(member model.Member) uuid.UUID { return member.ID }))
+	if err != nil || len(members.Items) == 0 {
+		return database.Page[Workload]{}, err
+	}
+	loads, err := fetchDailyLoads(db, actor, members.Items, filter.DateRange)
+	if err != nil {
+		return database.Page[Workload]{}, err
+	}
+	workloads := make([]Workload, len(members.Items))
+	for index, member := range members.Items {
+		workloads[index] = buildWorkload(member, filter.DateRange, loads)
+	}
+	return database.Page[Workload]{Items: workloads, NextCursor: members.NextCursor}, nil
+}
+
+func validateWorkloadFilter(db *gorm.DB, actor auth.Actor, filter WorkloadFilter) error {
+	if filter.ManagerID != nil {
+		if _, err := database.FetchMember(db, actor.OrgID, *filter.ManagerID); err != nil {
+			return err
+		}
+	}
+	if filter.ProjectID != nil {
+		query := db.Scopes(projectaccess.ReadableProjects(actor)).Where("projects.id = ?", *filter.ProjectID)
+		if _, err := database.FetchOne[model.Project](query, "project"); err != nil {
+			return err
+		}
+	}
+	return filter.validate()
+}
+
+// selectWorkloadMembers includes invited members, since tasks can be assigned to them.
+func selectWorkloadMembers(db *gorm.DB, actor auth.Actor, filter WorkloadFilter) *gorm.DB {
+	query := db.Model(&model.Member{}).Where("members.org_id = ? AND members.anonymized_at IS NULL", actor.OrgID).
+		Where("(members.status <> ? OR members.end_date >= ?)", model.MemberStatusDeactivated, filter.From)
+	if filter.Team != nil {
+		query = query.Where("members.team = ?", *filter.Team)
+	}
+	if filter.ManagerID != nil {
+		query = query.Where("members.manager_id = ?", *filter.ManagerID)
+	}
+	if filter.ProjectID != nil {
+		query = query.Where("members.id IN (SELECT member_id FROM project_members WHERE project_id = ?)", *filter.ProjectID)
+	}
+	return query
+}
+
+// buildWorkload sums exact hours and rounds each result once.
+func buildWorkload(member model.Member, dates DateRange, loads dailyLoads) Workload {
+	workload := Workload{Member: member}
+	for weekStart := dates.From.WeekStart(); !weekStart.After(dates.To); weekStart = weekStart.AddDays(daysPerWeek) {
+		week := DateRange{From: civil.Latest(weekStart, dates.From), To: civil.Earliest(weekStart.AddDays(daysPerWeek-1), dates.To)}
+		var weekLoad Load
+		for date := range week.iterateDates() {
+			weekLoad = weekLoad.add(loads.getLoad(member, date))
+		}
+		workload.Weeks = append(workload.Weeks, WeekLoad{Load: weekLoad.round(), WeekStart: weekStart})
+		workload.Load = workload.add(weekLoad)
+	}
+	workload.Load = workload.round()
+	return workload
+}

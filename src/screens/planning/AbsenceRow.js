@@ -1,0 +1,41 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {
+  ListItem,
+  MemberAvatar,
+  StatusLabel,
+  useFormatters,
+} from '../../components';
+import {joinDetails} from '../../utils/joinDetails';
+
+export const getAbsenceKey = ({memberId, startDate}) =>
+  `${memberId}:${startDate}`;
+
+/** Shows the leave type, and opens the request, only when the server sent them. */
+export function AbsenceRow({absence}) {
+  const {t} = useTranslation('planning');
+  const navigation = useNavigation();
+  const {formatDateRange} = useFormatters();
+  const {displayName, requestId} = absence;
+  // A request's screen lists other requests, and `navigate` would replace it with them.
+  const openRequest = () => navigation.push('LeaveRequestDetail', {requestId});
+
+  return (
+    <ListItem
+      leading={<MemberAvatar name={displayName} decorative />}
+      title={displayName}
+      subtitle={joinDetails(
+        absence.leaveTypeName ?? t('away'),
+        formatDateRange(absence.startDate, absence.endDate),
+        absence.halfDay && t('halfDay'),
+      )}
+      badge={
+        absence.isPending ? (
+          <StatusLabel kind="leaveStatus" value="pending" />
+        ) : null
+      }
+      onPress={requestId ? openRequest : undefined}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import {
+  Icon,
+  ListItem,
+  MemberAvatar,
+  ProgressBar,
+  Row,
+  Stack,
+  Text,
+} from '../../components';
+import {joinDetails} from '../../utils/joinDetails';
+import {useLoadText} from './useLoadText';
+
+/** One member's load in a single week. */
+export function WeekLoadRow({workload, onOpenWeek}) {
+  const {displayName, assignedHours, availableHours, weeks} = workload;
+  const {hours, overload, tasks} = useLoadText(workload);
+  return (
+    <ListItem
+      leading={<MemberAvatar name={displayName} decorative />}
+      title={displayName}
+      subtitle={tasks}
+      value={hours}
+      accessibilityLabel={joinDetails(displayName, hours, overload, tasks)}
+      onPress={() => onOpenWeek(weeks[0].weekStart)}>
+      <Stack gap="sm">
+        <ProgressBar
+          value={assignedHours / availableHours}
+          label={hours}
+          tone={overload ? 'danger' : undefined}
+        />
+        {overload ? (
+          <Row gap="xs">
+            <Icon name="alert-triangle" size={14} color="danger" />
+            <Text variant="label" color="danger">
+              {overload}
+            </Text>
+          </Row>
+        ) : null}
+      </Stack>
+    </ListItem>
+  );
+}
