@@ -3,9 +3,13 @@ package dataexport_test
 import (
 	"archive/zip"
 	"bytes"
+	"image"
+	"image/jpeg"
 	"io/fs"
+	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -77,6 +81,19 @@ func TestExportedLedgerIncludesTheYearlyAllowance(t *testing.T) {
 	org.Owner.Post("/leave-types", apitest.JSON{"name": "Annual", "annualDays": 25}).RequireSuccess()
 
 	assert.Contains(t, readExportedFile(t, org.Owner, "leave_ledger_entries.csv"), ",2027,grant,25,0,")
+}
+
+func TestExportHoldsEachReceiptUnderItsExpenseID(t *testing.T) {
+	org := apitest.NewOrganization(t)
+	project := apitest.Post[openapi.Project](org.Owner, "/projects", apitest.JSON{"name": "Web shop", "startDate": "2027-01-04"})
+	expenseID := uuid.NewString()
+	claim := apitest.JSON{"id": expenseID, "projectId": project.ID, "amount": "9", "currency": "EUR", "date": "2027-03-01", "category": "meals"}
+	org.Owner.Post("/expenses", claim).RequireSuccess()
+	var expected bytes.Buffer
+	require.NoError(t, jpeg.Encode(&expected, image.NewGray(image.Rect(0, 0, 8, 8)), nil))
+	org.Owner.Upload(http.MethodPut, "/expenses/"+expenseID+"/receipt", "receipt.jpg", expected.Bytes()).RequireSuccess()
+
+	assert.Equal(t, expected.String(), readExportedFile(t, org.Owner, "receipts/"+expenseID+".jpg"))
 }
 
 func TestOnlyAnOwnerExports(t *testing.T) {

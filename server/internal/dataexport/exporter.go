@@ -8,7 +8,6 @@ import (
 	"io"
 	"io/fs"
 	"log/slog"
-	"os"
 	"path"
 	"slices"
 	"strconv"
@@ -19,6 +18,7 @@ import (
 
 	"crewline/internal/auth"
 	"crewline/internal/csvfile"
+	"crewline/internal/filestore"
 	"crewline/internal/leave"
 	"crewline/internal/model"
 )
@@ -149,7 +149,7 @@ func (e exporter) writeLeaveLedger() error {
 }
 
 // writeReceipts names each image after its expense.
-func (e exporter) writeReceipts(storageDirectory string) error {
+func (e exporter) writeReceipts(receipts *filestore.Store) error {
 	var expenses []struct {
 		ID          uuid.UUID
 		ReceiptPath string
@@ -158,7 +158,7 @@ func (e exporter) writeReceipts(storageDirectory string) error {
 		return err
 	}
 	for _, expense := range expenses {
-		content, err := fs.ReadFile(os.DirFS(storageDirectory), expense.ReceiptPath)
+		content, err := receipts.ReadFile(expense.ReceiptPath)
 		// A receipt that was replaced after the snapshot began has lost its old file.
 		if errors.Is(err, fs.ErrNotExist) {
 			slog.Warn("export skipped a missing receipt", "expenseId", expense.ID)

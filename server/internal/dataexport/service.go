@@ -14,17 +14,18 @@ import (
 	"gorm.io/gorm"
 
 	"crewline/internal/auth"
+	"crewline/internal/filestore"
 )
 
 // Service builds exports.
 type Service struct {
-	db               *gorm.DB
-	storageDirectory string
+	db       *gorm.DB
+	receipts *filestore.Store
 }
 
-// NewService returns a Service that reads records from db and receipts from storageDirectory.
-func NewService(db *gorm.DB, storageDirectory string) *Service {
-	return &Service{db: db, storageDirectory: storageDirectory}
+// NewService returns a Service that reads from db and receipts.
+func NewService(db *gorm.DB, receipts *filestore.Store) *Service {
+	return &Service{db: db, receipts: receipts}
 }
 
 // Archive is a finished export in a temporary file, which Close deletes.
@@ -70,7 +71,7 @@ func (s *Service) fillFile(ctx context.Context, actor auth.Actor, file *os.File)
 		if err := export.writeLeaveLedger(); err != nil {
 			return err
 		}
-		return export.writeReceipts(s.storageDirectory)
+		return export.writeReceipts(s.receipts)
 	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 	if err != nil {
 		return 0, err

@@ -64,7 +64,7 @@ func newServices(dependencies Dependencies, authenticator *auth.Authenticator) s
 		reports:       report.NewService(db),
 		planning:      planning.NewService(db),
 		memberImports: memberimport.NewService(db),
-		dataExports:   dataexport.NewService(db, dependencies.Config.StorageDir),
+		dataExports:   dataexport.NewService(db, filestore.New(dependencies.Config.StorageDir)),
 		members:       member.NewService(db),
 	}
 }
