@@ -1,1 +1,5 @@
-export const routes = [];
+import {ReportsScreen} from './ReportsScreen';
+
+export const routes = [
+  {name: 'Reports', component: ReportsScreen, path: 'reports'},
+];

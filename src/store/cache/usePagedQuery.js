@@ -6,12 +6,12 @@ import {api, getPagedEndpointName} from '../../services/api';
 function listUniqueItems(pages) {
   const seenIds = new Set();
   return pages
-    .flatMap(page => page.items)
+    .flatMap(page => page.items ?? page.rows)
     .filter(({id}) => !id || (!seenIds.has(id) && seenIds.add(id)));
 }
 
 /**
- * Reads a `{items, nextCursor}` list page by page. `data` is the first page,
+ * Reads the `items` of a list, or the `rows` of a report, page by page. `data` is the first page,
  * and is undefined until there is something to show. `error` can be set while
  * `items` holds cached rows.
  */
