@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {FilterChip} from './FilterChip';
 import {DateRangeSheet} from './sheets/DateRangeSheet';
 import {useSheet} from './sheets/useSheet';
-import {useFormatters} from './useFormatters';
+import {useDateRangeLabel} from './useDateRangeLabel';
 
 export function DateRangeChip({
   value,
@@ -13,22 +13,14 @@ export function DateRangeChip({
   maxDayCount,
 }) {
   const {t} = useTranslation();
-  const {formatDateRange} = useFormatters();
+  const getRangeLabel = useDateRangeLabel();
+  const emptyLabel = allLabel ?? t('common:dateRange.title');
   const sheet = useSheet();
-
-  function getLabel() {
-    if (!value) {
-      return allLabel ?? t('common:dateRange.title');
-    }
-    return value.preset
-      ? t(`common:dateRange.presets.${value.preset}`)
-      : formatDateRange(value.from, value.to, 'short');
-  }
 
   return (
     <>
       <FilterChip
-        label={getLabel()}
+        label={value ? getRangeLabel(value) : emptyLabel}
         active={Boolean(value)}
         onPress={sheet.open}
       />

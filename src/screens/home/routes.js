@@ -1,1 +1,5 @@
-export const routes = [];
+import {HomeScreen} from './HomeScreen';
+
+export const routes = [
+  {name: 'Home', component: HomeScreen, path: 'home', tabIcon: 'home'},
+];
