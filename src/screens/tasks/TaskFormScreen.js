@@ -1,3 +1,4 @@
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -22,6 +23,7 @@ import {
   useUpdateTaskMutation,
 } from '../../services/api';
 import {MemberField} from '../people/MemberField';
+import {AssigneeAwayWarning} from '../planning/AssigneeAwayWarning';
 import {ProjectField} from '../projects/ProjectField';
 
 function toFormValues(task, projectId) {
@@ -55,6 +57,10 @@ function TaskForm({task, projectId, navigation}) {
     successMessage: task ? t('form.saved') : t('form.created'),
     onSuccess: () => navigation.goBack(),
   });
+  const [assigneeId, dueDate] = useWatch({
+    control: form.control,
+    name: ['assigneeId', 'dueDate'],
+  });
 
   return (
     <FormLayout
@@ -77,6 +83,7 @@ function TaskForm({task, projectId, navigation}) {
         optional
       />
       <DateField name="dueDate" label={t('fields.dueDate')} optional />
+      <AssigneeAwayWarning memberId={assigneeId} date={dueDate} />
       <Columns>
         <PickerField
           name="priority"
