@@ -1,0 +1,67 @@
+import {screen, userEvent} from '@testing-library/react-native';
+
+import {buildId, buildPage, NO_ANSWER, renderScreen} from '../../testing';
+import {NotificationsScreen} from './NotificationsScreen';
+
+const notification = {
+  id: buildId(),
+  type: 'taskAssigned',
+  category: 'tasks',
+  title: 'New task',
+  body: 'Tomás Keller assigned you “Checkout flow”.',
+  subjectType: 'task',
+  subjectId: buildId(),
+  read: false,
+  createdAt: '2026-03-09T09:00:00Z',
+};
+
+function renderList(handlers) {
+  let isRead = false;
+  function markRead() {
+    isRead = true;
+    return null;
+  }
+  return renderScreen(NotificationsScreen, {
+    handlers: {
+      listNotifications: () => buildPage([{...notification, read: isRead}]),
+      getUnreadCount: () => ({count: isRead ? 0 : 1}),
+      markAllNotificationsRead: markRead,
+      markNotificationRead: markRead,
+      ...handlers,
+    },
+  });
+}
+
+const getUnreadRow = () => screen.getByRole('button', {name: /^Unread/});
+
+test('a tap marks the notification read', async () => {
+  const {server} = await renderList();
+
+  await userEvent.press(getUnreadRow());
+
+  expect(server.getRequests('markNotificationRead')).toMatchObject([
+    {params: {id: notification.id}},
+  ]);
+});
+
+test('a tap opens the record even when the server does not answer', async () => {
+  const {navigation} = await renderList({markNotificationRead: NO_ANSWER});
+
+  await userEvent.press(getUnreadRow());
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'TaskDetail',
+    params: {taskId: notification.subjectId},
+  });
+});
+
+test('marking all as read removes the unread mark', async () => {
+  await renderList();
+
+  await userEvent.press(screen.getByRole('button', {name: 'Mark all as read'}));
+
+  expect(
+    await screen.findByRole('button', {name: /^New task/}),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: /^Unread/})).toBeNull();
+});

@@ -1,0 +1,71 @@
+import {screen, userEvent} from '@testing-library/react-native';
+
+import {buildId, buildPage, renderScreen} from '../../testing';
+import {WorkloadScreen} from './WorkloadScreen';
+
+const memberId = buildId();
+
+beforeEach(() =>
+  jest.useFakeTimers({now: new Date('2027-03-14T09:00Z'), advanceTimers: true}),
+);
+afterEach(() => jest.useRealTimers());
+
+function renderWorkload(overrides) {
+  const load = {
+    availableHours: 40,
+    assignedHours: 12,
+    taskCount: 3,
+    unestimatedTaskCount: 0,
+    ...overrides,
+  };
+  const weeks = ['2027-03-08', '2027-03-15', '2027-03-22', '2027-03-29'].map(
+    weekStart => ({...load, weekStart}),
+  );
+  const listWorkload = ({query}) =>
+    buildPage([
+      {
+        ...load,
+        memberId,
+        displayName: 'Aiko Sato',
+        weeks: weeks.filter(
+          ({weekStart}) => query.from <= weekStart && weekStart <= query.to,
+        ),
+      },
+    ]);
+  return renderScreen(WorkloadScreen, {
+    role: 'manager',
+    handlers: {listWorkload},
+  });
+}
+
+test('overload is stated in words', async () => {
+  await renderWorkload({assignedHours: 46.1});
+
+  expect(screen.getByText('6.1 h over')).toBeOnTheScreen();
+});
+
+test('a week that is exactly full is no overload', async () => {
+  await renderWorkload({assignedHours: 40});
+
+  expect(screen.queryByText(/h over/)).toBeNull();
+});
+
+test('tasks with no estimate are counted apart', async () => {
+  await renderWorkload({unestimatedTaskCount: 1});
+
+  expect(screen.getByText('3 tasks · 1 without estimate')).toBeOnTheScreen();
+});
+
+test('a tap on one of four weeks opens the tasks of that week', async () => {
+  const {navigation} = await renderWorkload();
+
+  await userEvent.press(screen.getByRole('tab', {name: '4 weeks'}));
+  await userEvent.press(
+    await screen.findByRole('button', {name: /^Aiko Sato · 22 Mar/}),
+  );
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'TaskList',
+    params: {assigneeId: memberId, dueFrom: '2027-03-22', dueTo: '2027-03-28'},
+  });
+});
