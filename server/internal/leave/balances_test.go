@@ -45,6 +45,15 @@ func TestAdjustmentIsALedgerEntryWithItsReasonAndAuthor(t *testing.T) {
 	assert.Equal(t, totals{entitled: 12.5}, f.getTotals(2027))
 }
 
+func TestAdjustmentOfNextYearKeepsThisYear(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 10})
+
+	f.adjustBalance(f.Owner, 2028, -3).RequireStatus(200)
+
+	assert.Equal(t, totals{entitled: 10}, f.getTotals(2027))
+	assert.Equal(t, totals{entitled: 7}, f.getTotals(2028))
+}
+
 func TestZeroAdjustmentIsRefused(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})
 

@@ -1,16 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
-import {
-  Card,
-  MemberAvatar,
-  Row,
-  Stack,
-  StatusLabel,
-  Text,
-  useFormatters,
-} from '../../components';
+import {Card, Stack, Text, useFormatters} from '../../components';
 import {joinDetails} from '../../utils/joinDetails';
+import {RequesterHeader} from '../approvals/RequesterHeader';
 
 export function RequestSummaryCard({request}) {
   const {t} = useTranslation('leave');
@@ -30,16 +22,7 @@ export function RequestSummaryCard({request}) {
   return (
     <Card>
       <Stack gap="md">
-        <Row gap="md">
-          <MemberAvatar name={request.memberName} size="large" decorative />
-          <View style={styles.member}>
-            <Text variant="title">{request.memberName}</Text>
-            {request.memberTeam ? (
-              <Text variant="secondary">{request.memberTeam}</Text>
-            ) : null}
-          </View>
-          <StatusLabel kind="leaveStatus" value={request.status} />
-        </Row>
+        <RequesterHeader request={request} statusKind="leaveStatus" />
         <Stack gap="xs">
           <Text variant="tabTitle">
             {formatDateRange(request.startDate, request.endDate)}
@@ -77,7 +60,3 @@ export function RequestSummaryCard({request}) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  member: {flex: 1},
-});

@@ -2,16 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {
-  ActionMenuSheet,
-  ConfirmationSheet,
   ListItem,
   ListSection,
   StatusLabel,
-  useAction,
+  UnsentRecordMenu,
   useFormatters,
   useSheet,
 } from '../../components';
-import {useQueueActions} from '../../store';
 import {getErrorText} from '../../utils/errors';
 import {joinDetails} from '../../utils/joinDetails';
 
@@ -40,10 +37,7 @@ export function UnsentRequests({requests}) {
   const {t} = useTranslation('leave');
   const navigation = useNavigation();
   const {formatDateRange} = useFormatters();
-  const {discardRecord, retryRecord} = useQueueActions();
-  const [retryRequest] = useAction(retryRecord);
   const menu = useSheet();
-  const discardSheet = useSheet();
 
   const selected = menu.payload;
   const formatDates = ({body}) => formatDateRange(body.startDate, body.endDate);
@@ -61,40 +55,19 @@ export function UnsentRequests({requests}) {
           />
         ))}
       </ListSection>
-      <ActionMenuSheet
+      <UnsentRecordMenu
         {...menu.props}
         title={selectedDates}
-        actions={[
-          selected?.isEditable && {
-            icon: 'edit-2',
-            label: t('common:actions.edit'),
-            onPress: () =>
-              navigation.navigate('LeaveRequestForm', {unsentId: selected.id}),
-          },
-          selected?.status === 'refused' && {
-            icon: 'refresh-cw',
-            label: t('unsent.retry'),
-            onPress: () => retryRequest(selected.id),
-          },
-          {
-            icon: 'trash-2',
-            label: t('common:actions.discard'),
-            destructive: true,
-            onPress: discardSheet.open,
-          },
-        ]}
-      />
-      <ConfirmationSheet
-        {...discardSheet.props}
-        title={t('unsent.discardTitle')}
-        message={
+        record={selected}
+        onEdit={() =>
+          navigation.navigate('LeaveRequestForm', {unsentId: selected.id})
+        }
+        discardTitle={t('unsent.discardTitle')}
+        discardMessage={
           selected?.isEditable
             ? t('unsent.discardMessage', {dates: selectedDates})
             : t('unsent.discardAttemptedMessage', {dates: selectedDates})
         }
-        confirmLabel={t('common:actions.discard')}
-        onlineOnly={false}
-        onConfirm={() => discardRecord(selected.id)}
       />
     </>
   );
