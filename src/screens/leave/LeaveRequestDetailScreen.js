@@ -2,14 +2,18 @@ import {useTranslation} from 'react-i18next';
 
 import {hasUsableData, QueryBoundary, ScreenLayout} from '../../components';
 import {useGetLeaveRequestQuery} from '../../services/api';
+import {useToday} from '../../store';
 import {ApprovalSteps} from '../approvals/ApprovalSteps';
 import {canDecide, DecisionBar} from '../approvals/DecisionBar';
+import {LeaveImpact} from '../planning/LeaveImpact';
 import {CancelRequestButton} from './CancelRequestButton';
+import {isActiveRequest} from './requestStatus';
 import {RequestSummaryCard} from './RequestSummaryCard';
 
 /** A leave request, for its member and for those who decide it. */
 export function LeaveRequestDetailScreen({route}) {
   const {t} = useTranslation('leave');
+  const today = useToday();
   const query = useGetLeaveRequestQuery({id: route.params.requestId});
   const approvals = hasUsableData(query) ? query.data.approvals : [];
 
@@ -24,6 +28,9 @@ export function LeaveRequestDetailScreen({route}) {
         {request => (
           <>
             <RequestSummaryCard request={request} />
+            {isActiveRequest(request) && request.endDate >= today ? (
+              <LeaveImpact requestId={request.id} />
+            ) : null}
             <ApprovalSteps
               approvals={request.approvals}
               requesterId={request.memberId}

@@ -19,6 +19,7 @@ import {useServices} from '../../services/device/ServicesContext';
 import {useQueuedMutation, useSession} from '../../store';
 import {ApproverPreview} from '../approvals/ApproverPreview';
 import {MemberField} from '../people/MemberField';
+import {LeaveImpactPreview} from '../planning/LeaveImpactPreview';
 import {isValidRange, LeaveDateFields} from './LeaveDateFields';
 import {LeavePreview} from './LeavePreview';
 import {calculateCharges, sumDays} from './workingDays';
@@ -128,6 +129,13 @@ export function LeaveRequestForm({leaveTypes, memberId, unsent}) {
       <TextField name="reason" label={t('form.reason')} optional />
       {workCalendar && isValidRange(request) ? (
         <LeavePreview request={request} workCalendar={workCalendar} />
+      ) : null}
+      {isValidRange(request) ? (
+        <LeaveImpactPreview
+          startDate={request.startDate}
+          endDate={request.endDate}
+          memberId={onBehalfOfId}
+        />
       ) : null}
       {leaveType?.requiresApproval === false ? (
         <Text variant="caption">{t('form.noApproval')}</Text>

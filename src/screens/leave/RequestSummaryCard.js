@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {Card, Stack, Text, useFormatters} from '../../components';
 import {joinDetails} from '../../utils/joinDetails';
 import {RequesterHeader} from '../approvals/RequesterHeader';
+import {isActiveRequest} from './requestStatus';
 
 export function RequestSummaryCard({request}) {
   const {t} = useTranslation('leave');
   const {formatDateRange, formatDays, formatNumber} = useFormatters();
-  const isActive =
-    request.status === 'pending' || request.status === 'approved';
+  const isActive = isActiveRequest(request);
   const spansYears = request.years.length > 1;
   const isOverdrawn =
     isActive && request.years.some(({available}) => available < 0);

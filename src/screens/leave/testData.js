@@ -47,6 +47,13 @@ export function buildRequest(overrides) {
   };
 }
 
+const NO_IMPACT = {
+  dueTasks: [],
+  dueTaskCount: 0,
+  absentMembers: [],
+  absenceCount: 0,
+};
+
 /** One leave type with 12 days left in 2027 and 25 in other years, and a holiday on Friday 26 March. */
 export const leaveHandlers = {
   listLeaveTypes: buildPage([annualLeave]),
@@ -62,5 +69,7 @@ export const leaveHandlers = {
     schedules: [],
     holidays: [{id: buildId(), date: '2027-03-26', name: 'Good Friday'}],
   },
+  getLeaveImpact: NO_IMPACT,
+  previewLeaveImpact: NO_IMPACT,
   listApprovalRoutes: buildPage([]),
 };
