@@ -83,7 +83,7 @@ func TestAnotherMembersIDIsAConflict(t *testing.T) {
 	body := f.buildBody("2027-03-09 09:00", "2027-03-09 10:00")
 	f.employee.Post("/time-entries", body).RequireStatus(201)
 
-	f.manager.Post("/time-entries", body).RequireCode(409, "id_in_use")
+	f.manager.Post("/time-entries", body).RequireCode(409, "time_entry_id_in_use")
 }
 
 func TestLateStartEndsWhereTheOtherDevicesTimerBegan(t *testing.T) {

@@ -17,7 +17,7 @@ var (
 	errTimerRunning     = apperror.Refused("timer_running", "a timer is running in this week")
 	errNeedsReview      = apperror.Refused("entries_need_review", "the week has entries with needsReview")
 	errEntryDeleted     = apperror.Conflict("time_entry_deleted", "the time entry with this id was deleted")
-	errIDInUse          = apperror.Conflict("id_in_use", "id belongs to another member's time entry")
+	errIDInUse          = apperror.Conflict("time_entry_id_in_use", "id belongs to another member's time entry")
 	errDeactivated      = apperror.New(apperror.KindUnauthenticated, "member_deactivated", "the member is deactivated")
 )
 

@@ -2,15 +2,12 @@ import {useTranslation} from 'react-i18next';
 
 import {
   Button,
+  Card,
   hasUsableData,
-  ListItem,
-  ListSection,
   ListSkeleton,
-  MemberAvatar,
   PagedList,
   QueryFallback,
   ScreenLayout,
-  StatusLabel,
   TextPromptSheet,
   useFormatters,
   useSheet,
@@ -23,6 +20,7 @@ import {
 import {usePagedQuery, useSession} from '../../store';
 import {ApprovalSteps} from '../approvals/ApprovalSteps';
 import {canDecide, DecisionBar} from '../approvals/DecisionBar';
+import {RequesterHeader} from '../approvals/RequesterHeader';
 import {EntryRow} from './EntryRow';
 import {ProjectTotals} from './ProjectTotals';
 import {useDayTitle} from './useDayTitle';
@@ -58,15 +56,9 @@ function TimesheetHeader({week, onEdit, onReopen}) {
   const isLocked = isLockedStatus(week.status);
   return (
     <>
-      <ListSection>
-        <ListItem
-          title={week.memberName}
-          leading={
-            <MemberAvatar name={week.memberName} size="large" decorative />
-          }
-          badge={<StatusLabel kind="timesheetStatus" value={week.status} />}
-        />
-      </ListSection>
+      <Card>
+        <RequesterHeader request={week} statusKind="timesheetStatus" />
+      </Card>
       <WeekCard week={week} />
       <ProjectTotals week={week} />
       <ApprovalSteps approvals={week.approvals} requesterId={week.memberId} />
