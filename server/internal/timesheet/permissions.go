@@ -35,11 +35,12 @@ func lockOwnEntry(tx *gorm.DB, actor auth.Actor, entryID uuid.UUID) (model.TimeE
 	return entry, err
 }
 
-// buildIsOwnOrReport returns the condition on timesheets that stands for auth.Actor.CanReadRecordsOf.
-func buildIsOwnOrReport(actor auth.Actor) clause.Expr {
+// buildCanReadRecords returns the condition on timesheets that stands for auth.Actor.CanReadRecordsOf.
+func buildCanReadRecords(actor auth.Actor) clause.Expr {
 	if actor.IsHR() {
-		return gorm.Expr("TRUE")
+		return gorm.Expr("timesheets.org_id = ?", actor.OrgID)
 	}
+	// These members are all of the actor's organization. Naming it would make the planner walk its whole index.
 	return gorm.Expr("timesheets.member_id = ANY (ARRAY(SELECT id FROM members WHERE id = ? OR manager_id = ?))",
 		actor.MemberID, actor.MemberID)
 }
@@ -47,6 +48,6 @@ func buildIsOwnOrReport(actor auth.Actor) clause.Expr {
 // fetchReadableTimesheet returns a timesheet to its member, their manager, HR and its approvers.
 func fetchReadableTimesheet(db *gorm.DB, actor auth.Actor, timesheetID uuid.UUID) (model.Timesheet, error) {
 	query := db.Where("org_id = ? AND id = ? AND (? OR ?)",
-		actor.OrgID, timesheetID, buildIsOwnOrReport(actor), approval.IsApproverOf(actor, "timesheets.id"))
+		actor.OrgID, timesheetID, buildCanReadRecords(actor), approval.IsApproverOf(actor, "timesheets.id"))
 	return database.FetchOne[model.Timesheet](query, "timesheet")
 }

@@ -105,6 +105,14 @@ func TestTimesheetIsAbsentForAnUnrelatedManager(t *testing.T) {
 	require.Empty(t, apitest.Get[openapi.TimesheetSummaryList](f.projectOwner, "/submitted-timesheets").Items)
 }
 
+func TestHRListsNoTimesheetOfAnotherOrganization(t *testing.T) {
+	f := newFixture(t)
+	f.submitWeek(thisWeek)
+	otherOwner := f.AddOrganization(apitest.OrganizationOptions{}).Owner
+
+	require.Empty(t, apitest.Get[openapi.TimesheetSummaryList](otherOwner, "/submitted-timesheets").Items)
+}
+
 func TestOnlyHRReopensAWeek(t *testing.T) {
 	f := newFixture(t)
 	path := getTimesheetPath(f.submitWeek(thisWeek)) + "/reopen"

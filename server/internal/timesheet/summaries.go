@@ -31,7 +31,7 @@ func (s *Service) ListSubmittedWeeks(
 	db := s.db.WithContext(ctx)
 	query := db.Table("timesheets").
 		Select("timesheets.*, (SELECT display_name FROM members WHERE members.id = member_id) AS member_name").
-		Where("org_id = ? AND ?", actor.OrgID, buildIsOwnOrReport(actor))
+		Where(buildCanReadRecords(actor))
 	if filter.MemberID != nil {
 		member, err := database.FetchMember(db, actor.OrgID, *filter.MemberID)
 		if err != nil {

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {ConfirmationSheet, useFormatters} from '../../components';
-import {isRunning} from './queuedEntries';
+import {getEntryName, isRunning} from './queuedEntries';
 import {useEntryWrites} from './useEntryWrites';
 
 export function DeleteEntrySheet({entry, ...sheetProps}) {
@@ -9,7 +9,7 @@ export function DeleteEntrySheet({entry, ...sheetProps}) {
   const {formatDate, formatDuration} = useFormatters();
   const {deleteEntry} = useEntryWrites();
   const details = {
-    name: entry.taskTitle ?? entry.projectName,
+    name: getEntryName(entry),
     duration: formatDuration(entry.minutes),
     date: formatDate(entry.date, 'weekdayLong'),
   };

@@ -9,7 +9,7 @@ import {
 } from '../../components';
 import {useQueueActions} from '../../store';
 import {DeleteEntrySheet} from './DeleteEntrySheet';
-import {isRunning} from './queuedEntries';
+import {getEntryName, isRunning} from './queuedEntries';
 import {useTimer} from './useTimer';
 
 function EntryActions({entry, ...sheetProps}) {
@@ -62,7 +62,7 @@ function EntryActions({entry, ...sheetProps}) {
         destructive: true,
       },
   ];
-  const name = entry.taskTitle ?? entry.projectName;
+  const name = getEntryName(entry);
 
   return (
     <>

@@ -13,7 +13,7 @@ import {
 import {useSession} from '../../store';
 import {getErrorText} from '../../utils/errors';
 import {joinDetails} from '../../utils/joinDetails';
-import {isRunning, isUnsent} from './queuedEntries';
+import {getEntryName, isRunning, isUnsent} from './queuedEntries';
 
 function hasBadges(entry) {
   return isUnsent(entry) || entry.needsReview || entry.overlaps;
@@ -63,11 +63,10 @@ export function EntryRow({entry, scope = 'member', onPress}) {
     memberId = member.id,
     memberName = member.displayName,
     projectName,
-    taskTitle,
     note,
   } = entry;
 
-  const workName = taskTitle ?? (note || projectName);
+  const workName = getEntryName(entry);
   const times = entry.end
     ? formatTimeRange(entry.start, entry.end)
     : t('entry.since', {time: formatTime(entry.start)});

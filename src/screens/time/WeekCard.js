@@ -8,6 +8,7 @@ import {
   Stack,
   Text,
   useFormatters,
+  useIsNarrow,
 } from '../../components';
 import {joinDetails} from '../../utils/joinDetails';
 import {getWeekEnd} from './weekDays';
@@ -30,6 +31,7 @@ function describeAbsence({holidayName, leaveDays}, t) {
 export function WeekCard({week, onPrevious, onNext}) {
   const {t} = useTranslation('time');
   const {formatDate, formatDateRange, formatDuration, today} = useFormatters();
+  const isNarrow = useIsNarrow();
 
   function buildBar(day) {
     const absence = describeAbsence(day, t);
@@ -48,7 +50,11 @@ export function WeekCard({week, onPrevious, onNext}) {
     };
   }
 
-  const title = formatDateRange(week.weekStart, getWeekEnd(week.weekStart));
+  const title = formatDateRange(
+    week.weekStart,
+    getWeekEnd(week.weekStart),
+    isNarrow ? 'short' : 'long',
+  );
   const total = formatDuration(week.totalMinutes);
   const subtitle = week.expectedMinutes
     ? t('week.progress', {

@@ -8,6 +8,10 @@ export function countMinutes({start, end}) {
   });
 }
 
+export function getEntryName({taskTitle, note, projectName}) {
+  return taskTitle ?? (note || projectName);
+}
+
 export function isRunning(entry) {
   return entry.end === null && !entry.isDeleted;
 }
