@@ -27,24 +27,26 @@ func ApplyImport(tx *gorm.DB, actor auth.Actor, changes []ImportedChange, sendsI
 	if len(changes) == 0 {
 		return nil
 	}
-	var members, newMembers []model.Member
+	var members, invitees []model.Member
 	var auditEntries []audit.Entry
 	for _, change := range changes {
 		member := change.Current
 		member.UpdatedAt = actor.Now
 		if change.Previous == nil {
 			member.IsImported = true
-			newMembers = append(newMembers, member)
 		} else {
 			auditEntries = append(auditEntries, ListAuditEntries(*change.Previous, member)...)
+		}
+		if (change.Previous == nil && sendsInvites) || (change.Previous != nil && needsNewInviteCode(*change.Previous, member)) {
+			invitees = append(invitees, member)
 		}
 		members = append(members, member)
 	}
 	if err := upsertMembers(tx, members); err != nil {
 		return err
 	}
-	if sendsInvites && len(newMembers) > 0 {
-		if err := SendInvites(tx, actor, newMembers...); err != nil {
+	if len(invitees) > 0 {
+		if err := SendInvites(tx, actor, invitees...); err != nil {
 			return err
 		}
 	}

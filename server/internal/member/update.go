@@ -133,8 +133,7 @@ func applyHierarchyChange(tx *gorm.DB, actor auth.Actor, stored, edited model.Me
 	if err := audit.Record(tx, actor, entries...); err != nil {
 		return err
 	}
-	// HR has seen the code of a lower role, and must not be able to join as an owner with it.
-	if edited.Role == model.RoleOwner && stored.Role != model.RoleOwner && stored.InviteCode != nil {
+	if needsNewInviteCode(stored, edited) {
 		if err := SendInvites(tx, actor, edited); err != nil {
 			return err
 		}
@@ -158,6 +157,11 @@ func ListAuditEntries(stored, edited model.Member) []audit.Entry {
 		entries = append(entries, newAuditEntry(audit.ActionManagerChanged, stored.ID, params))
 	}
 	return entries
+}
+
+// needsNewInviteCode is true when HR has seen the code of a lower role, with which they could now join as an owner.
+func needsNewInviteCode(stored, edited model.Member) bool {
+	return edited.Role == model.RoleOwner && stored.Role != model.RoleOwner && stored.InviteCode != nil
 }
 
 func hasSameManager(first, second model.Member) bool {

@@ -87,6 +87,15 @@ func TestImportedRoleChangeIsAudited(t *testing.T) {
 	assert.Equal(t, &jonas.MemberID, entries[0].MemberID)
 }
 
+func TestPromotingAnInvitationToOwnerReplacesItsCode(t *testing.T) {
+	org := apitest.NewOrganization(t)
+	invited := apitest.Post[openapi.Member](org.Owner, "/invites", apitest.JSON{"email": "ana@example.com"})
+
+	importFile(org.Owner, joinLines("Email,Role", "ana@example.com,Owner"))
+
+	assert.NotEqual(t, *invited.InviteCode, *listInvited(org.Owner)[0].InviteCode)
+}
+
 func TestPreviewListsIgnoredColumns(t *testing.T) {
 	org := apitest.NewOrganization(t)
 

@@ -94,9 +94,7 @@ function ApprovalsCard({dashboard, filters: {project, member}}) {
         navigation.navigate('Requests', {
           segment: 'approvals',
           projectId: project?.id,
-          projectName: project?.name,
           requesterId: member?.id,
-          requesterName: member?.name,
         })
       }
     />
