@@ -14,7 +14,13 @@ import {getBudgetTone} from './BudgetSection';
 import {isArchivedProject} from './projectRules';
 
 const MINUTES_PER_HOUR = 60;
+const WHOLE_HOURS_THRESHOLD = 100;
 const UNKNOWN_VALUE = '–';
+
+function toRoundedHours(minutes) {
+  const hours = minutes / MINUTES_PER_HOUR;
+  return Number(hours.toFixed(hours < WHOLE_HOURS_THRESHOLD ? 1 : 0));
+}
 
 function useMetrics(project, summary) {
   const {t} = useTranslation('projects');
@@ -35,9 +41,7 @@ function useMetrics(project, summary) {
     },
     {
       value: summary
-        ? formatHours(
-            Math.round((10 * summary.loggedMinutes) / MINUTES_PER_HOUR) / 10,
-          )
+        ? formatHours(toRoundedHours(summary.loggedMinutes))
         : UNKNOWN_VALUE,
       label: project.hasOwnerRights ? t('metrics.logged') : readableHoursLabel,
     },

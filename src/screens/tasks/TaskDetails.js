@@ -5,7 +5,6 @@ import {StyleSheet, View} from 'react-native';
 import {
   Card,
   Icon,
-  InlineAlert,
   ListItem,
   ListSection,
   MemberAvatar,
@@ -14,6 +13,7 @@ import {
   useEnums,
   useFormatters,
 } from '../../components';
+import {AssigneeAwayWarning} from '../planning/AssigneeAwayWarning';
 import {countOverdueDays} from './taskRules';
 
 const NO_VALUE = '–';
@@ -56,10 +56,7 @@ export function TaskDetails({task}) {
     <>
       <MetricRow metrics={metrics} />
       {task.assigneeAway ? (
-        <InlineAlert
-          tone="warning"
-          message={t('awayNotice', {name: task.assigneeName})}
-        />
+        <AssigneeAwayWarning memberId={task.assigneeId} date={task.dueDate} />
       ) : null}
       {task.description ? (
         <Card>
