@@ -7,6 +7,14 @@ function fillField(page, name, text) {
   return page.getByRole('textbox', {name}).fill(text);
 }
 
+/** Sets the date field whose label starts with `label`, in English. */
+async function chooseDate(page, label, date) {
+  await pressButton(page, new RegExp(`^${label}`));
+  await page.getByTestId('date-time-picker').fill(date);
+  await pressButton(page, 'Done');
+  await page.getByTestId('sheet').waitFor({state: 'hidden'});
+}
+
 /** Fills in and submits the sign-in form, which must be on screen in English. */
 async function signIn(page, {email, password}) {
   await fillField(page, 'Email', email);
@@ -66,6 +74,7 @@ async function restartApp(page) {
 }
 
 module.exports = {
+  chooseDate,
   fillField,
   getTab,
   getVisibleText,
