@@ -8,6 +8,7 @@ const {
   goOnline,
   openLink,
   openTab,
+  pressButton,
   restartApp,
   test,
 } = require('./support');
@@ -33,10 +34,6 @@ async function addEmployeeWithTasks(organization) {
     checkout: await addTask('Checkout'),
     search: await addTask('Search'),
   };
-}
-
-function pressButton(scope, name) {
-  return scope.getByRole('button', {name, exact: true}).first().click();
 }
 
 async function chooseProject(page) {
@@ -88,7 +85,7 @@ test('a timer and an entry made offline survive a restart and arrive once', asyn
   await chooseProject(page);
   await pressButton(page.getByTestId('sheet'), 'Start timer');
   await expect(page.getByRole('timer')).toBeVisible();
-  await pressButton(page, 'Log time');
+  await page.getByRole('button', {name: 'Log time'}).first().click();
   await chooseProject(page);
   await page.getByLabel('Note (optional)').fill('On the plane');
   await pressButton(page, 'Save');

@@ -1,9 +1,7 @@
+const {pressButton} = require('../support/app');
+
 const getWeekPath = weekOffset => demo =>
   `time?date=${demo.dates.getWeekday(weekOffset, 0)}`;
-
-function pressButton(page, name) {
-  return page.getByRole('button', {name, exact: true}).first().click();
-}
 
 async function setTime({page, t}, label, time) {
   await page.getByRole('button', {name: new RegExp(`^${label},`)}).click();
