@@ -1,0 +1,117 @@
+const path = require('node:path');
+
+const {goOffline} = require('../support/app');
+
+const LIST_PATH = 'requests?segment=expenses';
+const FORM_PATH = 'expenses/new';
+const RECEIPT_PATH = path.join(__dirname, '../../dev/demo/receipts/lunch.jpg');
+
+const getDetailPath = key => demo => `expenses/${demo.expenses[key].id}`;
+
+const clickButton = (page, name) =>
+  page.getByRole('button', {name}).first().click();
+
+async function chooseOption(page, label, option) {
+  await clickButton(page, label);
+  await page.getByRole('radio', {name: option}).click();
+  await page.getByTestId('sheet').waitFor({state: 'hidden'});
+}
+
+async function fillForm({page, t, demo}) {
+  await page.getByLabel(t('expenses:fields.amount')).fill('64,4');
+  await chooseOption(
+    page,
+    t('expenses:fields.project'),
+    demo.projects.webShop.name,
+  );
+  await clickButton(page, t('expenses:fields.category'));
+  await page.getByTestId('option-picker').selectOption({index: 1});
+  await clickButton(page, t('common:actions.done'));
+  await page.getByTestId('sheet').waitFor({state: 'hidden'});
+  await page.getByLabel(t('expenses:fields.description')).fill('Team lunch');
+  const fileChooser = page.waitForEvent('filechooser');
+  await clickButton(page, t('expenses:receipt.sources.library'));
+  await (await fileChooser).setFiles(RECEIPT_PATH);
+  await page.getByText(t('expenses:receipt.view')).waitFor();
+}
+
+module.exports = [
+  {name: 'list', role: 'employee', path: LIST_PATH},
+  {name: 'list-loading', path: LIST_PATH, state: 'loading'},
+  {name: 'list-error', path: LIST_PATH, state: 'error'},
+  {name: 'list-empty', path: LIST_PATH, state: 'empty'},
+  {
+    name: 'list-queued',
+    role: 'employee',
+    path: LIST_PATH,
+    async steps({page, t, demo}) {
+      await goOffline(page);
+      await clickButton(page, t('requests:create.expenses'));
+      await fillForm({page, t, demo});
+      await clickButton(page, t('common:actions.submit'));
+      await page.getByText(t('expenses:unsent.title')).waitFor();
+    },
+  },
+  {
+    name: 'form-foreign',
+    role: 'employee',
+    path: FORM_PATH,
+    async steps({page, t, demo}) {
+      await fillForm({page, t, demo});
+      await chooseOption(page, t('expenses:fields.currency'), 'AUD');
+    },
+  },
+  {
+    name: 'form-invalid',
+    role: 'employee',
+    path: FORM_PATH,
+    steps: ({page, t}) => clickButton(page, t('common:actions.submit')),
+  },
+  {
+    name: 'form-denied',
+    role: 'employee',
+    path: FORM_PATH,
+    async steps({page, t}) {
+      await page.evaluate(() =>
+        window.crewlineFakes.imagePicker.setPermission('denied'),
+      );
+      await clickButton(page, t('expenses:receipt.sources.camera'));
+      await page
+        .getByText(t('expenses:receipt.openSettings'))
+        .scrollIntoViewIfNeeded();
+    },
+  },
+  {name: 'form-no-projects', path: FORM_PATH, state: 'empty'},
+  {name: 'detail-approver', role: 'manager', path: getDetailPath('submitted')},
+  {name: 'detail-draft', role: 'employee', path: getDetailPath('draft')},
+  {name: 'detail-rejected', role: 'employee', path: getDetailPath('rejected')},
+  {name: 'detail-approved', role: 'hr', path: getDetailPath('foreign')},
+  {
+    name: 'receipt',
+    role: 'manager',
+    path: demo => `expenses/${demo.expenses.submitted.id}/receipt`,
+  },
+  {
+    name: 'project',
+    role: 'manager',
+    path: demo => `projects/${demo.projects.webShop.id}`,
+    steps: ({page, t}) =>
+      page.getByRole('tab', {name: t('projects:tabs.expenses')}).click(),
+  },
+  {name: 'reimbursements', role: 'hr', path: 'reimbursements'},
+  {name: 'reimbursements-empty', path: 'reimbursements', state: 'empty'},
+  {
+    name: 'reimbursements-confirm',
+    role: 'hr',
+    path: 'reimbursements',
+    async steps({page, t}) {
+      await clickButton(page, t('expenses:owed.selectAll'));
+      await clickButton(page, t('expenses:reimburse.action'));
+    },
+  },
+  {
+    name: 'reimbursements-member',
+    role: 'hr',
+    path: demo => `reimbursements/${demo.people.jonas.id}`,
+  },
+];

@@ -1,0 +1,157 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {
+  Columns,
+  DateField,
+  FormLayout,
+  PickerField,
+  TextField,
+  useEnums,
+  useFormatters,
+  useSubmitForm,
+} from '../../components';
+import {schemaLimits} from '../../services/api';
+import {useServices} from '../../services/device/ServicesContext';
+import {useQueuedMutation} from '../../store';
+import {toCalendarDate} from '../../utils/calendarDates';
+import {ApproverPreview} from '../approvals/ApproverPreview';
+import {ProjectField} from '../projects/ProjectField';
+import {useProjectOptions} from '../projects/useProjectOptions';
+import {AmountFields} from './AmountFields';
+import {buildClaimRequest, buildReceiptRequests} from './expenseRequests';
+import {ReceiptSection} from './ReceiptSection';
+import {useReceiptPicker} from './useReceiptPicker';
+import {getReceipt, useUnsentExpense} from './useUnsentExpenses';
+
+function toFormValues(expense, unsent) {
+  return {
+    projectId: expense.projectId,
+    amount: expense.amount,
+    currency: expense.currency,
+    convertedAmount: expense.convertedAmount,
+    date: expense.date,
+    category: expense.category,
+    description: expense.description,
+    receipt: getReceipt(expense, unsent),
+  };
+}
+
+/**
+ * Saves `expense` through the offline queue. `isNew` says that the server does not have it.
+ * `notice` is drawn above the fields.
+ */
+export function ExpenseForm({title, expense, isNew, notice}) {
+  const {t} = useTranslation('expenses');
+  const navigation = useNavigation();
+  const {getEnumOptions} = useEnums();
+  const {currency: organizationCurrency} = useFormatters();
+  const {createUuid} = useServices();
+  const {projects} = useProjectOptions();
+  const submitRequests = useQueuedMutation();
+  const unsent = useUnsentExpense(expense.id);
+  const [wasUnsent] = useState(Boolean(unsent));
+  const [defaultValues] = useState(() => toFormValues(expense, unsent));
+  const [chosenProject, setChosenProject] = useState(null);
+
+  function listReceiptRequests(claim, receipt) {
+    // The queue deletes its copy of a photo that it sends while the form is open.
+    const isAlreadySent =
+      receipt?.file &&
+      receipt.file.uri === defaultValues.receipt?.file?.uri &&
+      !unsent?.receiptItem;
+    return isAlreadySent ? [] : buildReceiptRequests(claim, receipt);
+  }
+
+  async function saveExpense({receipt, ...values}, options) {
+    const isDraft = options?.isDraft === true;
+    const isForeign = values.currency !== organizationCurrency;
+    const project = [chosenProject, ...projects].find(
+      candidate => candidate?.id === values.projectId,
+    );
+    const claim = {
+      ...expense,
+      ...values,
+      projectName: project?.name ?? expense.projectName,
+      convertedAmount: isForeign ? values.convertedAmount : null,
+    };
+    const editId = isNew ? undefined : createUuid();
+    const {outcome, error} = await submitRequests(
+      [
+        buildClaimRequest(claim, {isDraft, editId}),
+        ...listReceiptRequests(claim, receipt),
+      ],
+      {replaceRecord: wasUnsent},
+    );
+    if (outcome === 'refused') {
+      throw error;
+    }
+    if (outcome === 'queued') {
+      return t('form.queued');
+    }
+    return isDraft ? t('form.draftSaved') : t('form.submitted');
+  }
+
+  const form = useSubmitForm({
+    defaultValues,
+    limits: schemaLimits.NewExpenseInput,
+    onSubmit: saveExpense,
+    errorFields: {not_found: 'projectId'},
+    successMessage: message => message,
+    onSuccess: () => navigation.goBack(),
+  });
+  const {field: receiptField} = useController({
+    control: form.control,
+    name: 'receipt',
+  });
+  const picker = useReceiptPicker(file => receiptField.onChange({file}));
+  // Saving while a photo is being compressed would leave it out.
+  const disabled = picker.busySource !== null;
+
+  return (
+    <FormLayout
+      form={form}
+      title={title}
+      submitLabel={t('common:actions.submit')}
+      submitProps={{disabled}}
+      secondaryAction={{
+        label: t('form.saveDraft'),
+        disabled: disabled || form.isSaving,
+        onPress: () => form.submit({isDraft: true}),
+      }}
+      onlineOnly={false}>
+      {notice}
+      <AmountFields form={form} />
+      <ProjectField
+        name="projectId"
+        label={t('fields.project')}
+        initialName={expense.projectName}
+        onValueChange={setChosenProject}
+      />
+      <Columns>
+        <DateField
+          name="date"
+          label={t('fields.date')}
+          // The server judges a future date in the phone's time zone.
+          maximumDate={toCalendarDate(new Date())}
+        />
+        <PickerField
+          name="category"
+          label={t('fields.category')}
+          options={getEnumOptions('expenseCategory')}
+        />
+      </Columns>
+      <TextField name="description" label={t('fields.description')} optional />
+      <ReceiptSection
+        title={t('common:labels.optionalField', {label: t('receipt.title')})}
+        expenseId={expense.id}
+        receipt={receiptField.value}
+        picker={picker}
+        onRemove={() => receiptField.onChange(null)}
+      />
+      <ApproverPreview subjectType="expense" />
+    </FormLayout>
+  );
+}

@@ -1,0 +1,46 @@
+import {useQueuedRecords} from '../../store';
+
+const RECEIPT_OPERATIONS = ['uploadReceipt', 'deleteReceipt'];
+
+const isReceiptItem = item => RECEIPT_OPERATIONS.includes(item.operation);
+
+function toUnsentExpense({recordId, items, ...record}) {
+  const unsentItems = items.filter(item => item.status !== 'sent');
+  const latestFirst = [...unsentItems].reverse();
+  const claimItem = latestFirst.find(item => !isReceiptItem(item));
+  return {
+    ...record,
+    id: recordId,
+    expense: {...(claimItem ?? latestFirst[0]).display, id: recordId},
+    isNew: unsentItems.some(item => item.operation === 'createExpense'),
+    claimItem,
+    receiptItem: latestFirst.find(isReceiptItem),
+  };
+}
+
+/**
+ * Returns the claims with a change in the offline queue, as
+ * `[{id, status, error, isEditable, isNew, expense, claimItem?, receiptItem?}]`.
+ */
+export function useUnsentExpenses() {
+  return useQueuedRecords('expense')
+    .filter(record => record.status !== 'sent')
+    .map(toUnsentExpense);
+}
+
+export function useUnsentExpense(expenseId) {
+  return useUnsentExpenses().find(({id}) => id === expenseId);
+}
+
+/**
+ * Returns the receipt that `expense` has once its `unsent` changes, which may be undefined, have arrived.
+ *
+ * @returns {import('./expenseRequests').Receipt}
+ */
+export function getReceipt(expense, unsent) {
+  if (unsent?.receiptItem) {
+    const {file} = unsent.receiptItem;
+    return file ? {file} : null;
+  }
+  return expense.receiptUrl ? {url: expense.receiptUrl} : null;
+}
