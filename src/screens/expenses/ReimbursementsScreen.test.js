@@ -1,0 +1,66 @@
+import {fireEvent, screen, within} from '@testing-library/react-native';
+
+import {buildId, buildPage, renderScreen} from '../../testing';
+import {ReimbursementsScreen} from './ReimbursementsScreen';
+
+function buildOwedTotal(memberName, claimCount) {
+  return {
+    memberId: buildId(),
+    memberName,
+    currency: 'EUR',
+    amount: '100.00',
+    expenseIds: Array.from({length: claimCount}, () => buildId()),
+  };
+}
+
+function renderOwedTotals(owedTotals, reimburseExpenses) {
+  return renderScreen(ReimbursementsScreen, {
+    role: 'hr',
+    handlers: {
+      listOwedTotals: {...buildPage(owedTotals), totals: []},
+      reimburseExpenses:
+        reimburseExpenses ??
+        (({body}) => ({reimbursedCount: body.expenseIds.length})),
+    },
+  });
+}
+
+async function reimburseMember(name) {
+  const button = {name: 'Mark reimbursed'};
+  fireEvent.press(screen.getByRole('checkbox', {name}));
+  fireEvent.press(screen.getByRole('button', button));
+  const sheet = within(await screen.findByTestId('sheet'));
+  fireEvent.press(sheet.getByRole('button', button));
+}
+
+test('reimburses only the claims of the selected person', async () => {
+  const jonas = buildOwedTotal('Jonas Lind', 2);
+  const {server} = await renderOwedTotals([buildOwedTotal('Aiko', 1), jonas]);
+
+  await reimburseMember(/Jonas/);
+
+  await screen.findByText('2 claims marked reimbursed');
+  expect(server.getRequests('reimburseExpenses')).toMatchObject([
+    {body: {expenseIds: jonas.expenseIds}},
+  ]);
+});
+
+test("splits a selection at the server's limit", async () => {
+  const {server} = await renderOwedTotals([buildOwedTotal('Jonas', 1001)]);
+
+  await reimburseMember(/Jonas/);
+
+  await screen.findByText(/claims marked reimbursed/);
+  const actual = server
+    .getRequests('reimburseExpenses')
+    .map(({body}) => body.expenseIds.length);
+  expect(actual).toEqual([1000, 1]);
+});
+
+test('says when a colleague had already marked a claim', async () => {
+  await renderOwedTotals([buildOwedTotal('Jonas', 2)], {reimbursedCount: 1});
+
+  await reimburseMember(/Jonas/);
+
+  expect(await screen.findByText(/1 claim had already/)).toBeOnTheScreen();
+});
