@@ -1,4 +1,4 @@
-import {buildId} from '.';
+import {buildId} from './builders';
 
 export function buildExpense(overrides) {
   return {

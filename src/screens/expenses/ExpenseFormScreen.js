@@ -48,10 +48,12 @@ function NewExpenseForm({projectId, navigation}) {
   const [id] = useState(createUuid);
   const {chooser, projects} = useProjectOptions();
 
-  if (chooser.query.data && projects.length === 0) {
+  if (projects.length === 0) {
     return (
       <ScreenLayout title={t('form.newTitle')}>
-        <NoProjectsPlaceholder navigation={navigation} />
+        <QueryBoundary query={chooser.query}>
+          {() => <NoProjectsPlaceholder navigation={navigation} />}
+        </QueryBoundary>
       </ScreenLayout>
     );
   }

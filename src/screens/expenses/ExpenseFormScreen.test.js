@@ -27,7 +27,7 @@ async function pressButton(name) {
 }
 
 async function waitForSheetToClose() {
-  await waitFor(() => expect(screen.queryByTestId('sheet')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByTestId('sheet').length).toBe(0));
 }
 
 async function fillForm(amount) {

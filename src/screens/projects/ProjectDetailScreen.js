@@ -14,6 +14,7 @@ import {
   useGetProjectQuery,
   useGetProjectSummaryQuery,
 } from '../../services/api';
+import {ProjectExpenseList} from '../expenses/ProjectExpenseList';
 import {ProjectTimeList} from '../time/ProjectTimeList';
 import {ProjectHeader} from './ProjectHeader';
 import {ProjectMemberList} from './ProjectMemberList';
@@ -21,7 +22,7 @@ import {ProjectMenu} from './ProjectMenu';
 import {ProjectTaskList} from './ProjectTaskList';
 import {useProjectOptions} from './useProjectOptions';
 
-const TABS = ['tasks', 'time', 'members'];
+const TABS = ['tasks', 'time', 'expenses', 'members'];
 
 export function ProjectDetailScreen({route}) {
   const {t} = useTranslation('projects');
@@ -79,6 +80,9 @@ export function ProjectDetailScreen({route}) {
       )}
       {tab === 'time' && (
         <ProjectTimeList projectId={projectId} header={header} />
+      )}
+      {tab === 'expenses' && (
+        <ProjectExpenseList project={project} header={header} />
       )}
       {tab === 'members' && (
         <ProjectMemberList project={project} header={header} />
