@@ -14,9 +14,14 @@ import {
   flushUpdates,
   renderScreen,
 } from '../../testing';
+import {
+  annualLeave,
+  buildRequest,
+  leaveHandlers,
+  NOW,
+} from '../../testing/leaveBuilders';
 import {LeaveOverview} from './LeaveOverview';
 import {LeaveRequestFormScreen} from './LeaveRequestFormScreen';
-import {annualLeave, buildRequest, leaveHandlers, NOW} from './testData';
 
 const insufficientBalance = buildProblem(422, 'insufficient_balance', {
   params: {year: 2027, requestedDays: 20, availableDays: 14.5},

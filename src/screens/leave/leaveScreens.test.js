@@ -6,17 +6,17 @@ import {
 } from '@testing-library/react-native';
 
 import {buildId, buildPage, buildProblem, renderScreen} from '../../testing';
-import {LeaveHistoryScreen} from './LeaveHistoryScreen';
-import {LeaveOverview} from './LeaveOverview';
-import {LeaveRequestDetailScreen} from './LeaveRequestDetailScreen';
-import {LeaveTypeFormScreen} from './LeaveTypeFormScreen';
 import {
   annualLeave,
   buildBalance,
   buildRequest,
   leaveHandlers,
   NOW,
-} from './testData';
+} from '../../testing/leaveBuilders';
+import {LeaveHistoryScreen} from './LeaveHistoryScreen';
+import {LeaveOverview} from './LeaveOverview';
+import {LeaveRequestDetailScreen} from './LeaveRequestDetailScreen';
+import {LeaveTypeFormScreen} from './LeaveTypeFormScreen';
 
 beforeEach(() => jest.useFakeTimers({now: NOW, advanceTimers: true}));
 afterEach(() => jest.useRealTimers());

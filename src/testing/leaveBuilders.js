@@ -1,4 +1,4 @@
-import {buildId, buildPage} from '../../testing';
+import {buildId, buildPage} from './builders';
 
 export const NOW = new Date('2027-03-10T09:00:00Z');
 
