@@ -54,6 +54,15 @@ func TestPreviewShowsAChangedBalance(t *testing.T) {
 	assert.Equal(t, []string{"balances"}, result.Rows[0].ChangedFields)
 }
 
+func TestDayCountSpellingsYieldTheSameNumber(t *testing.T) {
+	org := newOrganizationWithLeaveTypes(t)
+	for _, spelling := range []string{"0.5", "0,5", ".5", "0,50 Tage", "5E-01", "0.49999999999999994"} {
+		result := previewFile(org.Owner, joinLines("Email;Annual leave used", "zoe@example.com;"+spelling))
+
+		assert.Equal(t, new(0.5), result.Rows[0].Balances[0].Used, spelling)
+	}
+}
+
 func TestBadDayCountsAreErrors(t *testing.T) {
 	org := newOrganizationWithLeaveTypes(t)
 	codesByCells := map[string]string{

@@ -21,7 +21,7 @@ const (
 )
 
 var (
-	daysPattern       = regexp.MustCompile(`(?i)^(\d{1,6}(?:[.,]\d{1,20})?|[.,]\d{1,20}) ?(?:d|days?|tage?|días?)?$`)
+	daysPattern       = regexp.MustCompile(`(?i)^(\d{0,6}(?:[.,]\d{1,20})?(?:e[+-]?0?\d)?) ?(?:d|days?|tage?|días?)?$`)
 	bracketedPattern  = regexp.MustCompile(`<([^<>]+)>$`)
 	emptyPlaceholders = []string{"-", "–", "—", "n/a", "#n/a", "null"}
 )
