@@ -11,6 +11,7 @@ export function createFakeDocumentPicker({chooseDocument, disk}) {
       csv: ['text/csv', 'text/comma-separated-values'],
       plainText: 'text/plain',
       xls: 'application/vnd.ms-excel',
+      xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
     },
     async pick() {
       const file = await chooseDocument();

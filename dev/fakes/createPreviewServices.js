@@ -27,7 +27,7 @@ export function createPreviewServices() {
     crypto: window.crypto,
     codec: canvasCodec,
     chooseImage: () => chooseFile('image/*'),
-    chooseDocument: () => chooseFile('.csv,text/csv,text/plain'),
+    chooseDocument: () => chooseFile('.csv,.xlsx,text/csv,text/plain'),
     onFileShared: saveFile,
   });
 

@@ -4,7 +4,7 @@ export function createDocumentPicker(documentPicker) {
   async function pickAndCopy() {
     const [picked] = await documentPicker.pick({
       // Android's providers often label a CSV file as plain text or Excel.
-      type: [types.csv, types.plainText, types.xls].flat(),
+      type: [types.csv, types.plainText, types.xls, types.xlsx].flat(),
     });
     const name = picked.name ?? 'import.csv';
     // Android's content:// URI may point at a cloud file, and its grant expires.
@@ -17,12 +17,18 @@ export function createDocumentPicker(documentPicker) {
     }
     return {
       status: 'picked',
-      file: {uri: copy.localUri, name, type: 'text/csv', size: picked.size},
+      // The server detects the format from the content.
+      file: {
+        uri: copy.localUri,
+        name,
+        type: 'application/octet-stream',
+        size: picked.size,
+      },
     };
   }
 
   return {
-    pickCsvFile: () =>
+    pickSpreadsheet: () =>
       pickAndCopy().catch(error => ({
         status:
           error.code === errorCodes.OPERATION_CANCELED ? 'cancelled' : 'failed',

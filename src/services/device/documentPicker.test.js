@@ -14,16 +14,16 @@ test('a picked file is returned as its local copy', async () => {
     .spyOn(fakes.documentPicker, 'keepLocalCopy')
     .mockResolvedValue([{status: 'success', localUri: uri}]);
 
-  expect(await services.documentPicker.pickCsvFile()).toEqual({
+  expect(await services.documentPicker.pickSpreadsheet()).toEqual({
     status: 'picked',
-    file: {uri, name: 'people.csv', type: 'text/csv', size: 3},
+    file: {uri, name: 'people.csv', type: 'application/octet-stream', size: 3},
   });
 });
 
 test('closing the picker maps to cancelled', async () => {
   fakes.documentPicker.setNextDocument(null);
 
-  const actual = await services.documentPicker.pickCsvFile();
+  const actual = await services.documentPicker.pickSpreadsheet();
 
   expect(actual).toEqual({status: 'cancelled'});
 });
@@ -33,7 +33,7 @@ test('another error of the picker maps to failed', async () => {
     .spyOn(fakes.documentPicker, 'pick')
     .mockRejectedValue({code: 'UNABLE_TO_OPEN_FILE_TYPE'});
 
-  const actual = await services.documentPicker.pickCsvFile();
+  const actual = await services.documentPicker.pickSpreadsheet();
 
   expect(actual).toEqual({status: 'failed'});
 });
@@ -44,7 +44,16 @@ test('a failed copy maps to failed', async () => {
     .spyOn(fakes.documentPicker, 'keepLocalCopy')
     .mockResolvedValue([{status: 'error', copyError: 'no space left'}]);
 
-  const actual = await services.documentPicker.pickCsvFile();
+  const actual = await services.documentPicker.pickSpreadsheet();
 
   expect(actual).toEqual({status: 'failed'});
+});
+
+test('the picker offers xlsx workbooks', async () => {
+  fakes.documentPicker.setNextDocument(null);
+  const pick = jest.spyOn(fakes.documentPicker, 'pick');
+
+  await services.documentPicker.pickSpreadsheet();
+
+  expect(pick.mock.calls[0][0].type).toContain(fakes.documentPicker.types.xlsx);
 });
