@@ -2,10 +2,9 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {
+  ForbiddenScreen,
   FormLayout,
   InlineAlert,
-  QueryBoundary,
-  ScreenLayout,
   useSubmitForm,
 } from '../../components';
 import {schemaLimits, useUpdateOrganizationMutation} from '../../services/api';
@@ -13,20 +12,16 @@ import {useSession, useSessionActions} from '../../store';
 import {OrganizationFields} from './OrganizationFields';
 import {OrganizationOptionsBoundary} from './OrganizationOptionsBoundary';
 
-const FORBIDDEN_QUERY = {error: {status: 403, code: 'forbidden'}};
-
 export function OrganizationSettingsScreen({navigation}) {
   const {t} = useTranslation('settings');
   const {isHr} = useSession();
 
   if (!isHr) {
     return (
-      <ScreenLayout title={t('organization.title')}>
-        <QueryBoundary
-          query={FORBIDDEN_QUERY}
-          goneMessage={t('organization.hrOnly')}
-        />
-      </ScreenLayout>
+      <ForbiddenScreen
+        title={t('organization.title')}
+        message={t('organization.hrOnly')}
+      />
     );
   }
   return (

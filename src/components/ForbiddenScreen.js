@@ -1,0 +1,13 @@
+import {QueryFallback} from './QueryFallback';
+import {ScreenLayout} from './ScreenLayout';
+
+const FORBIDDEN_QUERY = {error: {status: 403}};
+
+/** Replaces a screen that the user's role may not use, which a link or a role change can leave open. */
+export function ForbiddenScreen({title, message}) {
+  return (
+    <ScreenLayout title={title}>
+      <QueryFallback query={FORBIDDEN_QUERY} goneMessage={message} />
+    </ScreenLayout>
+  );
+}
