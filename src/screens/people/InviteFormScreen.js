@@ -1,0 +1,60 @@
+import {useTranslation} from 'react-i18next';
+
+import {
+  ForbiddenScreen,
+  FormLayout,
+  TextField,
+  useFormatters,
+  useSubmitForm,
+} from '../../components';
+import {schemaLimits, useCreateInviteMutation} from '../../services/api';
+import {useSession} from '../../store';
+import {EmploymentFields} from './EmploymentFields';
+
+export function InviteFormScreen({navigation}) {
+  const {t} = useTranslation('people');
+  const {today} = useFormatters();
+  const {isHr} = useSession();
+  const [createInvite] = useCreateInviteMutation();
+  const form = useSubmitForm({
+    defaultValues: {
+      email: '',
+      displayName: '',
+      role: 'employee',
+      managerId: null,
+      team: '',
+      hireDate: today,
+    },
+    limits: schemaLimits.InviteInput,
+    onSubmit: body => createInvite({body}).unwrap(),
+    successMessage: t('invite.created'),
+    // The profile of an invited person shows their code.
+    onSuccess: ({id}) => navigation.replace('MemberProfile', {memberId: id}),
+  });
+
+  if (!isHr) {
+    return <ForbiddenScreen title={t('invite.title')} />;
+  }
+  return (
+    <FormLayout
+      form={form}
+      title={t('invite.title')}
+      submitLabel={t('invite.submit')}>
+      {/* Autofill would offer the inviter's own address. */}
+      <TextField
+        name="email"
+        label={t('fields.email')}
+        type="email"
+        autoComplete="off"
+      />
+      <TextField
+        name="displayName"
+        label={t('fields.name')}
+        hint={t('invite.nameHint')}
+        type="name"
+        optional
+      />
+      <EmploymentFields />
+    </FormLayout>
+  );
+}

@@ -1,0 +1,75 @@
+import {useTranslation} from 'react-i18next';
+
+import {
+  ForbiddenScreen,
+  FormLayout,
+  hasUsableData,
+  ListSkeleton,
+  QueryFallback,
+  ScreenLayout,
+  TextField,
+  useEditForm,
+} from '../../components';
+import {
+  schemaLimits,
+  useGetMemberQuery,
+  useUpdateMemberMutation,
+} from '../../services/api';
+import {useSession} from '../../store';
+import {EmploymentFields} from './EmploymentFields';
+
+function toFormValues(member) {
+  return {
+    displayName: member.displayName,
+    role: member.role,
+    managerId: member.managerId,
+    managerName: member.managerName ?? '',
+    team: member.team ?? '',
+    hireDate: member.hireDate,
+  };
+}
+
+function MemberForm({member, navigation}) {
+  const {t} = useTranslation('people');
+  const [updateMember] = useUpdateMemberMutation();
+  const form = useEditForm({
+    record: member,
+    toValues: toFormValues,
+    limits: schemaLimits.MemberInput,
+    errorFields: {last_owner: 'role'},
+    onSubmit: body => updateMember({id: member.id, body}).unwrap(),
+    successMessage: t('form.saved'),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <FormLayout
+      form={form}
+      title={t('form.title')}
+      submitLabel={t('common:actions.save')}>
+      <TextField name="displayName" label={t('fields.name')} type="name" />
+      <EmploymentFields member={member} />
+    </FormLayout>
+  );
+}
+
+export function MemberFormScreen({route, navigation}) {
+  const {t} = useTranslation('people');
+  const {isHr} = useSession();
+  const query = useGetMemberQuery({id: route.params.memberId});
+
+  if (!isHr) {
+    return <ForbiddenScreen title={t('form.title')} />;
+  }
+  if (!hasUsableData(query)) {
+    return (
+      <ScreenLayout title={t('form.title')}>
+        <QueryFallback
+          query={query}
+          skeleton={<ListSkeleton variant="detail" />}
+        />
+      </ScreenLayout>
+    );
+  }
+  return <MemberForm member={query.data} navigation={navigation} />;
+}
