@@ -1,1 +1,5 @@
-export const routes = [];
+import {PeopleImportScreen} from './PeopleImportScreen';
+
+export const routes = [
+  {name: 'PeopleImport', component: PeopleImportScreen, path: 'people/import'},
+];

@@ -1,0 +1,95 @@
+const describeStep = ({requestType, step, isSelfApproved}) => ({
+  context: isSelfApproved ? `${requestType}Own` : requestType,
+  step,
+});
+
+function describeManagerChange({fromMemberName: from, toMemberName: to}) {
+  if (from && to) {
+    return {from, to};
+  }
+  return {context: to ? 'added' : 'removed', from, to};
+}
+
+// Each returns the values of the action's sentence. `context` selects a variant of that sentence.
+const VALUE_BUILDERS = {
+  roleChanged: ({from, to}, {getEnumLabel}) => ({
+    from: getEnumLabel('role', from),
+    to: getEnumLabel('role', to),
+  }),
+  managerChanged: describeManagerChange,
+  memberDeactivated: () => ({}),
+  memberReactivated: () => ({}),
+  memberAnonymized: () => ({}),
+  balanceAdjusted: ({leaveTypeName, year, days}, {formatDays}) => ({
+    context: days < 0 ? 'removed' : 'added',
+    leaveTypeName,
+    year,
+    days: formatDays(Math.abs(days)),
+  }),
+  balanceImported: (
+    {leaveTypeName, year, entitled, used},
+    {t, formatList, formatNumber},
+  ) => ({
+    leaveTypeName,
+    year,
+    totals: formatList(
+      [
+        entitled !== null &&
+          t('import:balance.entitled', {days: formatNumber(entitled)}),
+        used !== null && t('import:balance.used', {days: formatNumber(used)}),
+      ].filter(Boolean),
+    ),
+  }),
+  allowanceChanged({leaveTypeName, from, to}, {t, formatDays}) {
+    const formatAllowance = days =>
+      days === null ? t('audit:noLimit') : formatDays(days);
+    return {
+      leaveTypeName,
+      from: formatAllowance(from),
+      to: formatAllowance(to),
+    };
+  },
+  workflowChanged({requestType, from, to}, {getEnumLabel}) {
+    const formatSteps = steps =>
+      steps.map(step => getEnumLabel('approverRole', step)).join(', ');
+    return {
+      requestType: getEnumLabel('subjectType', requestType),
+      from: formatSteps(from),
+      to: formatSteps(to),
+    };
+  },
+  stepApproved: describeStep,
+  stepRejected: ({requestType, step}) => ({context: requestType, step}),
+  stepReassigned: ({requestType, step, toMemberName}, {t}) => ({
+    context: requestType,
+    step,
+    to: toMemberName ?? t('audit:removedPerson'),
+  }),
+  leaveCancelled: ({startDate, endDate}, {formatDateRange}) => ({
+    dates: formatDateRange(startDate, endDate, 'long'),
+  }),
+  timesheetReopened: ({weekStart}, {formatDate}) => ({
+    date: formatDate(weekStart, 'long'),
+  }),
+  expenseReimbursed: ({amount, currency}, {formatMoney}) => ({
+    amount: formatMoney(amount, currency),
+  }),
+};
+
+/** Words an audit entry as a sentence. `wording` holds `t`, `getEnumLabel` and the formatters. */
+export function describeEntry(entry, wording) {
+  const {t} = wording;
+  const names = {
+    actor: entry.actorName ?? t('audit:system'),
+    member: entry.memberName ?? t('audit:removedPerson'),
+  };
+  const buildValues = VALUE_BUILDERS[entry.action];
+  // A newer server can record an action that this version does not know.
+  if (!buildValues) {
+    return t('audit:unknownAction', names);
+  }
+  return t(`audit:actions.${entry.action}`, {
+    ...names,
+    ...buildValues(entry.params, wording),
+  });
+}
