@@ -47,7 +47,7 @@ func (s *Service) CreateProject(ctx context.Context, actor auth.Actor, input Inp
 // UpdateProject saves the project form.
 func (s *Service) UpdateProject(ctx context.Context, actor auth.Actor, id uuid.UUID, input Input) (Project, error) {
 	return s.changeProject(ctx, actor, id, func(tx *gorm.DB, project *model.Project) error {
-		if err := requireCurrentVersion("project", input.UpdatedAt, project.UpdatedAt); err != nil {
+		if err := database.RequireCurrentVersion("project", input.UpdatedAt, project.UpdatedAt); err != nil {
 			return err
 		}
 		return applyInput(tx, actor, project, input)
@@ -91,7 +91,7 @@ func (s *Service) changeProject(ctx context.Context, actor auth.Actor, id uuid.U
 }
 
 func saveProject(tx *gorm.DB, actor auth.Actor, previous, project model.Project) error {
-	project.UpdatedAt = getNextUpdatedAt(actor, previous.UpdatedAt)
+	project.UpdatedAt = database.GetNextUpdatedAt(actor.Now, previous.UpdatedAt)
 	if err := tx.Select("*").Updates(&project).Error; err != nil {
 		return err
 	}

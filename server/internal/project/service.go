@@ -2,12 +2,9 @@
 package project
 
 import (
-	"time"
-
 	"gorm.io/gorm"
 
 	"crewline/internal/apperror"
-	"crewline/internal/auth"
 )
 
 var (
@@ -24,22 +21,6 @@ type Service struct {
 // NewService returns a Service on db.
 func NewService(db *gorm.DB) *Service {
 	return &Service{db: db}
-}
-
-// getNextUpdatedAt returns a version after previous, also when the clock of another replica was ahead.
-func getNextUpdatedAt(actor auth.Actor, previous time.Time) time.Time {
-	if actor.Now.After(previous) {
-		return actor.Now
-	}
-	return previous.Add(time.Microsecond)
-}
-
-// requireCurrentVersion refuses an edit that was based on an older version. A nil loadedAt skips the check.
-func requireCurrentVersion(resource string, loadedAt *time.Time, updatedAt time.Time) error {
-	if loadedAt != nil && !loadedAt.Equal(updatedAt) {
-		return apperror.Stale(resource)
-	}
-	return nil
 }
 
 func isSameValue[Value comparable](first, second *Value) bool {

@@ -39,7 +39,7 @@ func (s *Service) SetTaskStatus(ctx context.Context, actor auth.Actor, id uuid.U
 
 func (t *Task) applyStatus(actor auth.Actor, status model.TaskStatus) {
 	t.Status = status
-	t.UpdatedAt = getNextUpdatedAt(actor, t.UpdatedAt)
+	t.UpdatedAt = database.GetNextUpdatedAt(actor.Now, t.UpdatedAt)
 	t.CompletedAt, t.CompletedByID, t.CompletedByName = nil, nil, nil
 	if status == model.TaskStatusDone {
 		t.CompletedAt, t.CompletedByID, t.CompletedByName = &actor.Now, &actor.MemberID, &actor.DisplayName

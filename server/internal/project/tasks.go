@@ -79,7 +79,7 @@ func (s *Service) CreateTask(ctx context.Context, actor auth.Actor, input TaskIn
 // UpdateTask saves the task form.
 func (s *Service) UpdateTask(ctx context.Context, actor auth.Actor, id uuid.UUID, input TaskInput) (Task, error) {
 	return s.changeTask(ctx, actor, id, func(task *Task) error {
-		if err := requireCurrentVersion("task", input.UpdatedAt, task.UpdatedAt); err != nil {
+		if err := database.RequireCurrentVersion("task", input.UpdatedAt, task.UpdatedAt); err != nil {
 			return err
 		}
 		// Time entries name the task together with its project, and approved weeks cannot change.
@@ -130,7 +130,7 @@ func (s *Service) changeTask(ctx context.Context, actor auth.Actor, id uuid.UUID
 				return Task{}, err
 			}
 		}
-		task.UpdatedAt = getNextUpdatedAt(actor, previous.UpdatedAt)
+		task.UpdatedAt = database.GetNextUpdatedAt(actor.Now, previous.UpdatedAt)
 		if err := tx.Select("*").Updates(&task.Task).Error; err != nil {
 			return Task{}, err
 		}
