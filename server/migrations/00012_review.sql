@@ -22,10 +22,14 @@ CREATE TABLE reviews (
     kind text NOT NULL CHECK (kind IN ('self', 'manager')),
     scores jsonb NOT NULL,
     comments text NOT NULL,
+    -- Scores and comments of earlier reviewers by their id. A draft returns to its author with the review.
+    former_drafts jsonb NOT NULL DEFAULT '{}',
     status text NOT NULL CHECK (status IN ('draft', 'submitted', 'shared')),
     submitted_at timestamptz,
     updated_at timestamptz NOT NULL,
-    UNIQUE (cycle_id, member_id, kind)
+    UNIQUE (cycle_id, member_id, kind),
+    -- An author always reads their review, so this keeps an unshared manager review from its subject.
+    CHECK ((kind = 'self') = (reviewer_id = member_id))
 );
 CREATE INDEX reviews_by_member ON reviews (member_id);
 CREATE INDEX reviews_by_reviewer ON reviews (reviewer_id, status);

@@ -151,10 +151,12 @@ paths:
   /review-cycles/{id}/participants:
     get:
       operationId: listReviewParticipants
-      summary: List completion per person (HR)
-      tags: [Reviews]
+      summary: List completion per person, by name (HR)
+      tags: [Reviews, Members]
       parameters:
         - {$ref: '#/components/parameters/Id'}
+        - {name: search, in: query, schema: {type: string, maxLength: 100}}
+        - {name: incomplete, in: query, description: Only active people with an unsubmitted review, schema: {type: boolean}}
         - {$ref: '#/components/parameters/Limit'}
         - {$ref: '#/components/parameters/Cursor'}
       responses:
@@ -167,9 +169,10 @@ paths:
   /reviews:
     get:
       operationId: listReviews
-      summary: List readable reviews
-      tags: [Reviews]
+      summary: List readable reviews, latest cycle first
+      tags: [Reviews, Members]
       parameters:
+        - {name: scope, in: query, schema: {$ref: '#/components/schemas/ReviewScope'}}
         - {name: cycleId, in: query, schema: {type: string, format: uuid}}
         - {name: memberId, in: query, schema: {type: string, format: uuid}}
         - {name: reviewerId, in: query, schema: {type: string, format: uuid}}
@@ -236,7 +239,7 @@ paths:
   /reviews/{id}/reassign:
     post:
       operationId: reassignReview
-      summary: Give a manager review to another reviewer (HR)
+      summary: Give an unsubmitted manager review to another reviewer (HR)
       tags: [Reviews]
       parameters:
         - {$ref: '#/components/parameters/Id'}
@@ -254,6 +257,12 @@ components:
     CycleStatus: {type: string, enum: [draft, open, closed]}
     ReviewKind: {type: string, enum: [self, manager]}
     ReviewStatus: {type: string, enum: [draft, submitted, shared]}
+    ReviewScope:
+      type: string
+      enum: [open, own, team]
+      description: >-
+        open is what the caller has yet to write. own is the other reviews of the caller, and team the other reviews
+        of their direct reports and of the people whom they review.
     ReviewCycle:
       type: object
       required:
@@ -268,6 +277,7 @@ components:
           sharedAt,
           participantCount,
           selfSubmittedCount,
+          managerReviewCount,
           managerSubmittedCount,
           updatedAt
         ]
@@ -280,8 +290,9 @@ components:
         periodEnd: {type: string, format: date}
         status: {$ref: '#/components/schemas/CycleStatus'}
         sharedAt: {type: string, format: date-time, nullable: true}
-        participantCount: {type: integer}
+        participantCount: {type: integer, description: Leaves out deactivated people who submitted no self-review}
         selfSubmittedCount: {type: integer}
+        managerReviewCount: {type: integer, description: Leaves out an unshared manager review of the caller}
         managerSubmittedCount: {type: integer}
         updatedAt: {type: string, format: date-time}
     ReviewCycleInput:
@@ -295,12 +306,17 @@ components:
         updatedAt: {type: string, format: date-time}
     ReviewParticipant:
       type: object
-      required: [member, selfReviewId, selfStatus, managerReviewId, managerStatus, reviewerId, reviewerName]
+      required: [member, isDeactivated, selfReviewId, selfStatus, managerReviewId, managerStatus, reviewerId, reviewerName]
       properties:
         member: {$ref: '#/components/schemas/MemberRef'}
+        isDeactivated: {type: boolean}
         selfReviewId: {type: string, format: uuid}
         selfStatus: {$ref: '#/components/schemas/ReviewStatus'}
-        managerReviewId: {type: string, format: uuid, nullable: true}
+        managerReviewId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null, like the fields below, without a reviewer and for an unshared review of the caller
         managerStatus:
           allOf:
             - {$ref: '#/components/schemas/ReviewStatus'}
@@ -315,6 +331,7 @@ components:
           cycleId,
           cycleName,
           cycleStatus,
+          isCycleShared,
           periodStart,
           periodEnd,
           criteria,
@@ -334,6 +351,7 @@ components:
         cycleId: {type: string, format: uuid}
         cycleName: {type: string}
         cycleStatus: {$ref: '#/components/schemas/CycleStatus'}
+        isCycleShared: {type: boolean, description: A review of a shared cycle is shared as soon as it is submitted}
         periodStart: {type: string, format: date}
         periodEnd: {type: string, format: date}
         criteria: {type: array, items: {type: string}}
@@ -353,6 +371,7 @@ components:
       properties:
         scores: {type: object, additionalProperties: {type: integer, minimum: 1, maximum: 5}, maxProperties: 20}
         comments: {type: string, maxLength: 10000}
+        updatedAt: {type: string, format: date-time, description: The version that the edit is based on; an older one is a 409}
     ReviewerInput:
       type: object
       required: [reviewerId]

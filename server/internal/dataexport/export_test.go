@@ -101,3 +101,20 @@ func TestOnlyAnOwnerExports(t *testing.T) {
 
 	org.AddHR().Get("/organization/export").RequireStatus(403)
 }
+
+func TestExportHoldsManagerReviewOfTheOwnerOnlyOnceShared(t *testing.T) {
+	org := apitest.NewOrganization(t)
+	hr := org.AddHR()
+	input := apitest.JSON{"name": "Spring", "criteria": []string{"Quality"}, "periodStart": "2026-09-01", "periodEnd": "2027-02-28"}
+	cyclePath := "/review-cycles/" + apitest.Post[openapi.ReviewCycle](hr, "/review-cycles", input).ID.String()
+	hr.Post(cyclePath+"/open", nil).RequireSuccess()
+	reviewID := apitest.Get[openapi.ReviewList](hr, "/reviews?memberId="+org.Owner.MemberID.String()).Items[0].ID.String()
+	hr.Put("/reviews/"+reviewID, apitest.JSON{"scores": apitest.JSON{"Quality": 2}}).RequireSuccess()
+	hr.Post("/reviews/"+reviewID+"/submit", nil).RequireSuccess()
+
+	beforeSharing := readExportedFile(t, org.Owner, "reviews.csv")
+	hr.Post(cyclePath+"/share", nil).RequireSuccess()
+
+	assert.NotContains(t, beforeSharing, reviewID)
+	assert.Contains(t, readExportedFile(t, org.Owner, "reviews.csv"), reviewID)
+}

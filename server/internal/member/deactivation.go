@@ -15,6 +15,7 @@ import (
 	"crewline/internal/model"
 	"crewline/internal/notification"
 	"crewline/internal/project"
+	"crewline/internal/review"
 	"crewline/internal/timesheet"
 )
 
@@ -132,6 +133,9 @@ func releaseWork(tx *gorm.DB, actor auth.Actor, memberID uuid.UUID) error {
 		return err
 	}
 	if err := project.UnassignTasks(tx, actor, memberID); err != nil {
+		return err
+	}
+	if err := review.ReassignOpenReviews(tx, actor, memberID); err != nil {
 		return err
 	}
 	return approval.Reroute(tx, actor, memberID)

@@ -1,0 +1,135 @@
+package review
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"crewline/internal/apperror"
+	"crewline/internal/auth"
+	"crewline/internal/civil"
+	"crewline/internal/database"
+	"crewline/internal/live"
+	"crewline/internal/model"
+)
+
+// CycleInput holds the editable fields of a draft cycle.
+type CycleInput struct {
+	Name        string
+	Criteria    []string
+	PeriodStart civil.Date
+	PeriodEnd   civil.Date
+	// UpdatedAt is the version that an edit is based on. Nil skips the check.
+	UpdatedAt *time.Time
+}
+
+// CreateCycle creates a draft cycle.
+func (s *Service) CreateCycle(ctx context.Context, actor auth.Actor, input CycleInput) (Cycle, error) {
+	if err := actor.RequireHR(); err != nil {
+		return Cycle{}, err
+	}
+	cycle := model.ReviewCycle{ID: model.NewID(), OrgID: actor.OrgID, Status: model.CycleStatusDraft, CreatedAt: actor.Now, UpdatedAt: actor.Now}
+	if err := input.applyTo(&cycle); err != nil {
+		return Cycle{}, err
+	}
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Cycle, error) {
+		if err := tx.Create(&cycle).Error; err != nil {
+			return Cycle{}, err
+		}
+		return Cycle{ReviewCycle: cycle}, publishCycle(tx, live.TypeCreated, cycle)
+	})
+}
+
+// UpdateCycle changes a draft cycle.
+func (s *Service) UpdateCycle(ctx context.Context, actor auth.Actor, cycleID uuid.UUID, input CycleInput) (Cycle, error) {
+	return s.changeCycle(ctx, actor, cycleID, func(tx *gorm.DB, actor auth.Actor, cycle model.ReviewCycle) error {
+		if cycle.Status != model.CycleStatusDraft {
+			return errCycleStarted
+		}
+		if err := database.RequireCurrentVersion(cycleResource, input.UpdatedAt, cycle.UpdatedAt); err != nil {
+			return err
+		}
+		if err := input.applyTo(&cycle); err != nil {
+			return err
+		}
+		return saveCycle(tx, actor, cycle)
+	})
+}
+
+// DeleteCycle deletes a draft cycle.
+func (s *Service) DeleteCycle(ctx context.Context, actor auth.Actor, cycleID uuid.UUID) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		cycle, err := lockCycle(tx, actor, cycleID)
+		if err != nil {
+			return err
+		}
+		if cycle.Status != model.CycleStatusDraft {
+			return errCycleStarted
+		}
+		if err := tx.Delete(&cycle).Error; err != nil {
+			return err
+		}
+		return publishCycle(tx, live.TypeDeleted, cycle)
+	})
+}
+
+func (input CycleInput) applyTo(cycle *model.ReviewCycle) error {
+	if input.PeriodEnd.Before(input.PeriodStart) {
+		return errPeriodReversed
+	}
+	criteria := make([]string, 0, len(input.Criteria))
+	for index, text := range input.Criteria {
+		criterion := strings.TrimSpace(text)
+		// A criterion is the key of its score.
+		if slices.ContainsFunc(criteria, func(other string) bool { return strings.EqualFold(other, criterion) }) {
+			return apperror.InvalidField(fmt.Sprintf("criteria.%d", index), apperror.FieldDuplicate)
+		}
+		criteria = append(criteria, criterion)
+	}
+	cycle.Name, cycle.Criteria = strings.TrimSpace(input.Name), criteria
+	cycle.PeriodStart, cycle.PeriodEnd = input.PeriodStart, input.PeriodEnd
+	return nil
+}
+
+// changeCycle runs change on the locked cycle and returns the result.
+func (s *Service) changeCycle(
+	ctx context.Context, actor auth.Actor, cycleID uuid.UUID, change func(*gorm.DB, auth.Actor, model.ReviewCycle) error,
+) (Cycle, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Cycle, error) {
+		cycle, err := lockCycle(tx, actor, cycleID)
+		if err != nil {
+			return Cycle{}, err
+		}
+		if err := change(tx, actor, cycle); err != nil {
+			return Cycle{}, err
+		}
+		return loadCycle(tx, actor, cycleID)
+	})
+}
+
+// lockCycle waits for running changes of the organization's members and of the cycle's reviews, and blocks new ones.
+func lockCycle(tx *gorm.DB, actor auth.Actor, cycleID uuid.UUID) (model.ReviewCycle, error) {
+	if err := lockOrganization(tx, actor); err != nil {
+		return model.ReviewCycle{}, err
+	}
+	return fetchCycle(tx.Scopes(database.ForUpdate), actor, cycleID)
+}
+
+// lockOrganization takes the lock that a deactivation holds, so no review goes to a member who is being deactivated.
+func lockOrganization(tx *gorm.DB, actor auth.Actor) error {
+	_, err := database.FetchOrganization(tx.Scopes(database.ForUpdate), actor.OrgID)
+	return err
+}
+
+func saveCycle(tx *gorm.DB, actor auth.Actor, cycle model.ReviewCycle) error {
+	cycle.UpdatedAt = database.GetNextUpdatedAt(actor.Now, cycle.UpdatedAt)
+	if err := tx.Save(&cycle).Error; err != nil {
+		return err
+	}
+	return publishCycle(tx, live.TypeUpdated, cycle)
+}

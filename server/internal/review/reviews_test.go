@@ -1,0 +1,162 @@
+package review_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"crewline/internal/apitest"
+	"crewline/internal/model"
+	"crewline/internal/openapi"
+	"crewline/internal/review"
+)
+
+func TestDraftKeepsPartialScores(t *testing.T) {
+	f := newFixture(t)
+
+	f.employee.Put(f.selfPath, apitest.JSON{"scores": apitest.JSON{"Quality": 3}}).RequireSuccess()
+
+	assert.Equal(t, map[string]int{"Quality": 3}, apitest.Get[openapi.Review](f.employee, f.selfPath).Scores)
+}
+
+func TestScoreIsWholeNumberFromOneToFive(t *testing.T) {
+	f := newFixture(t)
+
+	for _, score := range []any{0, 6, 2.5, "3", nil} {
+		actual := f.employee.Put(f.selfPath, apitest.JSON{"scores": apitest.JSON{"Quality": score}}).Status
+		assert.Contains(t, []int{400, 422}, actual, "score %v", score)
+	}
+}
+
+func TestScoreNeedsCriterionOfCycle(t *testing.T) {
+	f := newFixture(t)
+
+	f.employee.Put(f.selfPath, apitest.JSON{"scores": apitest.JSON{"Charm": 3}}).RequireFieldError("scores", "invalid")
+}
+
+func TestDelayedSaveDoesNotOverwriteLaterOne(t *testing.T) {
+	f := newFixture(t)
+	loadedAt := apitest.Get[openapi.Review](f.employee, f.selfPath).UpdatedAt
+	f.employee.Put(f.selfPath, completeDraft).RequireSuccess()
+
+	f.employee.Put(f.selfPath, apitest.JSON{"scores": apitest.JSON{}, "updatedAt": loadedAt}).RequireCode(409, "stale_record")
+}
+
+func TestSubmittingNeedsEveryScore(t *testing.T) {
+	f := newFixture(t)
+	f.employee.Put(f.selfPath, apitest.JSON{"scores": apitest.JSON{"Quality": 3}}).RequireSuccess()
+
+	f.employee.Post(f.selfPath+"/submit", nil).RequireCode(422, "review_incomplete")
+}
+
+func TestSubmittedReviewIsLocked(t *testing.T) {
+	f := newFixture(t)
+	submitReview(f.employee, f.selfPath)
+
+	f.employee.Put(f.selfPath, completeDraft).RequireCode(422, "review_submitted")
+}
+
+func TestSubmittingSelfReviewTwiceNotifiesReviewerOnce(t *testing.T) {
+	f := newFixture(t)
+	submitReview(f.employee, f.selfPath)
+
+	f.employee.Post(f.selfPath+"/submit", nil).RequireSuccess()
+
+	assert.Len(t, f.manager.ListNotifications("selfReviewSubmitted"), 1)
+}
+
+func TestClosingLocksDrafts(t *testing.T) {
+	f := newFixture(t)
+	f.employee.Put(f.selfPath, completeDraft).RequireSuccess()
+
+	f.runCycleAction("close")
+
+	f.employee.Put(f.selfPath, completeDraft).RequireCode(422, "cycle_closed")
+	f.employee.Post(f.selfPath+"/submit", nil).RequireCode(422, "cycle_closed")
+}
+
+func TestReviewSubmittedAfterSharingIsSharedAtOnce(t *testing.T) {
+	f := newFixture(t)
+	f.runCycleAction("share")
+
+	submitted := submitReview(f.manager, f.managerPath)
+
+	assert.Equal(t, openapi.ReviewStatusShared, submitted.Status)
+	assert.Len(t, f.employee.ListNotifications("reviewShared"), 1)
+}
+
+func TestSubmissionDuringSharingEndsUpShared(t *testing.T) {
+	f := newFixture(t)
+	f.manager.Put(f.managerPath, completeDraft).RequireSuccess()
+
+	apitest.RunConcurrently(
+		func() *apitest.Response { return f.manager.Post(f.managerPath+"/submit", nil) },
+		func() *apitest.Response { return f.Owner.Post(f.cyclePath+"/share", nil) },
+	)
+
+	assert.Equal(t, model.ReviewStatusShared, f.getManagerReview().Status)
+	assert.Len(t, f.employee.ListNotifications("reviewShared"), 1)
+}
+
+func TestSaveDuringClosingWaitsAndIsRefused(t *testing.T) {
+	f := newFixture(t)
+	closing := f.DB.Begin()
+	defer closing.Rollback()
+	require.NoError(t, closing.Exec("UPDATE review_cycles SET status = 'closed'").Error)
+	responses := make(chan *apitest.Response, 1)
+	go func() { responses <- f.manager.Put(f.managerPath, completeDraft) }()
+	require.Eventually(t, func() bool {
+		var isBlocking bool
+		err := closing.Raw("SELECT EXISTS (SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid)))").Scan(&isBlocking).Error
+		return err == nil && isBlocking
+	}, 10*time.Second, 10*time.Millisecond)
+
+	require.NoError(t, closing.Commit().Error)
+
+	(<-responses).RequireCode(422, "cycle_closed")
+	assert.Empty(t, f.getManagerReview().Scores)
+}
+
+func TestOpenScopeListsWhatIsLeftToWrite(t *testing.T) {
+	f := newFixture(t)
+	submitReview(f.manager, f.managerPath)
+
+	assert.Equal(t, []string{f.selfPath}, listReviewPaths(f.employee, "scope=open"))
+	assert.NotContains(t, listReviewPaths(f.manager, "scope=open"), f.managerPath)
+}
+
+func TestOwnScopeListsFinishedReviewsOfCaller(t *testing.T) {
+	f := newFixture(t)
+	submitReview(f.manager, f.managerPath)
+	f.runCycleAction("share")
+
+	assert.Equal(t, []string{f.managerPath}, listReviewPaths(f.employee, "scope=own"))
+}
+
+func TestTeamScopeListsFinishedReviewsOfReports(t *testing.T) {
+	f := newFixture(t)
+	submitReview(f.employee, f.selfPath)
+
+	assert.Equal(t, []string{f.selfPath}, listReviewPaths(f.manager, "scope=team"))
+	assert.Empty(t, listReviewPaths(f.Owner, "scope=team"))
+}
+
+func TestReviewsArePagedWithoutGaps(t *testing.T) {
+	f := newFixture(t)
+	expected := listReviewPaths(f.Owner, "")
+
+	first := apitest.Get[openapi.ReviewList](f.Owner, "/reviews?limit=1")
+
+	assert.Equal(t, expected[1:], listReviewPaths(f.Owner, "cursor="+*first.NextCursor))
+}
+
+func TestCountOpenIncludesSelfAndManagerReviews(t *testing.T) {
+	f := newFixture(t)
+
+	actual, err := review.CountOpen(f.DB, f.NewActor(f.manager))
+
+	require.NoError(t, err)
+	assert.Equal(t, 2, actual)
+}
