@@ -2,13 +2,17 @@ const {randomUUID} = require('node:crypto');
 const path = require('node:path');
 
 const {
+  chooseDate,
+  chooseOption,
   expect,
   expectAccessible,
+  fillField,
   getVisibleText,
   goOffline,
   goOnline,
   openLink,
   openTab,
+  pressButton,
   restartApp,
   test,
 } = require('./support');
@@ -33,19 +37,10 @@ async function setUpProject(organization) {
   return {manager, employee, project};
 }
 
-function pressButton(scope, name) {
-  return scope.getByRole('button', {name, exact: true}).first().click();
-}
-
-async function chooseProject(page) {
-  await page.getByRole('button', {name: /^Project,/}).click();
-  await page.getByRole('radio', {name: /Web shop/}).click();
-}
-
 async function submitClaim(page, receipt = RECEIPT_PATH) {
   await openLink(page, 'requests?segment=expenses');
   await pressButton(page, 'New expense');
-  await page.getByRole('textbox', {name: 'Amount'}).fill('64,40');
+  await fillField(page, 'Amount', '64,40');
   await page.getByRole('button', {name: /^Category/}).click();
   await page.getByTestId('option-picker').selectOption({label: 'Meals'});
   await pressButton(page, 'Done');
@@ -54,7 +49,7 @@ async function submitClaim(page, receipt = RECEIPT_PATH) {
   await pressButton(page, 'Choose from library');
   await (await fileChooser).setFiles(receipt);
   await expect(page.getByRole('button', {name: /View receipt/})).toBeVisible();
-  await pressButton(page, 'Submit');
+  await pressButton(page, /^Submit$/);
 }
 
 function getClaimRow(page, status) {
@@ -209,22 +204,18 @@ test('a timer, hours, a claim with a receipt and leave made offline arrive once 
   await goOffline(page);
 
   await pressButton(page, 'Start timer');
-  await chooseProject(page);
+  await chooseOption(page, 'Project', 'Web shop');
   await pressButton(page.getByTestId('sheet'), 'Start timer');
   await pressButton(page, 'Log time');
-  await page.getByLabel('Note (optional)').fill('On the plane');
+  await chooseOption(page, 'Project', 'Web shop');
+  await fillField(page, 'Note', 'On the plane');
   await pressButton(page, 'Save');
   await pressButton(page, 'Stop timer');
   await submitClaim(page);
   await expect(getClaimRow(page, 'Queued')).toBeVisible();
   await page.getByRole('tab', {name: 'Leave'}).click();
   await pressButton(page, 'Request leave');
-  await page.getByRole('button', {name: /^First day/}).click();
-  await page
-    .getByTestId('date-time-picker')
-    .fill(organization.dates.getWeekday(1, 2));
-  await pressButton(page, 'Done');
-  await expect(page.getByTestId('sheet')).toBeHidden();
+  await chooseDate(page, 'First day', organization.dates.getWeekday(1, 2));
   await pressButton(page, 'Send request');
   await expect(
     page.getByRole('button', {name: /Annual leave.*Queued/}),

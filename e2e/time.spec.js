@@ -1,6 +1,7 @@
 const {randomUUID} = require('node:crypto');
 
 const {
+  chooseOption,
   expect,
   expectAccessible,
   getVisibleText,
@@ -34,11 +35,6 @@ async function addEmployeeWithTasks(organization) {
     checkout: await addTask('Checkout'),
     search: await addTask('Search'),
   };
-}
-
-async function chooseProject(page) {
-  await page.getByRole('button', {name: /^Project,/}).click();
-  await page.getByRole('radio', {name: /Web shop/}).click();
 }
 
 test('acceptance 5: starting a timer on task B ends the one on task A at that moment', async ({
@@ -82,11 +78,11 @@ test('a timer and an entry made offline survive a restart and arrive once', asyn
   await goOffline(page);
 
   await pressButton(page, 'Start timer');
-  await chooseProject(page);
+  await chooseOption(page, 'Project', 'Web shop');
   await pressButton(page.getByTestId('sheet'), 'Start timer');
   await expect(page.getByRole('timer')).toBeVisible();
   await page.getByRole('button', {name: 'Log time'}).first().click();
-  await chooseProject(page);
+  await chooseOption(page, 'Project', 'Web shop');
   await page.getByLabel('Note (optional)').fill('On the plane');
   await pressButton(page, 'Save');
   await expect(

@@ -15,6 +15,12 @@ async function chooseDate(page, label, date) {
   await page.getByTestId('sheet').waitFor({state: 'hidden'});
 }
 
+/** Chooses `option` in the sheet of the field whose label is `label`. */
+async function chooseOption(page, label, option) {
+  await pressButton(page, new RegExp(`^${label},`));
+  await page.getByRole('radio', {name: option}).click();
+}
+
 /** Fills in and submits the sign-in form, which must be on screen in English. */
 async function signIn(page, {email, password}) {
   await fillField(page, 'Email', email);
@@ -75,6 +81,7 @@ async function restartApp(page) {
 
 module.exports = {
   chooseDate,
+  chooseOption,
   fillField,
   getTab,
   getVisibleText,
