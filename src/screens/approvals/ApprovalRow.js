@@ -5,6 +5,7 @@ import {
   MemberAvatar,
   useEnums,
   useFormatters,
+  useIsNarrow,
 } from '../../components';
 import {joinDetails} from '../../utils/joinDetails';
 import {getSubjectRoute} from '../../utils/subjectRoutes';
@@ -20,20 +21,25 @@ function formatQuantity({subjectType, summary}, formatters) {
   }
 }
 
-/** A pending request, which opens its own screen. With `control`, the quantity joins the subtitle. */
+/** A pending request, which opens its own screen. */
 export function ApprovalRow({approval, note, control}) {
   const navigation = useNavigation();
   const {getEnumLabel} = useEnums();
   const formatters = useFormatters();
+  const isNarrow = useIsNarrow();
   const {requester, subjectType, summary} = approval;
   const quantity = formatQuantity(approval, formatters);
-  const details = joinDetails(
-    // A leave type already says that it is leave.
-    subjectType !== 'leave' && getEnumLabel('subjectType', subjectType),
-    summary.title,
+  const hasValueColumn = !control && !isNarrow;
+  const lines = [
+    joinDetails(
+      // A leave type already says that it is leave.
+      subjectType !== 'leave' && getEnumLabel('subjectType', subjectType),
+      summary.title,
+      !hasValueColumn && quantity,
+    ),
     formatters.formatDateRange(summary.startDate, summary.endDate, 'short'),
-    control && quantity,
-  );
+    note,
+  ];
 
   function openRequest() {
     const {name, params} = getSubjectRoute(approval);
@@ -44,8 +50,8 @@ export function ApprovalRow({approval, note, control}) {
     <ListItem
       leading={<MemberAvatar name={requester.displayName} decorative />}
       title={requester.displayName}
-      subtitle={note ? `${details}\n${note}` : details}
-      value={control ? null : quantity}
+      subtitle={lines.filter(Boolean).join('\n')}
+      value={hasValueColumn ? quantity : null}
       control={control}
       onPress={openRequest}
     />

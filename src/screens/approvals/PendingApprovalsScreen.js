@@ -1,10 +1,20 @@
 import {useTranslation} from 'react-i18next';
 
-import {ScreenLayout, TextButton, useSheet} from '../../components';
+import {IconButton, ScreenLayout, TextButton, useIsNarrow, useSheet} from '../../components';
 import {ApprovalList} from './ApprovalList';
 import {ApprovalRow} from './ApprovalRow';
 import {ReassignSheet} from './ReassignSheet';
 import {useApproverLabel} from './useApproverLabel';
+
+function ReassignControl({requesterName, onPress}) {
+  const {t} = useTranslation('approvals');
+  const label = t('reassign.rowLabel', {name: requesterName});
+  return useIsNarrow() ? (
+    <IconButton icon="repeat" size={18} color="accent" label={label} onPress={onPress} onlineOnly />
+  ) : (
+    <TextButton label={t('reassign.action')} accessibilityLabel={label} onPress={onPress} onlineOnly />
+  );
+}
 
 /** Every pending step of the organization, for HR to reassign. */
 export function PendingApprovalsScreen() {
@@ -18,14 +28,7 @@ export function PendingApprovalsScreen() {
       approval={approval}
       note={t('row.with', {approver: getApproverLabel(approval)})}
       control={
-        <TextButton
-          label={t('reassign.action')}
-          accessibilityLabel={t('reassign.rowLabel', {
-            name: approval.requester.displayName,
-          })}
-          onPress={() => reassignSheet.open(approval)}
-          onlineOnly
-        />
+        <ReassignControl requesterName={approval.requester.displayName} onPress={() => reassignSheet.open(approval)} />
       }
     />
   );

@@ -19,6 +19,7 @@ import {TeamChip} from './TeamChip';
 import {WeekLoadRow} from './WeekLoadRow';
 
 const DAYS_PER_WEEK = 7;
+const WEEKEND_DAY_COUNT = 2;
 const NO_FILTERS = {managerId: null, team: null, projectId: null};
 
 function WorkloadFilters({filters, onChange}) {
@@ -50,7 +51,8 @@ function WorkloadFilters({filters, onChange}) {
 export function WorkloadScreen({navigation}) {
   const {t} = useTranslation('planning');
   const {formatDateRange, today} = useFormatters();
-  const [from, setFrom] = useState(() => getWeekStart(today));
+  // On a weekend, the week to plan is the coming one.
+  const [from, setFrom] = useState(() => getWeekStart(addCalendarDays(today, WEEKEND_DAY_COUNT)));
   const [weekCount, setWeekCount] = useState(1);
   const [filters, setFilters] = useState(NO_FILTERS);
   const dayCount = weekCount * DAYS_PER_WEEK;

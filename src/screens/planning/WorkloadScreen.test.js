@@ -38,6 +38,12 @@ function renderWorkload(overrides) {
   });
 }
 
+test('on a Sunday the coming week is shown', async () => {
+  await renderWorkload();
+
+  expect(screen.getByText('15 – 21 March')).toBeOnTheScreen();
+});
+
 test('overload is stated in words', async () => {
   await renderWorkload({assignedHours: 46.1});
 
