@@ -28,6 +28,24 @@ async function setUpTeam(organization) {
   return {manager, employee, requestLeave};
 }
 
+test('approving takes three taps from a cold start', async ({
+  organization,
+  openApp,
+}) => {
+  const {manager, employee, requestLeave} = await setUpTeam(organization);
+  const request = await requestLeave();
+  const page = await openApp(manager);
+
+  await pressButton(page, /^To approve/);
+  await pressButton(page, /^Jonas Lind/);
+  await pressButton(page, /^Approve$/);
+
+  await expect(getVisibleText(page, 'Request approved')).toBeVisible();
+  expect(await employee.api.get(`/leave-requests/${request.id}`)).toMatchObject(
+    {status: 'approved'},
+  );
+});
+
 test('a request arrives in the inbox and leaves it when rejected', async ({
   organization,
   openApp,

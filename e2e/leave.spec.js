@@ -1,6 +1,7 @@
 const {randomUUID} = require('node:crypto');
 
 const {
+  chooseDate,
   expect,
   expectAccessible,
   getVisibleText,
@@ -44,13 +45,6 @@ function waitForResponses(page, paths) {
       ),
     paths,
   );
-}
-
-async function chooseDate(page, label, date) {
-  await page.getByRole('button', {name: new RegExp(`^${label}`)}).click();
-  await page.getByTestId('date-time-picker').fill(date);
-  await page.getByRole('button', {name: 'Done'}).click();
-  await expect(page.getByTestId('sheet')).toBeHidden();
 }
 
 async function fillRequestForm(page, startDate, endDate) {

@@ -8,7 +8,9 @@ async function markOlderNotificationsRead({api}) {
 }
 
 async function loadNotifications({people: {maya, priya, tomas, jonas}}) {
-  await Promise.all([maya, priya, tomas, jonas].map(markOlderNotificationsRead));
+  await Promise.all(
+    [maya, priya, tomas, jonas].map(markOlderNotificationsRead),
+  );
 }
 
 module.exports = {load: loadNotifications};

@@ -1,6 +1,12 @@
 import {useTranslation} from 'react-i18next';
 
-import {IconButton, ScreenLayout, TextButton, useIsNarrow, useSheet} from '../../components';
+import {
+  IconButton,
+  ScreenLayout,
+  TextButton,
+  useIsNarrow,
+  useSheet,
+} from '../../components';
 import {ApprovalList} from './ApprovalList';
 import {ApprovalRow} from './ApprovalRow';
 import {ReassignSheet} from './ReassignSheet';
@@ -10,9 +16,21 @@ function ReassignControl({requesterName, onPress}) {
   const {t} = useTranslation('approvals');
   const label = t('reassign.rowLabel', {name: requesterName});
   return useIsNarrow() ? (
-    <IconButton icon="repeat" size={18} color="accent" label={label} onPress={onPress} onlineOnly />
+    <IconButton
+      icon="repeat"
+      size={18}
+      color="accent"
+      label={label}
+      onPress={onPress}
+      onlineOnly
+    />
   ) : (
-    <TextButton label={t('reassign.action')} accessibilityLabel={label} onPress={onPress} onlineOnly />
+    <TextButton
+      label={t('reassign.action')}
+      accessibilityLabel={label}
+      onPress={onPress}
+      onlineOnly
+    />
   );
 }
 
@@ -28,7 +46,10 @@ export function PendingApprovalsScreen() {
       approval={approval}
       note={t('row.with', {approver: getApproverLabel(approval)})}
       control={
-        <ReassignControl requesterName={approval.requester.displayName} onPress={() => reassignSheet.open(approval)} />
+        <ReassignControl
+          requesterName={approval.requester.displayName}
+          onPress={() => reassignSheet.open(approval)}
+        />
       }
     />
   );

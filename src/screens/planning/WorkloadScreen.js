@@ -52,7 +52,9 @@ export function WorkloadScreen({navigation}) {
   const {t} = useTranslation('planning');
   const {formatDateRange, today} = useFormatters();
   // On a weekend, the week to plan is the coming one.
-  const [from, setFrom] = useState(() => getWeekStart(addCalendarDays(today, WEEKEND_DAY_COUNT)));
+  const [from, setFrom] = useState(() =>
+    getWeekStart(addCalendarDays(today, WEEKEND_DAY_COUNT)),
+  );
   const [weekCount, setWeekCount] = useState(1);
   const [filters, setFilters] = useState(NO_FILTERS);
   const dayCount = weekCount * DAYS_PER_WEEK;
