@@ -3,7 +3,6 @@ package apitest
 import (
 	"bytes"
 	"encoding/json"
-	"io"
 	"mime/multipart"
 	"net/http"
 	"sync"
@@ -25,8 +24,9 @@ type Client struct {
 	Email    string
 	Token    string
 
-	server *Server
-	header http.Header
+	server           *Server
+	header           http.Header
+	allowsDisconnect bool
 }
 
 // Anonymous returns a client with no token.
@@ -48,6 +48,12 @@ func (c Client) WithToken(token string) *Client {
 // WithServer returns a copy of the client that calls a replica.
 func (c Client) WithServer(replica *Server) *Client {
 	c.server = replica
+	return &c
+}
+
+// AllowingDisconnect returns a copy of the client for which a lost connection is a response with StatusDisconnected.
+func (c Client) AllowingDisconnect() *Client {
+	c.allowsDisconnect = true
 	return &c
 }
 
@@ -113,13 +119,12 @@ func (c *Client) Send(method, path, contentType string, body []byte) *Response {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
 	}
 
-	httpResponse, err := c.server.httpClient.Do(request)
+	response := &Response{server: c.server, request: request}
+	err = response.receive()
+	if err != nil && c.allowsDisconnect {
+		return response
+	}
 	require.NoError(t, err)
-	defer httpResponse.Body.Close()
-	content, err := io.ReadAll(httpResponse.Body)
-	require.NoError(t, err)
-
-	response := &Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: content, server: c.server, request: request}
 	if err := validateResponse(response); err != nil {
 		t.Errorf("the response breaks the contract: %v\n%s", err, response)
 	}

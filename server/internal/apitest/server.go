@@ -41,7 +41,7 @@ type Server struct {
 
 	t             *testing.T
 	httpClient    *http.Client
-	log           *logBuffer
+	readLog       func() string
 	personCount   *atomic.Int64
 	startListener func()
 }
@@ -73,12 +73,20 @@ func (s *Server) StartReplica() *Server {
 	return &replica
 }
 
+// AttachReplica returns a Server for a replica that the caller has started at url. Its clock is not the test's.
+func (s *Server) AttachReplica(url string, readLog func() string) *Server {
+	replica := *s
+	replica.URL, replica.readLog, replica.startListener = url, readLog, func() {}
+	return &replica
+}
+
 func (s *Server) start() {
 	t := s.t
 	db, err := database.Open(s.Config.DatabaseURL, s.Config.DatabasePoolSize)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, database.Close(db)) })
-	s.DB, s.log = db, &logBuffer{}
+	log := &logBuffer{}
+	s.DB, s.readLog = db, log.String
 
 	hub := live.NewHub()
 	s.startListener = s.newLazyListener(hub)
@@ -86,7 +94,7 @@ func (s *Server) start() {
 		Config:     s.Config,
 		DB:         db,
 		Hub:        hub,
-		Logger:     slog.New(slog.NewTextHandler(s.log, nil)),
+		Logger:     slog.New(slog.NewTextHandler(log, nil)),
 		Registerer: prometheus.NewRegistry(),
 		Now:        s.Clock.Now,
 		BcryptCost: bcrypt.MinCost,
@@ -106,12 +114,12 @@ func (s *Server) start() {
 }
 
 // ReadLog returns everything that the server has logged.
-func (s *Server) ReadLog() string { return s.log.String() }
+func (s *Server) ReadLog() string { return s.readLog() }
 
 func (s *Server) readErrorLog() string {
 	var errorLog strings.Builder
 	for line := range strings.Lines(s.ReadLog()) {
-		if strings.Contains(line, "level=ERROR") {
+		if strings.Contains(line, "ERROR") {
 			errorLog.WriteString(strings.ReplaceAll(line, `\n`, "\n"))
 		}
 	}

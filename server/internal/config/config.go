@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/netip"
+	"reflect"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -31,6 +32,11 @@ type Config struct {
 // Load reads and checks the settings that every command needs.
 func Load() (Config, error) {
 	config, err := env.ParseAs[Config]()
+	// The library's message names the struct field, which an administrator does not know.
+	if parseError, isParseError := errors.AsType[env.ParseError](err); isParseError {
+		field, _ := reflect.TypeFor[Config]().FieldByName(parseError.Name)
+		return Config{}, fmt.Errorf("%s is invalid: %w", field.Tag.Get("env"), parseError.Err)
+	}
 	if err != nil {
 		return Config{}, err
 	}

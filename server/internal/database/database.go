@@ -44,6 +44,11 @@ func Open(url string, poolSize int) (*gorm.DB, error) {
 	connectionConfig.RuntimeParams["timezone"] = "UTC"
 	// JIT compilation takes longer than any of the server's queries saves by it.
 	connectionConfig.RuntimeParams["jit"] = "off"
+	// A host that loses power closes no connection. These probes make PostgreSQL release
+	// the locks of its open transactions after a minute instead of the default two hours.
+	connectionConfig.RuntimeParams["tcp_keepalives_idle"] = "30"
+	connectionConfig.RuntimeParams["tcp_keepalives_interval"] = "10"
+	connectionConfig.RuntimeParams["tcp_keepalives_count"] = "3"
 
 	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanInstantsAsUTC))
 	pool.SetMaxOpenConns(poolSize)

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"context"
 	"strings"
+	"sync"
 	"time"
 
 	"github.com/gofiber/contrib/websocket"
@@ -36,7 +37,11 @@ func (r eventStreamResponse) VisitStreamEventsResponse(c *fiber.Ctx) error {
 	// Subscribing before the handshake means that a client which refetches on open misses no event.
 	hub := r.server.hub
 	socket := eventSocket{server: r.server, token: getToken(c), subscriber: r.subscriber, subscription: hub.Subscribe(r.subscriber)}
-	unsubscribe := func() { hub.Unsubscribe(socket.subscription) }
+	r.server.openSockets.Add(1)
+	unsubscribe := sync.OnceFunc(func() {
+		hub.Unsubscribe(socket.subscription)
+		r.server.openSockets.Done()
+	})
 	// The handler never runs when the handshake fails.
 	upgradeTimer := time.AfterFunc(upgradeTimeout, unsubscribe)
 

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"errors"
 	"fmt"
+	"io/fs"
 
 	"github.com/gofiber/fiber/v2"
 
@@ -14,7 +15,7 @@ import (
 
 const problemContentType = "application/problem+json"
 
-var errUnavailable = apperror.New(apperror.KindUnavailable, apperror.CodeUnavailable, "the database did not answer; retry the request")
+var errUnavailable = apperror.New(apperror.KindUnavailable, apperror.CodeUnavailable, "the database or the receipt directory failed; retry the request")
 
 var statusesByKind = map[apperror.Kind]int{
 	apperror.KindMalformed:       fiber.StatusBadRequest,
@@ -56,7 +57,7 @@ func toProblem(err error) openapi.Problem {
 	if database.ViolatesForeignKey(err) {
 		return toProblem(apperror.Stale("a referenced record"))
 	}
-	if database.IsTransient(err) {
+	if _, isFileError := errors.AsType[*fs.PathError](err); isFileError || database.IsTransient(err) {
 		return toProblem(errUnavailable)
 	}
 	return openapi.Problem{Status: fiber.StatusInternalServerError, Code: apperror.CodeInternal, Detail: "internal error"}

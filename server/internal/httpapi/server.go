@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"net"
 	"net/netip"
+	"sync"
 	"time"
 
 	"github.com/gofiber/fiber/v2"
@@ -56,6 +57,8 @@ type Server struct {
 	authRateLimit   int
 	trustedProxies  []netip.Prefix
 	requestDuration *prometheus.HistogramVec
+	// openSockets counts the WebSockets, which Fiber does not wait for at shutdown.
+	openSockets sync.WaitGroup
 }
 
 // NewServer constructs the services and registers every route.
@@ -108,8 +111,15 @@ func (s *Server) registerRoutes() {
 // Serve answers requests on listener until Shutdown is called or listener is closed.
 func (s *Server) Serve(listener net.Listener) error { return s.app.Listener(listener) }
 
-// Shutdown stops accepting connections and waits for the running requests until ctx ends.
-func (s *Server) Shutdown(ctx context.Context) error { return s.app.ShutdownWithContext(ctx) }
+// Shutdown stops accepting connections and waits for the running requests until ctx ends. It then waits
+// for the close frames of the sockets, so the hub must have stopped listening.
+func (s *Server) Shutdown(ctx context.Context) error {
+	if err := s.app.ShutdownWithContext(ctx); err != nil {
+		return err
+	}
+	s.openSockets.Wait()
+	return nil
+}
 
 func getHealth(c *fiber.Ctx) error { return c.JSON(fiber.Map{"status": "ok"}) }
 

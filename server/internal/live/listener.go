@@ -49,9 +49,10 @@ type channelHandler struct{ hub *Hub }
 
 // HandleBacklog runs after each LISTEN. PostgreSQL keeps no backlog, so the sockets that were
 // open before are closed, which makes their clients refetch.
-func (c channelHandler) HandleBacklog(context.Context, string, *pgx.Conn) error {
+func (c channelHandler) HandleBacklog(ctx context.Context, _ string, _ *pgx.Conn) error {
 	c.hub.endAllSubscriptions(ErrEventGap)
 	c.hub.listeningOnce.Do(func() { close(c.hub.listening) })
+	slog.InfoContext(ctx, "receiving live events")
 	return nil
 }
 

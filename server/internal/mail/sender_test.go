@@ -15,6 +15,7 @@ import (
 
 	"crewline/internal/apitest"
 	"crewline/internal/mail"
+	"crewline/internal/mail/smtptest"
 	"crewline/internal/model"
 )
 
@@ -25,14 +26,14 @@ var codeEmail = mail.Email{To: "ana@example.com", Subject: "Dein Code für Crewl
 type fixture struct {
 	t      *testing.T
 	db     *gorm.DB
-	smtp   *smtpServer
+	smtp   *smtptest.Server
 	sender *mail.Sender
 }
 
 func newFixture(t *testing.T) *fixture {
 	t.Helper()
-	f := &fixture{t: t, db: apitest.NewServer(t).DB, smtp: startSMTPServer(t)}
-	f.useSMTPURL("smtp://" + f.smtp.address)
+	f := &fixture{t: t, db: apitest.NewServer(t).DB, smtp: smtptest.StartServer(t)}
+	f.useSMTPURL("smtp://" + f.smtp.Address)
 	return f
 }
 
@@ -62,13 +63,13 @@ func TestEmailArrivesWithItsTextIntact(t *testing.T) {
 
 	f.sendAfter(0)
 
-	require.Len(t, f.smtp.listMessages(), 1)
-	message := f.smtp.listMessages()[0]
+	require.Len(t, f.smtp.ListMessages(), 1)
+	message := f.smtp.ListMessages()[0]
 	subject, err := new(mime.WordDecoder).DecodeHeader(message.Header.Get("Subject"))
 	require.NoError(t, err)
 	body, err := io.ReadAll(quotedprintable.NewReader(message.Body))
 	require.NoError(t, err)
-	require.Equal(t, []string{codeEmail.To}, message.recipients)
+	require.Equal(t, []string{codeEmail.To}, message.Recipients)
 	require.Equal(t, codeEmail.Subject, subject)
 	require.Contains(t, string(body), codeEmail.Body)
 }
@@ -90,34 +91,34 @@ func TestEmailOfRolledBackTransactionIsNotSent(t *testing.T) {
 
 	f.sendAfter(0)
 
-	require.Empty(t, f.smtp.listMessages())
+	require.Empty(t, f.smtp.ListMessages())
 }
 
 func TestEmailIsSentOnceAfterServerComesBack(t *testing.T) {
 	f := newFixture(t)
-	f.smtp.isDown.Store(true)
+	f.smtp.IsDown.Store(true)
 	f.queueEmails(codeEmail)
 	f.sendAfter(0)
 	f.sendAfter(time.Hour)
-	require.Empty(t, f.smtp.listMessages())
+	require.Empty(t, f.smtp.ListMessages())
 
-	f.smtp.isDown.Store(false)
+	f.smtp.IsDown.Store(false)
 	f.sendAfter(2 * time.Hour)
 	f.sendAfter(3 * time.Hour)
 
-	require.Len(t, f.smtp.listMessages(), 1)
+	require.Len(t, f.smtp.ListMessages(), 1)
 }
 
 func TestRetryWaitsForItsDelay(t *testing.T) {
 	f := newFixture(t)
-	f.smtp.isDown.Store(true)
+	f.smtp.IsDown.Store(true)
 	f.queueEmails(codeEmail)
 	f.sendAfter(0)
-	f.smtp.isDown.Store(false)
+	f.smtp.IsDown.Store(false)
 
 	f.sendAfter(time.Second)
 
-	require.Empty(t, f.smtp.listMessages())
+	require.Empty(t, f.smtp.ListMessages())
 }
 
 func TestExpiredEmailIsDiscardedUnsent(t *testing.T) {
@@ -128,7 +129,7 @@ func TestExpiredEmailIsDiscardedUnsent(t *testing.T) {
 
 	f.sendAfter(email.Lifetime)
 
-	require.Empty(t, f.smtp.listMessages())
+	require.Empty(t, f.smtp.ListMessages())
 	require.Empty(t, f.listQueuedRecipients())
 }
 
@@ -144,12 +145,12 @@ func TestOutboxIsEmptiedWhenMailIsNotConfigured(t *testing.T) {
 
 func TestOnlyTemporaryRefusalStaysQueued(t *testing.T) {
 	f := newFixture(t)
-	f.queueEmails(mail.Email{To: unknownMailbox}, mail.Email{To: "no address"}, mail.Email{To: fullMailbox}, codeEmail)
+	f.queueEmails(mail.Email{To: smtptest.UnknownMailbox}, mail.Email{To: "no address"}, mail.Email{To: smtptest.FullMailbox}, codeEmail)
 
 	f.sendAfter(0)
 
-	require.Len(t, f.smtp.listMessages(), 1)
-	require.Equal(t, []string{fullMailbox}, f.listQueuedRecipients())
+	require.Len(t, f.smtp.ListMessages(), 1)
+	require.Equal(t, []string{smtptest.FullMailbox}, f.listQueuedRecipients())
 }
 
 func TestLineBreakInSubjectAddsNoHeader(t *testing.T) {
@@ -158,7 +159,7 @@ func TestLineBreakInSubjectAddsNoHeader(t *testing.T) {
 
 	f.sendAfter(0)
 
-	header := f.smtp.listMessages()[0].Header
+	header := f.smtp.ListMessages()[0].Header
 	require.Equal(t, "Join Acme Bcc: eve@example.com", header.Get("Subject"))
 	require.Empty(t, header.Get("Bcc"))
 }
@@ -176,17 +177,17 @@ func TestConcurrentSendersSendEachEmailOnce(t *testing.T) {
 	}
 
 	require.NoError(t, group.Wait())
-	require.Len(t, f.smtp.listMessages(), emailCount)
+	require.Len(t, f.smtp.ListMessages(), emailCount)
 }
 
 func TestCredentialsOfURLAreUsed(t *testing.T) {
 	f := newFixture(t)
-	f.useSMTPURL("smtp://mailer:p%40ss@" + f.smtp.address)
+	f.useSMTPURL("smtp://mailer:p%40ss@" + f.smtp.Address)
 	f.queueEmails(codeEmail)
 
 	f.sendAfter(0)
 
-	require.Equal(t, "mailer p@ss", f.smtp.listMessages()[0].credentials)
+	require.Equal(t, "mailer p@ss", f.smtp.ListMessages()[0].Credentials)
 }
 
 func TestInvalidURLIsRefusedWithoutItsPassword(t *testing.T) {

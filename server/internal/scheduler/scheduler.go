@@ -39,6 +39,7 @@ func (s *Scheduler) Run(ctx context.Context) error {
 		if err := s.RunDueJobs(ctx, database.Now()); err != nil && ctx.Err() == nil {
 			slog.ErrorContext(ctx, "run scheduled jobs", "error", err)
 		}
+		slog.DebugContext(ctx, "scheduler tick finished")
 	}))
 	runner := cron.New(cron.WithLocation(time.UTC))
 	if _, err := runner.AddJob(tickSchedule, tick); err != nil {

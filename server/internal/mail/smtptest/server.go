@@ -1,4 +1,5 @@
-package mail_test
+// Package smtptest runs an SMTP server on loopback for tests.
+package smtptest
 
 import (
 	"bytes"
@@ -15,31 +16,35 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
+// The server refuses these recipients, the first permanently and the second temporarily.
 const (
-	unknownMailbox = "nobody@example.com"
-	fullMailbox    = "full@example.com"
+	UnknownMailbox = "nobody@example.com"
+	FullMailbox    = "full@example.com"
 )
 
-// smtpServer is a loopback SMTP server that keeps what it receives.
-type smtpServer struct {
-	address string
-	isDown  atomic.Bool
+// Server is a loopback SMTP server that keeps what it receives.
+type Server struct {
+	Address string
+	// IsDown closes each new connection.
+	IsDown atomic.Bool
 
 	mutex    sync.Mutex
-	messages []receivedMessage
+	messages []Message
 }
 
-type receivedMessage struct {
+// Message is a received email.
+type Message struct {
 	*netmail.Message
-	credentials string
-	recipients  []string
+	Credentials string
+	Recipients  []string
 }
 
-func startSMTPServer(t *testing.T) *smtpServer {
+// StartServer starts a server that stops when the test ends.
+func StartServer(t *testing.T) *Server {
 	t.Helper()
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	backend := &smtpServer{address: listener.Addr().String()}
+	backend := &Server{Address: listener.Addr().String()}
 	server := smtp.NewServer(backend)
 	server.AllowInsecureAuth = true
 	go func() { _ = server.Serve(listener) }()
@@ -47,21 +52,23 @@ func startSMTPServer(t *testing.T) *smtpServer {
 	return backend
 }
 
-func (s *smtpServer) listMessages() []receivedMessage {
+// ListMessages returns the received emails, oldest first.
+func (s *Server) ListMessages() []Message {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	return slices.Clone(s.messages)
 }
 
-func (s *smtpServer) NewSession(connection *smtp.Conn) (smtp.Session, error) {
-	if s.isDown.Load() {
+// NewSession implements smtp.Backend.
+func (s *Server) NewSession(connection *smtp.Conn) (smtp.Session, error) {
+	if s.IsDown.Load() {
 		return nil, connection.Conn().Close()
 	}
 	return &smtpSession{server: s}, nil
 }
 
 type smtpSession struct {
-	server      *smtpServer
+	server      *Server
 	credentials string
 	recipients  []string
 }
@@ -79,9 +86,9 @@ func (s *smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
 
 func (s *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	switch recipient {
-	case unknownMailbox:
+	case UnknownMailbox:
 		return &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 1, 1}, Message: "no such mailbox"}
-	case fullMailbox:
+	case FullMailbox:
 		return &smtp.SMTPError{Code: 452, EnhancedCode: smtp.EnhancedCode{4, 2, 2}, Message: "mailbox full"}
 	}
 	s.recipients = append(s.recipients, recipient)
@@ -96,7 +103,7 @@ func (s *smtpSession) Data(reader io.Reader) error {
 	message, err := netmail.ReadMessage(bytes.NewReader(content))
 	s.server.mutex.Lock()
 	defer s.server.mutex.Unlock()
-	s.server.messages = append(s.server.messages, receivedMessage{message, s.credentials, s.recipients})
+	s.server.messages = append(s.server.messages, Message{message, s.credentials, s.recipients})
 	return err
 }
 
