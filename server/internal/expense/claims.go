@@ -177,7 +177,7 @@ func startRound(tx *gorm.DB, actor auth.Actor, expense model.Expense) error {
 // saveExpense writes a locked claim and publishes the change.
 func saveExpense(tx *gorm.DB, actor auth.Actor, expense model.Expense) error {
 	expense.UpdatedAt = actor.Now
-	if err := tx.Save(&expense).Error; err != nil {
+	if err := tx.Select("*").Updates(&expense).Error; err != nil {
 		return err
 	}
 	return publishExpense(tx, live.TypeUpdated, expense)
