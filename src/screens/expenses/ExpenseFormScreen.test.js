@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 
 import {buildPage, buildProblem, renderScreen} from '../../testing';
 import {buildExpense} from '../../testing/expenseBuilders';
@@ -34,7 +35,10 @@ async function fillForm(amount) {
   fireEvent.changeText(await screen.findByLabelText('Amount'), amount);
   await pressButton(/^Category/);
   fireEvent.press(await screen.findByRole('radio', {name: 'Meals'}));
-  await pressButton('Done');
+  // Android's dialog closes on the choice itself.
+  if (Platform.OS === 'ios') {
+    await pressButton('Done');
+  }
   await waitForSheetToClose();
 }
 
