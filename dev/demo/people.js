@@ -46,7 +46,41 @@ async function createFounder(serverUrl, profile) {
   return {...owner, ...member};
 }
 
-/** Adds `people` (members by key, each with an `api` client) and `pendingInvite` to `demo`. */
+/** Gives the audit log a promotion, a change of manager and a departure. */
+async function createFormerMember({serverUrl, dates, people}) {
+  const hr = people.priya;
+  const {id, displayName, team} = await createMember(serverUrl, hr, {
+    email: getEmail('felix'),
+    displayName: 'Felix Brandt',
+    team: 'Client services',
+    managerId: people.samuel.id,
+    hireDate: dates.getDate(-1100),
+  });
+  await hr.api.put(`/members/${id}`, {
+    displayName,
+    team,
+    role: 'manager',
+    managerId: people.maya.id,
+  });
+  return hr.api.post(`/members/${id}/deactivate`);
+}
+
+/** Imports two future colleagues, whose invitations have not gone out. */
+function importNewHires({dates, people}) {
+  const hireDate = dates.getWeekday(4);
+  const content = [
+    'Email,Name,Team,Manager email,Hire date',
+    `${getEmail('sofia')},Sofia Almeida,Client services,${people.samuel.email},${hireDate}`,
+    `${getEmail('yusuf')},Yusuf Demir,Design,${people.elena.email},${hireDate}`,
+  ].join('\n');
+  return people.priya.api.upload('POST', '/member-imports', {
+    name: 'new-hires.csv',
+    type: 'text/csv',
+    content,
+  });
+}
+
+/** Adds `people` (members by key, each with an `api` client), `pendingInvite` and `formerMember` to `demo`. */
 async function loadPeople(demo) {
   const {serverUrl, dates} = demo;
   const people = {};
@@ -70,6 +104,8 @@ async function loadPeople(demo) {
     managerId: people.elena.id,
     hireDate: dates.getWeekday(2),
   });
+  demo.formerMember = await createFormerMember(demo);
+  await importNewHires(demo);
 }
 
 module.exports = {LOGIN_KEYS, ORGANIZATION, getEmail, load: loadPeople};

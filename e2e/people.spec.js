@@ -1,0 +1,106 @@
+const {createAccount} = require('../dev/accounts');
+const {
+  expect,
+  expectAccessible,
+  fillField,
+  getVisibleText,
+  openTab,
+  pressButton,
+  test,
+} = require('./support');
+const {createEmail} = require('./support/organization');
+
+async function chooseMenuAction(page, name) {
+  await pressButton(page, 'More actions');
+  await pressButton(page, name);
+}
+
+test('acceptance 2: an invitation shows an 8-character code that makes an active employee', async ({
+  organization,
+  openApp,
+  serverUrl,
+}) => {
+  const hr = await organization.addMember({role: 'hr'});
+  const email = createEmail('zoe');
+  const hrPage = await openApp(hr);
+  await openTab(hrPage, 'More');
+  await pressButton(hrPage, 'People');
+  await pressButton(hrPage, 'Invite someone');
+  await fillField(hrPage, 'Email', email);
+  await pressButton(hrPage, 'Create invitation');
+  const code = hrPage.getByTestId('invite-code');
+  await expect(code).toHaveText(/^[A-Z0-9]{8}$/);
+  await expectAccessible(hrPage);
+
+  const inviteePage = await openApp(
+    await createAccount(serverUrl, {email, displayName: 'Zoë Müller'}),
+  );
+  await pressButton(inviteePage, 'Join by invite code');
+  await fillField(inviteePage, 'Invite code', await code.textContent());
+  await inviteePage.getByRole('button', {name: 'Join', exact: true}).click();
+
+  await openTab(inviteePage, 'More');
+  await expect(
+    getVisibleText(inviteePage, 'Employee · Okafor Studio'),
+  ).toBeVisible();
+  await expect(getVisibleText(hrPage, 'Active', {exact: true})).toBeVisible();
+});
+
+test('a revoked invitation leaves the directory', async ({
+  organization,
+  openApp,
+}) => {
+  await organization.owner.api.post('/invites', {
+    email: createEmail('zoe'),
+    displayName: 'Zoë Müller',
+  });
+  const page = await openApp(organization.owner, {path: 'people'});
+  await pressButton(page, 'Zoë Müller');
+
+  await chooseMenuAction(page, 'Revoke invitation');
+  await expect(
+    getVisibleText(page, 'Revoke the invitation of Zoë Müller?'),
+  ).toBeVisible();
+  await pressButton(page, 'Revoke invitation');
+
+  await expect(page.getByRole('button', {name: 'Maya Okafor'})).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Zoë Müller'})).toBeHidden();
+});
+
+test('a deactivation appears in the change history of the profile', async ({
+  organization,
+  openApp,
+}) => {
+  const employee = await organization.addMember();
+  const page = await openApp(organization.owner, {
+    path: `people/${employee.id}`,
+  });
+
+  await chooseMenuAction(page, 'Deactivate');
+  await expect(getVisibleText(page, 'No open tasks, approvals')).toBeVisible();
+  await pressButton(page, 'Deactivate');
+  await pressButton(page, 'Change history');
+
+  await expect(
+    getVisibleText(page, 'Maya Okafor deactivated Jonas Lind.'),
+  ).toBeVisible();
+});
+
+test('an owner downloads the export as a zip', async ({
+  organization,
+  openApp,
+}) => {
+  const page = await openApp(organization.owner, {path: 'export'});
+  const downloadStarted = page.waitForEvent('download');
+
+  await pressButton(page, 'Download and share');
+
+  const download = await downloadStarted;
+  const archive = Buffer.concat(
+    await (await download.createReadStream()).toArray(),
+  );
+  expect(download.suggestedFilename()).toBe(
+    `crewline-${organization.dates.today}.zip`,
+  );
+  expect(archive.includes('members.csv')).toBe(true);
+});

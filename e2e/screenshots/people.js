@@ -1,0 +1,45 @@
+const getProfilePath = key => demo => `people/${demo.people[key].id}`;
+const getInvitePath = demo => `people/${demo.pendingInvite.id}`;
+const pressButtons =
+  (...keys) =>
+  async ({page, t}) => {
+    for (const key of keys) {
+      await page.getByRole('button', {name: t(key), exact: true}).click();
+    }
+  };
+const openDeactivation = pressButtons(
+  'common:actions.more',
+  'people:deactivation.action',
+);
+
+module.exports = [
+  {name: 'grid', role: 'hr', path: 'people'},
+  {name: 'grid-employee', role: 'employee', path: 'people'},
+  {name: 'grid-loading', path: 'people', state: 'loading'},
+  {name: 'grid-offline', path: 'people', state: 'offline'},
+  {name: 'profile', role: 'hr', path: getProfilePath('tomas')},
+  {name: 'profile-colleague', role: 'employee', path: getProfilePath('elena')},
+  {name: 'profile-invited', path: getInvitePath},
+  {
+    name: 'profile-invited-menu',
+    path: getInvitePath,
+    steps: pressButtons('common:actions.more'),
+  },
+  {name: 'profile-deactivated', path: demo => `people/${demo.formerMember.id}`},
+  {
+    name: 'deactivation',
+    path: getProfilePath('tomas'),
+    steps: openDeactivation,
+  },
+  {
+    name: 'deactivation-last-owner',
+    path: getProfilePath('maya'),
+    steps: openDeactivation,
+  },
+  {name: 'form', path: demo => `people/${demo.people.jonas.id}/edit`},
+  {
+    name: 'invite-invalid',
+    path: 'people/invite',
+    steps: pressButtons('people:invite.submit'),
+  },
+];

@@ -1,0 +1,22 @@
+import {screen, userEvent} from '@testing-library/react-native';
+
+import {renderScreen} from '../../testing';
+import {DataExportScreen} from './DataExportScreen';
+
+test('a failed download shows its cause and shares nothing', async () => {
+  const {fakes} = await renderScreen(DataExportScreen, {role: 'owner'});
+  fakes.fileSystem.setDownload('/organization/export', {status: 500});
+
+  await userEvent.press(
+    screen.getByRole('button', {name: 'Download and share'}),
+  );
+
+  expect(await screen.findByText(/went wrong on the server/)).toBeOnTheScreen();
+  expect(fakes.share.shared).toEqual([]);
+});
+
+test('HR is not offered the export', async () => {
+  await renderScreen(DataExportScreen, {role: 'hr'});
+
+  expect(screen.getByText('You do not have access')).toBeOnTheScreen();
+});
