@@ -52,7 +52,7 @@ var (
 	})
 
 	rolesByName = indexByLookupKey(map[model.Role][]string{
-		model.RoleEmployee: {"Employee", "Mitarbeiter", "Mitarbeiterin", "Mitarbeitende", "Empleado", "Empleada"},
+		model.RoleEmployee: {"Employee", "Teammitglied", "Mitarbeiter", "Mitarbeiterin", "Mitarbeitende", "Empleado", "Empleada"},
 		model.RoleManager:  {"Manager", "Managerin", "Führungskraft", "Responsable", "Gerente"},
 		model.RoleHR:       {"HR", "HR admin", "HR administrator", "Human resources", "Personal", "Personalabteilung", "RR. HH."},
 		model.RoleOwner:    {"Owner", "Inhaber", "Inhaberin", "Propietario", "Propietaria"},
