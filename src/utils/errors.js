@@ -50,7 +50,9 @@ export function getErrorText(error) {
   const cause = errors.find(
     fieldError => !i18n.exists(`network:fieldErrors.${fieldError.code}`),
   );
-  const codes = [cause?.code, code, fallbackCode].filter(Boolean);
+  // A response without a problem body, such as a failed download, has only its status.
+  const knownCode = code === 'unknown' ? undefined : code;
+  const codes = [cause?.code, knownCode, fallbackCode].filter(Boolean);
   return translateFirstKey(
     codes.map(candidate => `errors.${candidate}`),
     {...params, ...cause?.params},

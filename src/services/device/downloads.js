@@ -2,12 +2,14 @@ import {createCachePath, getCacheDirectory} from './cacheDirectory';
 import {DeviceError} from './deviceError';
 
 const TIMEOUT_MS = 15000;
+// The server sends nothing until it has built an export, for which it allows five minutes.
+const FILE_READ_TIMEOUT_MS = 5 * 60 * 1000;
 const MAX_CACHE_KEY_LENGTH = 200;
 
 export function createDownloads({fileSystem, fileUris, createUuid}) {
   const pendingImagesByUrl = new Map();
 
-  function startDownload({url, token, path}) {
+  function startDownload({url, token, path, readTimeout = TIMEOUT_MS}) {
     return new Promise((resolve, reject) => {
       const {promise} = fileSystem.downloadFile({
         fromUrl: url,
@@ -15,7 +17,7 @@ export function createDownloads({fileSystem, fileUris, createUuid}) {
         headers: {Authorization: `Bearer ${token}`},
         cacheable: false,
         connectionTimeout: TIMEOUT_MS,
-        readTimeout: TIMEOUT_MS,
+        readTimeout,
         // When iOS could resume a broken download, it calls this and never
         // settles the promise.
         resumable: () => reject(new Error('download was interrupted')),
@@ -24,15 +26,15 @@ export function createDownloads({fileSystem, fileUris, createUuid}) {
     });
   }
 
-  async function downloadToCache({url, token, name}) {
+  async function downloadToCache({name, ...request}) {
     const path = await createCachePath({fileSystem, createUuid}, name);
-    const {statusCode, cause} = await startDownload({url, token, path}).catch(
+    const {statusCode, cause} = await startDownload({...request, path}).catch(
       error => ({cause: error}),
     );
     if (statusCode !== 200) {
       throw new DeviceError(
         'download_failed',
-        `GET ${url} failed with status ${statusCode ?? 'none'}`,
+        `GET ${request.url} failed with status ${statusCode ?? 'none'}`,
         {status: statusCode, cause},
       );
     }
@@ -53,7 +55,12 @@ export function createDownloads({fileSystem, fileUris, createUuid}) {
 
   return {
     async downloadFile({url, token, name, type}) {
-      const path = await downloadToCache({url, token, name});
+      const path = await downloadToCache({
+        url,
+        token,
+        name,
+        readTimeout: FILE_READ_TIMEOUT_MS,
+      });
       return {uri: fileUris.toUri(path), name, type};
     },
 

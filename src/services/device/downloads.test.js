@@ -104,3 +104,9 @@ test('a partly written image is downloaded again', async () => {
 
   expect(downloadFile).toHaveBeenCalledTimes(2);
 });
+
+test('a file download waits five minutes for the server to build it', async () => {
+  await services.files.downloadFile(REPORT);
+
+  expect(downloadFile.mock.lastCall[0].readTimeout).toBe(300_000);
+});
