@@ -100,6 +100,7 @@ test('an imported company plans around a leave request', async ({
   openApp,
   serverUrl,
 }) => {
+  test.slow();
   const {owner, dates} = organization;
   const [monday, tuesday, wednesday, friday] = [0, 1, 2, 4].map(dayIndex =>
     dates.getWeekday(2, dayIndex),

@@ -14,6 +14,13 @@ const KIND_ICONS = {
   workflow: 'git-merge',
   decision: 'check-circle',
 };
+const ACTION_ICONS = {
+  stepRejected: 'x-circle',
+  stepReassigned: 'corner-up-right',
+  leaveCancelled: 'slash',
+  timesheetReopened: 'unlock',
+  expenseReimbursed: 'credit-card',
+};
 
 /** A notification about a balance opens the reader's own, but an entry concerns someone else's. */
 function getEntryRoute(entry) {
@@ -36,7 +43,7 @@ export function AuditRow({entry}) {
 
   return (
     <ListItem
-      icon={KIND_ICONS[entry.kind] ?? 'file-text'}
+      icon={ACTION_ICONS[entry.action] ?? KIND_ICONS[entry.kind] ?? 'file-text'}
       title={describeEntry(entry, {t, getEnumLabel, ...formatters})}
       titleLines={0}
       subtitle={joinDetails(

@@ -45,6 +45,7 @@ export function DateOrderQuestion({ambiguousDate, value, onChange, disabled}) {
             key={dateOrder}
             label={t(`dateOrder.options.${dateOrder}`)}
             description={describeOrder(dateOrder)}
+            icon="calendar"
             isSelected={dateOrder === value}
             disabled={disabled}
             onlineOnly

@@ -71,7 +71,7 @@ export function PeopleImportScreen() {
       <>
         <ErrorAlert error={error} />
         <Button
-          icon="upload"
+          icon="file-plus"
           label={t('chooseFile')}
           busy={isChecking}
           onlineOnly

@@ -23,7 +23,7 @@ export function PeopleScreen({navigation}) {
   const query = usePagedQuery('listMembers', args);
   const hrActions = [
     {
-      icon: 'upload',
+      icon: 'file-plus',
       label: t('import:title'),
       onPress: () => navigation.navigate('PeopleImport'),
     },

@@ -80,3 +80,11 @@ test("after a stale edit the form keeps what was typed and takes the other perso
     updatedAt: newer.updatedAt,
   });
 });
+
+test('a refusal for the last owner is explained', async () => {
+  await renderMemberForm(buildMember(), buildProblem(422, 'last_owner'));
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/needs an owner/)).toBeOnTheScreen();
+});
