@@ -1909,7 +1909,7 @@ paths:
         default: {$ref: '#/components/responses/Problem'}
     delete:
       operationId: deleteOnboardingTemplate
-      summary: Delete a template (HR)
+      summary: Delete a template and the automation rules that assign it (HR)
       tags: [Onboarding, Automations]
       parameters:
         - {$ref: '#/components/parameters/Id'}
@@ -1920,7 +1920,7 @@ paths:
   /onboarding-templates/{id}/assign:
     post:
       operationId: assignOnboardingTemplate
-      summary: Give a member the checklist (HR)
+      summary: Add the steps to a member's checklist, unless they have them already (HR)
       tags: [Onboarding]
       parameters:
         - {$ref: '#/components/parameters/Id'}
@@ -1936,8 +1936,8 @@ paths:
   /onboarding-items:
     get:
       operationId: listOnboardingItems
-      summary: List checklist steps by due date
-      tags: [Onboarding]
+      summary: List the steps of a checklist in order, or the caller's open steps by due date
+      tags: [Onboarding, Members]
       parameters:
         - name: memberId
           in: query
@@ -1978,8 +1978,8 @@ paths:
   /onboarding-progress:
     get:
       operationId: listOnboardingProgress
-      summary: 'List progress per person: direct reports, or everyone for HR'
-      tags: [Onboarding]
+      summary: 'List progress per person, unfinished first: direct reports, or everyone for HR'
+      tags: [Onboarding, Members]
       parameters:
         - {$ref: '#/components/parameters/Limit'}
         - {$ref: '#/components/parameters/Cursor'}
@@ -1989,6 +1989,30 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/OnboardingProgressList'}
+        default: {$ref: '#/components/responses/Problem'}
+  /members/{id}/onboarding:
+    get:
+      operationId: getOnboardingProgress
+      summary: Get a member's progress
+      tags: [Onboarding, Members]
+      parameters:
+        - {$ref: '#/components/parameters/Id'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/OnboardingProgress'}
+        default: {$ref: '#/components/responses/Problem'}
+    delete:
+      operationId: deleteOnboardingChecklist
+      summary: Delete every step of a member's checklist (HR)
+      tags: [Onboarding]
+      parameters:
+        - {$ref: '#/components/parameters/Id'}
+      responses:
+        '204':
+          description: Done
         default: {$ref: '#/components/responses/Problem'}
   /review-cycles:
     get:
@@ -2250,7 +2274,7 @@ paths:
     get:
       operationId: listAutomationRules
       summary: List automation rules (HR)
-      tags: [Automations]
+      tags: [Automations, Onboarding]
       responses:
         '200':
           description: OK
@@ -2260,7 +2284,7 @@ paths:
         default: {$ref: '#/components/responses/Problem'}
     post:
       operationId: createAutomationRule
-      summary: Create a rule (HR)
+      summary: Create a rule, or set `enabled` on the equal rule that exists (HR)
       tags: [Automations]
       requestBody:
         required: true
@@ -3947,6 +3971,16 @@ components:
         itemCount: {type: integer}
         doneCount: {type: integer}
         overdueCount: {type: integer}
+    OnboardingSummary:
+      type: object
+      required: [nextItems, openCount, ownProgress]
+      properties:
+        nextItems:
+          type: array
+          description: The first of the open steps that the caller owns
+          items: {$ref: '#/components/schemas/OnboardingItem'}
+        openCount: {type: integer}
+        ownProgress: {$ref: '#/components/schemas/OnboardingProgress'}
     OnboardingTemplateList:
       type: object
       required: [items, nextCursor]
@@ -4136,7 +4170,7 @@ components:
           type: string
           minLength: 1
           maxLength: 64
-          description: member, manager, projectOwner or hr for notify, and a template id for assignChecklist
+          description: member (also accepted as assignee), manager, projectOwner or hr for notify, and a template id for assignChecklist
         enabled: {type: boolean, description: Defaults to true}
     AutomationRuleList:
       type: object
@@ -4262,6 +4296,7 @@ components:
           runningTimer,
           lastTimeEntry,
           projects,
+          onboarding,
           unreadNotificationCount,
           setup
         ]
@@ -4286,6 +4321,11 @@ components:
             - {$ref: '#/components/schemas/TimeEntry'}
           nullable: true
         projects: {type: array, items: {$ref: '#/components/schemas/DashboardProject'}}
+        onboarding:
+          description: Null when the caller owns no open step, and under a project or member filter
+          allOf:
+            - {$ref: '#/components/schemas/OnboardingSummary'}
+          nullable: true
         unreadNotificationCount: {type: integer}
         setup: {$ref: '#/components/schemas/DashboardSetup'}
     ChartPoint:

@@ -3,7 +3,7 @@ paths:
     get:
       operationId: listAutomationRules
       summary: List automation rules (HR)
-      tags: [Automations]
+      tags: [Automations, Onboarding]
       responses:
         '200':
           description: OK
@@ -13,7 +13,7 @@ paths:
         default: {$ref: '#/components/responses/Problem'}
     post:
       operationId: createAutomationRule
-      summary: Create a rule (HR)
+      summary: Create a rule, or set `enabled` on the equal rule that exists (HR)
       tags: [Automations]
       requestBody:
         required: true
@@ -81,7 +81,7 @@ components:
           type: string
           minLength: 1
           maxLength: 64
-          description: member, manager, projectOwner or hr for notify, and a template id for assignChecklist
+          description: member (also accepted as assignee), manager, projectOwner or hr for notify, and a template id for assignChecklist
         enabled: {type: boolean, description: Defaults to true}
     AutomationRuleList:
       type: object

@@ -51,6 +51,9 @@ components:
           projects,
 
 
+          onboarding,
+
+
           unreadNotificationCount,
           setup
         ]
@@ -75,5 +78,10 @@ components:
             - {$ref: '#/components/schemas/TimeEntry'}
           nullable: true
         projects: {type: array, items: {$ref: '#/components/schemas/DashboardProject'}}
+        onboarding:
+          description: Null when the caller owns no open step, and under a project or member filter
+          allOf:
+            - {$ref: '#/components/schemas/OnboardingSummary'}
+          nullable: true
         unreadNotificationCount: {type: integer}
         setup: {$ref: '#/components/schemas/DashboardSetup'}

@@ -64,7 +64,7 @@ paths:
         default: {$ref: '#/components/responses/Problem'}
     delete:
       operationId: deleteOnboardingTemplate
-      summary: Delete a template (HR)
+      summary: Delete a template and the automation rules that assign it (HR)
       tags: [Onboarding, Automations]
       parameters:
         - {$ref: '#/components/parameters/Id'}
@@ -75,7 +75,7 @@ paths:
   /onboarding-templates/{id}/assign:
     post:
       operationId: assignOnboardingTemplate
-      summary: Give a member the checklist (HR)
+      summary: Add the steps to a member's checklist, unless they have them already (HR)
       tags: [Onboarding]
       parameters:
         - {$ref: '#/components/parameters/Id'}
@@ -91,8 +91,8 @@ paths:
   /onboarding-items:
     get:
       operationId: listOnboardingItems
-      summary: List checklist steps by due date
-      tags: [Onboarding]
+      summary: List the steps of a checklist in order, or the caller's open steps by due date
+      tags: [Onboarding, Members]
       parameters:
         - name: memberId
           in: query
@@ -133,8 +133,8 @@ paths:
   /onboarding-progress:
     get:
       operationId: listOnboardingProgress
-      summary: 'List progress per person: direct reports, or everyone for HR'
-      tags: [Onboarding]
+      summary: 'List progress per person, unfinished first: direct reports, or everyone for HR'
+      tags: [Onboarding, Members]
       parameters:
         - {$ref: '#/components/parameters/Limit'}
         - {$ref: '#/components/parameters/Cursor'}
@@ -144,6 +144,30 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/OnboardingProgressList'}
+        default: {$ref: '#/components/responses/Problem'}
+  /members/{id}/onboarding:
+    get:
+      operationId: getOnboardingProgress
+      summary: Get a member's progress
+      tags: [Onboarding, Members]
+      parameters:
+        - {$ref: '#/components/parameters/Id'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/OnboardingProgress'}
+        default: {$ref: '#/components/responses/Problem'}
+    delete:
+      operationId: deleteOnboardingChecklist
+      summary: Delete every step of a member's checklist (HR)
+      tags: [Onboarding]
+      parameters:
+        - {$ref: '#/components/parameters/Id'}
+      responses:
+        '204':
+          description: Done
         default: {$ref: '#/components/responses/Problem'}
 components:
   schemas:
@@ -204,6 +228,16 @@ components:
         itemCount: {type: integer}
         doneCount: {type: integer}
         overdueCount: {type: integer}
+    OnboardingSummary:
+      type: object
+      required: [nextItems, openCount, ownProgress]
+      properties:
+        nextItems:
+          type: array
+          description: The first of the open steps that the caller owns
+          items: {$ref: '#/components/schemas/OnboardingItem'}
+        openCount: {type: integer}
+        ownProgress: {$ref: '#/components/schemas/OnboardingProgress'}
     OnboardingTemplateList:
       type: object
       required: [items, nextCursor]

@@ -10,6 +10,7 @@ import (
 
 	"crewline/internal/apperror"
 	"crewline/internal/auth"
+	"crewline/internal/automation"
 	"crewline/internal/civil"
 	"crewline/internal/database"
 	"crewline/internal/live"
@@ -48,6 +49,9 @@ func (s *Service) CreateOrganization(ctx context.Context, actor auth.Actor, inpu
 		}
 		systemActor := auth.NewSystemActor(organization, actor.Now)
 		if err := member.CreateFirstOwner(tx, systemActor, user); err != nil {
+			return Organization{}, err
+		}
+		if err := automation.CreateDefaultRules(tx, systemActor); err != nil {
 			return Organization{}, err
 		}
 		return loadOrganization(tx, systemActor)

@@ -15,6 +15,7 @@ import (
 	"crewline/internal/leave"
 	"crewline/internal/model"
 	"crewline/internal/notification"
+	"crewline/internal/onboarding"
 	"crewline/internal/projectaccess"
 	"crewline/internal/timesheet"
 )
@@ -37,7 +38,7 @@ type Filter struct {
 	To        *civil.Date
 }
 
-// Dashboard holds every card. LeaveBalance and the timer's entries are nil when the filter excludes them.
+// Dashboard holds every card. LeaveBalance, Onboarding and the timer's entries are nil when the filter excludes them.
 type Dashboard struct {
 	Today                   civil.Date
 	Tasks                   TaskSummary
@@ -45,6 +46,7 @@ type Dashboard struct {
 	LeaveBalance            *leave.Balance
 	Timer                   timesheet.Timer
 	Projects                []Project
+	Onboarding              *onboarding.Summary
 	UnreadNotificationCount int
 	Setup                   Setup
 }
@@ -82,6 +84,11 @@ func (s *Service) GetDashboard(ctx context.Context, actor auth.Actor, filter Fil
 	}
 	if dashboard.Projects, err = loader.listProjects(); err != nil {
 		return Dashboard{}, err
+	}
+	if filter.ProjectID == nil && loader.showsActor() {
+		if dashboard.Onboarding, err = onboarding.LoadSummary(loader.db, actor); err != nil {
+			return Dashboard{}, err
+		}
 	}
 	if dashboard.UnreadNotificationCount, err = notification.CountUnread(loader.db, actor); err != nil {
 		return Dashboard{}, err

@@ -24,6 +24,7 @@ func (s *Server) GetDashboard(ctx context.Context, request openapi.GetDashboardR
 		RunningTimer:            mapPointer(home.Timer.Running, toTimeEntryResponse),
 		LastTimeEntry:           mapPointer(home.Timer.LastEntry, toTimeEntryResponse),
 		Projects:                mapSlice(home.Projects, toDashboardProjectResponse),
+		Onboarding:              mapPointer(home.Onboarding, toOnboardingSummaryResponse),
 		UnreadNotificationCount: home.UnreadNotificationCount,
 		Setup:                   openapi.DashboardSetup(home.Setup),
 	}, nil

@@ -6,6 +6,7 @@ import (
 
 	"crewline/internal/approval"
 	"crewline/internal/auth"
+	"crewline/internal/automation"
 	"crewline/internal/model"
 )
 
@@ -57,6 +58,9 @@ func approveRequest(tx *gorm.DB, actor auth.Actor, request model.LeaveRequest) e
 		return err
 	}
 	if err := insertRows(tx, newUsageEntries(actor, model.LedgerKindApproval, request, charge)); err != nil {
+		return err
+	}
+	if err := automation.RunLeaveApproved(tx, actor, request); err != nil {
 		return err
 	}
 	return rerouteOwnApprovals(tx, actor, request)

@@ -9,6 +9,7 @@ import (
 	"crewline/internal/apperror"
 	"crewline/internal/approval"
 	"crewline/internal/auth"
+	"crewline/internal/automation"
 	"crewline/internal/database"
 	"crewline/internal/i18n"
 	"crewline/internal/model"
@@ -59,6 +60,12 @@ func (s *Service) AcceptInvite(ctx context.Context, actor auth.Actor, typedCode 
 		}
 		if err := approval.Reroute(tx, joinedActor, member.ID); err != nil {
 			return Member{}, err
+		}
+		// An import brings in existing staff, who are not new hires.
+		if !member.IsImported {
+			if err := automation.RunNewHireAdded(tx, joinedActor, member); err != nil {
+				return Member{}, err
+			}
 		}
 		return Load(tx, joinedActor, member.ID)
 	})

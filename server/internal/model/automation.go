@@ -35,4 +35,5 @@ type AutomationRule struct {
 	Target    string
 	Enabled   bool
 	CreatedAt time.Time `gorm:"autoCreateTime:false"`
+	UpdatedAt time.Time `gorm:"autoUpdateTime:false"`
 }

@@ -87,3 +87,11 @@ func (d directory) listRecipients(message Message, actorID uuid.UUID) []addresse
 	}
 	return recipients
 }
+
+// ListHRIDs returns the active members who hold HR's rights, for a sender that treats recipients one by one.
+func ListHRIDs(tx *gorm.DB, orgID uuid.UUID) ([]uuid.UUID, error) {
+	var memberIDs []uuid.UUID
+	err := tx.Model(&model.Member{}).
+		Where("org_id = ? AND role IN ? AND status = ?", orgID, HRRoles, model.MemberStatusActive).Pluck("id", &memberIDs).Error
+	return memberIDs, err
+}

@@ -5,6 +5,7 @@ import (
 
 	"crewline/internal/approval"
 	"crewline/internal/auth"
+	"crewline/internal/automation"
 	"crewline/internal/timesheet"
 )
 
@@ -21,4 +22,6 @@ type Job struct {
 var Jobs = []Job{
 	{Name: "rerouteApprovals", Run: approval.RerouteOrganization},
 	{Name: "timerReminders", Run: timesheet.SendTimerReminders},
+	{Name: "taskOverdue", IsDaily: true, Run: automation.RunTaskOverdue},
+	{Name: "timesheetMissing", IsDaily: true, Run: automation.RunTimesheetMissing},
 }
