@@ -3,6 +3,7 @@ package main
 import (
 	"context"
 	"net/http"
+	"net/http/pprof"
 	"time"
 
 	"github.com/prometheus/client_golang/prometheus"
@@ -13,7 +14,7 @@ import (
 
 const metricsReadTimeout = 10 * time.Second
 
-// serveMetrics serves GET /metrics on its own address, which keeps it off the public API.
+// serveMetrics serves metrics and profiles on their own address, which keeps them off the public API.
 func serveMetrics(ctx context.Context, address string, db *gorm.DB) error {
 	pool, err := db.DB()
 	if err != nil {
@@ -24,5 +25,7 @@ func serveMetrics(ctx context.Context, address string, db *gorm.DB) error {
 	}
 	router := http.NewServeMux()
 	router.Handle("GET /metrics", promhttp.Handler())
+	router.HandleFunc("GET /debug/pprof/", pprof.Index)
+	router.HandleFunc("GET /debug/pprof/profile", pprof.Profile)
 	return listenAndServe(ctx, "metrics", address, &http.Server{Handler: router, ReadTimeout: metricsReadTimeout})
 }

@@ -44,6 +44,7 @@ func Open(url string, poolSize int) (*gorm.DB, error) {
 	connectionConfig.RuntimeParams["timezone"] = "UTC"
 	// JIT compilation takes longer than any of the server's queries saves by it.
 	connectionConfig.RuntimeParams["jit"] = "off"
+	connectionConfig.Tracer = queryTracer{}
 	// A host that loses power closes no connection. These probes make PostgreSQL release
 	// the locks of its open transactions after a minute instead of the default two hours.
 	connectionConfig.RuntimeParams["tcp_keepalives_idle"] = "30"

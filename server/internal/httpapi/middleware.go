@@ -11,6 +11,8 @@ import (
 	"github.com/gofiber/fiber/v2"
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/promauto"
+
+	"crewline/internal/database"
 )
 
 type operationIDKey struct{}
@@ -26,6 +28,8 @@ func newRequestDurationMetric(registerer prometheus.Registerer) *prometheus.Hist
 // headers or body, which can hold tokens, codes and personal data.
 func (s *Server) observeRequest(c *fiber.Ctx) error {
 	start := time.Now()
+	ctx, queryCount := database.WithQueryCounter(c.UserContext())
+	c.SetUserContext(ctx)
 	handlerErr := c.Next()
 	if handlerErr != nil {
 		if err := writeProblem(c, handlerErr); err != nil {
@@ -43,6 +47,7 @@ func (s *Server) observeRequest(c *fiber.Ctx) error {
 		slog.String("operation", operationID),
 		slog.Int("status", status),
 		slog.Float64("durationMs", float64(duration)/float64(time.Millisecond)),
+		slog.Int64("queryCount", queryCount.Load()),
 	}
 	if actor := getActor(c.UserContext()); actor.HasOrganization() {
 		attributes = append(attributes, slog.String("memberId", actor.MemberID.String()))
