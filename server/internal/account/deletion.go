@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"crewline/internal/auth"
+	"crewline/internal/database"
 	"crewline/internal/live"
 	"crewline/internal/mail"
 	"crewline/internal/member"
@@ -37,7 +38,7 @@ func (s *Service) DeleteAccount(ctx context.Context, actor auth.Actor, password 
 	if err != nil {
 		return err
 	}
-	return db.Transaction(func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		if actor.HasOrganization() {
 			if err := member.Anonymize(tx, actor); err != nil {
 				return err
@@ -62,7 +63,7 @@ func (s *Service) DeleteOrganization(ctx context.Context, actor auth.Actor, pass
 	if _, err := confirmPassword(db, actor, password, "password"); err != nil {
 		return err
 	}
-	if err := db.Transaction(func(tx *gorm.DB) error { return deleteOrganizationRows(tx, actor.OrgID) }); err != nil {
+	if err := database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error { return deleteOrganizationRows(tx, actor.OrgID) }); err != nil {
 		return err
 	}
 	// The deletion is committed, so a storage failure is the operator's to resolve and not the caller's.

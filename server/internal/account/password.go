@@ -10,6 +10,7 @@ import (
 
 	"crewline/internal/apperror"
 	"crewline/internal/auth"
+	"crewline/internal/database"
 	"crewline/internal/live"
 	"crewline/internal/model"
 )
@@ -43,7 +44,7 @@ func (s *Service) ChangePassword(ctx context.Context, actor auth.Actor, currentP
 	if err != nil {
 		return err
 	}
-	return db.Transaction(func(tx *gorm.DB) error { return storePassword(tx, actor.UserID, passwordHash, actor.SessionID) })
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error { return storePassword(tx, actor.UserID, passwordHash, actor.SessionID) })
 }
 
 // confirmPassword returns the actor's user if password is theirs, and otherwise an error at field.

@@ -47,7 +47,7 @@ func (s *Service) RequestPasswordReset(ctx context.Context, actor auth.Actor, em
 	if err != nil {
 		return err
 	}
-	return db.Transaction(func(tx *gorm.DB) error { return sendResetCode(tx, user, actor.Now) })
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error { return sendResetCode(tx, user, actor.Now) })
 }
 
 // ResetPassword sets the password, ends every auth session and returns the token of a new one.

@@ -72,7 +72,7 @@ func (s *Service) SignIn(ctx context.Context, actor auth.Actor, email, password 
 
 // SignOut ends the actor's auth session.
 func (s *Service) SignOut(ctx context.Context, actor auth.Actor) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		if err := auth.RevokeSession(tx, actor.SessionID); err != nil {
 			return err
 		}

@@ -50,7 +50,7 @@ func (s *Service) UpdateWorkflow(ctx context.Context, actor auth.Actor, workflow
 	if err := actor.RequireHR(); err != nil {
 		return err
 	}
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		stored, err := lockWorkflow(tx, actor.OrgID, workflow.SubjectType)
 		if err != nil || slices.Equal(stored.Steps, workflow.Steps) {
 			return err

@@ -6,7 +6,7 @@ import (
 )
 
 // LockExclusive waits for every transaction that holds LockShared in the organization, and blocks
-// new ones until tx ends. Take it before changing holidays or schedules, and before any row lock.
+// new ones until tx ends. Take it before changing holidays or schedules, and before any member's row lock.
 func LockExclusive(tx *gorm.DB, orgID uuid.UUID) error {
 	return tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", formatLockKey(orgID)).Error
 }

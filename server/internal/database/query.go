@@ -1,7 +1,6 @@
 package database
 
 import (
-	"context"
 	"database/sql/driver"
 	"errors"
 	"strings"
@@ -14,20 +13,6 @@ import (
 )
 
 var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
-
-// Transact runs write in one transaction and returns its result, or the zero value after a rollback.
-func Transact[Result any](ctx context.Context, db *gorm.DB, write func(tx *gorm.DB) (Result, error)) (Result, error) {
-	var result Result
-	err := db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		result, err = write(tx)
-		return err
-	})
-	if err != nil {
-		var zero Result
-		return zero, err
-	}
-	return result, nil
-}
 
 // FetchOne returns the first row of query, or a not-found error that names resource.
 func FetchOne[Row any](query *gorm.DB, resource string) (Row, error) {

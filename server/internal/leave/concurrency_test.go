@@ -17,7 +17,7 @@ const raceRepetitions = 8
 func TestOnlyOneOfTwoConcurrentRequestsFitsTheBalance(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})
 
-	responses := apitest.RunConcurrently(
+	responses := f.RunRace("leave_requests",
 		func() *apitest.Response { return f.sendRequest("2027-04-05", "2027-04-12") },
 		func() *apitest.Response { return f.sendRequest("2027-06-07", "2027-06-14") },
 	)
@@ -31,24 +31,35 @@ func TestConcurrentSendsOfOneIDCreateOneRequest(t *testing.T) {
 	body := f.newRequestBody("2027-04-05", "2027-04-12")
 	sendRequest := func() *apitest.Response { return f.employee.Post("/leave-requests", body) }
 
-	assert.Equal(t, []int{200, 200, 201}, apitest.SortedStatuses(apitest.RunConcurrently(sendRequest, sendRequest, sendRequest)))
+	assert.Equal(t, []int{200, 200, 201}, apitest.SortedStatuses(f.RunRace("leave_requests", sendRequest, sendRequest, sendRequest)))
 }
 
-func TestCancellationRacingApprovalLeavesNoDaysUsed(t *testing.T) {
+func TestCancellationDuringApprovalRefundsTheDays(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})
+	request := f.createRequest("2027-04-05", "2027-04-07")
+	approvalID := f.manager.FindApproval(request.ID).ID
 
-	for range raceRepetitions {
-		request := f.createRequest("2027-04-05", "2027-04-07")
-		approvalID := f.manager.FindApproval(request.ID).ID
+	responses := f.RunRace("leave_ledger_entries",
+		func() *apitest.Response { return f.manager.Post("/approvals/"+approvalID.String()+"/approve", nil) },
+		func() *apitest.Response { return cancelRequest(f.employee, request.ID) },
+	)
 
-		responses := apitest.RunConcurrently(
-			func() *apitest.Response { return cancelRequest(f.employee, request.ID) },
-			func() *apitest.Response { return f.manager.Post("/approvals/"+approvalID.String()+"/approve", nil) },
-		)
+	require.Equal(t, []int{200, 200}, apitest.SortedStatuses(responses))
+	assert.Equal(t, totals{entitled: 10}, f.getTotals(2027))
+}
 
-		require.Contains(t, [][]int{{200, 200}, {200, 409}}, apitest.SortedStatuses(responses))
-		require.Equal(t, totals{entitled: 10}, f.getTotals(2027))
-	}
+func TestApprovalDuringCancellationIsRefused(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 10})
+	request := f.createRequest("2027-04-05", "2027-04-07")
+	approvalID := f.manager.FindApproval(request.ID).ID
+
+	responses := f.RunRace("approvals",
+		func() *apitest.Response { return cancelRequest(f.employee, request.ID) },
+		func() *apitest.Response { return f.manager.Post("/approvals/"+approvalID.String()+"/approve", nil) },
+	)
+
+	responses[1].RequireCode(409, "request_withdrawn")
+	assert.Equal(t, totals{entitled: 10}, f.getTotals(2027))
 }
 
 func TestRequestRacingANewHolidayIsChargedWithoutIt(t *testing.T) {

@@ -21,8 +21,7 @@ const managerChainQuery = `
 // The last-owner and no-cycle rules span several members, so row locks on them would not do.
 // Take it before any member's row lock.
 func LockHierarchy(tx *gorm.DB, orgID uuid.UUID) error {
-	_, err := database.FetchOrganization(tx.Scopes(database.ForUpdate), orgID)
-	return err
+	return database.LockOrganization(tx, orgID)
 }
 
 // lockForChange locks the hierarchy and then the member.

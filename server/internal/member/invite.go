@@ -83,7 +83,7 @@ func (s *Service) CreateInvite(ctx context.Context, actor auth.Actor, input Invi
 
 // RevokeInvite deletes a member who has not joined, and with them their code.
 func (s *Service) RevokeInvite(ctx context.Context, actor auth.Actor, memberID uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		member, err := lockAdministeredMember(tx, actor, memberID)
 		if err != nil {
 			return err

@@ -109,7 +109,7 @@ func TestTwoOwnersDemotingEachOtherLeaveOne(t *testing.T) {
 	secondOwner := org.AddMember(apitest.MemberOptions{Role: model.RoleOwner})
 	demotion := apitest.JSON{"displayName": "Demoted", "role": "hr"}
 
-	apitest.RunConcurrently(
+	org.RunRace("members",
 		func() *apitest.Response { return org.Owner.Put(getMemberPath(secondOwner), demotion) },
 		func() *apitest.Response { return secondOwner.Put(getMemberPath(org.Owner), demotion) })
 
@@ -130,7 +130,7 @@ func TestConcurrentUpdatesCannotFormCycle(t *testing.T) {
 	org := apitest.NewOrganization(t)
 	first, second := org.AddEmployee(), org.AddEmployee()
 
-	responses := apitest.RunConcurrently(
+	responses := org.RunRace("members",
 		func() *apitest.Response {
 			return org.Owner.UpdateMember(first.MemberID, apitest.JSON{"managerId": second.MemberID})
 		},

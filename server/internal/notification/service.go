@@ -62,7 +62,7 @@ func (s *Service) MarkRead(ctx context.Context, actor auth.Actor, notificationID
 
 // MarkAllRead marks every notification of the actor read. Its live event has the member's id as its subject.
 func (s *Service) MarkAllRead(ctx context.Context, actor auth.Actor) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		return markRead(tx, actor, selectUnread(tx, actor), actor.MemberID)
 	})
 }

@@ -27,7 +27,7 @@ func (s *Service) SetMutedCategories(ctx context.Context, actor auth.Actor, cate
 	for index, category := range categories {
 		rows[index] = model.MutedCategory{MemberID: actor.MemberID, Category: category}
 	}
-	return categories, s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return categories, database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		if _, err := database.LockMember(tx, actor.OrgID, actor.MemberID); err != nil {
 			return err
 		}
@@ -42,7 +42,7 @@ func (s *Service) SetMutedCategories(ctx context.Context, actor auth.Actor, cate
 // another member registered on the same phone moves to the actor.
 func (s *Service) RegisterDeviceToken(ctx context.Context, actor auth.Actor, token string, platform model.Platform) error {
 	row := model.DeviceToken{Token: token, MemberID: actor.MemberID, AuthSessionID: actor.SessionID, Platform: platform}
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		if err := deleteDeviceTokens(tx, actor); err != nil {
 			return err
 		}

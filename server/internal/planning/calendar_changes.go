@@ -8,6 +8,7 @@ import (
 
 	"crewline/internal/auth"
 	"crewline/internal/calendar"
+	"crewline/internal/database"
 	"crewline/internal/leave"
 	"crewline/internal/live"
 	"crewline/internal/model"
@@ -19,7 +20,10 @@ func (s *Service) changeCalendar(ctx context.Context, actor auth.Actor, memberID
 	if err := actor.RequireHR(); err != nil {
 		return err
 	}
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
+		if err := database.LockOrganization(tx, actor.OrgID); err != nil {
+			return err
+		}
 		if err := calendar.LockExclusive(tx, actor.OrgID); err != nil {
 			return err
 		}

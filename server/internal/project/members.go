@@ -19,7 +19,7 @@ import (
 
 // AddMember adds a member to a project. A repeat changes nothing.
 func (s *Service) AddMember(ctx context.Context, actor auth.Actor, projectID, memberID uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		member, project, err := lockMemberAndProject(tx, actor, projectID, memberID)
 		if err != nil {
 			return err
@@ -40,7 +40,7 @@ func (s *Service) AddMember(ctx context.Context, actor auth.Actor, projectID, me
 
 // RemoveMember takes a member off a project and unassigns their tasks in it. A repeat changes nothing.
 func (s *Service) RemoveMember(ctx context.Context, actor auth.Actor, projectID, memberID uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		_, project, err := lockMemberAndProject(tx, actor, projectID, memberID)
 		if err != nil {
 			return err

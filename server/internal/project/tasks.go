@@ -78,7 +78,7 @@ func (s *Service) CreateTask(ctx context.Context, actor auth.Actor, input TaskIn
 
 // UpdateTask saves the task form.
 func (s *Service) UpdateTask(ctx context.Context, actor auth.Actor, id uuid.UUID, input TaskInput) (Task, error) {
-	return s.changeTask(ctx, actor, id, func(task *Task) error {
+	return s.changeTask(ctx, actor, id, input.AssigneeID, func(task *Task) error {
 		if err := database.RequireCurrentVersion("task", input.UpdatedAt, task.UpdatedAt); err != nil {
 			return err
 		}
@@ -93,7 +93,7 @@ func (s *Service) UpdateTask(ctx context.Context, actor auth.Actor, id uuid.UUID
 
 // AssignTask changes a task's assignee. A nil assigneeID unassigns it.
 func (s *Service) AssignTask(ctx context.Context, actor auth.Actor, id uuid.UUID, assigneeID *uuid.UUID) (Task, error) {
-	return s.changeTask(ctx, actor, id, func(task *Task) error {
+	return s.changeTask(ctx, actor, id, assigneeID, func(task *Task) error {
 		task.AssigneeID = assigneeID
 		return task.requireUnarchived()
 	})
@@ -101,7 +101,7 @@ func (s *Service) AssignTask(ctx context.Context, actor auth.Actor, id uuid.UUID
 
 // SetTaskArchived archives or restores a task.
 func (s *Service) SetTaskArchived(ctx context.Context, actor auth.Actor, id uuid.UUID, isArchived bool) (Task, error) {
-	return s.changeTask(ctx, actor, id, func(task *Task) error {
+	return s.changeTask(ctx, actor, id, nil, func(task *Task) error {
 		switch {
 		case task.IsProjectArchived:
 			return errProjectArchived
@@ -115,8 +115,14 @@ func (s *Service) SetTaskArchived(ctx context.Context, actor auth.Actor, id uuid
 }
 
 // changeTask locks an editable task, applies change and stores the result with its side effects.
-func (s *Service) changeTask(ctx context.Context, actor auth.Actor, id uuid.UUID, change func(*Task) error) (Task, error) {
+// assigneeID is the member whom change assigns, if any. They are locked before the task, as in a deactivation.
+func (s *Service) changeTask(ctx context.Context, actor auth.Actor, id uuid.UUID, assigneeID *uuid.UUID, change func(*Task) error) (Task, error) {
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Task, error) {
+		if assigneeID != nil {
+			if _, err := database.LockMember(tx, actor.OrgID, *assigneeID); err != nil {
+				return Task{}, err
+			}
+		}
 		previous, err := lockEditableTask(tx, actor, id)
 		if err != nil {
 			return Task{}, err

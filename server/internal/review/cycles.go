@@ -63,7 +63,7 @@ func (s *Service) UpdateCycle(ctx context.Context, actor auth.Actor, cycleID uui
 
 // DeleteCycle deletes a draft cycle.
 func (s *Service) DeleteCycle(ctx context.Context, actor auth.Actor, cycleID uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		cycle, err := lockCycle(tx, actor, cycleID)
 		if err != nil {
 			return err

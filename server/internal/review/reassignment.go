@@ -27,7 +27,7 @@ const changeReviewersStatement = `
 
 // ReassignReview gives an open manager review to another reviewer, who does not see the earlier draft.
 func (s *Service) ReassignReview(ctx context.Context, actor auth.Actor, reviewID, reviewerID uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		if err := lockOrganization(tx, actor); err != nil {
 			return err
 		}

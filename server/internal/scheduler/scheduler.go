@@ -63,7 +63,7 @@ func (s *Scheduler) RunAllJobs(ctx context.Context, now time.Time) error {
 }
 
 // runPolicy decides whether job runs for actor's organization, and runs it in a transaction on db.
-type runPolicy func(db *gorm.DB, actor auth.Actor, job Job) error
+type runPolicy func(ctx context.Context, db *gorm.DB, actor auth.Actor, job Job) error
 
 // runForAllOrganizations runs the jobs and then deletes expired rows. It continues after a failure and returns all of them.
 func (s *Scheduler) runForAllOrganizations(ctx context.Context, now time.Time, policy runPolicy) error {
@@ -97,23 +97,23 @@ func (s *Scheduler) runIsolated(ctx context.Context, actor auth.Actor, job Job, 
 			err = fmt.Errorf("panic: %v\n%s", value, debug.Stack())
 		}
 	}()
-	return policy(s.db.WithContext(ctx), actor, job)
+	return policy(ctx, s.db, actor, job)
 }
 
-func runAlways(db *gorm.DB, actor auth.Actor, job Job) error {
-	return db.Transaction(func(tx *gorm.DB) error { return job.Run(tx, actor) })
+func runAlways(ctx context.Context, db *gorm.DB, actor auth.Actor, job Job) error {
+	return database.RunTransaction(ctx, db, func(tx *gorm.DB) error { return job.Run(tx, actor) })
 }
 
 // runIfDue records a daily run in the job's own transaction. A failed run is therefore
 // repeated at the next tick, and a second replica waits for the row and then skips the job.
-func runIfDue(db *gorm.DB, actor auth.Actor, job Job) error {
+func runIfDue(ctx context.Context, db *gorm.DB, actor auth.Actor, job Job) error {
 	if !job.IsDaily {
-		return runAlways(db, actor, job)
+		return runAlways(ctx, db, actor, job)
 	}
 	if actor.Now.In(actor.Location).Hour() < dailyStartHour {
 		return nil
 	}
-	return db.Transaction(func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, db, func(tx *gorm.DB) error {
 		claim := tx.Exec(`
 			INSERT INTO job_runs (org_id, job_name, date) VALUES (?, ?, ?)
 			ON CONFLICT (org_id, job_name) DO UPDATE SET date = excluded.date WHERE job_runs.date <> excluded.date`,

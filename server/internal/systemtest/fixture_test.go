@@ -140,3 +140,8 @@ func downloadReceipt(client *apitest.Client, expenseID uuid.UUID) []byte {
 func formatReceiptPath(expenseID uuid.UUID) string {
 	return "/expenses/" + expenseID.String() + "/receipt"
 }
+
+func (f *fixture) createDefaultCalendar() (path string) {
+	calendar := apitest.Post[openapi.HolidayCalendar](f.Owner, "/holiday-calendars", apitest.JSON{"name": "Head office", "isDefault": true})
+	return "/holiday-calendars/" + calendar.ID.String()
+}

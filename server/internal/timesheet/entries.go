@@ -74,7 +74,7 @@ func (s *Service) UpdateEntry(ctx context.Context, actor auth.Actor, entryID uui
 
 // DeleteEntry deletes the actor's entry or discards their running timer. A repeat changes nothing.
 func (s *Service) DeleteEntry(ctx context.Context, actor auth.Actor, entryID uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		deletion := model.DeletedTimeEntry{ID: entryID, MemberID: actor.MemberID}
 		entry, err := lockOwnEntry(tx, actor, entryID)
 		if apperror.HasKind(err, apperror.KindNotFound) {
