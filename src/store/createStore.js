@@ -7,6 +7,7 @@ import {connectivitySlice} from './connectivity/connectivitySlice';
 import {dashboardFiltersSlice} from './dashboardFiltersSlice';
 import {createPersistence} from './persistence';
 import {queueSlice} from './queue/queueSlice';
+import {reviewDraftsSlice} from './reviewDrafts/reviewDraftsSlice';
 import {sessionSlice} from './session/sessionSlice';
 import {storageFailed, storageSlice} from './storageSlice';
 
@@ -26,6 +27,7 @@ export function createStore({client, storage}) {
       dashboardFilters: persistence.persistFilters(
         dashboardFiltersSlice.reducer,
       ),
+      reviewDrafts: persistence.persistReviewDrafts(reviewDraftsSlice.reducer),
     },
   );
   const store = configureStore({

@@ -9,6 +9,7 @@ export {
   useQueuedRecords,
   useUnsentCount,
 } from './queue/useQueue';
+export {useReviewDraft} from './reviewDrafts/useReviewDraft';
 export {
   useServerAddress,
   useSession,

@@ -10,6 +10,7 @@ const CACHE_WRITE_INTERVAL_MS = 500;
 // Raise when a response changes shape so that a screen could not draw the stored one.
 const CACHE_VERSION = 1;
 const FILTERS_VERSION = 1;
+const REVIEW_DRAFTS_VERSION = 1;
 
 async function dropOutdatedCache(stored, version) {
   return stored && stored._persist.version !== version
@@ -24,8 +25,8 @@ const cacheTransform = createTransform(
 );
 
 /**
- * Persists the dashboard filters, and the session together with the cache.
- * Those two share one storage key, so a cache is always read with its member.
+ * Persists the dashboard filters, unsent review drafts, and the session together with
+ * the cache. The last two share one storage key, so a cache is always read with its member.
  * The offline queue has its own storage, because its writes are awaited.
  */
 export function createPersistence({storage, onFailure}) {
@@ -69,6 +70,11 @@ export function createPersistence({storage, onFailure}) {
     persistFilters: reducer =>
       persistReducer(
         {...sharedConfig, key: 'filters', version: FILTERS_VERSION},
+        reducer,
+      ),
+    persistReviewDrafts: reducer =>
+      persistReducer(
+        {...sharedConfig, key: 'reviewDrafts', version: REVIEW_DRAFTS_VERSION},
         reducer,
       ),
     restoreState: store =>

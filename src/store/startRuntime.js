@@ -12,6 +12,7 @@ import {
   runWhileSelected,
 } from './observeState';
 import {createQueue} from './queue/createQueue';
+import {createDraftSender} from './reviewDrafts/createDraftSender';
 import {createSession} from './session/createSession';
 import {selectMemberKey} from './session/sessionSlice';
 
@@ -36,6 +37,7 @@ export async function startRuntime(services) {
   const {store, persistence} = createStore({client, storage: services.storage});
   const context = {store, persistence, client, services, getServerAddress};
   const queue = createQueue(context);
+  const draftSender = createDraftSender(context);
   const session = createSession({...context, queue});
 
   await persistence.restoreState(store);
@@ -55,6 +57,7 @@ export async function startRuntime(services) {
         startLiveUpdates(context),
         startPush(context),
         queue.startSending(),
+        draftSender.startSending(),
       ]),
     ),
   ]);
@@ -65,5 +68,5 @@ export async function startRuntime(services) {
     return persistence.flush();
   }
 
-  return {...context, session, queue, stop};
+  return {...context, session, queue, draftSender, stop};
 }

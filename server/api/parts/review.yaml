@@ -170,7 +170,7 @@ paths:
     get:
       operationId: listReviews
       summary: List readable reviews, latest cycle first
-      tags: [Reviews, Members]
+      tags: [Reviews, ReviewDrafts, Members]
       parameters:
         - {name: scope, in: query, schema: {$ref: '#/components/schemas/ReviewScope'}}
         - {name: cycleId, in: query, schema: {type: string, format: uuid}}

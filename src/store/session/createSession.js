@@ -1,5 +1,6 @@
 import {api, createApiError} from '../../services/api';
 import {filtersErased} from '../dashboardFiltersSlice';
+import {draftsErased} from '../reviewDrafts/reviewDraftsSlice';
 import {storageFailed} from '../storageSlice';
 import {
   selectIsSignedIn,
@@ -57,10 +58,11 @@ export function createSession({
 
   function eraseMemberData(memberKey) {
     store.dispatch(filtersErased(memberKey));
+    store.dispatch(draftsErased(memberKey));
     return queue.eraseItems(memberKey);
   }
 
-  /** `isAccountDeleted` also erases the unsent items and filters, which no later session could use. */
+  /** `isAccountDeleted` also erases the unsent items, drafts and filters, which no later session could use. */
   async function endSession({hasExpired = false, isAccountDeleted} = {}) {
     const memberKey = getMemberKey();
     client.setToken(null);

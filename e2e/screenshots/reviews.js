@@ -1,0 +1,54 @@
+const getReviewPath = key => demo => `reviews/${demo.reviews[key].id}`;
+const getCyclePath = key => demo =>
+  `review-cycles/${demo.reviewCycles[key].id}`;
+const pressButton = (page, name) => page.getByRole('button', {name}).click();
+
+module.exports = [
+  {name: 'open', role: 'manager', path: 'performance'},
+  {name: 'own', role: 'employee', path: 'performance?segment=own'},
+  {name: 'team', role: 'manager', path: 'performance?segment=team'},
+  {name: 'cycles', path: 'performance?segment=cycles'},
+  {name: 'empty', path: 'performance', state: 'empty'},
+  {name: 'loading', path: 'performance', state: 'loading'},
+  {name: 'error', path: 'performance', state: 'error'},
+  {name: 'form-self', role: 'employee', path: getReviewPath('selfDraft')},
+  {
+    name: 'form-offline',
+    role: 'employee',
+    path: getReviewPath('selfDraft'),
+    state: 'offline',
+  },
+  {name: 'form-manager', role: 'manager', path: getReviewPath('managerDraft')},
+  {
+    name: 'form-invalid',
+    role: 'employee',
+    path: getReviewPath('selfDraft'),
+    steps: ({page, t}) => pressButton(page, t('reviews:form.submit')),
+  },
+  {name: 'result-shared', role: 'employee', path: getReviewPath('shared')},
+  {name: 'result-unshared', role: 'manager', path: getReviewPath('unshared')},
+  {name: 'result-gone', role: 'liam', path: getReviewPath('unshared')},
+  {name: 'cycle-form', path: 'review-cycles/new'},
+  {name: 'cycle-draft', path: getCyclePath('draft')},
+  {name: 'cycle-open', role: 'hr', path: getCyclePath('open')},
+  {name: 'cycle-closed', role: 'hr', path: getCyclePath('closed')},
+  {
+    name: 'cycle-share',
+    role: 'hr',
+    path: getCyclePath('open'),
+    steps: ({page, t}) =>
+      pressButton(page, t('reviews:cycleActions.share.label')),
+  },
+  {
+    name: 'cycle-reassign',
+    role: 'hr',
+    path: getCyclePath('open'),
+    async steps({page, t}) {
+      await pressButton(page, /^Aiko/);
+      await pressButton(page, t('reviews:reassign.label'));
+      await page
+        .getByText(t('reviews:reassign.reviewer'), {exact: true})
+        .waitFor();
+    },
+  },
+];

@@ -1,0 +1,71 @@
+import {useTranslation} from 'react-i18next';
+
+import {
+  Card,
+  ProgressBar,
+  Row,
+  Stack,
+  StatusLabel,
+  Text,
+  useFormatters,
+} from '../../components';
+
+function Completion({label, done, total}) {
+  const {t} = useTranslation();
+  return (
+    <Stack gap="sm">
+      <Row justify="space-between" wrap>
+        <Text variant="secondaryStrong">{label}</Text>
+        <Text variant="secondary">{t('common:progress', {done, total})}</Text>
+      </Row>
+      <ProgressBar value={done / total} label={label} />
+    </Stack>
+  );
+}
+
+export function CycleSummary({cycle}) {
+  const {t} = useTranslation('reviews');
+  const {formatDate, formatDateRange, formatList, getLocalDate} =
+    useFormatters();
+  return (
+    <Card>
+      <Stack gap="md">
+        <Stack gap="xs">
+          <Text variant="tabTitle">{cycle.name}</Text>
+          <Row justify="space-between" wrap>
+            <Text variant="secondary">
+              {formatDateRange(cycle.periodStart, cycle.periodEnd, 'short')}
+            </Text>
+            <StatusLabel kind="cycleStatus" value={cycle.status} />
+          </Row>
+        </Stack>
+        {cycle.status === 'draft' ? null : (
+          <>
+            <Completion
+              label={t('cycle.selfReviews')}
+              done={cycle.selfSubmittedCount}
+              total={cycle.participantCount}
+            />
+            <Completion
+              label={t('cycle.managerReviews')}
+              done={cycle.managerSubmittedCount}
+              total={cycle.managerReviewCount}
+            />
+            <Stack gap="xs">
+              <Text variant="caption">
+                {t('cycle.criteria', {criteria: formatList(cycle.criteria)})}
+              </Text>
+              <Text variant="caption">
+                {cycle.sharedAt
+                  ? t('cycle.sharedOn', {
+                      date: formatDate(getLocalDate(cycle.sharedAt), 'long'),
+                    })
+                  : t('cycle.notShared')}
+              </Text>
+            </Stack>
+          </>
+        )}
+      </Stack>
+    </Card>
+  );
+}

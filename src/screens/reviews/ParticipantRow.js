@@ -1,0 +1,46 @@
+import {useTranslation} from 'react-i18next';
+
+import {ListItem, MemberAvatar, Row, StatusLabel} from '../../components';
+import {isSubmitted} from './reviewRules';
+
+function Completion({kind, status}) {
+  const {t} = useTranslation('reviews');
+  return isSubmitted(status) ? (
+    <StatusLabel label={t(`participants.submitted.${kind}`)} tone="success" />
+  ) : (
+    <StatusLabel label={t(`participants.missing.${kind}`)} tone="neutral" />
+  );
+}
+
+export function ParticipantRow({participant, isOwn, onPress}) {
+  const {t} = useTranslation('reviews');
+  const {member, isDeactivated, selfStatus, managerStatus, reviewerName} =
+    participant;
+  const noReviewerText = isOwn
+    ? t('participants.ownHidden')
+    : t('participants.noReviewer');
+  return (
+    <ListItem
+      title={member.displayName}
+      subtitle={
+        reviewerName
+          ? t('participants.reviewer', {name: reviewerName})
+          : noReviewerText
+      }
+      leading={<MemberAvatar name={member.displayName} decorative />}
+      badge={
+        isDeactivated ? (
+          <StatusLabel kind="memberStatus" value="deactivated" />
+        ) : null
+      }
+      chevron={Boolean(onPress)}
+      onPress={onPress}>
+      <Row wrap>
+        <Completion kind="self" status={selfStatus} />
+        {managerStatus ? (
+          <Completion kind="manager" status={managerStatus} />
+        ) : null}
+      </Row>
+    </ListItem>
+  );
+}

@@ -1,0 +1,31 @@
+import {screen} from '@testing-library/react-native';
+
+import {buildPage, renderScreen} from '../../testing';
+import {buildReview, buildSelfReview} from '../../testing/reviewBuilders';
+import {PerformanceScreen} from './PerformanceScreen';
+
+test('an employee without reports has no team and no cycles', async () => {
+  await renderScreen(PerformanceScreen, {role: 'employee'});
+
+  expect(screen.getAllByRole('tab')).toHaveLength(2);
+});
+
+test('HR without a cycle is asked to create one', async () => {
+  await renderScreen(PerformanceScreen, {role: 'hr'});
+
+  expect(await screen.findByText('No review cycles yet')).toBeOnTheScreen();
+});
+
+test('both reviews of a cycle share one row of the results', async () => {
+  const review = buildReview({
+    scores: {Quality: 4, Teamwork: 5},
+    status: 'shared',
+  });
+
+  await renderScreen(PerformanceScreen, {
+    params: {segment: 'own'},
+    handlers: {listReviews: buildPage([buildSelfReview(review), review])},
+  });
+
+  expect(screen.getByText('Self 3.5 · Manager 4.5')).toBeOnTheScreen();
+});

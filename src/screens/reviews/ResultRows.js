@@ -1,0 +1,55 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {
+  ListItem,
+  MemberAvatar,
+  StatusLabel,
+  useFormatters,
+} from '../../components';
+import {joinDetails} from '../../utils/joinDetails';
+import {getAverageScore, getLeadingReview, isSubmitted} from './reviewRules';
+
+function ResultRow({pair, ...itemProps}) {
+  const {t} = useTranslation('reviews');
+  const navigation = useNavigation();
+  const {formatNumber} = useFormatters();
+  const review = getLeadingReview(pair);
+  const describeAverage = kind =>
+    isSubmitted(pair[kind]?.status) &&
+    t(`averages.${kind}`, {
+      score: formatNumber(getAverageScore(pair[kind].scores), 1, 1),
+    });
+  return (
+    <ListItem
+      {...itemProps}
+      subtitle={
+        joinDetails(describeAverage('self'), describeAverage('manager')) ||
+        t('notSubmitted')
+      }
+      badge={<StatusLabel kind="reviewStatus" value={review.status} />}
+      onPress={() => navigation.navigate('ReviewDetail', {reviewId: review.id})}
+    />
+  );
+}
+
+export function OwnResultRow({pair}) {
+  return (
+    <ResultRow
+      pair={pair}
+      title={getLeadingReview(pair).cycleName}
+      icon="award"
+    />
+  );
+}
+
+export function TeamResultRow({pair}) {
+  const {memberName} = getLeadingReview(pair);
+  return (
+    <ResultRow
+      pair={pair}
+      title={memberName}
+      leading={<MemberAvatar name={memberName} decorative />}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import {useTranslation} from 'react-i18next';
+
+import {
+  DateField,
+  ForbiddenScreen,
+  FormLayout,
+  hasUsableData,
+  ListSkeleton,
+  QueryFallback,
+  ScreenLayout,
+  TextField,
+  useEditForm,
+  useFormatters,
+} from '../../components';
+import {
+  schemaLimits,
+  useCreateReviewCycleMutation,
+  useGetReviewCycleQuery,
+  useUpdateReviewCycleMutation,
+} from '../../services/api';
+import {useSession} from '../../store';
+import {addCalendarDays} from '../../utils/calendarDates';
+import {CriteriaField} from './CriteriaField';
+
+const SUGGESTED_CRITERIA = ['quality', 'collaboration', 'ownership'];
+const SUGGESTED_PERIOD_DAYS = 182;
+
+function CycleForm({cycle, navigation}) {
+  const {t} = useTranslation('reviews');
+  const {today} = useFormatters();
+  const [createCycle] = useCreateReviewCycleMutation();
+  const [updateCycle] = useUpdateReviewCycleMutation();
+  const form = useEditForm({
+    record: cycle,
+    toValues: record => ({
+      name: record?.name ?? '',
+      periodStart:
+        record?.periodStart ?? addCalendarDays(today, -SUGGESTED_PERIOD_DAYS),
+      periodEnd: record?.periodEnd ?? today,
+      criteria:
+        record?.criteria ??
+        SUGGESTED_CRITERIA.map(key => t(`criteria.suggested.${key}`)),
+    }),
+    limits: schemaLimits.ReviewCycleInput,
+    onSubmit: body =>
+      (cycle
+        ? updateCycle({id: cycle.id, body})
+        : createCycle({body})
+      ).unwrap(),
+    successMessage: t('cycleForm.saved'),
+    onSuccess: ({id}) =>
+      cycle
+        ? navigation.goBack()
+        : navigation.replace('ReviewCycleDetail', {cycleId: id}),
+  });
+  const findPeriodError = (periodEnd, {periodStart}) =>
+    periodEnd < periodStart ? t('errors.cycle_period_reversed') : undefined;
+
+  return (
+    <FormLayout
+      form={form}
+      title={cycle ? t('cycleForm.editTitle') : t('cycleForm.newTitle')}
+      submitLabel={t('cycleForm.save')}>
+      <TextField name="name" label={t('cycleForm.name')} />
+      <DateField name="periodStart" label={t('cycleForm.periodStart')} />
+      <DateField
+        name="periodEnd"
+        label={t('cycleForm.periodEnd')}
+        rules={{validate: findPeriodError}}
+      />
+      <CriteriaField
+        name="criteria"
+        label={t('criteria.title')}
+        hint={t('criteria.hint')}
+      />
+    </FormLayout>
+  );
+}
+
+export function ReviewCycleFormScreen({route, navigation}) {
+  const {t} = useTranslation('reviews');
+  const {isHr} = useSession();
+  const cycleId = route.params?.cycleId;
+  const query = useGetReviewCycleQuery({id: cycleId}, {skip: !cycleId});
+
+  if (!isHr) {
+    return <ForbiddenScreen title={t('cycle.title')} />;
+  }
+  if (cycleId && !hasUsableData(query)) {
+    return (
+      <ScreenLayout title={t('cycleForm.editTitle')}>
+        <QueryFallback
+          query={query}
+          skeleton={<ListSkeleton variant="detail" />}
+        />
+      </ScreenLayout>
+    );
+  }
+  return <CycleForm cycle={query.data} navigation={navigation} />;
+}

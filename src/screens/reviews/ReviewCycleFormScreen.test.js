@@ -1,0 +1,54 @@
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+
+import {renderScreen} from '../../testing';
+import {buildReviewCycle} from '../../testing/reviewBuilders';
+import {ReviewCycleFormScreen} from './ReviewCycleFormScreen';
+
+function renderForm(cycle = buildReviewCycle({status: 'draft'})) {
+  return renderScreen(ReviewCycleFormScreen, {
+    role: 'hr',
+    params: {cycleId: cycle.id},
+    handlers: {getReviewCycle: cycle, updateReviewCycle: cycle},
+  });
+}
+
+const pressButton = async name =>
+  userEvent.press(await screen.findByRole('button', {name}));
+
+test('criteria are saved in their new order', async () => {
+  const {server} = await renderForm();
+  await pressButton(/Teamwork.*up/);
+
+  await pressButton('Save draft');
+
+  expect(server.getRequests('updateReviewCycle')[0].body.criteria).toEqual([
+    'Teamwork',
+    'Quality',
+  ]);
+});
+
+test('a criterion cannot be added twice', async () => {
+  await renderForm();
+  await pressButton('Add criterion');
+  fireEvent.changeText(
+    await screen.findByLabelText('What is scored'),
+    'quality ',
+  );
+
+  await pressButton('Done');
+
+  expect(
+    await screen.findByText('This criterion is already on the list.'),
+  ).toBeOnTheScreen();
+});
+
+test('a cycle needs a criterion', async () => {
+  await renderForm(buildReviewCycle({status: 'draft', criteria: ['Quality']}));
+  await pressButton('Remove Quality');
+
+  await pressButton('Save draft');
+
+  expect(
+    await screen.findByText('Add at least one criterion.'),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,42 @@
+/** HR names the criteria, so one may equal an inherited property such as "constructor". */
+export function getScore(scores, criterion) {
+  return Number.isInteger(scores[criterion]) ? scores[criterion] : undefined;
+}
+
+/** Returns undefined when nothing is scored. */
+export function getAverageScore(scores) {
+  const values = Object.values(scores);
+  return values.length > 0
+    ? values.reduce((sum, score) => sum + score, 0) / values.length
+    : undefined;
+}
+
+export function isSubmitted(status) {
+  return status === 'submitted' || status === 'shared';
+}
+
+/** Returns `{id, self?, manager?}` for each cycle and reviewed person, in the order of `reviews`. */
+export function pairReviews(reviews) {
+  const pairsById = new Map();
+  for (const review of reviews) {
+    const id = `${review.cycleId}/${review.memberId}`;
+    pairsById.set(id, {...pairsById.get(id), id, [review.kind]: review});
+  }
+  return [...pairsById.values()];
+}
+
+/** Returns the review that stands for `pair` in a list: a submitted one if there is any. */
+export function getLeadingReview({self, manager}) {
+  return (
+    [manager, self].find(review => isSubmitted(review?.status)) ??
+    manager ??
+    self
+  );
+}
+
+export function getCompletion(cycle) {
+  return {
+    done: cycle.selfSubmittedCount + cycle.managerSubmittedCount,
+    total: cycle.participantCount + cycle.managerReviewCount,
+  };
+}
