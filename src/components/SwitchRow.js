@@ -1,8 +1,8 @@
 import {Pressable, StyleSheet, View} from 'react-native';
-import {Switch} from 'react-native-paper';
 
-import {spacing, useTheme} from '../theme';
+import {spacing} from '../theme';
 import {Text} from './Text';
+import {Toggle} from './Toggle';
 import {useOfflineReason} from './useOfflineReason';
 
 export function SwitchRow({
@@ -13,7 +13,6 @@ export function SwitchRow({
   disabled = false,
   onlineOnly,
 }) {
-  const {colors} = useTheme();
   const offlineReason = useOfflineReason(onlineOnly);
   const isDisabled = disabled || offlineReason !== null;
   const caption = offlineReason ?? hint;
@@ -31,15 +30,11 @@ export function SwitchRow({
         </Text>
         {caption ? <Text variant="caption">{caption}</Text> : null}
       </Pressable>
-      <Switch
-        aria-label={label}
+      <Toggle
+        label={label}
         value={value}
         onValueChange={onValueChange}
         disabled={isDisabled}
-        color={colors.onPrimary}
-        thumbColor={colors.onPrimary}
-        trackColor={{false: colors.borderStrong, true: colors.chart}}
-        style={styles.switch}
       />
     </View>
   );
@@ -54,5 +49,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 11,
   },
-  switch: {alignSelf: 'center'},
 });

@@ -9,6 +9,7 @@ import {
 import {NoMatchesPlaceholder} from '../../components/NoMatchesPlaceholder';
 import {useGetDashboardQuery} from '../../services/api';
 import {isGoneError} from '../../utils/errors';
+import {OnboardingCard} from '../onboarding/OnboardingCard';
 import {TimerCard} from '../time/TimerCard';
 import {ActiveFilters} from './ActiveFilters';
 import {CreateMenu} from './CreateMenu';
@@ -46,6 +47,9 @@ function DashboardCards({query, filters}) {
       {dashboard => (
         <>
           <WidgetGrid dashboard={dashboard} filters={filters} />
+          {dashboard.onboarding ? (
+            <OnboardingCard summary={dashboard.onboarding} />
+          ) : null}
           <ProjectProgress projects={dashboard.projects} filters={filters} />
         </>
       )}

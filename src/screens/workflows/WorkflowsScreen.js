@@ -8,7 +8,11 @@ import {
   ScreenLayout,
   useEnums,
 } from '../../components';
-import {useListWorkflowsQuery} from '../../services/api';
+import {
+  useListAutomationRulesQuery,
+  useListWorkflowsQuery,
+} from '../../services/api';
+import {AutomationRules} from './AutomationRules';
 
 const TYPE_ICONS = {leave: 'sun', expense: 'credit-card', timesheet: 'clock'};
 
@@ -16,6 +20,8 @@ export function WorkflowsScreen({navigation}) {
   const {t} = useTranslation('workflows');
   const {getEnumLabel} = useEnums();
   const query = useListWorkflowsQuery();
+  const rulesQuery = useListAutomationRulesQuery();
+  const refetch = () => Promise.all([query.refetch(), rulesQuery.refetch()]);
 
   const describeSteps = steps =>
     steps
@@ -23,24 +29,29 @@ export function WorkflowsScreen({navigation}) {
       .reduce((first, next) => t('approvals.then', {first, next}));
 
   return (
-    <ScreenLayout title={t('title')} query={query}>
-      <QueryBoundary query={query} skeleton={<ListSkeleton count={3} />}>
+    <ScreenLayout title={t('title')} query={{...query, refetch}}>
+      <QueryBoundary
+        query={{...query, refetch}}
+        skeleton={<ListSkeleton count={3} />}>
         {({items}) => (
-          <ListSection
-            title={t('approvals.title')}
-            footer={t('approvals.footer')}>
-            {items.map(({subjectType, steps}) => (
-              <ListItem
-                key={subjectType}
-                icon={TYPE_ICONS[subjectType]}
-                title={t(`approvals.types.${subjectType}`)}
-                subtitle={describeSteps(steps)}
-                onPress={() =>
-                  navigation.navigate('WorkflowForm', {subjectType})
-                }
-              />
-            ))}
-          </ListSection>
+          <>
+            <ListSection
+              title={t('approvals.title')}
+              footer={t('approvals.footer')}>
+              {items.map(({subjectType, steps}) => (
+                <ListItem
+                  key={subjectType}
+                  icon={TYPE_ICONS[subjectType]}
+                  title={t(`approvals.types.${subjectType}`)}
+                  subtitle={describeSteps(steps)}
+                  onPress={() =>
+                    navigation.navigate('WorkflowForm', {subjectType})
+                  }
+                />
+              ))}
+            </ListSection>
+            <AutomationRules query={rulesQuery} />
+          </>
         )}
       </QueryBoundary>
     </ScreenLayout>

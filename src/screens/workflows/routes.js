@@ -1,3 +1,4 @@
+import {AutomationRuleFormScreen} from './AutomationRuleFormScreen';
 import {WorkflowFormScreen} from './WorkflowFormScreen';
 import {WorkflowsScreen} from './WorkflowsScreen';
 
@@ -7,5 +8,10 @@ export const routes = [
     name: 'WorkflowForm',
     component: WorkflowFormScreen,
     path: 'workflows/approval/:subjectType',
+  },
+  {
+    name: 'AutomationRuleForm',
+    component: AutomationRuleFormScreen,
+    path: 'workflows/rule/:ruleId?',
   },
 ];

@@ -1,6 +1,7 @@
 import approvals from './approvals.json';
 import audit from './audit.json';
 import auth from './auth.json';
+import automations from './automations.json';
 import calendar from './calendar.json';
 import common from './common.json';
 import expenses from './expenses.json';
@@ -27,6 +28,7 @@ export const es = {
   approvals,
   audit,
   auth,
+  automations,
   calendar,
   common,
   expenses,

@@ -1,0 +1,18 @@
+const getRulePath = demo => `workflows/rule/${demo.checklistRule.id}`;
+
+module.exports = [
+  {name: 'rules', role: 'hr', path: 'workflows'},
+  {name: 'rule-form', path: getRulePath},
+  {
+    name: 'rule-outcomes',
+    path: 'workflows/rule',
+    steps: ({page, t}) =>
+      page.getByText(t('automations:chooseOutcome')).click(),
+  },
+  {
+    name: 'rule-delete',
+    path: getRulePath,
+    steps: ({page, t}) =>
+      page.getByRole('button', {name: t('automations:delete')}).click(),
+  },
+];

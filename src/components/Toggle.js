@@ -1,0 +1,21 @@
+import {StyleSheet} from 'react-native';
+import {Switch} from 'react-native-paper';
+
+import {useTheme} from '../theme';
+
+/** A switch in the theme's colors. `label` is for screen readers. */
+export function Toggle({label, ...switchProps}) {
+  const {colors} = useTheme();
+  return (
+    <Switch
+      {...switchProps}
+      aria-label={label}
+      color={colors.onPrimary}
+      thumbColor={colors.onPrimary}
+      trackColor={{false: colors.borderStrong, true: colors.chart}}
+      style={styles.switch}
+    />
+  );
+}
+
+const styles = StyleSheet.create({switch: {alignSelf: 'center'}});

@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {
+  ListItem,
+  MemberAvatar,
+  ProgressBar,
+  TagBadge,
+  useFormatters,
+} from '../../components';
+import {joinDetails} from '../../utils/joinDetails';
+
+export function useHireDateText(hireDate) {
+  const {t} = useTranslation('onboarding');
+  const {formatDate, today} = useFormatters();
+  const date = formatDate(hireDate);
+  return hireDate > today
+    ? t('progress.starts', {date})
+    : t('progress.started', {date});
+}
+
+/** One person's progress, which opens their checklist. `isOwn` words it for the new hire. */
+export function ProgressRow({progress, isOwn = false}) {
+  const {t} = useTranslation('onboarding');
+  const navigation = useNavigation();
+  const {member, itemCount, doneCount, overdueCount} = progress;
+  const hireDateText = useHireDateText(progress.hireDate);
+  const countText = t('progress.done', {done: doneCount, total: itemCount});
+  const overdueText =
+    overdueCount > 0 && t('progress.overdue', {count: overdueCount});
+  const title = isOwn ? t('checklist.ownTitle') : member.displayName;
+  const subtitle = joinDetails(countText, !isOwn && hireDateText);
+
+  return (
+    <ListItem
+      title={title}
+      subtitle={subtitle}
+      accessibilityLabel={joinDetails(title, subtitle, overdueText)}
+      leading={
+        isOwn ? null : <MemberAvatar name={member.displayName} decorative />
+      }
+      badge={
+        overdueText && !isOwn ? (
+          <TagBadge tone="danger" label={overdueText} />
+        ) : null
+      }
+      chevron={isOwn}
+      onPress={() =>
+        navigation.navigate('OnboardingChecklist', {memberId: member.id})
+      }>
+      <ProgressBar
+        value={doneCount / itemCount}
+        label={countText}
+        tone={doneCount === itemCount ? 'success' : undefined}
+      />
+    </ListItem>
+  );
+}

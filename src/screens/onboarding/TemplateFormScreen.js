@@ -1,0 +1,114 @@
+import {useTranslation} from 'react-i18next';
+
+import {
+  ConfirmationSheet,
+  FormLayout,
+  hasUsableData,
+  InlineAlert,
+  ListSkeleton,
+  QueryFallback,
+  ScreenLayout,
+  TextField,
+  useGoBack,
+  useSheet,
+  useEditForm,
+} from '../../components';
+import {
+  schemaLimits,
+  useCreateOnboardingTemplateMutation,
+  useDeleteOnboardingTemplateMutation,
+  useGetOnboardingTemplateQuery,
+  useUpdateOnboardingTemplateMutation,
+} from '../../services/api';
+import {StepListField} from './StepListField';
+
+const toFormValues = template => ({
+  name: template?.name ?? '',
+  steps: template?.steps ?? [],
+});
+
+function TemplateForm({template, onDelete}) {
+  const {t} = useTranslation('onboarding');
+  const goBack = useGoBack();
+  const [createTemplate] = useCreateOnboardingTemplateMutation();
+  const [updateTemplate] = useUpdateOnboardingTemplateMutation();
+  const form = useEditForm({
+    record: template,
+    toValues: toFormValues,
+    limits: schemaLimits.OnboardingTemplateInput,
+    onSubmit: body =>
+      (template
+        ? updateTemplate({id: template.id, body})
+        : createTemplate({body})
+      ).unwrap(),
+    successMessage: t('form.saved'),
+    onSuccess: () => goBack(),
+  });
+
+  return (
+    <FormLayout
+      form={form}
+      title={template ? t('form.editTitle') : t('templates.create')}
+      submitLabel={t('common:actions.save')}
+      actions={[
+        template && {
+          icon: 'trash-2',
+          label: t('form.delete'),
+          onPress: onDelete,
+          onlineOnly: true,
+        },
+      ]}>
+      <TextField
+        name="name"
+        label={t('form.name')}
+        placeholder={t('form.namePlaceholder')}
+      />
+      <StepListField name="steps" />
+      <InlineAlert
+        tone="info"
+        message={template ? t('form.editNote') : t('form.newNote')}
+      />
+    </FormLayout>
+  );
+}
+
+export function TemplateFormScreen({route}) {
+  const {t} = useTranslation('onboarding');
+  const templateId = route.params?.templateId;
+  const goBack = useGoBack();
+  const query = useGetOnboardingTemplateQuery(
+    {id: templateId},
+    {skip: !templateId},
+  );
+  const [deleteTemplate, deletion] = useDeleteOnboardingTemplateMutation();
+  const deleteSheet = useSheet();
+  // Unmounting the form after a deletion also removes its discard question.
+  const showsForm =
+    !deletion.isSuccess && (!templateId || hasUsableData(query));
+
+  return (
+    <>
+      {showsForm ? (
+        <TemplateForm template={query.data} onDelete={deleteSheet.open} />
+      ) : (
+        <ScreenLayout title={t('form.editTitle')}>
+          {deletion.isSuccess ? null : (
+            <QueryFallback
+              query={query}
+              skeleton={<ListSkeleton variant="detail" />}
+            />
+          )}
+        </ScreenLayout>
+      )}
+      <ConfirmationSheet
+        {...deleteSheet.props}
+        title={t('form.deleteTitle', {name: query.data?.name})}
+        message={t('form.deleteMessage')}
+        confirmLabel={t('common:actions.delete')}
+        onConfirm={() => deleteTemplate({id: templateId}).unwrap()}
+        successMessage={t('form.deleted')}
+        onSuccess={() => goBack()}
+      />
+    </>
+  );
+}
