@@ -45,6 +45,9 @@ func newWorkload(f *fixture) *workload {
 	f.SetWorkflow("expense", "hr")
 	f.SetWorkflow("leave", "hr")
 	f.SetWorkflow("timesheet", "directManager", "hr")
+	// Reimbursing and reopening need a record whichever operations have run before them.
+	f.Owner.Approve(f.createExpense())
+	f.employee.Post("/timesheets/"+f.today.WeekStart().AddDays(-7).String()+"/submit", nil).RequireSuccess()
 	return w
 }
 
