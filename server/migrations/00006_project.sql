@@ -2,7 +2,7 @@
 CREATE TABLE projects (
     id uuid PRIMARY KEY,
     org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
-    name text NOT NULL,
+    name text COLLATE "und-x-icu" NOT NULL,
     description text NOT NULL,
     owner_id uuid NOT NULL REFERENCES members,
     status text NOT NULL CHECK (status IN ('active', 'onHold', 'completed', 'archived')),

@@ -3,6 +3,9 @@ package database
 import (
 	"time"
 
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
 	"crewline/internal/apperror"
 )
 
@@ -12,6 +15,11 @@ func GetNextUpdatedAt(now, previous time.Time) time.Time {
 		return now
 	}
 	return previous.Add(time.Microsecond)
+}
+
+// BuildNextUpdatedAt is GetNextUpdatedAt as an SQL expression on the updated row.
+func BuildNextUpdatedAt(now time.Time) clause.Expr {
+	return gorm.Expr("greatest(?, updated_at + interval '1 microsecond')", now)
 }
 
 // RequireCurrentVersion refuses an edit that was based on an older version. A nil loadedAt skips the check.

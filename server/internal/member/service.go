@@ -7,6 +7,7 @@ import (
 
 	"crewline/internal/audit"
 	"crewline/internal/auth"
+	"crewline/internal/database"
 	"crewline/internal/live"
 	"crewline/internal/model"
 )
@@ -23,8 +24,7 @@ func NewService(db *gorm.DB) *Service {
 
 // updateMember writes the columns of changes and announces the change.
 func updateMember(tx *gorm.DB, actor auth.Actor, memberID uuid.UUID, changes map[string]any) error {
-	// updated_at must change even when this replica's clock is behind the previous writer's.
-	changes["updated_at"] = gorm.Expr("greatest(?, updated_at + interval '1 microsecond')", actor.Now)
+	changes["updated_at"] = database.BuildNextUpdatedAt(actor.Now)
 	if err := tx.Model(&model.Member{ID: memberID}).Updates(changes).Error; err != nil {
 		return err
 	}

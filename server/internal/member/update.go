@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"crewline/internal/apperror"
 	"crewline/internal/approval"
 	"crewline/internal/audit"
 	"crewline/internal/auth"
@@ -36,8 +35,8 @@ func (s *Service) UpdateMember(ctx context.Context, actor auth.Actor, memberID u
 		if err != nil {
 			return Member{}, err
 		}
-		if input.UpdatedAt != nil && !input.UpdatedAt.Equal(stored.UpdatedAt) {
-			return Member{}, apperror.Stale("member")
+		if err := database.RequireCurrentVersion("member", input.UpdatedAt, stored.UpdatedAt); err != nil {
+			return Member{}, err
 		}
 		edited := input.applyTo(stored)
 		if err := checkEdit(tx, actor, stored, edited); err != nil {
@@ -107,7 +106,7 @@ func checkEdit(tx *gorm.DB, actor auth.Actor, stored, edited model.Member) error
 			return err
 		}
 	}
-	if hasSameManager(stored, edited) {
+	if model.IsSameValue(stored.ManagerID, edited.ManagerID) {
 		return nil
 	}
 	return checkManager(tx, edited)
@@ -152,7 +151,7 @@ func ListAuditEntries(stored, edited model.Member) []audit.Entry {
 	if edited.Role != stored.Role {
 		entries = append(entries, newAuditEntry(audit.ActionRoleChanged, stored.ID, audit.Params{"from": stored.Role, "to": edited.Role}))
 	}
-	if !hasSameManager(stored, edited) {
+	if !model.IsSameValue(stored.ManagerID, edited.ManagerID) {
 		params := audit.Params{"fromMemberId": stored.ManagerID, "toMemberId": edited.ManagerID}
 		entries = append(entries, newAuditEntry(audit.ActionManagerChanged, stored.ID, params))
 	}
@@ -162,13 +161,6 @@ func ListAuditEntries(stored, edited model.Member) []audit.Entry {
 // needsNewInviteCode is true when HR has seen the code of a lower role, with which they could now join as an owner.
 func needsNewInviteCode(stored, edited model.Member) bool {
 	return edited.Role == model.RoleOwner && stored.Role != model.RoleOwner && stored.InviteCode != nil
-}
-
-func hasSameManager(first, second model.Member) bool {
-	if first.ManagerID == nil || second.ManagerID == nil {
-		return first.ManagerID == second.ManagerID
-	}
-	return *first.ManagerID == *second.ManagerID
 }
 
 func reauthenticateMember(tx *gorm.DB, member model.Member) error {

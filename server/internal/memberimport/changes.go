@@ -27,14 +27,10 @@ func listChangedFields(previous *model.Member, current model.Member) []string {
 	}
 	addIf(previous.DisplayName != current.DisplayName, fieldName)
 	addIf(previous.Role != current.Role, fieldRole)
-	addIf(!areEqual(previous.Team, current.Team), fieldTeam)
-	addIf(!areEqual(previous.ManagerID, current.ManagerID), fieldManagerEmail)
+	addIf(!model.IsSameValue(previous.Team, current.Team), fieldTeam)
+	addIf(!model.IsSameValue(previous.ManagerID, current.ManagerID), fieldManagerEmail)
 	addIf(previous.HireDate != current.HireDate, fieldHireDate)
 	return fields
-}
-
-func areEqual[Value comparable](first, second *Value) bool {
-	return first == second || (first != nil && second != nil && *first == *second)
 }
 
 // markChangedBalances adds "balances" to the changed fields of existing members whose totals differ from the file's.

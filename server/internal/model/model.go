@@ -17,6 +17,14 @@ func OptionalID(id uuid.UUID) *uuid.UUID {
 	return &id
 }
 
+// IsSameValue reports whether two nullable columns are both NULL or hold equal values.
+func IsSameValue[Value comparable](first, second *Value) bool {
+	if first == nil || second == nil {
+		return first == second
+	}
+	return *first == *second
+}
+
 // SubjectType names the kind of record that a notification, approval, audit entry or live event refers to.
 type SubjectType string
 

@@ -86,7 +86,7 @@ func clearAssignee(query *gorm.DB, actor auth.Actor, memberID uuid.UUID) error {
 	return query.Model(&model.Task{}).Where("org_id = ? AND assignee_id = ?", actor.OrgID, memberID).
 		Updates(map[string]any{
 			"assignee_id": nil,
-			"updated_at":  gorm.Expr("greatest(?, updated_at + interval '1 microsecond')", actor.Now),
+			"updated_at":  database.BuildNextUpdatedAt(actor.Now),
 		}).Error
 }
 

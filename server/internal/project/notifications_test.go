@@ -6,6 +6,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"crewline/internal/apitest"
+	"crewline/internal/openapi"
 	"crewline/internal/model"
 )
 
@@ -114,4 +115,14 @@ func TestRemovedMemberGetsTheProjectEvent(t *testing.T) {
 	f.manager.Delete(f.getMemberPath(f.employee)).RequireStatus(204)
 
 	events.WaitFor(model.SubjectTypeProject, f.project.ID)
+}
+
+func TestTaskCreatorIsNotifiedOfAStatusChange(t *testing.T) {
+	f := newFixture(t)
+	creator := f.addToProject(f.AddManager())
+	task := apitest.Post[openapi.Task](creator, "/tasks", f.buildTaskBody(apitest.JSON{"assigneeId": f.employee.MemberID}))
+
+	setStatus(f.employee, task, "done")
+
+	require.Len(t, creator.ListNotifications("taskStatusChanged"), 1)
 }

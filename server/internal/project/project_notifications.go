@@ -19,7 +19,7 @@ func notifyProjectChange(tx *gorm.DB, actor auth.Actor, previous, project model.
 		message.Params["status"] = string(project.Status)
 		messages = append(messages, message)
 	}
-	if !isSameValue(project.Deadline, previous.Deadline) {
+	if !model.IsSameValue(project.Deadline, previous.Deadline) {
 		message := newProjectMessage("projectDeadlineRemoved", project)
 		if project.Deadline != nil {
 			message.Type, message.Params["deadline"] = "projectDeadlineChanged", *project.Deadline

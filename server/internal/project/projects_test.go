@@ -125,3 +125,14 @@ func TestSummaryCountsTasksByStatus(t *testing.T) {
 
 	require.Equal(t, openapi.TaskCounts{Todo: 1, Review: 1, Archived: 1}, actual.TaskCounts)
 }
+
+func TestProjectsSortAlphabeticallyWhateverTheCaseOrAccent(t *testing.T) {
+	f := newFixture(t)
+	for _, name := range []string{"Übersetzung", "iPhone app", "Ábaco", "Zoo"} {
+		createProject(f.manager, apitest.JSON{"name": name})
+	}
+
+	actual := listProjectNames(f.manager, "")
+
+	require.Equal(t, []string{"Ábaco", "iPhone app", "Übersetzung", "Web shop", "Zoo"}, actual)
+}

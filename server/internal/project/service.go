@@ -22,10 +22,3 @@ type Service struct {
 func NewService(db *gorm.DB) *Service {
 	return &Service{db: db}
 }
-
-func isSameValue[Value comparable](first, second *Value) bool {
-	if first == nil || second == nil {
-		return first == second
-	}
-	return *first == *second
-}

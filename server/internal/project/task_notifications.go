@@ -5,6 +5,7 @@ import (
 	"gorm.io/gorm"
 
 	"crewline/internal/auth"
+	"crewline/internal/database"
 	"crewline/internal/i18n"
 	"crewline/internal/live"
 	"crewline/internal/model"
@@ -18,39 +19,50 @@ func announceNewTask(tx *gorm.DB, actor auth.Actor, task Task) error {
 func announceTaskChange(tx *gorm.DB, actor auth.Actor, previous, task Task) error {
 	var messages []notification.Message
 	switch {
-	case !isSameValue(task.AssigneeID, previous.AssigneeID):
+	case !model.IsSameValue(task.AssigneeID, previous.AssigneeID):
 		messages = append(messages,
 			newTaskMessage("taskAssigned", task, task.listAssigneeIDs()),
 			newTaskMessage("taskUnassigned", task, previous.listAssigneeIDs()),
 		)
-	case !isSameValue(task.DueDate, previous.DueDate):
+	case !model.IsSameValue(task.DueDate, previous.DueDate):
 		message := newTaskMessage("taskDueDateRemoved", task, task.listAssigneeIDs())
 		if task.DueDate != nil {
 			message.Type, message.Params["dueDate"] = "taskDueDateChanged", *task.DueDate
 		}
 		messages = append(messages, message)
 	case task.Status != previous.Status:
-		message := newTaskMessage("taskStatusChanged", task, append(task.listAssigneeIDs(), task.ProjectOwnerID))
+		recipientIDs, err := listFollowerIDs(tx, task, nil)
+		if err != nil {
+			return err
+		}
+		message := newTaskMessage("taskStatusChanged", task, recipientIDs)
 		message.Params["status"] = string(task.Status)
 		messages = append(messages, message)
 	}
 	return announce(tx, actor, task, live.TypeUpdated, messages...)
 }
 
-// announceComment notifies the assignee, the project's owner, and the task's creator and earlier
-// commenters if they can still read it.
 func announceComment(tx *gorm.DB, actor auth.Actor, task Task) error {
-	var participantIDs []uuid.UUID
-	err := tx.Raw(`
-		SELECT id FROM members
-		WHERE id IN (SELECT author_id FROM comments WHERE task_id = ? UNION SELECT ?::uuid)
-			AND (role <> 'employee' OR EXISTS (SELECT FROM project_members WHERE project_id = ? AND member_id = members.id))`,
-		task.ID, task.CreatorID, task.ProjectID).Scan(&participantIDs).Error
+	var commenterIDs []uuid.UUID
+	if err := tx.Model(&model.Comment{}).Where("task_id = ?", task.ID).Distinct().Pluck("author_id", &commenterIDs).Error; err != nil {
+		return err
+	}
+	recipientIDs, err := listFollowerIDs(tx, task, commenterIDs)
 	if err != nil {
 		return err
 	}
-	recipientIDs := append(append(participantIDs, task.ProjectOwnerID), task.listAssigneeIDs()...)
 	return announce(tx, actor, task, live.TypeUpdated, newTaskMessage("taskCommented", task, recipientIDs))
+}
+
+// listFollowerIDs returns the assignee, the project's owner, and the task's creator and commenterIDs if they can still read it.
+func listFollowerIDs(tx *gorm.DB, task Task, commenterIDs []uuid.UUID) ([]uuid.UUID, error) {
+	var readerIDs []uuid.UUID
+	err := tx.Raw(`
+		SELECT id FROM members
+		WHERE (id = ? OR id = ANY(?))
+			AND (role <> 'employee' OR EXISTS (SELECT FROM project_members WHERE project_id = ? AND member_id = members.id))`,
+		task.CreatorID, database.UUIDArray(commenterIDs), task.ProjectID).Scan(&readerIDs).Error
+	return append(append(readerIDs, task.ProjectOwnerID), task.listAssigneeIDs()...), err
 }
 
 // announce sends messages and publishes the task's live event to the readers of its project.
