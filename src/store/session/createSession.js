@@ -62,16 +62,12 @@ export function createSession({
     return queue.eraseItems(memberKey);
   }
 
-  /** `isAccountDeleted` also erases the unsent items, drafts and filters, which no later session could use. */
-  async function endSession({hasExpired = false, isAccountDeleted} = {}) {
-    const memberKey = getMemberKey();
+  async function endSession({hasExpired = false} = {}) {
     client.setToken(null);
     store.dispatch(sessionEnded({hasExpired}));
-    await Promise.all([
-      isAccountDeleted && memberKey && eraseMemberData(memberKey),
-      clearCache(),
-      keychain.clearToken(),
-    ]).catch(reportStorageFailure);
+    await Promise.all([clearCache(), keychain.clearToken()]).catch(
+      reportStorageFailure,
+    );
   }
 
   return {
@@ -122,6 +118,20 @@ export function createSession({
       // Not awaited: signing out must not depend on a connection.
       client.callOperation('signOut');
       return endSession();
+    },
+
+    /** Also erases the unsent items, drafts and filters, which no later session could use. */
+    async deleteAccount(body) {
+      // Read first: the server closes the socket, which can end the session before the response arrives.
+      const memberKey = getMemberKey();
+      const {error} = await client.callOperation('deleteAccount', {body});
+      if (error) {
+        throw error;
+      }
+      await Promise.all([
+        memberKey && eraseMemberData(memberKey),
+        endSession(),
+      ]).catch(reportStorageFailure);
     },
 
     setServerAddress(address) {

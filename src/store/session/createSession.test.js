@@ -161,14 +161,46 @@ describe('a deleted organization', () => {
   });
 });
 
-it("erases a deleted account's unsent items", async () => {
-  const app = await startTestRuntime();
-  app.setOffline();
-  await app.runtime.queue.submit(buildClaimRequest({description: 'Dinner'}));
+describe('deleting the account', () => {
+  async function startWithUnsentClaim() {
+    const app = await startTestRuntime({handlers: {createExpense: NO_ANSWER}});
+    await app.runtime.queue.submit(buildClaimRequest({description: 'Dinner'}));
+    return app;
+  }
 
-  await app.runtime.session.endSession({isAccountDeleted: true});
+  it('erases the unsent items', async () => {
+    const app = await startWithUnsentClaim();
+    app.server.setHandlers({deleteAccount: {}});
 
-  expect(await readStorageText(app)).not.toContain('Dinner');
+    await app.runtime.session.deleteAccount({password: 'a long password'});
+
+    expect(await readStorageText(app)).not.toContain('Dinner');
+  });
+
+  it('erases them when a 401 ends the session before the response', async () => {
+    const app = await startWithUnsentClaim();
+    app.server.setHandlers({
+      async deleteAccount() {
+        await app.runtime.session.endSession({hasExpired: true});
+        return {};
+      },
+    });
+
+    await app.runtime.session.deleteAccount({password: 'a long password'});
+
+    expect(await readStorageText(app)).not.toContain('Dinner');
+  });
+
+  it('keeps them when the server refuses', async () => {
+    const app = await startWithUnsentClaim();
+    app.server.setHandlers({deleteAccount: buildProblem(422, 'last_owner')});
+
+    await expect(
+      app.runtime.session.deleteAccount({password: 'a long password'}),
+    ).rejects.toMatchObject({code: 'last_owner'});
+
+    expect(await readStorageText(app)).toContain('Dinner');
+  });
 });
 
 describe('signing out', () => {

@@ -7,7 +7,7 @@ export function useSession() {
   return useSelector(selectSession);
 }
 
-/** Returns `startSession(token)`, `refreshSession()`, `signOut()` and `endSession()`. */
+/** Returns `startSession(token)`, `refreshSession()`, `signOut()` and `deleteAccount({password})`. */
 export function useSessionActions() {
   return useRuntime().session;
 }
