@@ -11,7 +11,7 @@ const {LOGIN_KEYS, ORGANIZATION, getEmail} = require('../dev/demo/people');
 const {
   createDatabaseIfMissing,
   getDatabaseUrl,
-  hasAccounts,
+  seedIfEmpty,
 } = require('../dev/stack/database');
 const {startMailServer} = require('../dev/stack/mailServer');
 const {CACHE_DIRECTORY, ROOT_DIRECTORY} = require('../dev/stack/paths');
@@ -102,10 +102,10 @@ async function runDevelopment() {
   await Promise.all([buildServer(), watchPreview(outputDirectory)]);
 
   const server = await startDevelopmentServer(databaseUrl);
-  if (!(await hasAccounts(databaseUrl))) {
+  await seedIfEmpty(databaseUrl, () => {
     console.log('Loading the demo company…');
-    await loadDemo(SERVER_URL);
-  }
+    return loadDemo(SERVER_URL);
+  });
   await startPreview({
     outputDirectory,
     serverUrl: SERVER_URL,

@@ -4,6 +4,7 @@ const os = require('node:os');
 const {Client, escapeIdentifier} = require('pg');
 
 const CONNECT_TIMEOUT_MS = 5000;
+const SEED_MARKER_TABLE = 'seed_in_progress';
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const UNKNOWN_DATABASE_CODE = '3D000';
 
@@ -71,9 +72,32 @@ async function createDatabaseIfMissing(databaseUrl) {
   }
 }
 
-async function hasAccounts(databaseUrl) {
-  const {rowCount} = await runQuery(databaseUrl, 'SELECT FROM users LIMIT 1');
+async function hasRows(databaseUrl, sql) {
+  const {rowCount} = await runQuery(databaseUrl, sql);
   return rowCount > 0;
+}
+
+/**
+ * Calls `seed` if the database has no account. A marker table exists while `seed` runs, so that
+ * the next call deletes the records of an interrupted run and starts again.
+ */
+async function seedIfEmpty(databaseUrl, seed) {
+  const wasInterrupted = await hasRows(
+    databaseUrl,
+    `SELECT FROM pg_tables WHERE tablename = '${SEED_MARKER_TABLE}'`,
+  );
+  if (wasInterrupted) {
+    await runQuery(
+      databaseUrl,
+      'TRUNCATE users, organizations, rate_limits CASCADE',
+    );
+  } else if (await hasRows(databaseUrl, 'SELECT FROM users LIMIT 1')) {
+    return;
+  } else {
+    await runQuery(databaseUrl, `CREATE TABLE ${SEED_MARKER_TABLE} ()`);
+  }
+  await seed();
+  await runQuery(databaseUrl, `DROP TABLE ${SEED_MARKER_TABLE}`);
 }
 
 /** Creates an empty database with a random name beside the development database. */
@@ -91,5 +115,5 @@ module.exports = {
   createDatabaseIfMissing,
   createTemporaryDatabase,
   getDatabaseUrl,
-  hasAccounts,
+  seedIfEmpty,
 };
