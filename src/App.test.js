@@ -68,6 +68,19 @@ describe('App', () => {
     expect(await findHeading('Change password')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['employee', 'tasks/form'],
+    ['manager', 'leave-settings'],
+    ['manager', 'people/invite'],
+    ['manager', 'settings/organization'],
+    ['hr', 'export'],
+  ])('tells the role %s that %s is not allowed', async (role, path) => {
+    await launchApp({role, initialUrl: `crewline://${path}`});
+
+    const expected = i18n.t('common:states.forbidden.title');
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
   it('keeps a link until the user has signed in', async () => {
     await launchApp({
       session: null,

@@ -6,9 +6,10 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {showErrorToast} from '../components';
+import {ForbiddenScreen, showErrorToast} from '../components';
 import {useSession, useStorageFailure} from '../store';
 import {useNavigationTheme} from '../theme';
+import {canOpenRoute} from '../utils/routeAccess';
 import {MainTabs} from './MainTabs';
 import {stackRoutesByStatus} from './routes';
 import {useAppLanguage} from './useAppLanguage';
@@ -18,7 +19,7 @@ const Stack = createNativeStackNavigator();
 
 export function RootNavigator() {
   const {t} = useTranslation('network');
-  const {status} = useSession();
+  const {status, member} = useSession();
   const theme = useNavigationTheme();
   const navigationRef = useNavigationContainerRef();
   const [routeNames, setRouteNames] = useState([]);
@@ -46,7 +47,9 @@ export function RootNavigator() {
           <Stack.Screen
             key={name}
             name={name}
-            component={component}
+            component={
+              canOpenRoute(name, member?.role) ? component : ForbiddenScreen
+            }
             options={options}
           />
         ))}

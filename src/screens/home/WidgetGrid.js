@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Grid, Stack, useFormatters, WidgetCard} from '../../components';
 import {useSession} from '../../store';
 import {addCalendarDays} from '../../utils/calendarDates';
-
-const DUE_SOON_DAYS = 7;
+import {DUE_SOON_DAYS} from '../tasks/taskRules';
 
 function getTaskListParams({args}) {
   return {

@@ -15,7 +15,6 @@ export function MoreScreen({navigation}) {
   const {t} = useTranslation('more');
   const {getEnumLabel} = useEnums();
   const {member, organization} = useSession();
-  const {routeNames} = navigation.getParent().getState();
 
   return (
     <ScreenLayout variant="tab" title={t('title')}>
@@ -32,7 +31,7 @@ export function MoreScreen({navigation}) {
           }
         />
       </ListSection>
-      {listMenuSections(member.role, routeNames).map(section => (
+      {listMenuSections(member.role).map(section => (
         <ListSection key={section.name} title={t(`sections.${section.name}`)}>
           {section.items.map(({routeName, icon}) => (
             <ListItem

@@ -1,13 +1,12 @@
-import {hasHrRole, hasManagerRole, hasOwnerRole} from '../../utils/roles';
+import {canOpenRoute} from '../../utils/routeAccess';
 
-// An item without `allowsRole` is for every role.
 const SECTIONS = [
   {
     name: 'team',
     items: [
       {routeName: 'People', icon: 'users'},
       {routeName: 'WhosAway', icon: 'calendar'},
-      {routeName: 'Workload', icon: 'bar-chart', allowsRole: hasManagerRole},
+      {routeName: 'Workload', icon: 'bar-chart'},
       {routeName: 'Reports', icon: 'pie-chart'},
     ],
   },
@@ -21,24 +20,21 @@ const SECTIONS = [
   {
     name: 'organization',
     items: [
-      {routeName: 'LeaveSettings', icon: 'sun', allowsRole: hasHrRole},
-      {routeName: 'Workflows', icon: 'git-merge', allowsRole: hasHrRole},
-      {routeName: 'PendingApprovals', icon: 'inbox', allowsRole: hasHrRole},
-      {routeName: 'Reimbursements', icon: 'credit-card', allowsRole: hasHrRole},
-      {routeName: 'AuditLog', icon: 'file-text', allowsRole: hasHrRole},
-      {routeName: 'DataExport', icon: 'download', allowsRole: hasOwnerRole},
+      {routeName: 'LeaveSettings', icon: 'sun'},
+      {routeName: 'Workflows', icon: 'git-merge'},
+      {routeName: 'PendingApprovals', icon: 'inbox'},
+      {routeName: 'Reimbursements', icon: 'credit-card'},
+      {routeName: 'AuditLog', icon: 'file-text'},
+      {routeName: 'DataExport', icon: 'download'},
     ],
   },
   {name: 'account', items: [{routeName: 'Settings', icon: 'settings'}]},
 ];
 
-/** Returns the non-empty sections, with the items that `role` may open among `routeNames`. */
-export function listMenuSections(role, routeNames) {
-  const isAvailable = ({routeName, allowsRole}) =>
-    routeNames.includes(routeName) && (allowsRole?.(role) ?? true);
-
+/** Returns the non-empty sections, with the items that `role` may open. */
+export function listMenuSections(role) {
   return SECTIONS.map(section => ({
     ...section,
-    items: section.items.filter(isAvailable),
+    items: section.items.filter(({routeName}) => canOpenRoute(routeName, role)),
   })).filter(section => section.items.length > 0);
 }

@@ -1,12 +1,7 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {
-  ForbiddenScreen,
-  FormLayout,
-  InlineAlert,
-  useSubmitForm,
-} from '../../components';
+import {FormLayout, InlineAlert, useSubmitForm} from '../../components';
 import {schemaLimits, useUpdateOrganizationMutation} from '../../services/api';
 import {useSession, useSessionActions} from '../../store';
 import {OrganizationFields} from './OrganizationFields';
@@ -14,16 +9,7 @@ import {OrganizationOptionsBoundary} from './OrganizationOptionsBoundary';
 
 export function OrganizationSettingsScreen({navigation}) {
   const {t} = useTranslation('settings');
-  const {isHr} = useSession();
 
-  if (!isHr) {
-    return (
-      <ForbiddenScreen
-        title={t('organization.title')}
-        message={t('organization.hrOnly')}
-      />
-    );
-  }
   return (
     <OrganizationOptionsBoundary title={t('organization.title')}>
       {options => (

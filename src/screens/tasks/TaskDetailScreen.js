@@ -18,7 +18,7 @@ import {CommentComposer} from './CommentComposer';
 import {CommentRow} from './CommentRow';
 import {TaskDetails} from './TaskDetails';
 import {TaskMenu} from './TaskMenu';
-import {isFrozenTask} from './taskRules';
+import {isArchivedTask} from './taskRules';
 import {TaskStatusControl} from './TaskStatusControl';
 import {useMyOpenTasks} from './useMyOpenTasks';
 
@@ -27,7 +27,7 @@ function TaskHeader({task}) {
   return (
     <>
       <PageHeading title={task.title} />
-      {isFrozenTask(task) ? (
+      {isArchivedTask(task) ? (
         <InlineAlert
           tone="info"
           icon="archive"
@@ -39,9 +39,9 @@ function TaskHeader({task}) {
         />
       ) : null}
       <TaskStatusControl task={task} />
-      {isFrozenTask(task) ? null : <StartTimerButton task={task} />}
+      {isArchivedTask(task) ? null : <StartTimerButton task={task} />}
       <TaskDetails task={task} />
-      <TaskTimeSection task={task} canLog={!isFrozenTask(task)} />
+      <TaskTimeSection task={task} canLog={!isArchivedTask(task)} />
     </>
   );
 }
@@ -73,7 +73,7 @@ export function TaskDetailScreen({route}) {
       label: t('common:actions.more'),
       onPress: menuSheet.open,
     };
-  const canComment = task.canComment && !isFrozenTask(task);
+  const canComment = task.canComment && !isArchivedTask(task);
   const refetchAll = () =>
     Promise.all([query.refetch(), commentsQuery.refetch()]);
 

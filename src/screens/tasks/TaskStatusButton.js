@@ -9,7 +9,7 @@ import {
   useSheet,
 } from '../../components';
 import {MIN_TOUCH_SIZE} from '../../theme';
-import {isFrozenTask, STATUS_ICONS} from './taskRules';
+import {isArchivedTask, STATUS_ICONS} from './taskRules';
 import {useStatusChange} from './useStatusChange';
 
 const ICON_SIZE = 20;
@@ -23,7 +23,7 @@ export function TaskStatusButton({task}) {
   const {icon, color} = STATUS_ICONS[status];
   const statusLabel = getEnumLabel('taskStatus', status);
 
-  if (!task.canChangeStatus || isFrozenTask(task)) {
+  if (!task.canChangeStatus || isArchivedTask(task)) {
     return (
       <View accessible role="img" aria-label={statusLabel} style={styles.icon}>
         <Icon name={icon} size={ICON_SIZE} color={color} />

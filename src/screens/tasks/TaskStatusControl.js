@@ -6,7 +6,7 @@ import {
   useEnums,
   useOfflineReason,
 } from '../../components';
-import {isFrozenTask} from './taskRules';
+import {isArchivedTask} from './taskRules';
 import {useStatusChange} from './useStatusChange';
 
 /** The four statuses, one tap each, or only the current one for a member who may not change it. */
@@ -23,7 +23,7 @@ export function TaskStatusControl({task}) {
     }
   }
 
-  if (!task.canChangeStatus || isFrozenTask(task)) {
+  if (!task.canChangeStatus || isArchivedTask(task)) {
     return (
       <Row>
         <StatusLabel kind="taskStatus" value={status} />

@@ -1,6 +1,6 @@
 import {countDaysBetween} from '../../utils/calendarDates';
 
-const DUE_SOON_DAYS = 7;
+export const DUE_SOON_DAYS = 7;
 
 export const STATUS_ICONS = {
   todo: {icon: 'circle', color: 'textTertiary'},
@@ -10,7 +10,7 @@ export const STATUS_ICONS = {
 };
 
 /** An archived task, and any task of an archived project, takes no change. */
-export function isFrozenTask(task) {
+export function isArchivedTask(task) {
   return task.archivedAt !== null || task.projectArchived;
 }
 
