@@ -12,7 +12,6 @@ export {EmptyPlaceholder} from './EmptyPlaceholder';
 export {ErrorAlert} from './ErrorAlert';
 export {FilterBar} from './FilterBar';
 export {FilterChip} from './FilterChip';
-export {ForbiddenScreen} from './ForbiddenScreen';
 export {ChooserField} from './form/ChooserField';
 export {DateField} from './form/DateField';
 export {DateTimePickerSheet} from './form/DateTimePickerSheet';

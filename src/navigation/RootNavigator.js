@@ -6,10 +6,11 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {ForbiddenScreen, showErrorToast} from '../components';
+import {showErrorToast} from '../components';
 import {useSession, useStorageFailure} from '../store';
 import {useNavigationTheme} from '../theme';
 import {canOpenRoute} from '../utils/routeAccess';
+import {ForbiddenScreen} from './ForbiddenScreen';
 import {MainTabs} from './MainTabs';
 import {stackRoutesByStatus} from './routes';
 import {useAppLanguage} from './useAppLanguage';

@@ -1,13 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {
-  ForbiddenScreen,
-  PagedList,
-  ScreenLayout,
-  useFormatters,
-} from '../../components';
-import {usePagedQuery, useSession} from '../../store';
+import {PagedList, ScreenLayout, useFormatters} from '../../components';
+import {usePagedQuery} from '../../store';
 import {AuditFilters} from './AuditFilters';
 import {AuditRow} from './AuditRow';
 
@@ -16,7 +11,6 @@ const NO_FILTERS = {kind: null, member: null, actor: null, range: null};
 export function AuditLogScreen({route}) {
   const {t} = useTranslation('audit');
   const {formatDate, getLocalDate} = useFormatters();
-  const {isHr} = useSession();
   const {memberId, memberName = ''} = route.params ?? {};
   const [filters, setFilters] = useState({
     ...NO_FILTERS,
@@ -30,9 +24,6 @@ export function AuditLogScreen({route}) {
     to: filters.range?.to,
   });
 
-  if (!isHr) {
-    return <ForbiddenScreen title={t('title')} />;
-  }
   return (
     <ScreenLayout title={t('title')} scroll={false} query={query}>
       <PagedList

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   ErrorAlert,
-  ForbiddenScreen,
   InlineAlert,
   ListItem,
   ListSection,
@@ -13,7 +12,7 @@ import {
   useAction,
 } from '../../components';
 import {useServices} from '../../services/device/ServicesContext';
-import {useFileDownload, useSession, useToday} from '../../store';
+import {useFileDownload, useToday} from '../../store';
 
 const CONTENT_ICONS = {
   people: 'users',
@@ -26,7 +25,6 @@ const CONTENT_ICONS = {
 
 export function DataExportScreen() {
   const {t} = useTranslation('audit');
-  const {isOwner} = useSession();
   const today = useToday();
   const {share} = useServices();
   const downloadFile = useFileDownload();
@@ -44,9 +42,6 @@ export function DataExportScreen() {
     {onError: setError},
   );
 
-  if (!isOwner) {
-    return <ForbiddenScreen title={t('export.title')} />;
-  }
   const footer = (
     <>
       <ErrorAlert error={error} />

@@ -1,14 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {
-  Button,
-  ErrorAlert,
-  ForbiddenScreen,
-  ScreenLayout,
-  useSheet,
-} from '../../components';
-import {useSession} from '../../store';
+import {Button, ErrorAlert, ScreenLayout, useSheet} from '../../components';
 import {ImportConfirmationSheet} from './ImportConfirmationSheet';
 import {ImportGuide} from './ImportGuide';
 import {ImportPreview} from './ImportPreview';
@@ -54,15 +47,11 @@ function PreviewButton({peopleImport, onImport}) {
 
 export function PeopleImportScreen() {
   const {t} = useTranslation('import');
-  const {isHr} = useSession();
   const peopleImport = usePeopleImport();
   const confirmationSheet = useSheet();
   const [result, setResult] = useState(null);
   const {draft, error, isChecking, chooseFile, applyImport} = peopleImport;
 
-  if (!isHr) {
-    return <ForbiddenScreen title={t('title')} />;
-  }
   if (result) {
     return <ImportResult result={result} />;
   }

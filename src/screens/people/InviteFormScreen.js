@@ -1,20 +1,17 @@
 import {useTranslation} from 'react-i18next';
 
 import {
-  ForbiddenScreen,
   FormLayout,
   TextField,
   useFormatters,
   useSubmitForm,
 } from '../../components';
 import {schemaLimits, useCreateInviteMutation} from '../../services/api';
-import {useSession} from '../../store';
 import {EmploymentFields} from './EmploymentFields';
 
 export function InviteFormScreen({navigation}) {
   const {t} = useTranslation('people');
   const {today} = useFormatters();
-  const {isHr} = useSession();
   const [createInvite] = useCreateInviteMutation();
   const form = useSubmitForm({
     defaultValues: {
@@ -32,9 +29,6 @@ export function InviteFormScreen({navigation}) {
     onSuccess: ({id}) => navigation.replace('MemberProfile', {memberId: id}),
   });
 
-  if (!isHr) {
-    return <ForbiddenScreen title={t('invite.title')} />;
-  }
   return (
     <FormLayout
       form={form}

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
 import {
-  ForbiddenScreen,
   FormLayout,
   hasUsableData,
   ListSkeleton,
@@ -15,7 +14,6 @@ import {
   useGetMemberQuery,
   useUpdateMemberMutation,
 } from '../../services/api';
-import {useSession} from '../../store';
 import {EmploymentFields} from './EmploymentFields';
 
 function toFormValues(member) {
@@ -55,12 +53,8 @@ function MemberForm({member, navigation}) {
 
 export function MemberFormScreen({route, navigation}) {
   const {t} = useTranslation('people');
-  const {isHr} = useSession();
   const query = useGetMemberQuery({id: route.params.memberId});
 
-  if (!isHr) {
-    return <ForbiddenScreen title={t('form.title')} />;
-  }
   if (!hasUsableData(query)) {
     return (
       <ScreenLayout title={t('form.title')}>

@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 
 import {
   DateField,
-  ForbiddenScreen,
   FormLayout,
   hasUsableData,
   ListSkeleton,
@@ -18,7 +17,6 @@ import {
   useGetReviewCycleQuery,
   useUpdateReviewCycleMutation,
 } from '../../services/api';
-import {useSession} from '../../store';
 import {addCalendarDays} from '../../utils/calendarDates';
 import {CriteriaField} from './CriteriaField';
 
@@ -79,13 +77,9 @@ function CycleForm({cycle, navigation}) {
 
 export function ReviewCycleFormScreen({route, navigation}) {
   const {t} = useTranslation('reviews');
-  const {isHr} = useSession();
   const cycleId = route.params?.cycleId;
   const query = useGetReviewCycleQuery({id: cycleId}, {skip: !cycleId});
 
-  if (!isHr) {
-    return <ForbiddenScreen title={t('cycle.title')} />;
-  }
   if (cycleId && !hasUsableData(query)) {
     return (
       <ScreenLayout title={t('cycleForm.editTitle')}>
