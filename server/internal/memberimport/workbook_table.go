@@ -1,7 +1,6 @@
 package memberimport
 
 import (
-	"archive/zip"
 	"bytes"
 	"errors"
 	"fmt"
@@ -12,11 +11,9 @@ import (
 	"crewline/internal/apperror"
 )
 
-const maxUnzippedBytes = 50 << 20
-
 // readWorkbookTable reads the one visible sheet that has an email column.
 func readWorkbookTable(content []byte) (table, error) {
-	if err := checkUnzippedSize(content); err != nil {
+	if err := checkWorkbookLimits(content); err != nil {
 		return table{}, err
 	}
 	// Raw values give a date as its serial number, which has no day-month ambiguity.
@@ -29,11 +26,12 @@ func readWorkbookTable(content []byte) (table, error) {
 
 	var people table
 	var sheetNames []string
+	budget := expansionBudget(maxExpandedBytes)
 	for _, sheetName := range workbook.GetSheetList() {
 		if isVisible, _ := workbook.GetSheetVisible(sheetName); !isVisible {
 			continue
 		}
-		sheet, err := readSheet(workbook, sheetName)
+		sheet, err := readSheet(workbook, sheetName, &budget)
 		if errors.Is(err, errMissingEmailColumn) {
 			continue
 		}
@@ -57,23 +55,7 @@ func readWorkbookTable(content []byte) (table, error) {
 	return people, nil
 }
 
-// checkUnzippedSize tells an oversized workbook from a damaged one, which excelize reports with the same error type.
-func checkUnzippedSize(content []byte) error {
-	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
-	if err != nil {
-		return errUnsupportedFile
-	}
-	remainingBytes := uint64(maxUnzippedBytes)
-	for _, file := range archive.File {
-		if file.UncompressedSize64 > remainingBytes {
-			return apperror.TooLarge(fmt.Sprintf("workbook unzips to more than %d bytes", maxUnzippedBytes))
-		}
-		remainingBytes -= file.UncompressedSize64
-	}
-	return nil
-}
-
-func readSheet(workbook *excelize.File, sheetName string) (table, error) {
+func readSheet(workbook *excelize.File, sheetName string, budget *expansionBudget) (table, error) {
 	rows, err := workbook.Rows(sheetName)
 	if err != nil {
 		return table{}, errUnsupportedFile
@@ -85,6 +67,9 @@ func readSheet(workbook *excelize.File, sheetName string) (table, error) {
 		cells, err := rows.Columns(excelize.Options{RawCellValue: true})
 		if err != nil || rowNumber > excelize.TotalRows {
 			return table{}, errUnsupportedFile
+		}
+		if err := budget.spendRow(cells); err != nil {
+			return table{}, err
 		}
 		if records, err = appendRecord(records, rowNumber, cells); err != nil {
 			return table{}, err
