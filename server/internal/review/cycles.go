@@ -78,9 +78,17 @@ func (s *Service) DeleteCycle(ctx context.Context, actor auth.Actor, cycleID uui
 	})
 }
 
+const maxPeriodYears = 10
+
+var errPeriodTooLong = apperror.Refused("cycle_period_too_long", "the range from periodStart to periodEnd exceeds maxYears").
+	WithParams(apperror.Params{"maxYears": maxPeriodYears}).WithField("periodEnd")
+
 func (input CycleInput) applyTo(cycle *model.ReviewCycle) error {
 	if input.PeriodEnd.Before(input.PeriodStart) {
 		return errPeriodReversed
+	}
+	if input.PeriodStart.DaysUntil(input.PeriodEnd) >= maxPeriodYears*366 {
+		return errPeriodTooLong
 	}
 	criteria := make([]string, 0, len(input.Criteria))
 	for index, text := range input.Criteria {
