@@ -5,6 +5,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"crewline/internal/apperror"
 	"crewline/internal/auth"
 	"crewline/internal/database"
 	"crewline/internal/live"
@@ -13,6 +14,12 @@ import (
 
 // FirstStep is the number of the step at which a round starts.
 const FirstStep = 1
+
+// maxRoundCount keeps the steps of a request, which have no paging, short.
+const maxRoundCount = 100
+
+var errTooManyRounds = apperror.Refused("round_limit_reached", "the request has been submitted maxCount times").
+	WithParams(apperror.Params{"maxCount": maxRoundCount})
 
 // Request identifies a submitted leave request, expense claim or timesheet.
 type Request struct {
@@ -32,6 +39,9 @@ func Start(tx *gorm.DB, actor auth.Actor, request Request) error {
 	err = tx.Model(&model.Approval{}).Select("coalesce(max(round), 0)").Where("subject_id = ?", request.SubjectID).Scan(&lastRound).Error
 	if err != nil {
 		return err
+	}
+	if lastRound >= maxRoundCount {
+		return errTooManyRounds
 	}
 	return openStep(tx, actor, request, lastRound+1, workflows[request.SubjectType], FirstStep)
 }

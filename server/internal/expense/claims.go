@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"crewline/internal/apperror"
 	"crewline/internal/approval"
@@ -144,6 +143,13 @@ func (s *Service) changeOwnExpense(ctx context.Context, actor auth.Actor, expens
 }
 
 func insertExpense(tx *gorm.DB, actor auth.Actor, expenseID uuid.UUID, input Input) error {
+	isFree, err := approval.ReserveRequestID(tx, expenseID)
+	if err != nil {
+		return err
+	}
+	if !isFree {
+		return errIDInUse
+	}
 	expense := model.Expense{ID: expenseID, OrgID: actor.OrgID, MemberID: actor.MemberID, CreatedAt: actor.Now, UpdatedAt: actor.Now}
 	if err := applyInput(tx, actor, &expense, input); err != nil {
 		return err
@@ -151,12 +157,8 @@ func insertExpense(tx *gorm.DB, actor auth.Actor, expenseID uuid.UUID, input Inp
 	if !input.IsDraft {
 		setSubmitted(&expense)
 	}
-	insertion := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&expense)
-	if insertion.Error != nil {
-		return insertion.Error
-	}
-	if insertion.RowsAffected == 0 {
-		return errIDInUse
+	if err := tx.Create(&expense).Error; err != nil {
+		return err
 	}
 	if !input.IsDraft {
 		if err := approval.Start(tx, actor, newApprovalRequest(expense)); err != nil {

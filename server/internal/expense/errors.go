@@ -7,7 +7,7 @@ var (
 	errProjectArchived = apperror.Refused("project_archived", "the project is archived").WithField("projectId")
 	errNotJPEG         = apperror.Refused("receipt_not_image", "file is not a JPEG image").WithField("file")
 	errNotClaimant     = apperror.Forbidden("only the claimant can change an expense")
-	errIDInUse         = apperror.Conflict("expense_id_in_use", "id belongs to an expense of another member")
+	errIDInUse         = apperror.Conflict("expense_id_in_use", "id belongs to another record")
 	errNotEditable     = apperror.Conflict("expense_not_editable", "only a draft or rejected expense can be changed")
 	errAlreadyDecided  = apperror.Conflict("expense_already_decided", "the expense is no longer submitted")
 	errNotDraft        = apperror.Conflict("expense_not_draft", "only a draft can be deleted")

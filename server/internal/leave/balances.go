@@ -99,7 +99,11 @@ func (s *Service) AdjustBalance(ctx context.Context, actor auth.Actor, adjustmen
 			return Balance{}, errTypeUncapped
 		}
 
-		entry := newEntry(actor, model.LedgerKindAdjustment, accountKey{member.ID, adjustment.LeaveTypeID}, adjustment.Year)
+		key := accountKey{member.ID, adjustment.LeaveTypeID}
+		if err := requireLedgerCapacity(tx, key, adjustment.Year); err != nil {
+			return Balance{}, err
+		}
+		entry := newEntry(actor, model.LedgerKindAdjustment, key, adjustment.Year)
 		entry.EntitledChange, entry.Reason = adjustment.Days, strings.TrimSpace(adjustment.Reason)
 		if err := tx.Create(&entry).Error; err != nil {
 			return Balance{}, err

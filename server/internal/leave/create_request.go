@@ -95,6 +95,9 @@ func submitRequest(tx *gorm.DB, actor auth.Actor, member model.Member, request m
 	if loaded.leaveType.ArchivedAt != nil {
 		return errTypeArchived
 	}
+	if err := requireLedgerCapacity(tx, accountKey{member.ID, request.LeaveTypeID}, request.StartDate.Year()); err != nil {
+		return err
+	}
 	workCalendar, err := calendar.LoadWorkCalendar(tx, actor.OrgID, member.ID, request.StartDate, request.EndDate)
 	if err != nil {
 		return err
@@ -122,12 +125,17 @@ func submitRequest(tx *gorm.DB, actor auth.Actor, member model.Member, request m
 }
 
 func insertRequest(tx *gorm.DB, request model.LeaveRequest, days []model.LeaveDay) error {
-	err := tx.Create(&request).Error
+	isFree, err := approval.ReserveRequestID(tx, request.ID)
+	if err != nil {
+		return err
+	}
+	if !isFree {
+		return errIDInUse
+	}
+	err = tx.Create(&request).Error
 	switch {
 	case database.ViolatesConstraint(err, "leave_requests_no_overlap"):
 		return errOverlap
-	case database.ViolatesConstraint(err, "leave_requests_pkey"):
-		return errIDInUse
 	case err != nil:
 		return err
 	}

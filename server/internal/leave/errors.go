@@ -15,9 +15,11 @@ var (
 	errZeroAdjustment = apperror.Refused("zero_adjustment", "days must not be zero").WithField("days")
 	errTooManyTypes   = apperror.Refused("leave_type_limit_reached", "the organization has maxCount leave types").
 				WithParams(apperror.Params{"maxCount": maxTypeCount})
+	errLedgerFull = apperror.Refused("leave_history_limit_reached", "the balance has maxCount ledger entries").
+			WithParams(apperror.Params{"maxCount": maxLedgerEntryCount})
 	errAlreadyStarted  = apperror.Refused("leave_already_started", "only HR can cancel approved leave that has started")
 	errAlreadyRejected = apperror.Conflict("leave_already_rejected", "a rejected request cannot be cancelled")
-	errIDInUse         = apperror.Conflict("leave_id_in_use", "id belongs to a request of another member")
+	errIDInUse         = apperror.Conflict("leave_id_in_use", "id belongs to another record")
 )
 
 func newInsufficientBalanceError(shortfall shortfall) error {

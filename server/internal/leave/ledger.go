@@ -140,3 +140,17 @@ func insertRows[Row any](tx *gorm.DB, rows []Row) error {
 	}
 	return tx.CreateInBatches(rows, insertBatchSize).Error
 }
+
+// maxLedgerEntryCount keeps the history of a balance, which has no paging, short.
+const maxLedgerEntryCount = 1000
+
+// requireLedgerCapacity guards new requests and adjustments. Decisions and refunds are never refused.
+func requireLedgerCapacity(tx *gorm.DB, key accountKey, year int) error {
+	var entryCount int64
+	err := tx.Model(&model.LeaveLedgerEntry{}).
+		Where("member_id = ? AND year = ? AND leave_type_id = ?", key.memberID, year, key.leaveTypeID).Count(&entryCount).Error
+	if err == nil && entryCount >= maxLedgerEntryCount {
+		return errLedgerFull
+	}
+	return err
+}

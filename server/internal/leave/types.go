@@ -16,7 +16,7 @@ import (
 	"crewline/internal/model"
 )
 
-// maxTypeCount keeps the lists of types and balances, which have no paging, short.
+// maxTypeCount lets the lists of types and balances fit one page of the default size.
 const maxTypeCount = 50
 
 // TypeInput holds the editable fields of a leave type.
