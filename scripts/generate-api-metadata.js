@@ -76,10 +76,13 @@ function getBodyType(document, operation) {
   return content[JSON_TYPE] ? 'json' : 'multipart';
 }
 
-// A short list has `nextCursor` in its response too, but comes whole and takes no cursor.
-function hasCursorParameter(document, {parameters = []}) {
-  return parameters.some(
-    parameter => resolveNode(document, parameter).name === 'cursor',
+// A list comes whole when it takes no cursor, or is marked as fitting its first page.
+function needsPaging(document, {parameters = [], 'x-short-list': isShort}) {
+  return (
+    !isShort &&
+    parameters.some(
+      parameter => resolveNode(document, parameter).name === 'cursor',
+    )
   );
 }
 
@@ -98,7 +101,7 @@ function collectOperations(document) {
           responseType: getResponseType(content),
           isPublic: operation.security?.length === 0 || undefined,
           isList: 'nextCursor' in properties || undefined,
-          isPaged: hasCursorParameter(document, operation) || undefined,
+          isPaged: needsPaging(document, operation) || undefined,
         },
       ];
     }),

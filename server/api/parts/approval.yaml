@@ -105,8 +105,12 @@ paths:
   /workflows:
     get:
       operationId: listWorkflows
+      x-short-list: true
       summary: List the workflow of each request type (HR)
       tags: [Workflows]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
           description: OK

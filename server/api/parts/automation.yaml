@@ -2,8 +2,12 @@ paths:
   /automation-rules:
     get:
       operationId: listAutomationRules
+      x-short-list: true
       summary: List automation rules (HR)
       tags: [Automations, Onboarding]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
           description: OK

@@ -4,7 +4,8 @@ info:
   version: 1.0.0
   description: 'Projects and HR for one organization per account. The tags of an operation are the cache tags of the app: a query
     lists the data that it is built from, and a mutation the data that it changes. An operation needs a member of an organization unless it is
-    public or marked x-organization-optional. x-rate-limited marks those that count against AUTH_RATE_LIMIT. A request may
+    public or marked x-organization-optional. x-rate-limited marks those that count against AUTH_RATE_LIMIT.
+    x-short-list marks a list that always fits one page of the default size. A request may
     name the device''s IANA time zone in the X-Time-Zone header.'
 servers:
   - url: /api/v1

@@ -2,8 +2,12 @@ paths:
   /leave-types:
     get:
       operationId: listLeaveTypes
+      x-short-list: true
       summary: List leave types
       tags: [LeaveTypes]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
           description: OK
@@ -49,11 +53,14 @@ paths:
   /leave-balances:
     get:
       operationId: listLeaveBalances
+      x-short-list: true
       summary: List a member's balances for a year
       tags: [Leave, LeaveTypes, Members]
       parameters:
         - {name: year, in: query, schema: {type: integer, minimum: 2000, maximum: 2100}}
         - {name: memberId, in: query, schema: {type: string, format: uuid}}
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
           description: OK

@@ -16,7 +16,14 @@ import (
 
 const uniqueRuleConstraint = "automation_rules_unique"
 
-var errDuplicateRule = apperror.Conflict("duplicate_rule", "another rule has the same trigger, action and target")
+// maxRuleCount lets the list of rules fit one page of the default size.
+const maxRuleCount = 50
+
+var (
+	errDuplicateRule = apperror.Conflict("duplicate_rule", "another rule has the same trigger, action and target")
+	errTooManyRules  = apperror.Refused("rule_limit_reached", "the organization has maxCount rules").
+				WithParams(apperror.Params{"maxCount": maxRuleCount})
+)
 
 // Rule is an automation rule. TemplateName is nil unless the rule assigns a checklist.
 type Rule struct {
@@ -57,6 +64,14 @@ func (s *Service) CreateRule(ctx context.Context, actor auth.Actor, input RuleIn
 		ruleID, err := upsertRule(tx, actor, input)
 		if err != nil {
 			return Rule{}, err
+		}
+		// The count follows the upsert, which adds no row for an equal rule.
+		var ruleCount int64
+		if err := tx.Model(&model.AutomationRule{}).Where("org_id = ?", actor.OrgID).Count(&ruleCount).Error; err != nil {
+			return Rule{}, err
+		}
+		if ruleCount > maxRuleCount {
+			return Rule{}, errTooManyRules
 		}
 		if err := publishRule(tx, actor, ruleID); err != nil {
 			return Rule{}, err

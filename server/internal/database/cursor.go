@@ -15,7 +15,8 @@ import (
 	"crewline/internal/civil"
 )
 
-var errInvalidCursor = apperror.New(apperror.KindMalformed, "invalid_cursor", "cursor is not a nextCursor of this list")
+// ErrInvalidCursor refuses a cursor that the list did not issue.
+var ErrInvalidCursor = apperror.New(apperror.KindMalformed, "invalid_cursor", "cursor is not a nextCursor of this list")
 
 // SortValue lists the types that a list can be sorted by. int is an integer column and int64 a bigint.
 type SortValue interface {
@@ -83,11 +84,11 @@ func encodeCursor[Row any](row Row, keys []SortKey[Row]) (string, error) {
 func decodeCursor[Row any](cursor string, keys []SortKey[Row]) ([]any, error) {
 	encoded, err := base64.RawURLEncoding.DecodeString(cursor)
 	if err != nil {
-		return nil, errInvalidCursor
+		return nil, ErrInvalidCursor
 	}
 	var rawValues []json.RawMessage
 	if err := json.Unmarshal(encoded, &rawValues); err != nil || len(rawValues) != len(keys) {
-		return nil, errInvalidCursor
+		return nil, ErrInvalidCursor
 	}
 	values := make([]any, len(keys))
 	for index, key := range keys {
@@ -96,7 +97,7 @@ func decodeCursor[Row any](cursor string, keys []SortKey[Row]) ([]any, error) {
 		}
 		value, isValid := key.parseValue(rawValues[index])
 		if !isValid {
-			return nil, errInvalidCursor
+			return nil, ErrInvalidCursor
 		}
 		values[index] = value
 	}

@@ -8,12 +8,16 @@ import (
 	"crewline/internal/openapi"
 )
 
-func (s *Server) ListAutomationRules(ctx context.Context, _ openapi.ListAutomationRulesRequestObject) (openapi.ListAutomationRulesResponseObject, error) {
+func (s *Server) ListAutomationRules(ctx context.Context, request openapi.ListAutomationRulesRequestObject) (openapi.ListAutomationRulesResponseObject, error) {
 	rules, err := s.automations.ListRules(ctx, getActor(ctx))
 	if err != nil {
 		return nil, err
 	}
-	return openapi.ListAutomationRules200JSONResponse{Items: mapSlice(rules, toAutomationRuleResponse)}, nil
+	page, err := slicePage(rules, request.Params.Limit, request.Params.Cursor)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ListAutomationRules200JSONResponse{Items: mapSlice(page.Items, toAutomationRuleResponse), NextCursor: page.NextCursor}, nil
 }
 
 func (s *Server) CreateAutomationRule(ctx context.Context, request openapi.CreateAutomationRuleRequestObject) (openapi.CreateAutomationRuleResponseObject, error) {

@@ -8,12 +8,16 @@ import (
 	"crewline/internal/openapi"
 )
 
-func (s *Server) ListLeaveTypes(ctx context.Context, _ openapi.ListLeaveTypesRequestObject) (openapi.ListLeaveTypesResponseObject, error) {
+func (s *Server) ListLeaveTypes(ctx context.Context, request openapi.ListLeaveTypesRequestObject) (openapi.ListLeaveTypesResponseObject, error) {
 	leaveTypes, err := s.leave.ListTypes(ctx, getActor(ctx))
 	if err != nil {
 		return nil, err
 	}
-	return openapi.ListLeaveTypes200JSONResponse{Items: mapSlice(leaveTypes, toLeaveTypeResponse)}, nil
+	page, err := slicePage(leaveTypes, request.Params.Limit, request.Params.Cursor)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ListLeaveTypes200JSONResponse{Items: mapSlice(page.Items, toLeaveTypeResponse), NextCursor: page.NextCursor}, nil
 }
 
 func (s *Server) CreateLeaveType(ctx context.Context, request openapi.CreateLeaveTypeRequestObject) (openapi.CreateLeaveTypeResponseObject, error) {
@@ -38,7 +42,11 @@ func (s *Server) ListLeaveBalances(ctx context.Context, request openapi.ListLeav
 	if err != nil {
 		return nil, err
 	}
-	return openapi.ListLeaveBalances200JSONResponse{Items: mapSlice(balances, toLeaveBalanceResponse)}, nil
+	page, err := slicePage(balances, params.Limit, params.Cursor)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ListLeaveBalances200JSONResponse{Items: mapSlice(page.Items, toLeaveBalanceResponse), NextCursor: page.NextCursor}, nil
 }
 
 func (s *Server) ListLeaveLedger(ctx context.Context, request openapi.ListLeaveLedgerRequestObject) (openapi.ListLeaveLedgerResponseObject, error) {

@@ -8,12 +8,16 @@ import (
 	"crewline/internal/openapi"
 )
 
-func (s *Server) ListWorkflows(ctx context.Context, _ openapi.ListWorkflowsRequestObject) (openapi.ListWorkflowsResponseObject, error) {
+func (s *Server) ListWorkflows(ctx context.Context, request openapi.ListWorkflowsRequestObject) (openapi.ListWorkflowsResponseObject, error) {
 	workflows, err := s.approvals.ListWorkflows(ctx, getActor(ctx))
 	if err != nil {
 		return nil, err
 	}
-	return openapi.ListWorkflows200JSONResponse{Items: mapSlice(workflows, toWorkflowResponse)}, nil
+	page, err := slicePage(workflows, request.Params.Limit, request.Params.Cursor)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ListWorkflows200JSONResponse{Items: mapSlice(page.Items, toWorkflowResponse), NextCursor: page.NextCursor}, nil
 }
 
 func (s *Server) UpdateWorkflow(ctx context.Context, request openapi.UpdateWorkflowRequestObject) (openapi.UpdateWorkflowResponseObject, error) {
