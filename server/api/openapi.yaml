@@ -4,8 +4,9 @@ info:
   version: 1.0.0
   description: "Projects and HR for one organization per account. The tags of an operation are the cache tags of the app: a query
     lists the data that it is built from, and a mutation the data that it changes. An operation needs a member of an organization
-    unless it is public or marked x-organization-optional. x-rate-limited marks those that count against AUTH_RATE_LIMIT. A
-    request may name the device's IANA time zone in the X-Time-Zone header."
+    unless it is public or marked x-organization-optional. x-rate-limited marks those that count against AUTH_RATE_LIMIT.
+    x-short-list marks a list that always fits one page of the default size. A request may name the device's IANA time zone in the
+    X-Time-Zone header."
 servers:
   - url: /api/v1
 security:
@@ -1205,8 +1206,12 @@ paths:
   /leave-types:
     get:
       operationId: listLeaveTypes
+      x-short-list: true
       summary: List leave types
       tags: [LeaveTypes]
+      parameters:
+        - {$ref: '#/components/parameters/Limit'}
+        - {$ref: '#/components/parameters/Cursor'}
       responses:
         '200':
           description: OK
@@ -1252,11 +1257,14 @@ paths:
   /leave-balances:
     get:
       operationId: listLeaveBalances
+      x-short-list: true
       summary: List a member's balances for a year
       tags: [Leave, LeaveTypes, Members]
       parameters:
         - {name: year, in: query, schema: {type: integer, minimum: 2000, maximum: 2100}}
         - {name: memberId, in: query, schema: {type: string, format: uuid}}
+        - {$ref: '#/components/parameters/Limit'}
+        - {$ref: '#/components/parameters/Cursor'}
       responses:
         '200':
           description: OK
@@ -1683,8 +1691,12 @@ paths:
   /workflows:
     get:
       operationId: listWorkflows
+      x-short-list: true
       summary: List the workflow of each request type (HR)
       tags: [Workflows]
+      parameters:
+        - {$ref: '#/components/parameters/Limit'}
+        - {$ref: '#/components/parameters/Cursor'}
       responses:
         '200':
           description: OK
@@ -2273,8 +2285,12 @@ paths:
   /automation-rules:
     get:
       operationId: listAutomationRules
+      x-short-list: true
       summary: List automation rules (HR)
       tags: [Automations, Onboarding]
+      parameters:
+        - {$ref: '#/components/parameters/Limit'}
+        - {$ref: '#/components/parameters/Cursor'}
       responses:
         '200':
           description: OK

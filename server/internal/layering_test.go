@@ -15,7 +15,7 @@ const internalPrefix = "crewline/internal/"
 
 // layers lists the packages from top to bottom. A package imports only from the layers below its own.
 var layers = [][]string{
-	{"systemtest"},
+	{"systemtest", "conformance"},
 	{"apitest"},
 	{"httpapi"},
 	{"account", "memberimport", "dataexport", "scheduler"},
