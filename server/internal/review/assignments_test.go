@@ -94,7 +94,7 @@ func TestConcurrentOpeningsCreateReviewsOnce(t *testing.T) {
 	employee, path := org.AddEmployee(), createCycle(org, nil)
 	open := func() *apitest.Response { return org.Owner.Post(path+"/open", nil) }
 
-	responses := apitest.RunConcurrently(open, open)
+	responses := org.RunRace("reviews", open, open)
 
 	assert.Equal(t, []int{200, 200}, apitest.SortedStatuses(responses))
 	assert.Len(t, employee.ListNotifications("selfReviewRequested"), 1)

@@ -91,7 +91,7 @@ func TestSubmissionDuringSharingEndsUpShared(t *testing.T) {
 	f := newFixture(t)
 	f.manager.Put(f.managerPath, completeDraft).RequireSuccess()
 
-	apitest.RunConcurrently(
+	f.RunRace("reviews",
 		func() *apitest.Response { return f.manager.Post(f.managerPath+"/submit", nil) },
 		func() *apitest.Response { return f.Owner.Post(f.cyclePath+"/share", nil) },
 	)
