@@ -69,8 +69,7 @@ func LoadUsage(db *gorm.DB, project model.Project, currency string) (Usage, erro
 
 // SelectLoggedMinutes returns the query for a project's minutes. As in reports, entries that need review do not count.
 func SelectLoggedMinutes(db *gorm.DB, projectID uuid.UUID) *gorm.DB {
-	return db.Table("time_entries").Select("coalesce(sum(minutes), 0)").
-		Where("time_entries.project_id = ? AND NOT needs_review", projectID)
+	return db.Table("monthly_time_totals").Select("coalesce(sum(minutes), 0)").Where("monthly_time_totals.project_id = ?", projectID)
 }
 
 type expenseTotal struct {

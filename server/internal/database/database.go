@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"io/fs"
 	"log/slog"
+	"strconv"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -17,6 +18,7 @@ import (
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 	"gorm.io/gorm/logger"
 )
 
@@ -65,7 +67,19 @@ func Open(url string, poolSize int) (*gorm.DB, error) {
 	if err != nil {
 		return nil, errors.Join(fmt.Errorf("connect to PostgreSQL: %w", err), pool.Close())
 	}
+	db.ClauseBuilders["LIMIT"] = buildLiteralLimit
 	return db, nil
+}
+
+// buildLiteralLimit writes LIMIT as a number. With a parameter, PostgreSQL assumes that a tenth
+// of the rows is read, rejects the cached plan as too expensive, and plans every execution anew.
+func buildLiteralLimit(limitClause clause.Clause, builder clause.Builder) {
+	limit, isLimit := limitClause.Expression.(clause.Limit)
+	if !isLimit || limit.Limit == nil || *limit.Limit < 0 || limit.Offset > 0 {
+		limitClause.Build(builder)
+		return
+	}
+	_, _ = builder.WriteString("LIMIT " + strconv.Itoa(*limit.Limit))
 }
 
 func scanInstantsAsUTC(_ context.Context, connection *pgx.Conn) error {

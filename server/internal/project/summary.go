@@ -37,7 +37,7 @@ func (s *Service) GetSummary(ctx context.Context, actor auth.Actor, id uuid.UUID
 	loggedMinutes := budget.SelectLoggedMinutes(db, id)
 	hasOwnerRights := projectaccess.HasOwnerRights(actor, project.OwnerID)
 	if !hasOwnerRights {
-		loggedMinutes = loggedMinutes.Scopes(projectaccess.ReadableWork(actor, "time_entries"))
+		loggedMinutes = loggedMinutes.Scopes(projectaccess.ReadableWork(actor, "monthly_time_totals"))
 	}
 
 	var summary Summary

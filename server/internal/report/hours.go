@@ -57,7 +57,7 @@ func (s *Service) GetHours(ctx context.Context, actor auth.Actor, filter Filter,
 			return HoursReport{}, err
 		}
 		var dailyMinutes []datedValue
-		err = queryCountedEntries(tx, selected).Select("work_date AS date, sum(minutes) AS value").Group("work_date").Scan(&dailyMinutes).Error
+		err = queryCountedMinutes(tx, selected).Select("date, sum(minutes) AS value").Group("date").Scan(&dailyMinutes).Error
 		chart := buildChart(selected.firstDate, selected.lastDate, dailyMinutes)
 		return HoursReport{Page: rows, TotalMinutes: chart.sumValues().IntPart(), Chart: chart}, err
 	})
@@ -88,11 +88,6 @@ func (s *Service) ExportHours(ctx context.Context, actor auth.Actor, filter Filt
 	})
 }
 
-// queryCountedEntries leaves out running timers, which have no minutes yet, and entries that wait for correction.
-func queryCountedEntries(db *gorm.DB, selected selection) *gorm.DB {
-	return selected.queryWork(db, "time_entries", "work_date").Where("minutes > 0 AND NOT needs_review")
-}
-
 func queryHoursRows(db *gorm.DB, selected selection, grouping Grouping) *gorm.DB {
 	var idColumns, nameColumns, joins []string
 	if grouping.hasMember() {
@@ -106,7 +101,7 @@ func queryHoursRows(db *gorm.DB, selected selection, grouping Grouping) *gorm.DB
 		joins = append(joins, "JOIN projects ON projects.id = totals.project_id")
 	}
 	groupColumns := strings.Join(idColumns, ", ")
-	pairs := queryCountedEntries(db, selected).Select("member_id, project_id, sum(minutes) AS minutes").Group("member_id, project_id")
+	pairs := queryCountedMinutes(db, selected).Select("member_id, project_id, sum(minutes) AS minutes").Group("member_id, project_id")
 	totals := db.Table("(?) AS pairs", pairs).Select(groupColumns + ", sum(minutes)::bigint AS minutes, count(*) AS pair_count").Group(groupColumns)
 	return db.Table("(?) AS totals", totals).Select("totals.*, " + strings.Join(nameColumns, ", ")).Joins(strings.Join(joins, " "))
 }
