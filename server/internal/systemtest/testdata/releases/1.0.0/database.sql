@@ -61,6 +61,36 @@ END
 $$;
 
 
+--
+-- Name: update_monthly_time_totals(); Type: FUNCTION; Schema: public; Owner: -
+--
+
+CREATE FUNCTION public.update_monthly_time_totals() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+DECLARE removed record;
+BEGIN
+    -- A join in place of this loop would keep the plan of its first call, which may have removed one row or millions.
+    IF TG_OP <> 'INSERT' THEN
+        FOR removed IN
+            SELECT project_id, member_id, date_trunc('month', work_date::timestamp)::date AS month_start, sum(minutes) AS minutes
+            FROM old_entries WHERE minutes > 0 AND NOT needs_review GROUP BY 1, 2, 3
+        LOOP
+            UPDATE monthly_time_totals SET minutes = minutes - removed.minutes
+            WHERE project_id = removed.project_id AND month_start = removed.month_start AND member_id = removed.member_id;
+        END LOOP;
+    END IF;
+    IF TG_OP <> 'DELETE' THEN
+        INSERT INTO monthly_time_totals AS totals (org_id, project_id, member_id, month_start, minutes)
+        SELECT org_id, project_id, member_id, date_trunc('month', work_date::timestamp)::date, sum(minutes)
+        FROM new_entries WHERE minutes > 0 AND NOT needs_review GROUP BY 1, 2, 3, 4
+        ON CONFLICT (project_id, month_start, member_id) DO UPDATE SET minutes = totals.minutes + excluded.minutes;
+    END IF;
+    RETURN NULL;
+END
+$$;
+
+
 SET default_tablespace = '';
 
 SET default_table_access_method = heap;
@@ -404,6 +434,20 @@ CREATE TABLE public.members (
 
 
 --
+-- Name: monthly_time_totals; Type: TABLE; Schema: public; Owner: -
+--
+
+CREATE TABLE public.monthly_time_totals (
+    org_id uuid NOT NULL,
+    project_id uuid NOT NULL,
+    member_id uuid NOT NULL,
+    month_start date NOT NULL,
+    minutes integer NOT NULL
+)
+WITH (fillfactor='90');
+
+
+--
 -- Name: muted_categories; Type: TABLE; Schema: public; Owner: -
 --
 
@@ -525,7 +569,7 @@ CREATE TABLE public.project_members (
 CREATE TABLE public.projects (
     id uuid NOT NULL,
     org_id uuid NOT NULL,
-    name text NOT NULL,
+    name text NOT NULL COLLATE pg_catalog."und-x-icu",
     description text NOT NULL,
     owner_id uuid NOT NULL,
     status text NOT NULL,
@@ -781,12 +825,12 @@ CREATE TABLE public.workflows (
 --
 
 COPY public.approvals (id, org_id, subject_type, subject_id, requester_id, round, round_steps, step, approver_id, approver_role, assignee_id, is_unattended, decision, comment, decided_at, created_at) FROM stdin;
-01a30208-d1ec-7877-8c5d-66a4b2d21671	01a30208-cebb-7049-8f85-7d301934f19a	timesheet	01a30208-d1de-7678-80f2-c598c56b2d98	01a30208-cf4a-7d57-b838-f692841451c6	1	["directManager"]	1	01a30208-cef6-71bb-8957-5a7df0ff3e49	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-d281-7ed0-ac75-b991caea0860	01a30208-cebb-7049-8f85-7d301934f19a	expense	bce06b13-97be-4055-8f58-4501aed58457	01a30208-cf4a-7d57-b838-f692841451c6	1	["directManager"]	1	01a30208-cef6-71bb-8957-5a7df0ff3e49	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-d2ed-7eac-81b7-5f4a03e05850	01a30208-cebb-7049-8f85-7d301934f19a	expense	317c893a-3c9e-4823-a2ec-faee44794c08	01a30208-cf4a-7d57-b838-f692841451c6	1	["directManager", "hr"]	1	01a30208-cef6-71bb-8957-5a7df0ff3e49	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-d40d-7945-9288-ff4c0b6705b8	01a30208-cebb-7049-8f85-7d301934f19a	expense	317c893a-3c9e-4823-a2ec-faee44794c08	01a30208-cf4a-7d57-b838-f692841451c6	1	["directManager", "hr"]	2	\N	hr	\N	f	pending	\N	\N	2027-03-10 09:00:00+00
-01a30208-d542-7333-84e1-2185888040d6	01a30208-cebb-7049-8f85-7d301934f19a	leave	a67aa212-8d2f-4bb2-89eb-179ff29ed484	01a30208-cf4a-7d57-b838-f692841451c6	1	["directManager"]	1	01a30208-cef6-71bb-8957-5a7df0ff3e49	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-d5ab-72c0-a2ba-d53dc1f64d9d	01a30208-cebb-7049-8f85-7d301934f19a	leave	6b11da72-ffbe-4e41-88da-84a0e7e5e3bc	01a30208-cf4a-7d57-b838-f692841451c6	1	["directManager"]	1	01a30208-cef6-71bb-8957-5a7df0ff3e49	\N	\N	f	pending	\N	\N	2027-03-10 09:00:00+00
+01a3020e-ae3c-736d-8a02-3beb695d69fd	01a3020e-ab1b-73cb-b16d-309ee1836e15	timesheet	01a3020e-ae32-7c0d-bfb1-f75910022779	01a3020e-abbc-7c93-85e1-bc3690850dc4	1	["directManager"]	1	01a3020e-ab59-7169-bfa6-b1350a924c7d	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-aedc-7e12-af3f-39f015a9ff8f	01a3020e-ab1b-73cb-b16d-309ee1836e15	expense	332bfdf0-4499-4478-abea-3e86f264507f	01a3020e-abbc-7c93-85e1-bc3690850dc4	1	["directManager"]	1	01a3020e-ab59-7169-bfa6-b1350a924c7d	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-af7a-7598-ad03-6f580747458a	01a3020e-ab1b-73cb-b16d-309ee1836e15	expense	fe1b2120-a777-4e50-8ba4-8d7a26046a5d	01a3020e-abbc-7c93-85e1-bc3690850dc4	1	["directManager", "hr"]	1	01a3020e-ab59-7169-bfa6-b1350a924c7d	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-afc5-7467-a1fd-d65cd9bfda4e	01a3020e-ab1b-73cb-b16d-309ee1836e15	expense	fe1b2120-a777-4e50-8ba4-8d7a26046a5d	01a3020e-abbc-7c93-85e1-bc3690850dc4	1	["directManager", "hr"]	2	\N	hr	\N	f	pending	\N	\N	2027-03-10 09:00:00+00
+01a3020e-b05f-7b06-b155-37eb3a547ea3	01a3020e-ab1b-73cb-b16d-309ee1836e15	leave	ac664c6c-d371-4ede-8d84-6c55b4795e27	01a3020e-abbc-7c93-85e1-bc3690850dc4	1	["directManager"]	1	01a3020e-ab59-7169-bfa6-b1350a924c7d	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-b0d4-70e8-9791-a4b5a8fd957b	01a3020e-ab1b-73cb-b16d-309ee1836e15	leave	8cbdd4e6-4227-4b5b-8b69-8ceaeebba75e	01a3020e-abbc-7c93-85e1-bc3690850dc4	1	["directManager"]	1	01a3020e-ab59-7169-bfa6-b1350a924c7d	\N	\N	f	pending	\N	\N	2027-03-10 09:00:00+00
 \.
 
 
@@ -795,13 +839,13 @@ COPY public.approvals (id, org_id, subject_type, subject_id, requester_id, round
 --
 
 COPY public.audit_entries (id, org_id, actor_id, member_id, kind, action, subject_type, subject_id, params, created_at) FROM stdin;
-01a30208-d127-7d14-bac2-8f751adf9759	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cec4-7bee-8022-96eef4cd77aa	01a30208-cff9-72f1-b569-848ea7aa9af7	status	memberDeactivated	member	01a30208-cff9-72f1-b569-848ea7aa9af7	{}	2027-03-10 09:00:00+00
-01a30208-d21e-773f-b132-71303b9ff031	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cef6-71bb-8957-5a7df0ff3e49	01a30208-cf4a-7d57-b838-f692841451c6	decision	stepApproved	timesheet	01a30208-d1de-7678-80f2-c598c56b2d98	{"step": 1, "requestType": "timesheet", "isSelfApproved": false}	2027-03-10 09:00:00+00
-01a30208-d2ba-76d4-bae3-f1152db6badd	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cef6-71bb-8957-5a7df0ff3e49	01a30208-cf4a-7d57-b838-f692841451c6	decision	stepApproved	expense	bce06b13-97be-4055-8f58-4501aed58457	{"step": 1, "requestType": "expense", "isSelfApproved": false}	2027-03-10 09:00:00+00
-01a30208-d2df-77a6-a3f0-bb17a3c77ecc	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cec4-7bee-8022-96eef4cd77aa	\N	workflow	workflowChanged	workflow	01a30208-d2db-7235-a3bd-243d1deafadc	{"to": ["directManager", "hr"], "from": ["directManager"], "requestType": "expense"}	2027-03-10 09:00:00+00
-01a30208-d40a-76e8-b0a8-c02bf855087e	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cef6-71bb-8957-5a7df0ff3e49	01a30208-cf4a-7d57-b838-f692841451c6	decision	stepApproved	expense	317c893a-3c9e-4823-a2ec-faee44794c08	{"step": 1, "requestType": "expense", "isSelfApproved": false}	2027-03-10 09:00:00+00
-01a30208-d4d0-7643-9d6d-16c8bb172e35	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cec4-7bee-8022-96eef4cd77aa	\N	balance	allowanceChanged	leaveType	01a30208-cfab-79de-b093-b9fa4e8b2707	{"to": 27.5, "from": 200, "leaveTypeName": "Vacation"}	2027-03-10 09:00:00+00
-01a30208-d578-7f35-9fbf-3d9eac3013ac	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cef6-71bb-8957-5a7df0ff3e49	01a30208-cf4a-7d57-b838-f692841451c6	decision	stepApproved	leave	a67aa212-8d2f-4bb2-89eb-179ff29ed484	{"step": 1, "requestType": "leave", "isSelfApproved": false}	2027-03-10 09:00:00+00
+01a3020e-ad33-7d7a-b82b-125e1f85ad2b	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab23-7bbb-96ed-878e6784b307	01a3020e-acbe-7e63-baa2-dd5ed5f2ecd5	status	memberDeactivated	member	01a3020e-acbe-7e63-baa2-dd5ed5f2ecd5	{}	2027-03-10 09:00:00+00
+01a3020e-ae70-761a-be5c-8340bc3afa71	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-abbc-7c93-85e1-bc3690850dc4	decision	stepApproved	timesheet	01a3020e-ae32-7c0d-bfb1-f75910022779	{"step": 1, "requestType": "timesheet", "isSelfApproved": false}	2027-03-10 09:00:00+00
+01a3020e-af27-75dd-bf02-e0744bd162c4	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-abbc-7c93-85e1-bc3690850dc4	decision	stepApproved	expense	332bfdf0-4499-4478-abea-3e86f264507f	{"step": 1, "requestType": "expense", "isSelfApproved": false}	2027-03-10 09:00:00+00
+01a3020e-af5a-7783-85bd-d046ca092f7b	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab23-7bbb-96ed-878e6784b307	\N	workflow	workflowChanged	workflow	01a3020e-af50-7cf2-b0a0-bedc26080268	{"to": ["directManager", "hr"], "from": ["directManager"], "requestType": "expense"}	2027-03-10 09:00:00+00
+01a3020e-afbe-72fd-b86a-d1d89f3e09d8	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-abbc-7c93-85e1-bc3690850dc4	decision	stepApproved	expense	fe1b2120-a777-4e50-8ba4-8d7a26046a5d	{"step": 1, "requestType": "expense", "isSelfApproved": false}	2027-03-10 09:00:00+00
+01a3020e-b02e-72d1-8aba-ef0a30848842	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab23-7bbb-96ed-878e6784b307	\N	balance	allowanceChanged	leaveType	01a3020e-ac6d-79ac-8990-d4411b5e9a19	{"to": 27.5, "from": 200, "leaveTypeName": "Vacation"}	2027-03-10 09:00:00+00
+01a3020e-b09c-7e37-83ab-3ccba8904d55	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-abbc-7c93-85e1-bc3690850dc4	decision	stepApproved	leave	ac664c6c-d371-4ede-8d84-6c55b4795e27	{"step": 1, "requestType": "leave", "isSelfApproved": false}	2027-03-10 09:00:00+00
 \.
 
 
@@ -810,9 +854,9 @@ COPY public.audit_entries (id, org_id, actor_id, member_id, kind, action, subjec
 --
 
 COPY public.auth_sessions (id, user_id, expires_at, created_at) FROM stdin;
-01a30208-cda2-75a4-b632-bd2058e0b642	01a30208-cda0-7b85-a265-afed3908ef02	2199-12-31 00:00:00+00	2027-03-10 09:00:00+00
-01a30208-ceec-77f7-9edf-4f9f94bdf8b4	01a30208-ceeb-7dab-8644-0682aaa4488d	2199-12-31 00:00:00+00	2027-03-10 09:00:00+00
-01a30208-cf48-7b59-b5c3-3e0c6c44875d	01a30208-cf47-7e3b-a684-4a2e3ddc9bcd	2199-12-31 00:00:00+00	2027-03-10 09:00:00+00
+01a3020e-a994-758e-9a14-f95c25a66497	01a3020e-a98b-7c9c-aad9-c7240dba5720	2199-12-31 00:00:00+00	2027-03-10 09:00:00+00
+01a3020e-ab4c-7950-82bd-267582bdf2e2	01a3020e-ab47-7808-8947-b854a41a7e4c	2199-12-31 00:00:00+00	2027-03-10 09:00:00+00
+01a3020e-abb2-7519-aa4c-cf0b3f47d2d2	01a3020e-abad-796b-a7b6-99aac5ec27d8	2199-12-31 00:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -821,8 +865,8 @@ COPY public.auth_sessions (id, user_id, expires_at, created_at) FROM stdin;
 --
 
 COPY public.automation_rules (id, org_id, trigger, action, target, enabled, created_at, updated_at) FROM stdin;
-01a30208-cec7-73bd-8aa9-22af89075d2a	01a30208-cebb-7049-8f85-7d301934f19a	taskOverdue	notify	member	t	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-cfbb-76f9-8275-cf16308be34c	01a30208-cebb-7049-8f85-7d301934f19a	newHireAdded	assignChecklist	01a30208-cfb1-7dec-ab51-0ad76db4a7b2	t	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-ab28-7bf4-bbd6-67cc84e3fd21	01a3020e-ab1b-73cb-b16d-309ee1836e15	taskOverdue	notify	member	t	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-ac8b-7302-9098-71acceb3b978	01a3020e-ab1b-73cb-b16d-309ee1836e15	newHireAdded	assignChecklist	01a3020e-ac7d-705e-90f0-b2d748254110	t	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -831,8 +875,8 @@ COPY public.automation_rules (id, org_id, trigger, action, target, enabled, crea
 --
 
 COPY public.budget_alerts (project_id, threshold_percent) FROM stdin;
-01a30208-cf8c-7cf0-ab11-4bae75639b41	80
-01a30208-cf8c-7cf0-ab11-4bae75639b41	100
+01a3020e-ac1b-73b2-8938-bdbe7a99785b	80
+01a3020e-ac1b-73b2-8938-bdbe7a99785b	100
 \.
 
 
@@ -841,7 +885,7 @@ COPY public.budget_alerts (project_id, threshold_percent) FROM stdin;
 --
 
 COPY public.calendar_assignments (member_id, calendar_id) FROM stdin;
-01a30208-cf4a-7d57-b838-f692841451c6	01a30208-d43d-7706-9051-f058c78eeb77
+01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-afd9-7d93-acf3-780c936a3060
 \.
 
 
@@ -850,7 +894,7 @@ COPY public.calendar_assignments (member_id, calendar_id) FROM stdin;
 --
 
 COPY public.comments (id, task_id, author_id, body, created_at) FROM stdin;
-01a30208-d1a6-7475-9854-98bb0a281450	01a30208-d17c-7efe-9fcc-60a6b5d95723	01a30208-cf4a-7d57-b838-f692841451c6	First line\n\tsecond line with a \\ and a '	2027-03-10 09:00:00+00
+01a3020e-add1-752c-8886-fcf075c4cc29	01a3020e-ad9c-73ea-a3e2-a5d3b789200d	01a3020e-abbc-7c93-85e1-bc3690850dc4	First line\n\tsecond line with a \\ and a '	2027-03-10 09:00:00+00
 \.
 
 
@@ -859,7 +903,7 @@ COPY public.comments (id, task_id, author_id, body, created_at) FROM stdin;
 --
 
 COPY public.deleted_time_entries (id, member_id) FROM stdin;
-672f150d-adf4-414d-a788-fca8d12088d0	01a30208-cf4a-7d57-b838-f692841451c6
+83af6994-2092-44f6-847e-74bf34c54359	01a3020e-abbc-7c93-85e1-bc3690850dc4
 \.
 
 
@@ -868,7 +912,7 @@ COPY public.deleted_time_entries (id, member_id) FROM stdin;
 --
 
 COPY public.device_tokens (token, member_id, auth_session_id, platform) FROM stdin;
-push-token	01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cf48-7b59-b5c3-3e0c6c44875d	ios
+push-token	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-abb2-7519-aa4c-cf0b3f47d2d2	ios
 \.
 
 
@@ -877,8 +921,8 @@ push-token	01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cf48-7b59-b5c3-3e0c6c44
 --
 
 COPY public.expenses (id, org_id, member_id, project_id, amount, currency, converted_amount, converted_currency, date, category, description, receipt_path, status, current_step, last_edit_id, reimbursed_at, created_at, updated_at) FROM stdin;
-bce06b13-97be-4055-8f58-4501aed58457	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cf8c-7cf0-ab11-4bae75639b41	499.99	EUR	\N	\N	2027-03-10	travel		\N	approved	1	\N	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-317c893a-3c9e-4823-a2ec-faee44794c08	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cf8c-7cf0-ab11-4bae75639b41	42.5	EUR	\N	\N	2027-03-10	travel		01a30208-cebb-7049-8f85-7d301934f19a/823c56d0-e90e-4bd6-96fd-689a88ec503b.jpg	submitted	2	\N	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+332bfdf0-4499-4478-abea-3e86f264507f	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ac1b-73b2-8938-bdbe7a99785b	499.99	EUR	\N	\N	2027-03-10	travel		\N	approved	1	\N	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+fe1b2120-a777-4e50-8ba4-8d7a26046a5d	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ac1b-73b2-8938-bdbe7a99785b	42.5	EUR	\N	\N	2027-03-10	travel		01a3020e-ab1b-73cb-b16d-309ee1836e15/89da9876-9287-4967-8cde-3e02e551d999.jpg	submitted	2	\N	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -887,20 +931,20 @@ bce06b13-97be-4055-8f58-4501aed58457	01a30208-cebb-7049-8f85-7d301934f19a	01a302
 --
 
 COPY public.goose_db_version (id, version_id, is_applied, tstamp) FROM stdin;
-1	0	t	2027-01-10 23:50:53.818165
-2	1	t	2027-01-10 23:50:53.823434
-3	2	t	2027-01-10 23:50:53.951897
-4	3	t	2027-01-10 23:50:54.078005
-5	4	t	2027-01-10 23:50:54.16069
-6	5	t	2027-01-10 23:50:54.189618
-7	6	t	2027-01-10 23:50:54.226377
-8	7	t	2027-01-10 23:50:54.325499
-9	8	t	2027-01-10 23:50:54.368087
-10	9	t	2027-01-10 23:50:54.556051
-11	10	t	2027-01-10 23:50:54.60366
-12	11	t	2027-01-10 23:50:54.629507
-13	12	t	2027-01-10 23:50:54.664138
-14	13	t	2027-01-10 23:50:54.69144
+1	0	t	2027-01-11 00:03:30.495685
+2	1	t	2027-01-11 00:03:30.528233
+3	2	t	2027-01-11 00:03:30.638813
+4	3	t	2027-01-11 00:03:30.733091
+5	4	t	2027-01-11 00:03:30.885302
+6	5	t	2027-01-11 00:03:30.935504
+7	6	t	2027-01-11 00:03:31.021959
+8	7	t	2027-01-11 00:03:31.211992
+9	8	t	2027-01-11 00:03:31.335754
+10	9	t	2027-01-11 00:03:31.608038
+11	10	t	2027-01-11 00:03:31.709129
+12	11	t	2027-01-11 00:03:31.750259
+13	12	t	2027-01-11 00:03:31.84205
+14	13	t	2027-01-11 00:03:31.927133
 \.
 
 
@@ -909,7 +953,7 @@ COPY public.goose_db_version (id, version_id, is_applied, tstamp) FROM stdin;
 --
 
 COPY public.holiday_calendars (id, org_id, name, is_default) FROM stdin;
-01a30208-d43d-7706-9051-f058c78eeb77	01a30208-cebb-7049-8f85-7d301934f19a	Head office	t
+01a3020e-afd9-7d93-acf3-780c936a3060	01a3020e-ab1b-73cb-b16d-309ee1836e15	Head office	t
 \.
 
 
@@ -918,7 +962,7 @@ COPY public.holiday_calendars (id, org_id, name, is_default) FROM stdin;
 --
 
 COPY public.holidays (id, calendar_id, date, name) FROM stdin;
-01a30208-d467-784d-9157-12675f53a875	01a30208-d43d-7706-9051-f058c78eeb77	2027-03-29	Easter Monday
+01a3020e-aff5-7824-8e1a-be4a42104eb6	01a3020e-afd9-7d93-acf3-780c936a3060	2027-03-29	Easter Monday
 \.
 
 
@@ -927,8 +971,8 @@ COPY public.holidays (id, calendar_id, date, name) FROM stdin;
 --
 
 COPY public.job_runs (org_id, job_name, date) FROM stdin;
-01a30208-cebb-7049-8f85-7d301934f19a	taskOverdue	2027-03-10
-01a30208-cebb-7049-8f85-7d301934f19a	timesheetMissing	2027-03-10
+01a3020e-ab1b-73cb-b16d-309ee1836e15	taskOverdue	2027-03-10
+01a3020e-ab1b-73cb-b16d-309ee1836e15	timesheetMissing	2027-03-10
 \.
 
 
@@ -937,9 +981,9 @@ COPY public.job_runs (org_id, job_name, date) FROM stdin;
 --
 
 COPY public.leave_days (request_id, date, days) FROM stdin;
-a67aa212-8d2f-4bb2-89eb-179ff29ed484	2027-03-30	1
-6b11da72-ffbe-4e41-88da-84a0e7e5e3bc	2027-04-12	1
-6b11da72-ffbe-4e41-88da-84a0e7e5e3bc	2027-04-13	1
+ac664c6c-d371-4ede-8d84-6c55b4795e27	2027-03-30	1
+8cbdd4e6-4227-4b5b-8b69-8ceaeebba75e	2027-04-12	1
+8cbdd4e6-4227-4b5b-8b69-8ceaeebba75e	2027-04-13	1
 \.
 
 
@@ -948,7 +992,7 @@ a67aa212-8d2f-4bb2-89eb-179ff29ed484	2027-03-30	1
 --
 
 COPY public.leave_ledger_entries (id, org_id, member_id, leave_type_id, year, kind, entitled_change, used_change, request_id, reason, actor_id, created_at) FROM stdin;
-01a30208-d58f-7ed0-b704-d05c3407960b	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cfab-79de-b093-b9fa4e8b2707	2027	approval	0	1	a67aa212-8d2f-4bb2-89eb-179ff29ed484		01a30208-cef6-71bb-8957-5a7df0ff3e49	2027-03-10 09:00:00+00
+01a3020e-b0a7-71c7-86a0-108137e2a393	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ac6d-79ac-8990-d4411b5e9a19	2027	approval	0	1	ac664c6c-d371-4ede-8d84-6c55b4795e27		01a3020e-ab59-7169-bfa6-b1350a924c7d	2027-03-10 09:00:00+00
 \.
 
 
@@ -957,8 +1001,8 @@ COPY public.leave_ledger_entries (id, org_id, member_id, leave_type_id, year, ki
 --
 
 COPY public.leave_requests (id, org_id, member_id, leave_type_id, start_date, end_date, half_day, days, reason, status, current_step, created_at) FROM stdin;
-a67aa212-8d2f-4bb2-89eb-179ff29ed484	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cfab-79de-b093-b9fa4e8b2707	2027-03-29	2027-03-30	f	1	Appointment at the cardiology clinic	approved	1	2027-03-10 09:00:00+00
-6b11da72-ffbe-4e41-88da-84a0e7e5e3bc	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cfab-79de-b093-b9fa4e8b2707	2027-04-12	2027-04-13	f	2	Appointment at the cardiology clinic	pending	1	2027-03-10 09:00:00+00
+ac664c6c-d371-4ede-8d84-6c55b4795e27	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ac6d-79ac-8990-d4411b5e9a19	2027-03-29	2027-03-30	f	1	Appointment at the cardiology clinic	approved	1	2027-03-10 09:00:00+00
+8cbdd4e6-4227-4b5b-8b69-8ceaeebba75e	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ac6d-79ac-8990-d4411b5e9a19	2027-04-12	2027-04-13	f	2	Appointment at the cardiology clinic	pending	1	2027-03-10 09:00:00+00
 \.
 
 
@@ -967,7 +1011,7 @@ a67aa212-8d2f-4bb2-89eb-179ff29ed484	01a30208-cebb-7049-8f85-7d301934f19a	01a302
 --
 
 COPY public.leave_types (id, org_id, name, annual_days, requires_approval, prorates_hire_year, carry_over_cap, archived_at, created_at) FROM stdin;
-01a30208-cfab-79de-b093-b9fa4e8b2707	01a30208-cebb-7049-8f85-7d301934f19a	Vacation	27.5	t	f	5	\N	2027-03-10 09:00:00+00
+01a3020e-ac6d-79ac-8990-d4411b5e9a19	01a3020e-ab1b-73cb-b16d-309ee1836e15	Vacation	27.5	t	f	5	\N	2027-03-10 09:00:00+00
 \.
 
 
@@ -976,11 +1020,20 @@ COPY public.leave_types (id, org_id, name, annual_days, requires_approval, prora
 --
 
 COPY public.members (id, org_id, user_id, display_name, email, role, status, manager_id, delegate_id, team, hire_date, end_date, invite_code, invite_expires_at, invite_sent_at, inviter_id, is_imported, anonymized_at, created_at, updated_at) FROM stdin;
-01a30208-cec4-7bee-8022-96eef4cd77aa	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cda0-7b85-a265-afed3908ef02	Owner 01	person01@example.com	owner	active	\N	\N	\N	2025-01-06	\N	\N	\N	\N	\N	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-cef6-71bb-8957-5a7df0ff3e49	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-ceeb-7dab-8644-0682aaa4488d	Member 02	person02@example.com	manager	active	\N	\N	\N	2025-01-06	\N	\N	\N	2027-03-10 09:00:00+00	01a30208-cec4-7bee-8022-96eef4cd77aa	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000001+00
-01a30208-cff9-72f1-b569-848ea7aa9af7	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cfef-7d2c-83ca-0ba68262196c	李明	person04@example.com	employee	deactivated	\N	\N	Operations	2025-01-06	2027-03-10	\N	\N	2027-03-10 09:00:00+00	01a30208-cec4-7bee-8022-96eef4cd77aa	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000002+00
-01a30208-d135-7d80-b876-eb2a6d2bf484	01a30208-cebb-7049-8f85-7d301934f19a	\N	João O'Brien	joao@example.com	employee	invited	\N	\N	\N	2027-03-10	\N	28CGXUZ8	2027-03-24 09:00:00+00	2027-03-10 09:00:00+00	01a30208-cec4-7bee-8022-96eef4cd77aa	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf47-7e3b-a684-4a2e3ddc9bcd	Member 03	person03@example.com	employee	active	01a30208-cef6-71bb-8957-5a7df0ff3e49	\N	Design	2024-09-02	\N	\N	\N	2027-03-10 09:00:00+00	01a30208-cec4-7bee-8022-96eef4cd77aa	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000002+00
+01a3020e-ab23-7bbb-96ed-878e6784b307	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-a98b-7c9c-aad9-c7240dba5720	Owner 01	person01@example.com	owner	active	\N	\N	\N	2025-01-06	\N	\N	\N	\N	\N	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab47-7808-8947-b854a41a7e4c	Member 02	person02@example.com	manager	active	\N	\N	\N	2025-01-06	\N	\N	\N	2027-03-10 09:00:00+00	01a3020e-ab23-7bbb-96ed-878e6784b307	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000001+00
+01a3020e-acbe-7e63-baa2-dd5ed5f2ecd5	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-acb3-7e08-b86e-ac3d1483fd28	李明	person04@example.com	employee	deactivated	\N	\N	Operations	2025-01-06	2027-03-10	\N	\N	2027-03-10 09:00:00+00	01a3020e-ab23-7bbb-96ed-878e6784b307	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000002+00
+01a3020e-ad46-73d4-a8c6-702a40edd97e	01a3020e-ab1b-73cb-b16d-309ee1836e15	\N	João O'Brien	joao@example.com	employee	invited	\N	\N	\N	2027-03-10	\N	CULM8C2T	2027-03-24 09:00:00+00	2027-03-10 09:00:00+00	01a3020e-ab23-7bbb-96ed-878e6784b307	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abad-796b-a7b6-99aac5ec27d8	Member 03	person03@example.com	employee	active	01a3020e-ab59-7169-bfa6-b1350a924c7d	\N	Design	2024-09-02	\N	\N	\N	2027-03-10 09:00:00+00	01a3020e-ab23-7bbb-96ed-878e6784b307	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000002+00
+\.
+
+
+--
+-- Data for Name: monthly_time_totals; Type: TABLE DATA; Schema: public; Owner: -
+--
+
+COPY public.monthly_time_totals (org_id, project_id, member_id, month_start, minutes) FROM stdin;
+01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ac1b-73b2-8938-bdbe7a99785b	01a3020e-abbc-7c93-85e1-bc3690850dc4	2027-03-01	60
 \.
 
 
@@ -989,7 +1042,7 @@ COPY public.members (id, org_id, user_id, display_name, email, role, status, man
 --
 
 COPY public.muted_categories (member_id, category) FROM stdin;
-01a30208-cf4a-7d57-b838-f692841451c6	projects
+01a3020e-abbc-7c93-85e1-bc3690850dc4	projects
 \.
 
 
@@ -998,29 +1051,29 @@ COPY public.muted_categories (member_id, category) FROM stdin;
 --
 
 COPY public.notifications (id, org_id, member_id, type, category, params, actor_id, about_member_id, subject_type, subject_id, read, created_at) FROM stdin;
-01a30208-cf2a-7a6a-8293-68af6c53a0eb	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cec4-7bee-8022-96eef4cd77aa	memberJoined	people	{"email": "person02@example.com"}	01a30208-cef6-71bb-8957-5a7df0ff3e49	\N	member	01a30208-cef6-71bb-8957-5a7df0ff3e49	f	2027-03-10 09:00:00+00
-01a30208-cf6d-75b0-a55b-a8eff0a4b514	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cec4-7bee-8022-96eef4cd77aa	memberJoined	people	{"email": "person03@example.com"}	01a30208-cf4a-7d57-b838-f692841451c6	\N	member	01a30208-cf4a-7d57-b838-f692841451c6	f	2027-03-10 09:00:00+00
-01a30208-cfa5-7248-be53-d61f60576623	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf4a-7d57-b838-f692841451c6	projectMemberAdded	projects	{"projectName": "Website"}	01a30208-cef6-71bb-8957-5a7df0ff3e49	\N	project	01a30208-cf8c-7cf0-ab11-4bae75639b41	f	2027-03-10 09:00:00+00
-01a30208-cfe9-71e8-bac4-5ac970d5958e	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf4a-7d57-b838-f692841451c6	checklistAssigned	onboarding	{"count": 1, "templateName": "First week"}	01a30208-cec4-7bee-8022-96eef4cd77aa	01a30208-cf4a-7d57-b838-f692841451c6	onboarding	01a30208-cf4a-7d57-b838-f692841451c6	f	2027-03-10 09:00:00+00
-01a30208-d0f3-7e7f-a1c5-29c946574d84	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cec4-7bee-8022-96eef4cd77aa	memberJoined	people	{"email": "person04@example.com"}	01a30208-cff9-72f1-b569-848ea7aa9af7	\N	member	01a30208-cff9-72f1-b569-848ea7aa9af7	f	2027-03-10 09:00:00+00
-01a30208-d0fc-75ee-bbef-69b405552e47	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cff9-72f1-b569-848ea7aa9af7	checklistAssigned	onboarding	{"count": 1, "templateName": "First week"}	\N	01a30208-cff9-72f1-b569-848ea7aa9af7	onboarding	01a30208-cff9-72f1-b569-848ea7aa9af7	f	2027-03-10 09:00:00+00
-01a30208-d19c-7e90-9684-648ccbe312bc	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf4a-7d57-b838-f692841451c6	taskAssigned	tasks	{"taskTitle": "Draft the home page", "projectName": "Website"}	01a30208-cef6-71bb-8957-5a7df0ff3e49	\N	task	01a30208-d17c-7efe-9fcc-60a6b5d95723	f	2027-03-10 09:00:00+00
-01a30208-d1af-71b2-848e-3c715199ebe2	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cef6-71bb-8957-5a7df0ff3e49	taskCommented	tasks	{"taskTitle": "Draft the home page", "projectName": "Website"}	01a30208-cf4a-7d57-b838-f692841451c6	\N	task	01a30208-d17c-7efe-9fcc-60a6b5d95723	f	2027-03-10 09:00:00+00
-01a30208-d1fd-7135-9feb-92240af7e2bf	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cef6-71bb-8957-5a7df0ff3e49	approvalRequested	requests	{"endDate": "2027-03-07", "minutes": 60, "startDate": "2027-03-01", "requestType": "timesheet"}	01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cf4a-7d57-b838-f692841451c6	timesheet	01a30208-d1de-7678-80f2-c598c56b2d98	f	2027-03-10 09:00:00+00
-01a30208-d22d-7a56-ba7e-fbb8d5efd7f0	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf4a-7d57-b838-f692841451c6	requestApproved	requests	{"endDate": "2027-03-07", "minutes": 60, "startDate": "2027-03-01", "requestType": "timesheet"}	01a30208-cef6-71bb-8957-5a7df0ff3e49	01a30208-cf4a-7d57-b838-f692841451c6	timesheet	01a30208-d1de-7678-80f2-c598c56b2d98	f	2027-03-10 09:00:00+00
-01a30208-d28d-7568-be45-928fd1d7d039	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cef6-71bb-8957-5a7df0ff3e49	approvalRequested	requests	{"amount": "499.99", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cf4a-7d57-b838-f692841451c6	expense	bce06b13-97be-4055-8f58-4501aed58457	f	2027-03-10 09:00:00+00
-01a30208-d2d7-7dc5-969d-e47db0ee8300	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cef6-71bb-8957-5a7df0ff3e49	budgetSpent	projects	{"percent": 109, "projectName": "Website"}	\N	\N	project	01a30208-cf8c-7cf0-ab11-4bae75639b41	f	2027-03-10 09:00:00+00
-01a30208-d2d8-7b70-b196-1ee93f287427	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf4a-7d57-b838-f692841451c6	requestApproved	requests	{"amount": "499.99", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a30208-cef6-71bb-8957-5a7df0ff3e49	01a30208-cf4a-7d57-b838-f692841451c6	expense	bce06b13-97be-4055-8f58-4501aed58457	f	2027-03-10 09:00:00+00
-01a30208-d2f6-731f-a0a5-10fe0599dc5e	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cef6-71bb-8957-5a7df0ff3e49	approvalRequested	requests	{"amount": "42.5", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cf4a-7d57-b838-f692841451c6	expense	317c893a-3c9e-4823-a2ec-faee44794c08	f	2027-03-10 09:00:00+00
-01a30208-d416-7bfe-a90a-c177c8e67310	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cec4-7bee-8022-96eef4cd77aa	approvalRequested	requests	{"amount": "42.5", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a30208-cef6-71bb-8957-5a7df0ff3e49	01a30208-cf4a-7d57-b838-f692841451c6	expense	317c893a-3c9e-4823-a2ec-faee44794c08	f	2027-03-10 09:00:00+00
-01a30208-d546-737c-a980-76f3f327bd17	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cef6-71bb-8957-5a7df0ff3e49	approvalRequested	requests	{"endDate": "2027-03-30", "startDate": "2027-03-29", "requestType": "leave"}	01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cf4a-7d57-b838-f692841451c6	leave	a67aa212-8d2f-4bb2-89eb-179ff29ed484	f	2027-03-10 09:00:00+00
-01a30208-d595-755e-8c0d-b6e34efbd34e	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf4a-7d57-b838-f692841451c6	requestApproved	requests	{"endDate": "2027-03-30", "startDate": "2027-03-29", "requestType": "leave"}	01a30208-cef6-71bb-8957-5a7df0ff3e49	01a30208-cf4a-7d57-b838-f692841451c6	leave	a67aa212-8d2f-4bb2-89eb-179ff29ed484	f	2027-03-10 09:00:00+00
-01a30208-d5b4-76b7-b3ab-b77bb562caa0	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cef6-71bb-8957-5a7df0ff3e49	approvalRequested	requests	{"endDate": "2027-04-13", "startDate": "2027-04-12", "requestType": "leave"}	01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cf4a-7d57-b838-f692841451c6	leave	6b11da72-ffbe-4e41-88da-84a0e7e5e3bc	f	2027-03-10 09:00:00+00
-01a30208-d5ef-72a4-8b83-1d5f900cb7de	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cef6-71bb-8957-5a7df0ff3e49	selfReviewRequested	reviews	{"count": 1, "cycleName": "2026"}	01a30208-cec4-7bee-8022-96eef4cd77aa	01a30208-cef6-71bb-8957-5a7df0ff3e49	review	01a30208-d5e5-7582-a980-d2cf9f8903f1	f	2027-03-10 09:00:00+00
-01a30208-d5ef-72a8-b702-451b4580f33d	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf4a-7d57-b838-f692841451c6	selfReviewRequested	reviews	{"count": 1, "cycleName": "2026"}	01a30208-cec4-7bee-8022-96eef4cd77aa	01a30208-cf4a-7d57-b838-f692841451c6	review	01a30208-d5e5-7588-9761-3a7df1d33ce6	f	2027-03-10 09:00:00+00
-01a30208-d5ef-72ab-b2d3-03d607964797	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cef6-71bb-8957-5a7df0ff3e49	managerReviewRequested	reviews	{"count": 1, "cycleName": "2026"}	01a30208-cec4-7bee-8022-96eef4cd77aa	01a30208-cf4a-7d57-b838-f692841451c6	review	01a30208-d5e5-7589-b797-b094c9b4b061	f	2027-03-10 09:00:00+00
-01a30208-d61f-7cfc-bc7a-5615aecc2dd8	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cef6-71bb-8957-5a7df0ff3e49	selfReviewSubmitted	reviews	{"cycleName": "2026"}	01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cf4a-7d57-b838-f692841451c6	review	01a30208-d5e5-7588-9761-3a7df1d33ce6	f	2027-03-10 09:00:00+00
-01a30208-d651-76c5-b84c-36fd8a3c474c	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf4a-7d57-b838-f692841451c6	taskOverdue	tasks	{"dueDate": "2027-03-08", "taskTitle": "Draft the home page", "namesMember": false, "projectName": "Website"}	\N	\N	task	01a30208-d17c-7efe-9fcc-60a6b5d95723	f	2027-03-10 09:00:00+00
+01a3020e-ab92-7465-97ed-24f0fe429b50	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab23-7bbb-96ed-878e6784b307	memberJoined	people	{"email": "person02@example.com"}	01a3020e-ab59-7169-bfa6-b1350a924c7d	\N	member	01a3020e-ab59-7169-bfa6-b1350a924c7d	f	2027-03-10 09:00:00+00
+01a3020e-abfa-745b-9e5c-817825e54f65	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab23-7bbb-96ed-878e6784b307	memberJoined	people	{"email": "person03@example.com"}	01a3020e-abbc-7c93-85e1-bc3690850dc4	\N	member	01a3020e-abbc-7c93-85e1-bc3690850dc4	f	2027-03-10 09:00:00+00
+01a3020e-ac5f-733b-ad42-ea5eef00406d	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	projectMemberAdded	projects	{"projectName": "Website"}	01a3020e-ab59-7169-bfa6-b1350a924c7d	\N	project	01a3020e-ac1b-73b2-8938-bdbe7a99785b	f	2027-03-10 09:00:00+00
+01a3020e-aca8-73bb-9794-6c83e84dde4c	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	checklistAssigned	onboarding	{"count": 1, "templateName": "First week"}	01a3020e-ab23-7bbb-96ed-878e6784b307	01a3020e-abbc-7c93-85e1-bc3690850dc4	onboarding	01a3020e-abbc-7c93-85e1-bc3690850dc4	f	2027-03-10 09:00:00+00
+01a3020e-ace4-7d1d-9e85-faf189e6aff9	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab23-7bbb-96ed-878e6784b307	memberJoined	people	{"email": "person04@example.com"}	01a3020e-acbe-7e63-baa2-dd5ed5f2ecd5	\N	member	01a3020e-acbe-7e63-baa2-dd5ed5f2ecd5	f	2027-03-10 09:00:00+00
+01a3020e-acf5-7aa8-a764-0fbca284ef0b	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-acbe-7e63-baa2-dd5ed5f2ecd5	checklistAssigned	onboarding	{"count": 1, "templateName": "First week"}	\N	01a3020e-acbe-7e63-baa2-dd5ed5f2ecd5	onboarding	01a3020e-acbe-7e63-baa2-dd5ed5f2ecd5	f	2027-03-10 09:00:00+00
+01a3020e-adb8-7017-949e-28fc3dfddbf2	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	taskAssigned	tasks	{"taskTitle": "Draft the home page", "projectName": "Website"}	01a3020e-ab59-7169-bfa6-b1350a924c7d	\N	task	01a3020e-ad9c-73ea-a3e2-a5d3b789200d	f	2027-03-10 09:00:00+00
+01a3020e-ade8-7e0c-b0b9-c6166964fbf9	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	taskCommented	tasks	{"taskTitle": "Draft the home page", "projectName": "Website"}	01a3020e-abbc-7c93-85e1-bc3690850dc4	\N	task	01a3020e-ad9c-73ea-a3e2-a5d3b789200d	f	2027-03-10 09:00:00+00
+01a3020e-ae49-7910-b9ba-08c168587193	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	approvalRequested	requests	{"endDate": "2027-03-07", "minutes": 60, "startDate": "2027-03-01", "requestType": "timesheet"}	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-abbc-7c93-85e1-bc3690850dc4	timesheet	01a3020e-ae32-7c0d-bfb1-f75910022779	f	2027-03-10 09:00:00+00
+01a3020e-ae7b-7a9b-b278-b8977d436aee	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	requestApproved	requests	{"endDate": "2027-03-07", "minutes": 60, "startDate": "2027-03-01", "requestType": "timesheet"}	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-abbc-7c93-85e1-bc3690850dc4	timesheet	01a3020e-ae32-7c0d-bfb1-f75910022779	f	2027-03-10 09:00:00+00
+01a3020e-aee9-73f7-b296-5b25d7fa2c8f	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	approvalRequested	requests	{"amount": "499.99", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-abbc-7c93-85e1-bc3690850dc4	expense	332bfdf0-4499-4478-abea-3e86f264507f	f	2027-03-10 09:00:00+00
+01a3020e-af43-78c7-8da2-207a546ccb58	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	budgetSpent	projects	{"percent": 109, "projectName": "Website"}	\N	\N	project	01a3020e-ac1b-73b2-8938-bdbe7a99785b	f	2027-03-10 09:00:00+00
+01a3020e-af49-7b00-83fd-75df0ed46b73	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	requestApproved	requests	{"amount": "499.99", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-abbc-7c93-85e1-bc3690850dc4	expense	332bfdf0-4499-4478-abea-3e86f264507f	f	2027-03-10 09:00:00+00
+01a3020e-af84-7dc7-a95b-57a081cf7a39	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	approvalRequested	requests	{"amount": "42.5", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-abbc-7c93-85e1-bc3690850dc4	expense	fe1b2120-a777-4e50-8ba4-8d7a26046a5d	f	2027-03-10 09:00:00+00
+01a3020e-afcf-789a-8c6f-01b5117b409c	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab23-7bbb-96ed-878e6784b307	approvalRequested	requests	{"amount": "42.5", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-abbc-7c93-85e1-bc3690850dc4	expense	fe1b2120-a777-4e50-8ba4-8d7a26046a5d	f	2027-03-10 09:00:00+00
+01a3020e-b06c-7b63-b5f7-7fe930ceb527	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	approvalRequested	requests	{"endDate": "2027-03-30", "startDate": "2027-03-29", "requestType": "leave"}	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-abbc-7c93-85e1-bc3690850dc4	leave	ac664c6c-d371-4ede-8d84-6c55b4795e27	f	2027-03-10 09:00:00+00
+01a3020e-b0ac-7db8-9c05-ce6f18e268eb	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	requestApproved	requests	{"endDate": "2027-03-30", "startDate": "2027-03-29", "requestType": "leave"}	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-abbc-7c93-85e1-bc3690850dc4	leave	ac664c6c-d371-4ede-8d84-6c55b4795e27	f	2027-03-10 09:00:00+00
+01a3020e-b0dd-7a22-ac5e-25641fbb21c7	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	approvalRequested	requests	{"endDate": "2027-04-13", "startDate": "2027-04-12", "requestType": "leave"}	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-abbc-7c93-85e1-bc3690850dc4	leave	8cbdd4e6-4227-4b5b-8b69-8ceaeebba75e	f	2027-03-10 09:00:00+00
+01a3020e-b13a-71a8-8f9e-e5d326d87987	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	selfReviewRequested	reviews	{"count": 1, "cycleName": "2026"}	01a3020e-ab23-7bbb-96ed-878e6784b307	01a3020e-ab59-7169-bfa6-b1350a924c7d	review	01a3020e-b11d-778f-8f51-1b3e68af8663	f	2027-03-10 09:00:00+00
+01a3020e-b13a-71ac-b351-899ff0d79a9a	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	selfReviewRequested	reviews	{"count": 1, "cycleName": "2026"}	01a3020e-ab23-7bbb-96ed-878e6784b307	01a3020e-abbc-7c93-85e1-bc3690850dc4	review	01a3020e-b11d-7799-ab5d-b10dbc021701	f	2027-03-10 09:00:00+00
+01a3020e-b13a-71ae-9cdd-835807dd87cd	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	managerReviewRequested	reviews	{"count": 1, "cycleName": "2026"}	01a3020e-ab23-7bbb-96ed-878e6784b307	01a3020e-abbc-7c93-85e1-bc3690850dc4	review	01a3020e-b11d-779d-8310-0008a7af4f38	f	2027-03-10 09:00:00+00
+01a3020e-b186-73d2-a146-daca5684f17e	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	selfReviewSubmitted	reviews	{"cycleName": "2026"}	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-abbc-7c93-85e1-bc3690850dc4	review	01a3020e-b11d-7799-ab5d-b10dbc021701	f	2027-03-10 09:00:00+00
+01a3020e-b1b4-7480-8bd7-1b38035c2d37	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	taskOverdue	tasks	{"dueDate": "2027-03-08", "taskTitle": "Draft the home page", "namesMember": false, "projectName": "Website"}	\N	\N	task	01a3020e-ad9c-73ea-a3e2-a5d3b789200d	f	2027-03-10 09:00:00+00
 \.
 
 
@@ -1029,8 +1082,8 @@ COPY public.notifications (id, org_id, member_id, type, category, params, actor_
 --
 
 COPY public.onboarding_items (id, org_id, member_id, template_id, "position", title, owner_role, due_date, done_at, done_by_id) FROM stdin;
-01a30208-d0f7-78a3-94ae-5ac98ae2bb8f	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cff9-72f1-b569-848ea7aa9af7	01a30208-cfb1-7dec-ab51-0ad76db4a7b2	0	Sign the contract	employee	2025-01-05	\N	\N
-01a30208-cfd1-777d-ab5f-8477c2126c51	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cfb1-7dec-ab51-0ad76db4a7b2	0	Sign the contract	employee	2024-09-01	\N	\N
+01a3020e-acee-78f8-89c5-3b1393fdc852	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-acbe-7e63-baa2-dd5ed5f2ecd5	01a3020e-ac7d-705e-90f0-b2d748254110	0	Sign the contract	employee	2025-01-05	\N	\N
+01a3020e-aca1-74f8-a397-f310ebc3594c	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ac7d-705e-90f0-b2d748254110	0	Sign the contract	employee	2024-09-01	\N	\N
 \.
 
 
@@ -1039,7 +1092,7 @@ COPY public.onboarding_items (id, org_id, member_id, template_id, "position", ti
 --
 
 COPY public.onboarding_templates (id, org_id, name, steps, created_at, updated_at) FROM stdin;
-01a30208-cfb1-7dec-ab51-0ad76db4a7b2	01a30208-cebb-7049-8f85-7d301934f19a	First week	[{"title": "Sign the contract", "ownerRole": "employee", "dueOffsetDays": -1}]	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-ac7d-705e-90f0-b2d748254110	01a3020e-ab1b-73cb-b16d-309ee1836e15	First week	[{"title": "Sign the contract", "ownerRole": "employee", "dueOffsetDays": -1}]	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -1048,7 +1101,7 @@ COPY public.onboarding_templates (id, org_id, name, steps, created_at, updated_a
 --
 
 COPY public.organizations (id, name, time_zone, currency, created_at) FROM stdin;
-01a30208-cebb-7049-8f85-7d301934f19a	Northwind	Europe/Berlin	EUR	2027-03-10 09:00:00+00
+01a3020e-ab1b-73cb-b16d-309ee1836e15	Northwind	Europe/Berlin	EUR	2027-03-10 09:00:00+00
 \.
 
 
@@ -1057,20 +1110,20 @@ COPY public.organizations (id, name, time_zone, currency, created_at) FROM stdin
 --
 
 COPY public.outbox_emails (id, recipient, subject, body, attempt_count, next_attempt_at, expires_at, created_at) FROM stdin;
-01a30208-cefe-75a2-b47b-bbdba006ae13	person02@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\nUHYAQAPW\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-cf61-78ee-8026-90e960f73403	person03@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\nWLCDQ6DU\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-d0db-7d93-adb1-050801e2c684	person04@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\nQTXB2SU6\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-d137-7d2a-98c5-c3d238e35b9e	joao@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\n28CGXUZ8\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-d175-758e-b23c-3685a6ad747d	person02@example.com	Your Crewline reset code	Hello Member 02,\n\nEnter this code in the Crewline app to choose a new password:\n\n7TPYWH4K\n\nThe code works once and expires in 30 minutes. If you didn’t ask for it, ignore this email: your password stays the same.\n	0	2027-03-10 09:00:00+00	2027-03-10 09:30:00+00	2027-03-10 09:00:00+00
-01a30208-d1fd-7c51-8994-34aafe8b5625	person02@example.com	Timesheet to approve	Hello Member 02,\n\nMember 03 submitted 1 h for the week of Mar 1, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-d241-7317-809c-9dc3f49c6e08	person03@example.com	Timesheet approved	Hello Member 03,\n\nMember 02 approved your week of Mar 1, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-d28d-7f12-8be6-60845d8abc57	person02@example.com	Expense claim to approve	Hello Member 02,\n\nMember 03 claimed €499.99.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-d2d9-7256-8971-72ba5de35852	person03@example.com	Expense claim approved	Hello Member 03,\n\nMember 02 approved your claim for €499.99.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-d2f8-7dd1-9f70-1b19c80ba5f9	person02@example.com	Expense claim to approve	Hello Member 02,\n\nMember 03 claimed €42.50.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-d41e-709b-bae1-02075829b60f	person01@example.com	Expense claim to approve	Hello Owner 01,\n\nMember 03 claimed €42.50.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-d54e-7f3b-897c-1f5785c3d90a	person02@example.com	Leave request to approve	Hello Member 02,\n\nMember 03 asked for leave: Mar 29, 2027 – Mar 30, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-d595-7e60-9dc5-e41175ec5359	person03@example.com	Leave request approved	Hello Member 03,\n\nMember 02 approved your leave: Mar 29, 2027 – Mar 30, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30208-d5b5-7c7f-90fb-3bef776e7c44	person02@example.com	Leave request to approve	Hello Member 02,\n\nMember 03 asked for leave: Apr 12, 2027 – Apr 13, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-ab68-7468-9474-e31506c95c00	person02@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\nBYS83QDZ\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-abd4-7c63-b4db-918bb2ec1b3d	person03@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\n7A49PT8Z\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-acce-73ff-96ee-b2404fddcab6	person04@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\nD5DF284Z\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-ad54-7c5f-8b69-cfc1e60743ed	joao@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\nCULM8C2T\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-ad92-721e-823d-9ab1825ea4e7	person02@example.com	Your Crewline reset code	Hello Member 02,\n\nEnter this code in the Crewline app to choose a new password:\n\nUJTW9MZ5\n\nThe code works once and expires in 30 minutes. If you didn’t ask for it, ignore this email: your password stays the same.\n	0	2027-03-10 09:00:00+00	2027-03-10 09:30:00+00	2027-03-10 09:00:00+00
+01a3020e-ae4b-7152-83e0-c6614d8c9c6a	person02@example.com	Timesheet to approve	Hello Member 02,\n\nMember 03 submitted 1 h for the week of Mar 1, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-ae7c-7606-9597-c76ec87c9384	person03@example.com	Timesheet approved	Hello Member 03,\n\nMember 02 approved your week of Mar 1, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-aef0-7344-af94-7c6ef1c9239b	person02@example.com	Expense claim to approve	Hello Member 02,\n\nMember 03 claimed €499.99.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-af4a-77d2-9c56-65c2aec7863d	person03@example.com	Expense claim approved	Hello Member 03,\n\nMember 02 approved your claim for €499.99.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-af85-7c57-94bd-80c38ddf7e61	person02@example.com	Expense claim to approve	Hello Member 02,\n\nMember 03 claimed €42.50.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-afd0-72c7-88f1-4a7e88e56da5	person01@example.com	Expense claim to approve	Hello Owner 01,\n\nMember 03 claimed €42.50.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-b06f-7397-8241-61d56e42481a	person02@example.com	Leave request to approve	Hello Member 02,\n\nMember 03 asked for leave: Mar 29, 2027 – Mar 30, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-b0ad-7ab1-853a-ab068c7583f7	person03@example.com	Leave request approved	Hello Member 03,\n\nMember 02 approved your leave: Mar 29, 2027 – Mar 30, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-b0de-759b-8d9a-1adcb8a9ce54	person02@example.com	Leave request to approve	Hello Member 02,\n\nMember 03 asked for leave: Apr 12, 2027 – Apr 13, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -1079,7 +1132,7 @@ COPY public.outbox_emails (id, recipient, subject, body, attempt_count, next_att
 --
 
 COPY public.password_resets (user_id, code_hash, expires_at) FROM stdin;
-01a30208-ceeb-7dab-8644-0682aaa4488d	a9d80caafa732b9fedaf531c4a391e5a89fd7b3b2bbd9069806e79812f7642a8	2027-03-10 09:30:00+00
+01a3020e-ab47-7808-8947-b854a41a7e4c	2d7a63b1f813e007240bb0965cbb6cf19968c7890b1773f43bcaf7c24ffad004	2027-03-10 09:30:00+00
 \.
 
 
@@ -1088,8 +1141,8 @@ COPY public.password_resets (user_id, code_hash, expires_at) FROM stdin;
 --
 
 COPY public.project_members (project_id, member_id) FROM stdin;
-01a30208-cf8c-7cf0-ab11-4bae75639b41	01a30208-cef6-71bb-8957-5a7df0ff3e49
-01a30208-cf8c-7cf0-ab11-4bae75639b41	01a30208-cf4a-7d57-b838-f692841451c6
+01a3020e-ac1b-73b2-8938-bdbe7a99785b	01a3020e-ab59-7169-bfa6-b1350a924c7d
+01a3020e-ac1b-73b2-8938-bdbe7a99785b	01a3020e-abbc-7c93-85e1-bc3690850dc4
 \.
 
 
@@ -1098,7 +1151,7 @@ COPY public.project_members (project_id, member_id) FROM stdin;
 --
 
 COPY public.projects (id, org_id, name, description, owner_id, status, status_before_archive, start_date, deadline, budget, hourly_rate, created_at, updated_at) FROM stdin;
-01a30208-cf8c-7cf0-ab11-4bae75639b41	01a30208-cebb-7049-8f85-7d301934f19a	Website		01a30208-cef6-71bb-8957-5a7df0ff3e49	active	\N	2027-01-09	\N	500	50	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-ac1b-73b2-8938-bdbe7a99785b	01a3020e-ab1b-73cb-b16d-309ee1836e15	Website		01a3020e-ab59-7169-bfa6-b1350a924c7d	active	\N	2027-01-09	\N	500	50	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -1107,12 +1160,12 @@ COPY public.projects (id, org_id, name, description, owner_id, status, status_be
 --
 
 COPY public.rate_limits (key, attempt_count, expires_at) FROM stdin;
-ac2cc4a8af98ff1c352aab6fb19730abc6955c04f3ec34f5db7d29ff7da36b8e	1	2027-03-10 09:15:00+00
-d43ff10f4f250ad5a0d37808a655b413c1738ab7c5bf5774e8e1251ac95a3a92	1	2027-03-10 09:15:00+00
-e5cb881e497c53b3d0e6aca46aaf475014852471497fd8530bcd7032e868d280	1	2027-03-10 09:15:00+00
-9ffab427f9af6da6f70a22df3942cf1107586ccd192de971ddc36e4bb0ce1ef0	1	2027-03-10 09:15:00+00
-50ab99cfbba3fd1faf218289a1f70ac463fed086b8e72d62094bc9b6bbc85f78	1	2027-03-10 09:15:00+00
-6c691cd09b9b924c799e85906899842d7776d9d3159d9461cfdf583593bf6a05	1	2027-03-10 09:15:00+00
+407ca233f9f3e629df69f39264825015a67cd9a94b094b4352e709d63e085b24	1	2027-03-10 09:15:00+00
+6fd64075643bbe8674067ea05d1df09332bb81a5082af7a81303d5719e7704cb	1	2027-03-10 09:15:00+00
+94b2d73d239db3475a6259ee2d522b74a72e263dfd76bed437d647fb11a4a60e	1	2027-03-10 09:15:00+00
+cbced5d87c3d332fd805f19a2d08c7f9638dbb2d66e149465801667143f4c181	1	2027-03-10 09:15:00+00
+da61d1baaa5c22b900573aa5eee0852f9762f553178b0e21a80ab199d4e6fd4e	1	2027-03-10 09:15:00+00
+ca184605713dc5561d63229486ef11ee1f37efa37933cf61f645d4ab0964b67d	1	2027-03-10 09:15:00+00
 a15c9f518da60f6e69e3d5c2f986dc42fec4073cccab1817934a5ca28f03753d	8	2027-03-10 09:01:00+00
 0c793efb398762bcfd974eb3b75430302531f691bf17909bf795fc9c479d467c	1	2027-03-10 09:15:00+00
 \.
@@ -1123,7 +1176,7 @@ a15c9f518da60f6e69e3d5c2f986dc42fec4073cccab1817934a5ca28f03753d	8	2027-03-10 09
 --
 
 COPY public.reminders (kind, subject_id, recipient_id, date) FROM stdin;
-taskOverdue	01a30208-d17c-7efe-9fcc-60a6b5d95723	01a30208-cf4a-7d57-b838-f692841451c6	2027-03-10
+taskOverdue	01a3020e-ad9c-73ea-a3e2-a5d3b789200d	01a3020e-abbc-7c93-85e1-bc3690850dc4	2027-03-10
 \.
 
 
@@ -1132,7 +1185,7 @@ taskOverdue	01a30208-d17c-7efe-9fcc-60a6b5d95723	01a30208-cf4a-7d57-b838-f692841
 --
 
 COPY public.review_cycles (id, org_id, name, criteria, period_start, period_end, status, shared_at, created_at, updated_at) FROM stdin;
-01a30208-d5cc-7890-807b-a1dae3048080	01a30208-cebb-7049-8f85-7d301934f19a	2026	["Quality"]	2026-01-01	2026-12-31	open	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000001+00
+01a3020e-b0f1-7125-9c3a-06271db87a2d	01a3020e-ab1b-73cb-b16d-309ee1836e15	2026	["Quality"]	2026-01-01	2026-12-31	open	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000001+00
 \.
 
 
@@ -1141,11 +1194,11 @@ COPY public.review_cycles (id, org_id, name, criteria, period_start, period_end,
 --
 
 COPY public.reviews (id, org_id, cycle_id, member_id, reviewer_id, kind, scores, comments, former_drafts, status, submitted_at, updated_at) FROM stdin;
-01a30208-d5e5-7582-a980-d2cf9f8903f1	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-d5cc-7890-807b-a1dae3048080	01a30208-cef6-71bb-8957-5a7df0ff3e49	01a30208-cef6-71bb-8957-5a7df0ff3e49	self	{}		{}	draft	\N	2027-03-10 09:00:00+00
-01a30208-d5e5-7587-b6da-1d39c8f6d1f1	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-d5cc-7890-807b-a1dae3048080	01a30208-cef6-71bb-8957-5a7df0ff3e49	01a30208-cec4-7bee-8022-96eef4cd77aa	manager	{}		{}	draft	\N	2027-03-10 09:00:00+00
-01a30208-d5e5-7589-b797-b094c9b4b061	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-d5cc-7890-807b-a1dae3048080	01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cef6-71bb-8957-5a7df0ff3e49	manager	{}		{}	draft	\N	2027-03-10 09:00:00+00
-01a30208-d5e5-758a-ac73-69f9689c38c5	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-d5cc-7890-807b-a1dae3048080	01a30208-cec4-7bee-8022-96eef4cd77aa	01a30208-cec4-7bee-8022-96eef4cd77aa	self	{}		{}	draft	\N	2027-03-10 09:00:00+00
-01a30208-d5e5-7588-9761-3a7df1d33ce6	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-d5cc-7890-807b-a1dae3048080	01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cf4a-7d57-b838-f692841451c6	self	{"Quality": 4}	A good year	{}	submitted	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000002+00
+01a3020e-b11d-778f-8f51-1b3e68af8663	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-b0f1-7125-9c3a-06271db87a2d	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-ab59-7169-bfa6-b1350a924c7d	self	{}		{}	draft	\N	2027-03-10 09:00:00+00
+01a3020e-b11d-7797-93a1-c793158d1d01	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-b0f1-7125-9c3a-06271db87a2d	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-ab23-7bbb-96ed-878e6784b307	manager	{}		{}	draft	\N	2027-03-10 09:00:00+00
+01a3020e-b11d-779d-8310-0008a7af4f38	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-b0f1-7125-9c3a-06271db87a2d	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ab59-7169-bfa6-b1350a924c7d	manager	{}		{}	draft	\N	2027-03-10 09:00:00+00
+01a3020e-b11d-779f-9da6-57ec56b23d10	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-b0f1-7125-9c3a-06271db87a2d	01a3020e-ab23-7bbb-96ed-878e6784b307	01a3020e-ab23-7bbb-96ed-878e6784b307	self	{}		{}	draft	\N	2027-03-10 09:00:00+00
+01a3020e-b11d-7799-ab5d-b10dbc021701	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-b0f1-7125-9c3a-06271db87a2d	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-abbc-7c93-85e1-bc3690850dc4	self	{"Quality": 4}	A good year	{}	submitted	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000002+00
 \.
 
 
@@ -1154,8 +1207,8 @@ COPY public.reviews (id, org_id, cycle_id, member_id, reviewer_id, kind, scores,
 --
 
 COPY public.superseded_hire_dates (id, member_id, hire_date, superseded_at) FROM stdin;
-1	01a30208-cec4-7bee-8022-96eef4cd77aa	2027-03-10	2027-03-10 09:00:00+00
-2	01a30208-cf4a-7d57-b838-f692841451c6	2025-01-06	2027-03-10 09:00:00.000002+00
+1	01a3020e-ab23-7bbb-96ed-878e6784b307	2027-03-10	2027-03-10 09:00:00+00
+2	01a3020e-abbc-7c93-85e1-bc3690850dc4	2025-01-06	2027-03-10 09:00:00.000002+00
 \.
 
 
@@ -1164,7 +1217,7 @@ COPY public.superseded_hire_dates (id, member_id, hire_date, superseded_at) FROM
 --
 
 COPY public.superseded_leave_policies (id, leave_type_id, annual_days, prorates_hire_year, carry_over_cap, actor_id, superseded_at) FROM stdin;
-1	01a30208-cfab-79de-b093-b9fa4e8b2707	200	f	\N	01a30208-cec4-7bee-8022-96eef4cd77aa	2027-03-10 09:00:00+00
+1	01a3020e-ac6d-79ac-8990-d4411b5e9a19	200	f	\N	01a3020e-ab23-7bbb-96ed-878e6784b307	2027-03-10 09:00:00+00
 \.
 
 
@@ -1173,7 +1226,7 @@ COPY public.superseded_leave_policies (id, leave_type_id, annual_days, prorates_
 --
 
 COPY public.tasks (id, org_id, project_id, title, description, creator_id, assignee_id, due_date, priority, estimate_hours, status, completed_at, completed_by_id, archived_at, created_at, updated_at) FROM stdin;
-01a30208-d17c-7efe-9fcc-60a6b5d95723	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf8c-7cf0-ab11-4bae75639b41	Draft the home page		01a30208-cef6-71bb-8957-5a7df0ff3e49	01a30208-cf4a-7d57-b838-f692841451c6	2027-03-08	medium	\N	todo	\N	\N	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a3020e-ad9c-73ea-a3e2-a5d3b789200d	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ac1b-73b2-8938-bdbe7a99785b	Draft the home page		01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-abbc-7c93-85e1-bc3690850dc4	2027-03-08	medium	\N	todo	\N	\N	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -1182,8 +1235,8 @@ COPY public.tasks (id, org_id, project_id, title, description, creator_id, assig
 --
 
 COPY public.time_entries (id, org_id, member_id, project_id, task_id, work_date, start_at, end_at, minutes, note, needs_review, origin_id, is_interrupted, created_at) FROM stdin;
-283ed94b-241b-481c-9986-aeeadef5c1da	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cf8c-7cf0-ab11-4bae75639b41	\N	2027-03-03	2027-03-03 08:00:00+00	2027-03-03 09:00:00+00	60		f	\N	f	2027-03-10 09:00:00+00
-3983c40e-c048-46fe-a74d-099d15ba9496	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf4a-7d57-b838-f692841451c6	01a30208-cf8c-7cf0-ab11-4bae75639b41	01a30208-d17c-7efe-9fcc-60a6b5d95723	2027-03-10	2027-03-10 09:00:00+00	\N	0		f	\N	f	2027-03-10 09:00:00+00
+6d0af8ba-fbfe-40cc-95a5-a9a9188c4029	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ac1b-73b2-8938-bdbe7a99785b	\N	2027-03-03	2027-03-03 08:00:00+00	2027-03-03 09:00:00+00	60		f	\N	f	2027-03-10 09:00:00+00
+06706fc1-918b-4e60-8547-2fc3a84a8b90	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ac1b-73b2-8938-bdbe7a99785b	01a3020e-ad9c-73ea-a3e2-a5d3b789200d	2027-03-10	2027-03-10 09:00:00+00	\N	0		f	\N	f	2027-03-10 09:00:00+00
 \.
 
 
@@ -1192,7 +1245,7 @@ COPY public.time_entries (id, org_id, member_id, project_id, task_id, work_date,
 --
 
 COPY public.timesheets (id, org_id, member_id, week_start, status, total_minutes, current_step, submitted_at) FROM stdin;
-01a30208-d1de-7678-80f2-c598c56b2d98	01a30208-cebb-7049-8f85-7d301934f19a	01a30208-cf4a-7d57-b838-f692841451c6	2027-03-01	approved	60	1	2027-03-10 09:00:00+00
+01a3020e-ae32-7c0d-bfb1-f75910022779	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	2027-03-01	approved	60	1	2027-03-10 09:00:00+00
 \.
 
 
@@ -1201,10 +1254,10 @@ COPY public.timesheets (id, org_id, member_id, week_start, status, total_minutes
 --
 
 COPY public.users (id, email, password_hash, display_name, language, created_at) FROM stdin;
-01a30208-cda0-7b85-a265-afed3908ef02	person01@example.com	$2a$04$PT/.OpzV.nrr56bp23GjYubhcrsxr2NjoivlJFwipUgQIoITi/ypu	Owner 01	en	2027-03-10 09:00:00+00
-01a30208-ceeb-7dab-8644-0682aaa4488d	person02@example.com	$2a$04$iVbZDNxHrOKbHYKSEOepYu4gvbdYw88c91oNoFRHn4yVgzxrdteVi	Member 02	en	2027-03-10 09:00:00+00
-01a30208-cf47-7e3b-a684-4a2e3ddc9bcd	person03@example.com	$2a$04$fud91gUcPQfNT.bBtrCnEOSGhfjFMMZc/Pdlfa3oRY2TVzQ7kEKHO	Member 03	en	2027-03-10 09:00:00+00
-01a30208-cfef-7d2c-83ca-0ba68262196c	person04@example.com	$2a$04$1cd8Uki9mScPUAUIczZt1uc6TFWV05.yutFeoRceZKtUq4y8svnm2	李明	en	2027-03-10 09:00:00+00
+01a3020e-a98b-7c9c-aad9-c7240dba5720	person01@example.com	$2a$04$lS48ALiY0jzU4SBLC0H7WucKj6FKduYg2Cf.GVAv20h9FLHFpd0fy	Owner 01	en	2027-03-10 09:00:00+00
+01a3020e-ab47-7808-8947-b854a41a7e4c	person02@example.com	$2a$04$rT8ezF3Hqx/ilkmmU7h7de1tb.VsPhikLbbHhcGrWCLlQ0XetvakG	Member 02	en	2027-03-10 09:00:00+00
+01a3020e-abad-796b-a7b6-99aac5ec27d8	person03@example.com	$2a$04$guEuplbAVF.V2TdOCfqJQ.IGNnzOW3jeyv9MTGwaErjBLGbF6KBXS	Member 03	en	2027-03-10 09:00:00+00
+01a3020e-acb3-7e08-b86e-ac3d1483fd28	person04@example.com	$2a$04$HBRemksyDbtTk/PFkbmDfu1wabENLG/jWWsjdxUWI34qdPaUe5rBC	李明	en	2027-03-10 09:00:00+00
 \.
 
 
@@ -1213,7 +1266,7 @@ COPY public.users (id, email, password_hash, display_name, language, created_at)
 --
 
 COPY public.work_schedules (id, org_id, member_id, effective_from, weekdays, hours_per_day) FROM stdin;
-01a30208-d4b4-7ec1-9d17-8528c51d50c4	01a30208-cebb-7049-8f85-7d301934f19a	\N	2027-03-10	[1, 2, 3, 4]	7.5
+01a3020e-b016-7a54-8d57-6ac23f4e2f69	01a3020e-ab1b-73cb-b16d-309ee1836e15	\N	2027-03-10	[1, 2, 3, 4]	7.5
 \.
 
 
@@ -1222,7 +1275,7 @@ COPY public.work_schedules (id, org_id, member_id, effective_from, weekdays, hou
 --
 
 COPY public.workflows (id, org_id, subject_type, steps) FROM stdin;
-01a30208-d2db-7235-a3bd-243d1deafadc	01a30208-cebb-7049-8f85-7d301934f19a	expense	["directManager", "hr"]
+01a3020e-af50-7cf2-b0a0-bedc26080268	01a3020e-ab1b-73cb-b16d-309ee1836e15	expense	["directManager", "hr"]
 \.
 
 
@@ -1445,6 +1498,14 @@ ALTER TABLE ONLY public.members
 
 ALTER TABLE ONLY public.members
     ADD CONSTRAINT members_user_id_key UNIQUE (user_id);
+
+
+--
+-- Name: monthly_time_totals monthly_time_totals_pkey; Type: CONSTRAINT; Schema: public; Owner: -
+--
+
+ALTER TABLE ONLY public.monthly_time_totals
+    ADD CONSTRAINT monthly_time_totals_pkey PRIMARY KEY (project_id, month_start, member_id);
 
 
 --
@@ -1894,6 +1955,20 @@ CREATE UNIQUE INDEX members_unique_email ON public.members USING btree (org_id, 
 
 
 --
+-- Name: monthly_time_totals_by_member; Type: INDEX; Schema: public; Owner: -
+--
+
+CREATE INDEX monthly_time_totals_by_member ON public.monthly_time_totals USING btree (member_id, month_start);
+
+
+--
+-- Name: monthly_time_totals_by_month; Type: INDEX; Schema: public; Owner: -
+--
+
+CREATE INDEX monthly_time_totals_by_month ON public.monthly_time_totals USING btree (org_id, month_start);
+
+
+--
 -- Name: notifications_by_member; Type: INDEX; Schema: public; Owner: -
 --
 
@@ -2062,6 +2137,13 @@ CREATE INDEX tasks_open_by_due_date ON public.tasks USING btree (org_id, due_dat
 
 
 --
+-- Name: time_entries_by_date; Type: INDEX; Schema: public; Owner: -
+--
+
+CREATE INDEX time_entries_by_date ON public.time_entries USING btree (org_id, work_date);
+
+
+--
 -- Name: time_entries_by_member; Type: INDEX; Schema: public; Owner: -
 --
 
@@ -2072,7 +2154,7 @@ CREATE INDEX time_entries_by_member ON public.time_entries USING btree (member_i
 -- Name: time_entries_by_project; Type: INDEX; Schema: public; Owner: -
 --
 
-CREATE INDEX time_entries_by_project ON public.time_entries USING btree (project_id, work_date) INCLUDE (member_id, minutes, needs_review);
+CREATE INDEX time_entries_by_project ON public.time_entries USING btree (project_id, work_date);
 
 
 --
@@ -2122,6 +2204,27 @@ CREATE TRIGGER members_record_superseded_hire_date AFTER UPDATE OF hire_date ON 
 --
 
 CREATE TRIGGER members_shift_onboarding_due_dates AFTER UPDATE OF hire_date ON public.members FOR EACH ROW WHEN ((old.hire_date <> new.hire_date)) EXECUTE FUNCTION public.shift_onboarding_due_dates();
+
+
+--
+-- Name: time_entries time_entries_add_totals; Type: TRIGGER; Schema: public; Owner: -
+--
+
+CREATE TRIGGER time_entries_add_totals AFTER INSERT ON public.time_entries REFERENCING NEW TABLE AS new_entries FOR EACH STATEMENT EXECUTE FUNCTION public.update_monthly_time_totals();
+
+
+--
+-- Name: time_entries time_entries_change_totals; Type: TRIGGER; Schema: public; Owner: -
+--
+
+CREATE TRIGGER time_entries_change_totals AFTER UPDATE ON public.time_entries REFERENCING OLD TABLE AS old_entries NEW TABLE AS new_entries FOR EACH STATEMENT EXECUTE FUNCTION public.update_monthly_time_totals();
+
+
+--
+-- Name: time_entries time_entries_subtract_totals; Type: TRIGGER; Schema: public; Owner: -
+--
+
+CREATE TRIGGER time_entries_subtract_totals AFTER DELETE ON public.time_entries REFERENCING OLD TABLE AS old_entries FOR EACH STATEMENT EXECUTE FUNCTION public.update_monthly_time_totals();
 
 
 --
@@ -2402,6 +2505,22 @@ ALTER TABLE ONLY public.members
 
 ALTER TABLE ONLY public.members
     ADD CONSTRAINT members_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.users(id) ON DELETE SET NULL;
+
+
+--
+-- Name: monthly_time_totals monthly_time_totals_member_id_fkey; Type: FK CONSTRAINT; Schema: public; Owner: -
+--
+
+ALTER TABLE ONLY public.monthly_time_totals
+    ADD CONSTRAINT monthly_time_totals_member_id_fkey FOREIGN KEY (member_id) REFERENCES public.members(id) ON DELETE CASCADE;
+
+
+--
+-- Name: monthly_time_totals monthly_time_totals_project_id_fkey; Type: FK CONSTRAINT; Schema: public; Owner: -
+--
+
+ALTER TABLE ONLY public.monthly_time_totals
+    ADD CONSTRAINT monthly_time_totals_project_id_fkey FOREIGN KEY (project_id) REFERENCES public.projects(id) ON DELETE CASCADE;
 
 
 --
