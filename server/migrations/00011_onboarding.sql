@@ -2,7 +2,7 @@
 CREATE TABLE onboarding_templates (
     id uuid PRIMARY KEY,
     org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
-    name text NOT NULL,
+    name text COLLATE "und-x-icu" NOT NULL,
     steps jsonb NOT NULL,
     created_at timestamptz NOT NULL,
     updated_at timestamptz NOT NULL

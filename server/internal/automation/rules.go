@@ -106,7 +106,7 @@ func (s *Service) UpdateRule(ctx context.Context, actor auth.Actor, ruleID uuid.
 
 // DeleteRule deletes a rule.
 func (s *Service) DeleteRule(ctx context.Context, actor auth.Actor, ruleID uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		rule, err := fetchRule(tx, actor, ruleID)
 		if err != nil {
 			return err

@@ -17,7 +17,7 @@ var errNewHireDeactivated = apperror.Refused("new_hire_deactivated", "memberId n
 
 // AssignTemplate appends a template's steps to the checklist of an invited or active member.
 func (s *Service) AssignTemplate(ctx context.Context, actor auth.Actor, templateID, memberID uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		return AssignTemplate(tx, actor, templateID, memberID)
 	})
 }
@@ -57,7 +57,7 @@ func AssignTemplate(tx *gorm.DB, actor auth.Actor, templateID, memberID uuid.UUI
 
 // DeleteChecklist deletes every step of a member, done or not.
 func (s *Service) DeleteChecklist(ctx context.Context, actor auth.Actor, memberID uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		newHire, err := fetchReadableMember(tx.Scopes(database.ForUpdate), actor, memberID)
 		if err != nil {
 			return err

@@ -72,7 +72,7 @@ func (s *Service) UpdateTemplate(ctx context.Context, actor auth.Actor, template
 
 // DeleteTemplate deletes a template and, by cascade, the automation rules that assign it. Assigned checklists stay.
 func (s *Service) DeleteTemplate(ctx context.Context, actor auth.Actor, templateID uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		template, err := LockTemplate(tx, actor, templateID)
 		if err != nil {
 			return err
