@@ -29,6 +29,8 @@ module.exports = [
     name: 'form',
     path: demo => `tasks/form?projectId=${demo.projects.webShop.id}`,
   },
+  {name: 'form-no-projects', path: 'tasks/form', state: 'empty'},
+  {name: 'form-forbidden', role: 'employee', path: 'tasks/form'},
   {
     name: 'form-edit',
     role: 'manager',

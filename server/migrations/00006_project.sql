@@ -14,7 +14,7 @@ CREATE TABLE projects (
     created_at timestamptz NOT NULL,
     updated_at timestamptz NOT NULL
 );
-CREATE INDEX projects_by_name ON projects (org_id, name, id);
+CREATE INDEX projects_by_name ON projects (org_id, (status = 'completed'), name, id);
 CREATE INDEX projects_by_owner ON projects (owner_id);
 
 CREATE TABLE project_members (

@@ -2,7 +2,7 @@ paths:
   /projects:
     get:
       operationId: listProjects
-      summary: List readable projects by name
+      summary: List readable projects by name, with completed ones last
       tags: [Projects, Tasks]
       parameters:
         - {name: search, in: query, schema: {type: string, maxLength: 100}}

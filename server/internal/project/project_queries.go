@@ -13,6 +13,9 @@ import (
 	"crewline/internal/projectaccess"
 )
 
+// isCompleted must equal the expression of the index projects_by_name.
+const isCompleted = "(projects.status = 'completed')"
+
 // Project is a project as one actor may see it. Budget and HourlyRate are nil without HasOwnerRights.
 type Project struct {
 	model.Project
@@ -35,7 +38,7 @@ type Filter struct {
 	OwnerID *uuid.UUID
 }
 
-// ListProjects returns the readable projects by name.
+// ListProjects returns the readable projects by name, with completed ones last.
 func (s *Service) ListProjects(ctx context.Context, actor auth.Actor, filter Filter, request database.PageRequest) (database.Page[Project], error) {
 	query := selectProjects(s.db.WithContext(ctx), actor)
 	if filter.Status == nil {
@@ -47,9 +50,10 @@ func (s *Service) ListProjects(ctx context.Context, actor auth.Actor, filter Fil
 		query = query.Where("projects.owner_id = ?", *filter.OwnerID)
 	}
 	if filter.Search != "" {
-		query = query.Where("projects.name ILIKE ?", database.ContainsPattern(filter.Search))
+		query = query.Where("fold_text(projects.name) LIKE (SELECT fold_text(?))", database.ContainsPattern(filter.Search))
 	}
 	page, err := database.FetchPage(query, request,
+		database.Ascending(isCompleted, func(project Project) bool { return project.Status == model.ProjectStatusCompleted }),
 		database.Ascending("projects.name", func(project Project) string { return project.Name }),
 		database.Ascending("projects.id", func(project Project) uuid.UUID { return project.ID }),
 	)

@@ -136,3 +136,22 @@ func TestProjectsSortAlphabeticallyWhateverTheCaseOrAccent(t *testing.T) {
 
 	require.Equal(t, []string{"Ábaco", "iPhone app", "Übersetzung", "Web shop", "Zoo"}, actual)
 }
+
+func TestCompletedProjectsComeLastAcrossPages(t *testing.T) {
+	f := newFixture(t)
+	createProject(f.manager, apitest.JSON{"name": "Annual report", "status": "completed"})
+
+	firstPage := apitest.Get[openapi.ProjectList](f.manager, "/projects?limit=1")
+	actual := listProjectNames(f.manager, "cursor="+*firstPage.NextCursor)
+
+	require.Equal(t, []string{"Annual report"}, actual)
+}
+
+func TestProjectSearchIgnoresAccents(t *testing.T) {
+	f := newFixture(t)
+	createProject(f.manager, apitest.JSON{"name": "Migración"})
+
+	actual := listProjectNames(f.manager, "search=migracion")
+
+	require.Equal(t, []string{"Migración"}, actual)
+}

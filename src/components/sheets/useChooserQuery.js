@@ -7,8 +7,16 @@ import {MAX_SEARCH_LENGTH} from '../useSearchToggle';
 // Equals the limit of the prefetched lists, so that a chooser finds them in the cache.
 const PAGE_LIMIT = 200;
 
+/** Removes case and accents, as the server's fold_text does. */
+function foldText(text) {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
 export function matchesSearch(text, search) {
-  return text.toLowerCase().includes(search.trim().toLowerCase());
+  return foldText(text).includes(foldText(search.trim()));
 }
 
 /**

@@ -5,6 +5,7 @@ import {
   Columns,
   DateField,
   DecimalField,
+  EmptyPlaceholder,
   FormLayout,
   hasUsableData,
   ListSkeleton,
@@ -25,6 +26,7 @@ import {
 import {MemberField} from '../people/MemberField';
 import {AssigneeAwayWarning} from '../planning/AssigneeAwayWarning';
 import {ProjectField} from '../projects/ProjectField';
+import {useProjectOptions} from '../projects/useProjectOptions';
 
 function toFormValues(task, projectId) {
   return {
@@ -107,11 +109,34 @@ function TaskForm({task, projectId, navigation}) {
   );
 }
 
+function NoProjectsScreen({navigation}) {
+  const {t} = useTranslation('tasks');
+  return (
+    <ScreenLayout title={t('new')}>
+      <EmptyPlaceholder
+        icon="folder"
+        title={t('projects:empty.title')}
+        message={t('projects:empty.managerMessage')}
+        action={{
+          label: t('projects:create'),
+          onlineOnly: true,
+          onPress: () => navigation.replace('ProjectForm'),
+        }}
+      />
+    </ScreenLayout>
+  );
+}
+
 export function TaskFormScreen({route, navigation}) {
   const {t} = useTranslation('tasks');
   const {taskId, projectId} = route.params ?? {};
   const query = useGetTaskQuery({id: taskId}, {skip: !taskId});
+  const {chooser, projects} = useProjectOptions();
+  const hasNoProjects = hasUsableData(chooser.query) && projects.length === 0;
 
+  if (!taskId && !projectId && hasNoProjects) {
+    return <NoProjectsScreen navigation={navigation} />;
+  }
   if (taskId && !hasUsableData(query)) {
     return (
       <ScreenLayout title={t('edit')}>

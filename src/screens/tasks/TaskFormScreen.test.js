@@ -7,7 +7,7 @@ import {
   flushUpdates,
   renderScreen,
 } from '../../testing';
-import {buildTask} from '../../testing/projectBuilders';
+import {buildProject, buildTask} from '../../testing/projectBuilders';
 import {TaskFormScreen} from './TaskFormScreen';
 
 const task = buildTask({canEdit: true});
@@ -18,14 +18,14 @@ const newerTask = {
   updatedAt: '2027-01-05T09:00:00Z',
 };
 
-function renderForm(params) {
+function renderForm(params, projects = [buildProject()]) {
   return renderScreen(TaskFormScreen, {
     role: 'manager',
     params,
     handlers: {
       getTask: task,
       listMembers: buildPage(),
-      listProjects: buildPage(),
+      listProjects: buildPage(projects),
       updateTask: ({body}) =>
         body.updatedAt === newerTask.updatedAt
           ? body
@@ -56,6 +56,14 @@ test('a new task needs a title and a project', async () => {
   await userEvent.press(screen.getByRole('button', {name: 'Create task'}));
 
   expect(await screen.findAllByText('This field is required.')).toHaveLength(2);
+});
+
+test('a new task offers to create a project when there is none', async () => {
+  await renderForm(undefined, []);
+
+  expect(
+    await screen.findByRole('button', {name: 'Create project'}),
+  ).toBeOnTheScreen();
 });
 
 test('an untouched form follows a newer version of the task', async () => {
