@@ -504,7 +504,7 @@ CREATE TABLE public.onboarding_items (
 CREATE TABLE public.onboarding_templates (
     id uuid NOT NULL,
     org_id uuid NOT NULL,
-    name text NOT NULL,
+    name text NOT NULL COLLATE pg_catalog."und-x-icu",
     steps jsonb NOT NULL,
     created_at timestamp with time zone NOT NULL,
     updated_at timestamp with time zone NOT NULL
@@ -825,12 +825,12 @@ CREATE TABLE public.workflows (
 --
 
 COPY public.approvals (id, org_id, subject_type, subject_id, requester_id, round, round_steps, step, approver_id, approver_role, assignee_id, is_unattended, decision, comment, decided_at, created_at) FROM stdin;
-01a3020e-ae3c-736d-8a02-3beb695d69fd	01a3020e-ab1b-73cb-b16d-309ee1836e15	timesheet	01a3020e-ae32-7c0d-bfb1-f75910022779	01a3020e-abbc-7c93-85e1-bc3690850dc4	1	["directManager"]	1	01a3020e-ab59-7169-bfa6-b1350a924c7d	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-aedc-7e12-af3f-39f015a9ff8f	01a3020e-ab1b-73cb-b16d-309ee1836e15	expense	332bfdf0-4499-4478-abea-3e86f264507f	01a3020e-abbc-7c93-85e1-bc3690850dc4	1	["directManager"]	1	01a3020e-ab59-7169-bfa6-b1350a924c7d	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-af7a-7598-ad03-6f580747458a	01a3020e-ab1b-73cb-b16d-309ee1836e15	expense	fe1b2120-a777-4e50-8ba4-8d7a26046a5d	01a3020e-abbc-7c93-85e1-bc3690850dc4	1	["directManager", "hr"]	1	01a3020e-ab59-7169-bfa6-b1350a924c7d	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-afc5-7467-a1fd-d65cd9bfda4e	01a3020e-ab1b-73cb-b16d-309ee1836e15	expense	fe1b2120-a777-4e50-8ba4-8d7a26046a5d	01a3020e-abbc-7c93-85e1-bc3690850dc4	1	["directManager", "hr"]	2	\N	hr	\N	f	pending	\N	\N	2027-03-10 09:00:00+00
-01a3020e-b05f-7b06-b155-37eb3a547ea3	01a3020e-ab1b-73cb-b16d-309ee1836e15	leave	ac664c6c-d371-4ede-8d84-6c55b4795e27	01a3020e-abbc-7c93-85e1-bc3690850dc4	1	["directManager"]	1	01a3020e-ab59-7169-bfa6-b1350a924c7d	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-b0d4-70e8-9791-a4b5a8fd957b	01a3020e-ab1b-73cb-b16d-309ee1836e15	leave	8cbdd4e6-4227-4b5b-8b69-8ceaeebba75e	01a3020e-abbc-7c93-85e1-bc3690850dc4	1	["directManager"]	1	01a3020e-ab59-7169-bfa6-b1350a924c7d	\N	\N	f	pending	\N	\N	2027-03-10 09:00:00+00
+01a30212-04ca-7bf6-862e-75de6c0b9603	01a30212-030e-7489-8760-950ff9ae23c4	timesheet	01a30212-04c1-7663-ad5e-b642f3c931cb	01a30212-0362-716d-b1d2-eb39979395cc	1	["directManager"]	1	01a30212-032f-713d-aead-88b26c6e8b48	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-0537-79ca-91ba-c8bac25cd061	01a30212-030e-7489-8760-950ff9ae23c4	expense	ebff03a5-2e3b-4a95-bda8-3f4ab2b5776d	01a30212-0362-716d-b1d2-eb39979395cc	1	["directManager"]	1	01a30212-032f-713d-aead-88b26c6e8b48	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-057b-7802-904b-20e1b805630c	01a30212-030e-7489-8760-950ff9ae23c4	expense	8e75137b-8998-4d5e-823e-d527842aec86	01a30212-0362-716d-b1d2-eb39979395cc	1	["directManager", "hr"]	1	01a30212-032f-713d-aead-88b26c6e8b48	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-05b0-7c16-849b-20488e22f912	01a30212-030e-7489-8760-950ff9ae23c4	expense	8e75137b-8998-4d5e-823e-d527842aec86	01a30212-0362-716d-b1d2-eb39979395cc	1	["directManager", "hr"]	2	\N	hr	\N	f	pending	\N	\N	2027-03-10 09:00:00+00
+01a30212-060a-71ab-b1c6-985874c868ce	01a30212-030e-7489-8760-950ff9ae23c4	leave	07cc2878-dcf0-4318-a090-81abe785e09f	01a30212-0362-716d-b1d2-eb39979395cc	1	["directManager"]	1	01a30212-032f-713d-aead-88b26c6e8b48	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-063e-70bf-81fe-95636cdad3f6	01a30212-030e-7489-8760-950ff9ae23c4	leave	51ff20e3-a0f1-41b2-8ce0-005212c850ed	01a30212-0362-716d-b1d2-eb39979395cc	1	["directManager"]	1	01a30212-032f-713d-aead-88b26c6e8b48	\N	\N	f	pending	\N	\N	2027-03-10 09:00:00+00
 \.
 
 
@@ -839,13 +839,13 @@ COPY public.approvals (id, org_id, subject_type, subject_id, requester_id, round
 --
 
 COPY public.audit_entries (id, org_id, actor_id, member_id, kind, action, subject_type, subject_id, params, created_at) FROM stdin;
-01a3020e-ad33-7d7a-b82b-125e1f85ad2b	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab23-7bbb-96ed-878e6784b307	01a3020e-acbe-7e63-baa2-dd5ed5f2ecd5	status	memberDeactivated	member	01a3020e-acbe-7e63-baa2-dd5ed5f2ecd5	{}	2027-03-10 09:00:00+00
-01a3020e-ae70-761a-be5c-8340bc3afa71	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-abbc-7c93-85e1-bc3690850dc4	decision	stepApproved	timesheet	01a3020e-ae32-7c0d-bfb1-f75910022779	{"step": 1, "requestType": "timesheet", "isSelfApproved": false}	2027-03-10 09:00:00+00
-01a3020e-af27-75dd-bf02-e0744bd162c4	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-abbc-7c93-85e1-bc3690850dc4	decision	stepApproved	expense	332bfdf0-4499-4478-abea-3e86f264507f	{"step": 1, "requestType": "expense", "isSelfApproved": false}	2027-03-10 09:00:00+00
-01a3020e-af5a-7783-85bd-d046ca092f7b	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab23-7bbb-96ed-878e6784b307	\N	workflow	workflowChanged	workflow	01a3020e-af50-7cf2-b0a0-bedc26080268	{"to": ["directManager", "hr"], "from": ["directManager"], "requestType": "expense"}	2027-03-10 09:00:00+00
-01a3020e-afbe-72fd-b86a-d1d89f3e09d8	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-abbc-7c93-85e1-bc3690850dc4	decision	stepApproved	expense	fe1b2120-a777-4e50-8ba4-8d7a26046a5d	{"step": 1, "requestType": "expense", "isSelfApproved": false}	2027-03-10 09:00:00+00
-01a3020e-b02e-72d1-8aba-ef0a30848842	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab23-7bbb-96ed-878e6784b307	\N	balance	allowanceChanged	leaveType	01a3020e-ac6d-79ac-8990-d4411b5e9a19	{"to": 27.5, "from": 200, "leaveTypeName": "Vacation"}	2027-03-10 09:00:00+00
-01a3020e-b09c-7e37-83ab-3ccba8904d55	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-abbc-7c93-85e1-bc3690850dc4	decision	stepApproved	leave	ac664c6c-d371-4ede-8d84-6c55b4795e27	{"step": 1, "requestType": "leave", "isSelfApproved": false}	2027-03-10 09:00:00+00
+01a30212-0449-780e-a806-0b7bd6c0bb9f	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0313-7012-8b06-04587835a93e	01a30212-03e4-7459-b3f5-340724cb60bd	status	memberDeactivated	member	01a30212-03e4-7459-b3f5-340724cb60bd	{}	2027-03-10 09:00:00+00
+01a30212-0504-74db-a6cd-ff2258326d4a	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0362-716d-b1d2-eb39979395cc	decision	stepApproved	timesheet	01a30212-04c1-7663-ad5e-b642f3c931cb	{"step": 1, "requestType": "timesheet", "isSelfApproved": false}	2027-03-10 09:00:00+00
+01a30212-0550-7062-be7f-3bb1fbcff5e5	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0362-716d-b1d2-eb39979395cc	decision	stepApproved	expense	ebff03a5-2e3b-4a95-bda8-3f4ab2b5776d	{"step": 1, "requestType": "expense", "isSelfApproved": false}	2027-03-10 09:00:00+00
+01a30212-0570-7bec-9803-3b3efcd10cba	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0313-7012-8b06-04587835a93e	\N	workflow	workflowChanged	workflow	01a30212-056b-7918-a213-bb6849851831	{"to": ["directManager", "hr"], "from": ["directManager"], "requestType": "expense"}	2027-03-10 09:00:00+00
+01a30212-05af-70f4-a10a-adda07839c5c	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0362-716d-b1d2-eb39979395cc	decision	stepApproved	expense	8e75137b-8998-4d5e-823e-d527842aec86	{"step": 1, "requestType": "expense", "isSelfApproved": false}	2027-03-10 09:00:00+00
+01a30212-05f7-71fd-93e4-eada3c8e2eb7	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0313-7012-8b06-04587835a93e	\N	balance	allowanceChanged	leaveType	01a30212-03a7-733d-b85d-5c3fc55d68e6	{"to": 27.5, "from": 200, "leaveTypeName": "Vacation"}	2027-03-10 09:00:00+00
+01a30212-0623-71a4-a20a-ce1d3869a0ab	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0362-716d-b1d2-eb39979395cc	decision	stepApproved	leave	07cc2878-dcf0-4318-a090-81abe785e09f	{"step": 1, "requestType": "leave", "isSelfApproved": false}	2027-03-10 09:00:00+00
 \.
 
 
@@ -854,9 +854,9 @@ COPY public.audit_entries (id, org_id, actor_id, member_id, kind, action, subjec
 --
 
 COPY public.auth_sessions (id, user_id, expires_at, created_at) FROM stdin;
-01a3020e-a994-758e-9a14-f95c25a66497	01a3020e-a98b-7c9c-aad9-c7240dba5720	2199-12-31 00:00:00+00	2027-03-10 09:00:00+00
-01a3020e-ab4c-7950-82bd-267582bdf2e2	01a3020e-ab47-7808-8947-b854a41a7e4c	2199-12-31 00:00:00+00	2027-03-10 09:00:00+00
-01a3020e-abb2-7519-aa4c-cf0b3f47d2d2	01a3020e-abad-796b-a7b6-99aac5ec27d8	2199-12-31 00:00:00+00	2027-03-10 09:00:00+00
+01a30212-0207-798a-aeff-a5ffc2eca2bc	01a30212-0204-7ce2-8e32-3f1603ef51c9	2199-12-31 00:00:00+00	2027-03-10 09:00:00+00
+01a30212-0327-7a28-9b0e-0a2a9fd41b6c	01a30212-0327-7031-a69f-497a7d5fbc8c	2199-12-31 00:00:00+00	2027-03-10 09:00:00+00
+01a30212-035c-79f7-9957-e6ea00911dd4	01a30212-035c-70c0-ab56-7bf32558a7b4	2199-12-31 00:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -865,8 +865,8 @@ COPY public.auth_sessions (id, user_id, expires_at, created_at) FROM stdin;
 --
 
 COPY public.automation_rules (id, org_id, trigger, action, target, enabled, created_at, updated_at) FROM stdin;
-01a3020e-ab28-7bf4-bbd6-67cc84e3fd21	01a3020e-ab1b-73cb-b16d-309ee1836e15	taskOverdue	notify	member	t	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-ac8b-7302-9098-71acceb3b978	01a3020e-ab1b-73cb-b16d-309ee1836e15	newHireAdded	assignChecklist	01a3020e-ac7d-705e-90f0-b2d748254110	t	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-0315-7b7e-bd9b-86310373b60d	01a30212-030e-7489-8760-950ff9ae23c4	taskOverdue	notify	member	t	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-03be-7be5-8490-9c3b2d4fa8ae	01a30212-030e-7489-8760-950ff9ae23c4	newHireAdded	assignChecklist	01a30212-03b0-714d-8075-314945ff30ec	t	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -875,8 +875,8 @@ COPY public.automation_rules (id, org_id, trigger, action, target, enabled, crea
 --
 
 COPY public.budget_alerts (project_id, threshold_percent) FROM stdin;
-01a3020e-ac1b-73b2-8938-bdbe7a99785b	80
-01a3020e-ac1b-73b2-8938-bdbe7a99785b	100
+01a30212-0382-7d11-887f-caf7f5efea54	80
+01a30212-0382-7d11-887f-caf7f5efea54	100
 \.
 
 
@@ -885,7 +885,7 @@ COPY public.budget_alerts (project_id, threshold_percent) FROM stdin;
 --
 
 COPY public.calendar_assignments (member_id, calendar_id) FROM stdin;
-01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-afd9-7d93-acf3-780c936a3060
+01a30212-0362-716d-b1d2-eb39979395cc	01a30212-05c9-730b-9bb1-b2d3437045d5
 \.
 
 
@@ -894,7 +894,7 @@ COPY public.calendar_assignments (member_id, calendar_id) FROM stdin;
 --
 
 COPY public.comments (id, task_id, author_id, body, created_at) FROM stdin;
-01a3020e-add1-752c-8886-fcf075c4cc29	01a3020e-ad9c-73ea-a3e2-a5d3b789200d	01a3020e-abbc-7c93-85e1-bc3690850dc4	First line\n\tsecond line with a \\ and a '	2027-03-10 09:00:00+00
+01a30212-0491-78d2-9652-5f0766baf986	01a30212-047f-7d90-a754-472812f7e7a4	01a30212-0362-716d-b1d2-eb39979395cc	First line\n\tsecond line with a \\ and a '	2027-03-10 09:00:00+00
 \.
 
 
@@ -903,7 +903,7 @@ COPY public.comments (id, task_id, author_id, body, created_at) FROM stdin;
 --
 
 COPY public.deleted_time_entries (id, member_id) FROM stdin;
-83af6994-2092-44f6-847e-74bf34c54359	01a3020e-abbc-7c93-85e1-bc3690850dc4
+bc1da256-40f9-4a31-a993-8db795f64435	01a30212-0362-716d-b1d2-eb39979395cc
 \.
 
 
@@ -912,7 +912,7 @@ COPY public.deleted_time_entries (id, member_id) FROM stdin;
 --
 
 COPY public.device_tokens (token, member_id, auth_session_id, platform) FROM stdin;
-push-token	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-abb2-7519-aa4c-cf0b3f47d2d2	ios
+push-token	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-035c-79f7-9957-e6ea00911dd4	ios
 \.
 
 
@@ -921,8 +921,8 @@ push-token	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-abb2-7519-aa4c-cf0b3f47
 --
 
 COPY public.expenses (id, org_id, member_id, project_id, amount, currency, converted_amount, converted_currency, date, category, description, receipt_path, status, current_step, last_edit_id, reimbursed_at, created_at, updated_at) FROM stdin;
-332bfdf0-4499-4478-abea-3e86f264507f	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ac1b-73b2-8938-bdbe7a99785b	499.99	EUR	\N	\N	2027-03-10	travel		\N	approved	1	\N	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-fe1b2120-a777-4e50-8ba4-8d7a26046a5d	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ac1b-73b2-8938-bdbe7a99785b	42.5	EUR	\N	\N	2027-03-10	travel		01a3020e-ab1b-73cb-b16d-309ee1836e15/89da9876-9287-4967-8cde-3e02e551d999.jpg	submitted	2	\N	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+ebff03a5-2e3b-4a95-bda8-3f4ab2b5776d	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0382-7d11-887f-caf7f5efea54	499.99	EUR	\N	\N	2027-03-10	travel		\N	approved	1	\N	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+8e75137b-8998-4d5e-823e-d527842aec86	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0382-7d11-887f-caf7f5efea54	42.5	EUR	\N	\N	2027-03-10	travel		01a30212-030e-7489-8760-950ff9ae23c4/1a01e29d-e048-4991-b495-15d38d358d94.jpg	submitted	2	\N	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -931,20 +931,20 @@ fe1b2120-a777-4e50-8ba4-8d7a26046a5d	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a302
 --
 
 COPY public.goose_db_version (id, version_id, is_applied, tstamp) FROM stdin;
-1	0	t	2027-01-11 00:03:30.495685
-2	1	t	2027-01-11 00:03:30.528233
-3	2	t	2027-01-11 00:03:30.638813
-4	3	t	2027-01-11 00:03:30.733091
-5	4	t	2027-01-11 00:03:30.885302
-6	5	t	2027-01-11 00:03:30.935504
-7	6	t	2027-01-11 00:03:31.021959
-8	7	t	2027-01-11 00:03:31.211992
-9	8	t	2027-01-11 00:03:31.335754
-10	9	t	2027-01-11 00:03:31.608038
-11	10	t	2027-01-11 00:03:31.709129
-12	11	t	2027-01-11 00:03:31.750259
-13	12	t	2027-01-11 00:03:31.84205
-14	13	t	2027-01-11 00:03:31.927133
+1	0	t	2027-01-11 00:06:55.662746
+2	1	t	2027-01-11 00:06:55.687481
+3	2	t	2027-01-11 00:06:55.812915
+4	3	t	2027-01-11 00:06:55.87917
+5	4	t	2027-01-11 00:06:56.014892
+6	5	t	2027-01-11 00:06:56.058225
+7	6	t	2027-01-11 00:06:56.140526
+8	7	t	2027-01-11 00:06:56.337679
+9	8	t	2027-01-11 00:06:56.46691
+10	9	t	2027-01-11 00:06:56.73037
+11	10	t	2027-01-11 00:06:56.882246
+12	11	t	2027-01-11 00:06:56.922409
+13	12	t	2027-01-11 00:06:57.008932
+14	13	t	2027-01-11 00:06:57.067578
 \.
 
 
@@ -953,7 +953,7 @@ COPY public.goose_db_version (id, version_id, is_applied, tstamp) FROM stdin;
 --
 
 COPY public.holiday_calendars (id, org_id, name, is_default) FROM stdin;
-01a3020e-afd9-7d93-acf3-780c936a3060	01a3020e-ab1b-73cb-b16d-309ee1836e15	Head office	t
+01a30212-05c9-730b-9bb1-b2d3437045d5	01a30212-030e-7489-8760-950ff9ae23c4	Head office	t
 \.
 
 
@@ -962,7 +962,7 @@ COPY public.holiday_calendars (id, org_id, name, is_default) FROM stdin;
 --
 
 COPY public.holidays (id, calendar_id, date, name) FROM stdin;
-01a3020e-aff5-7824-8e1a-be4a42104eb6	01a3020e-afd9-7d93-acf3-780c936a3060	2027-03-29	Easter Monday
+01a30212-05d1-74e0-a0bc-447a2765b80f	01a30212-05c9-730b-9bb1-b2d3437045d5	2027-03-29	Easter Monday
 \.
 
 
@@ -971,8 +971,8 @@ COPY public.holidays (id, calendar_id, date, name) FROM stdin;
 --
 
 COPY public.job_runs (org_id, job_name, date) FROM stdin;
-01a3020e-ab1b-73cb-b16d-309ee1836e15	taskOverdue	2027-03-10
-01a3020e-ab1b-73cb-b16d-309ee1836e15	timesheetMissing	2027-03-10
+01a30212-030e-7489-8760-950ff9ae23c4	taskOverdue	2027-03-10
+01a30212-030e-7489-8760-950ff9ae23c4	timesheetMissing	2027-03-10
 \.
 
 
@@ -981,9 +981,9 @@ COPY public.job_runs (org_id, job_name, date) FROM stdin;
 --
 
 COPY public.leave_days (request_id, date, days) FROM stdin;
-ac664c6c-d371-4ede-8d84-6c55b4795e27	2027-03-30	1
-8cbdd4e6-4227-4b5b-8b69-8ceaeebba75e	2027-04-12	1
-8cbdd4e6-4227-4b5b-8b69-8ceaeebba75e	2027-04-13	1
+07cc2878-dcf0-4318-a090-81abe785e09f	2027-03-30	1
+51ff20e3-a0f1-41b2-8ce0-005212c850ed	2027-04-12	1
+51ff20e3-a0f1-41b2-8ce0-005212c850ed	2027-04-13	1
 \.
 
 
@@ -992,7 +992,7 @@ ac664c6c-d371-4ede-8d84-6c55b4795e27	2027-03-30	1
 --
 
 COPY public.leave_ledger_entries (id, org_id, member_id, leave_type_id, year, kind, entitled_change, used_change, request_id, reason, actor_id, created_at) FROM stdin;
-01a3020e-b0a7-71c7-86a0-108137e2a393	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ac6d-79ac-8990-d4411b5e9a19	2027	approval	0	1	ac664c6c-d371-4ede-8d84-6c55b4795e27		01a3020e-ab59-7169-bfa6-b1350a924c7d	2027-03-10 09:00:00+00
+01a30212-0630-7706-81c3-1ad3afbd2a0a	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-03a7-733d-b85d-5c3fc55d68e6	2027	approval	0	1	07cc2878-dcf0-4318-a090-81abe785e09f		01a30212-032f-713d-aead-88b26c6e8b48	2027-03-10 09:00:00+00
 \.
 
 
@@ -1001,8 +1001,8 @@ COPY public.leave_ledger_entries (id, org_id, member_id, leave_type_id, year, ki
 --
 
 COPY public.leave_requests (id, org_id, member_id, leave_type_id, start_date, end_date, half_day, days, reason, status, current_step, created_at) FROM stdin;
-ac664c6c-d371-4ede-8d84-6c55b4795e27	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ac6d-79ac-8990-d4411b5e9a19	2027-03-29	2027-03-30	f	1	Appointment at the cardiology clinic	approved	1	2027-03-10 09:00:00+00
-8cbdd4e6-4227-4b5b-8b69-8ceaeebba75e	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ac6d-79ac-8990-d4411b5e9a19	2027-04-12	2027-04-13	f	2	Appointment at the cardiology clinic	pending	1	2027-03-10 09:00:00+00
+07cc2878-dcf0-4318-a090-81abe785e09f	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-03a7-733d-b85d-5c3fc55d68e6	2027-03-29	2027-03-30	f	1	Appointment at the cardiology clinic	approved	1	2027-03-10 09:00:00+00
+51ff20e3-a0f1-41b2-8ce0-005212c850ed	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-03a7-733d-b85d-5c3fc55d68e6	2027-04-12	2027-04-13	f	2	Appointment at the cardiology clinic	pending	1	2027-03-10 09:00:00+00
 \.
 
 
@@ -1011,7 +1011,7 @@ ac664c6c-d371-4ede-8d84-6c55b4795e27	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a302
 --
 
 COPY public.leave_types (id, org_id, name, annual_days, requires_approval, prorates_hire_year, carry_over_cap, archived_at, created_at) FROM stdin;
-01a3020e-ac6d-79ac-8990-d4411b5e9a19	01a3020e-ab1b-73cb-b16d-309ee1836e15	Vacation	27.5	t	f	5	\N	2027-03-10 09:00:00+00
+01a30212-03a7-733d-b85d-5c3fc55d68e6	01a30212-030e-7489-8760-950ff9ae23c4	Vacation	27.5	t	f	5	\N	2027-03-10 09:00:00+00
 \.
 
 
@@ -1020,11 +1020,11 @@ COPY public.leave_types (id, org_id, name, annual_days, requires_approval, prora
 --
 
 COPY public.members (id, org_id, user_id, display_name, email, role, status, manager_id, delegate_id, team, hire_date, end_date, invite_code, invite_expires_at, invite_sent_at, inviter_id, is_imported, anonymized_at, created_at, updated_at) FROM stdin;
-01a3020e-ab23-7bbb-96ed-878e6784b307	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-a98b-7c9c-aad9-c7240dba5720	Owner 01	person01@example.com	owner	active	\N	\N	\N	2025-01-06	\N	\N	\N	\N	\N	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab47-7808-8947-b854a41a7e4c	Member 02	person02@example.com	manager	active	\N	\N	\N	2025-01-06	\N	\N	\N	2027-03-10 09:00:00+00	01a3020e-ab23-7bbb-96ed-878e6784b307	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000001+00
-01a3020e-acbe-7e63-baa2-dd5ed5f2ecd5	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-acb3-7e08-b86e-ac3d1483fd28	李明	person04@example.com	employee	deactivated	\N	\N	Operations	2025-01-06	2027-03-10	\N	\N	2027-03-10 09:00:00+00	01a3020e-ab23-7bbb-96ed-878e6784b307	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000002+00
-01a3020e-ad46-73d4-a8c6-702a40edd97e	01a3020e-ab1b-73cb-b16d-309ee1836e15	\N	João O'Brien	joao@example.com	employee	invited	\N	\N	\N	2027-03-10	\N	CULM8C2T	2027-03-24 09:00:00+00	2027-03-10 09:00:00+00	01a3020e-ab23-7bbb-96ed-878e6784b307	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abad-796b-a7b6-99aac5ec27d8	Member 03	person03@example.com	employee	active	01a3020e-ab59-7169-bfa6-b1350a924c7d	\N	Design	2024-09-02	\N	\N	\N	2027-03-10 09:00:00+00	01a3020e-ab23-7bbb-96ed-878e6784b307	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000002+00
+01a30212-0313-7012-8b06-04587835a93e	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0204-7ce2-8e32-3f1603ef51c9	Owner 01	person01@example.com	owner	active	\N	\N	\N	2025-01-06	\N	\N	\N	\N	\N	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-032f-713d-aead-88b26c6e8b48	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0327-7031-a69f-497a7d5fbc8c	Member 02	person02@example.com	manager	active	\N	\N	\N	2025-01-06	\N	\N	\N	2027-03-10 09:00:00+00	01a30212-0313-7012-8b06-04587835a93e	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000001+00
+01a30212-03e4-7459-b3f5-340724cb60bd	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-03df-7a3d-880a-13d2eb758d3b	李明	person04@example.com	employee	deactivated	\N	\N	Operations	2025-01-06	2027-03-10	\N	\N	2027-03-10 09:00:00+00	01a30212-0313-7012-8b06-04587835a93e	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000002+00
+01a30212-0452-7c20-9278-213d8bed02ed	01a30212-030e-7489-8760-950ff9ae23c4	\N	João O'Brien	joao@example.com	employee	invited	\N	\N	\N	2027-03-10	\N	4H7VY76B	2027-03-24 09:00:00+00	2027-03-10 09:00:00+00	01a30212-0313-7012-8b06-04587835a93e	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-0362-716d-b1d2-eb39979395cc	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-035c-70c0-ab56-7bf32558a7b4	Member 03	person03@example.com	employee	active	01a30212-032f-713d-aead-88b26c6e8b48	\N	Design	2024-09-02	\N	\N	\N	2027-03-10 09:00:00+00	01a30212-0313-7012-8b06-04587835a93e	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000002+00
 \.
 
 
@@ -1033,7 +1033,7 @@ COPY public.members (id, org_id, user_id, display_name, email, role, status, man
 --
 
 COPY public.monthly_time_totals (org_id, project_id, member_id, month_start, minutes) FROM stdin;
-01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ac1b-73b2-8938-bdbe7a99785b	01a3020e-abbc-7c93-85e1-bc3690850dc4	2027-03-01	60
+01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0382-7d11-887f-caf7f5efea54	01a30212-0362-716d-b1d2-eb39979395cc	2027-03-01	60
 \.
 
 
@@ -1042,7 +1042,7 @@ COPY public.monthly_time_totals (org_id, project_id, member_id, month_start, min
 --
 
 COPY public.muted_categories (member_id, category) FROM stdin;
-01a3020e-abbc-7c93-85e1-bc3690850dc4	projects
+01a30212-0362-716d-b1d2-eb39979395cc	projects
 \.
 
 
@@ -1051,29 +1051,29 @@ COPY public.muted_categories (member_id, category) FROM stdin;
 --
 
 COPY public.notifications (id, org_id, member_id, type, category, params, actor_id, about_member_id, subject_type, subject_id, read, created_at) FROM stdin;
-01a3020e-ab92-7465-97ed-24f0fe429b50	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab23-7bbb-96ed-878e6784b307	memberJoined	people	{"email": "person02@example.com"}	01a3020e-ab59-7169-bfa6-b1350a924c7d	\N	member	01a3020e-ab59-7169-bfa6-b1350a924c7d	f	2027-03-10 09:00:00+00
-01a3020e-abfa-745b-9e5c-817825e54f65	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab23-7bbb-96ed-878e6784b307	memberJoined	people	{"email": "person03@example.com"}	01a3020e-abbc-7c93-85e1-bc3690850dc4	\N	member	01a3020e-abbc-7c93-85e1-bc3690850dc4	f	2027-03-10 09:00:00+00
-01a3020e-ac5f-733b-ad42-ea5eef00406d	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	projectMemberAdded	projects	{"projectName": "Website"}	01a3020e-ab59-7169-bfa6-b1350a924c7d	\N	project	01a3020e-ac1b-73b2-8938-bdbe7a99785b	f	2027-03-10 09:00:00+00
-01a3020e-aca8-73bb-9794-6c83e84dde4c	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	checklistAssigned	onboarding	{"count": 1, "templateName": "First week"}	01a3020e-ab23-7bbb-96ed-878e6784b307	01a3020e-abbc-7c93-85e1-bc3690850dc4	onboarding	01a3020e-abbc-7c93-85e1-bc3690850dc4	f	2027-03-10 09:00:00+00
-01a3020e-ace4-7d1d-9e85-faf189e6aff9	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab23-7bbb-96ed-878e6784b307	memberJoined	people	{"email": "person04@example.com"}	01a3020e-acbe-7e63-baa2-dd5ed5f2ecd5	\N	member	01a3020e-acbe-7e63-baa2-dd5ed5f2ecd5	f	2027-03-10 09:00:00+00
-01a3020e-acf5-7aa8-a764-0fbca284ef0b	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-acbe-7e63-baa2-dd5ed5f2ecd5	checklistAssigned	onboarding	{"count": 1, "templateName": "First week"}	\N	01a3020e-acbe-7e63-baa2-dd5ed5f2ecd5	onboarding	01a3020e-acbe-7e63-baa2-dd5ed5f2ecd5	f	2027-03-10 09:00:00+00
-01a3020e-adb8-7017-949e-28fc3dfddbf2	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	taskAssigned	tasks	{"taskTitle": "Draft the home page", "projectName": "Website"}	01a3020e-ab59-7169-bfa6-b1350a924c7d	\N	task	01a3020e-ad9c-73ea-a3e2-a5d3b789200d	f	2027-03-10 09:00:00+00
-01a3020e-ade8-7e0c-b0b9-c6166964fbf9	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	taskCommented	tasks	{"taskTitle": "Draft the home page", "projectName": "Website"}	01a3020e-abbc-7c93-85e1-bc3690850dc4	\N	task	01a3020e-ad9c-73ea-a3e2-a5d3b789200d	f	2027-03-10 09:00:00+00
-01a3020e-ae49-7910-b9ba-08c168587193	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	approvalRequested	requests	{"endDate": "2027-03-07", "minutes": 60, "startDate": "2027-03-01", "requestType": "timesheet"}	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-abbc-7c93-85e1-bc3690850dc4	timesheet	01a3020e-ae32-7c0d-bfb1-f75910022779	f	2027-03-10 09:00:00+00
-01a3020e-ae7b-7a9b-b278-b8977d436aee	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	requestApproved	requests	{"endDate": "2027-03-07", "minutes": 60, "startDate": "2027-03-01", "requestType": "timesheet"}	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-abbc-7c93-85e1-bc3690850dc4	timesheet	01a3020e-ae32-7c0d-bfb1-f75910022779	f	2027-03-10 09:00:00+00
-01a3020e-aee9-73f7-b296-5b25d7fa2c8f	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	approvalRequested	requests	{"amount": "499.99", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-abbc-7c93-85e1-bc3690850dc4	expense	332bfdf0-4499-4478-abea-3e86f264507f	f	2027-03-10 09:00:00+00
-01a3020e-af43-78c7-8da2-207a546ccb58	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	budgetSpent	projects	{"percent": 109, "projectName": "Website"}	\N	\N	project	01a3020e-ac1b-73b2-8938-bdbe7a99785b	f	2027-03-10 09:00:00+00
-01a3020e-af49-7b00-83fd-75df0ed46b73	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	requestApproved	requests	{"amount": "499.99", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-abbc-7c93-85e1-bc3690850dc4	expense	332bfdf0-4499-4478-abea-3e86f264507f	f	2027-03-10 09:00:00+00
-01a3020e-af84-7dc7-a95b-57a081cf7a39	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	approvalRequested	requests	{"amount": "42.5", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-abbc-7c93-85e1-bc3690850dc4	expense	fe1b2120-a777-4e50-8ba4-8d7a26046a5d	f	2027-03-10 09:00:00+00
-01a3020e-afcf-789a-8c6f-01b5117b409c	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab23-7bbb-96ed-878e6784b307	approvalRequested	requests	{"amount": "42.5", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-abbc-7c93-85e1-bc3690850dc4	expense	fe1b2120-a777-4e50-8ba4-8d7a26046a5d	f	2027-03-10 09:00:00+00
-01a3020e-b06c-7b63-b5f7-7fe930ceb527	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	approvalRequested	requests	{"endDate": "2027-03-30", "startDate": "2027-03-29", "requestType": "leave"}	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-abbc-7c93-85e1-bc3690850dc4	leave	ac664c6c-d371-4ede-8d84-6c55b4795e27	f	2027-03-10 09:00:00+00
-01a3020e-b0ac-7db8-9c05-ce6f18e268eb	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	requestApproved	requests	{"endDate": "2027-03-30", "startDate": "2027-03-29", "requestType": "leave"}	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-abbc-7c93-85e1-bc3690850dc4	leave	ac664c6c-d371-4ede-8d84-6c55b4795e27	f	2027-03-10 09:00:00+00
-01a3020e-b0dd-7a22-ac5e-25641fbb21c7	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	approvalRequested	requests	{"endDate": "2027-04-13", "startDate": "2027-04-12", "requestType": "leave"}	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-abbc-7c93-85e1-bc3690850dc4	leave	8cbdd4e6-4227-4b5b-8b69-8ceaeebba75e	f	2027-03-10 09:00:00+00
-01a3020e-b13a-71a8-8f9e-e5d326d87987	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	selfReviewRequested	reviews	{"count": 1, "cycleName": "2026"}	01a3020e-ab23-7bbb-96ed-878e6784b307	01a3020e-ab59-7169-bfa6-b1350a924c7d	review	01a3020e-b11d-778f-8f51-1b3e68af8663	f	2027-03-10 09:00:00+00
-01a3020e-b13a-71ac-b351-899ff0d79a9a	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	selfReviewRequested	reviews	{"count": 1, "cycleName": "2026"}	01a3020e-ab23-7bbb-96ed-878e6784b307	01a3020e-abbc-7c93-85e1-bc3690850dc4	review	01a3020e-b11d-7799-ab5d-b10dbc021701	f	2027-03-10 09:00:00+00
-01a3020e-b13a-71ae-9cdd-835807dd87cd	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	managerReviewRequested	reviews	{"count": 1, "cycleName": "2026"}	01a3020e-ab23-7bbb-96ed-878e6784b307	01a3020e-abbc-7c93-85e1-bc3690850dc4	review	01a3020e-b11d-779d-8310-0008a7af4f38	f	2027-03-10 09:00:00+00
-01a3020e-b186-73d2-a146-daca5684f17e	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ab59-7169-bfa6-b1350a924c7d	selfReviewSubmitted	reviews	{"cycleName": "2026"}	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-abbc-7c93-85e1-bc3690850dc4	review	01a3020e-b11d-7799-ab5d-b10dbc021701	f	2027-03-10 09:00:00+00
-01a3020e-b1b4-7480-8bd7-1b38035c2d37	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	taskOverdue	tasks	{"dueDate": "2027-03-08", "taskTitle": "Draft the home page", "namesMember": false, "projectName": "Website"}	\N	\N	task	01a3020e-ad9c-73ea-a3e2-a5d3b789200d	f	2027-03-10 09:00:00+00
+01a30212-034a-793b-9b9d-fb926d16f53a	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0313-7012-8b06-04587835a93e	memberJoined	people	{"email": "person02@example.com"}	01a30212-032f-713d-aead-88b26c6e8b48	\N	member	01a30212-032f-713d-aead-88b26c6e8b48	f	2027-03-10 09:00:00+00
+01a30212-037b-7115-8d60-ad194000d7c0	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0313-7012-8b06-04587835a93e	memberJoined	people	{"email": "person03@example.com"}	01a30212-0362-716d-b1d2-eb39979395cc	\N	member	01a30212-0362-716d-b1d2-eb39979395cc	f	2027-03-10 09:00:00+00
+01a30212-0399-7626-be00-4ff47aed07a1	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	projectMemberAdded	projects	{"projectName": "Website"}	01a30212-032f-713d-aead-88b26c6e8b48	\N	project	01a30212-0382-7d11-887f-caf7f5efea54	f	2027-03-10 09:00:00+00
+01a30212-03d7-7304-bbd4-a839e75bbc1a	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	checklistAssigned	onboarding	{"count": 1, "templateName": "First week"}	01a30212-0313-7012-8b06-04587835a93e	01a30212-0362-716d-b1d2-eb39979395cc	onboarding	01a30212-0362-716d-b1d2-eb39979395cc	f	2027-03-10 09:00:00+00
+01a30212-040d-73ea-84b6-381a47be711b	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0313-7012-8b06-04587835a93e	memberJoined	people	{"email": "person04@example.com"}	01a30212-03e4-7459-b3f5-340724cb60bd	\N	member	01a30212-03e4-7459-b3f5-340724cb60bd	f	2027-03-10 09:00:00+00
+01a30212-041a-704a-8587-000df24b8211	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-03e4-7459-b3f5-340724cb60bd	checklistAssigned	onboarding	{"count": 1, "templateName": "First week"}	\N	01a30212-03e4-7459-b3f5-340724cb60bd	onboarding	01a30212-03e4-7459-b3f5-340724cb60bd	f	2027-03-10 09:00:00+00
+01a30212-0489-769e-9967-aa28da6c2c68	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	taskAssigned	tasks	{"taskTitle": "Draft the home page", "projectName": "Website"}	01a30212-032f-713d-aead-88b26c6e8b48	\N	task	01a30212-047f-7d90-a754-472812f7e7a4	f	2027-03-10 09:00:00+00
+01a30212-0498-7ca1-96a2-fd251d595243	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	taskCommented	tasks	{"taskTitle": "Draft the home page", "projectName": "Website"}	01a30212-0362-716d-b1d2-eb39979395cc	\N	task	01a30212-047f-7d90-a754-472812f7e7a4	f	2027-03-10 09:00:00+00
+01a30212-04db-71a7-839b-5532cdfb44cc	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	approvalRequested	requests	{"endDate": "2027-03-07", "minutes": 60, "startDate": "2027-03-01", "requestType": "timesheet"}	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0362-716d-b1d2-eb39979395cc	timesheet	01a30212-04c1-7663-ad5e-b642f3c931cb	f	2027-03-10 09:00:00+00
+01a30212-050c-754b-a650-8da58fcb28da	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	requestApproved	requests	{"endDate": "2027-03-07", "minutes": 60, "startDate": "2027-03-01", "requestType": "timesheet"}	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0362-716d-b1d2-eb39979395cc	timesheet	01a30212-04c1-7663-ad5e-b642f3c931cb	f	2027-03-10 09:00:00+00
+01a30212-0541-7dec-a0a4-3e017887083c	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	approvalRequested	requests	{"amount": "499.99", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0362-716d-b1d2-eb39979395cc	expense	ebff03a5-2e3b-4a95-bda8-3f4ab2b5776d	f	2027-03-10 09:00:00+00
+01a30212-0562-78c4-9482-116cf6a149fc	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	budgetSpent	projects	{"percent": 109, "projectName": "Website"}	\N	\N	project	01a30212-0382-7d11-887f-caf7f5efea54	f	2027-03-10 09:00:00+00
+01a30212-0563-74df-8795-8a50f2acea29	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	requestApproved	requests	{"amount": "499.99", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0362-716d-b1d2-eb39979395cc	expense	ebff03a5-2e3b-4a95-bda8-3f4ab2b5776d	f	2027-03-10 09:00:00+00
+01a30212-0584-753f-9cac-9fe63f6d9761	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	approvalRequested	requests	{"amount": "42.5", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0362-716d-b1d2-eb39979395cc	expense	8e75137b-8998-4d5e-823e-d527842aec86	f	2027-03-10 09:00:00+00
+01a30212-05b8-79af-9044-33fac69517dd	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0313-7012-8b06-04587835a93e	approvalRequested	requests	{"amount": "42.5", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0362-716d-b1d2-eb39979395cc	expense	8e75137b-8998-4d5e-823e-d527842aec86	f	2027-03-10 09:00:00+00
+01a30212-060f-7929-8cc3-50e82387bddb	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	approvalRequested	requests	{"endDate": "2027-03-30", "startDate": "2027-03-29", "requestType": "leave"}	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0362-716d-b1d2-eb39979395cc	leave	07cc2878-dcf0-4318-a090-81abe785e09f	f	2027-03-10 09:00:00+00
+01a30212-0632-76e8-a141-068ba4a70f65	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	requestApproved	requests	{"endDate": "2027-03-30", "startDate": "2027-03-29", "requestType": "leave"}	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0362-716d-b1d2-eb39979395cc	leave	07cc2878-dcf0-4318-a090-81abe785e09f	f	2027-03-10 09:00:00+00
+01a30212-0643-7530-b424-9bde96db4741	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	approvalRequested	requests	{"endDate": "2027-04-13", "startDate": "2027-04-12", "requestType": "leave"}	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0362-716d-b1d2-eb39979395cc	leave	51ff20e3-a0f1-41b2-8ce0-005212c850ed	f	2027-03-10 09:00:00+00
+01a30212-065e-798d-a82e-fc1866295622	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	selfReviewRequested	reviews	{"count": 1, "cycleName": "2026"}	01a30212-0313-7012-8b06-04587835a93e	01a30212-032f-713d-aead-88b26c6e8b48	review	01a30212-065c-780c-9d16-d5b71f2f1d85	f	2027-03-10 09:00:00+00
+01a30212-065e-7991-9541-92a2881cae7e	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	selfReviewRequested	reviews	{"count": 1, "cycleName": "2026"}	01a30212-0313-7012-8b06-04587835a93e	01a30212-0362-716d-b1d2-eb39979395cc	review	01a30212-065c-7813-8fc5-425b622a4064	f	2027-03-10 09:00:00+00
+01a30212-065e-7992-8fc6-e779a6b77daa	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	managerReviewRequested	reviews	{"count": 1, "cycleName": "2026"}	01a30212-0313-7012-8b06-04587835a93e	01a30212-0362-716d-b1d2-eb39979395cc	review	01a30212-065c-7814-9991-ea18d85a424e	f	2027-03-10 09:00:00+00
+01a30212-0688-778d-a06f-66241ab25058	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	selfReviewSubmitted	reviews	{"cycleName": "2026"}	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0362-716d-b1d2-eb39979395cc	review	01a30212-065c-7813-8fc5-425b622a4064	f	2027-03-10 09:00:00+00
+01a30212-069c-757e-8beb-db2375ac3f03	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	taskOverdue	tasks	{"dueDate": "2027-03-08", "taskTitle": "Draft the home page", "namesMember": false, "projectName": "Website"}	\N	\N	task	01a30212-047f-7d90-a754-472812f7e7a4	f	2027-03-10 09:00:00+00
 \.
 
 
@@ -1082,8 +1082,8 @@ COPY public.notifications (id, org_id, member_id, type, category, params, actor_
 --
 
 COPY public.onboarding_items (id, org_id, member_id, template_id, "position", title, owner_role, due_date, done_at, done_by_id) FROM stdin;
-01a3020e-acee-78f8-89c5-3b1393fdc852	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-acbe-7e63-baa2-dd5ed5f2ecd5	01a3020e-ac7d-705e-90f0-b2d748254110	0	Sign the contract	employee	2025-01-05	\N	\N
-01a3020e-aca1-74f8-a397-f310ebc3594c	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ac7d-705e-90f0-b2d748254110	0	Sign the contract	employee	2024-09-01	\N	\N
+01a30212-0418-71dd-8cb7-7767f5d4a82b	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-03e4-7459-b3f5-340724cb60bd	01a30212-03b0-714d-8075-314945ff30ec	0	Sign the contract	employee	2025-01-05	\N	\N
+01a30212-03c9-743a-91b6-c7b4dedc17d6	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-03b0-714d-8075-314945ff30ec	0	Sign the contract	employee	2024-09-01	\N	\N
 \.
 
 
@@ -1092,7 +1092,7 @@ COPY public.onboarding_items (id, org_id, member_id, template_id, "position", ti
 --
 
 COPY public.onboarding_templates (id, org_id, name, steps, created_at, updated_at) FROM stdin;
-01a3020e-ac7d-705e-90f0-b2d748254110	01a3020e-ab1b-73cb-b16d-309ee1836e15	First week	[{"title": "Sign the contract", "ownerRole": "employee", "dueOffsetDays": -1}]	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-03b0-714d-8075-314945ff30ec	01a30212-030e-7489-8760-950ff9ae23c4	First week	[{"title": "Sign the contract", "ownerRole": "employee", "dueOffsetDays": -1}]	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -1101,7 +1101,7 @@ COPY public.onboarding_templates (id, org_id, name, steps, created_at, updated_a
 --
 
 COPY public.organizations (id, name, time_zone, currency, created_at) FROM stdin;
-01a3020e-ab1b-73cb-b16d-309ee1836e15	Northwind	Europe/Berlin	EUR	2027-03-10 09:00:00+00
+01a30212-030e-7489-8760-950ff9ae23c4	Northwind	Europe/Berlin	EUR	2027-03-10 09:00:00+00
 \.
 
 
@@ -1110,20 +1110,20 @@ COPY public.organizations (id, name, time_zone, currency, created_at) FROM stdin
 --
 
 COPY public.outbox_emails (id, recipient, subject, body, attempt_count, next_attempt_at, expires_at, created_at) FROM stdin;
-01a3020e-ab68-7468-9474-e31506c95c00	person02@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\nBYS83QDZ\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-abd4-7c63-b4db-918bb2ec1b3d	person03@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\n7A49PT8Z\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-acce-73ff-96ee-b2404fddcab6	person04@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\nD5DF284Z\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-ad54-7c5f-8b69-cfc1e60743ed	joao@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\nCULM8C2T\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-ad92-721e-823d-9ab1825ea4e7	person02@example.com	Your Crewline reset code	Hello Member 02,\n\nEnter this code in the Crewline app to choose a new password:\n\nUJTW9MZ5\n\nThe code works once and expires in 30 minutes. If you didn’t ask for it, ignore this email: your password stays the same.\n	0	2027-03-10 09:00:00+00	2027-03-10 09:30:00+00	2027-03-10 09:00:00+00
-01a3020e-ae4b-7152-83e0-c6614d8c9c6a	person02@example.com	Timesheet to approve	Hello Member 02,\n\nMember 03 submitted 1 h for the week of Mar 1, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-ae7c-7606-9597-c76ec87c9384	person03@example.com	Timesheet approved	Hello Member 03,\n\nMember 02 approved your week of Mar 1, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-aef0-7344-af94-7c6ef1c9239b	person02@example.com	Expense claim to approve	Hello Member 02,\n\nMember 03 claimed €499.99.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-af4a-77d2-9c56-65c2aec7863d	person03@example.com	Expense claim approved	Hello Member 03,\n\nMember 02 approved your claim for €499.99.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-af85-7c57-94bd-80c38ddf7e61	person02@example.com	Expense claim to approve	Hello Member 02,\n\nMember 03 claimed €42.50.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-afd0-72c7-88f1-4a7e88e56da5	person01@example.com	Expense claim to approve	Hello Owner 01,\n\nMember 03 claimed €42.50.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-b06f-7397-8241-61d56e42481a	person02@example.com	Leave request to approve	Hello Member 02,\n\nMember 03 asked for leave: Mar 29, 2027 – Mar 30, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-b0ad-7ab1-853a-ab068c7583f7	person03@example.com	Leave request approved	Hello Member 03,\n\nMember 02 approved your leave: Mar 29, 2027 – Mar 30, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a3020e-b0de-759b-8d9a-1adcb8a9ce54	person02@example.com	Leave request to approve	Hello Member 02,\n\nMember 03 asked for leave: Apr 12, 2027 – Apr 13, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-0337-7a81-87a7-eb993cac8583	person02@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\n3VNXX2QL\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-036d-7812-acd7-bb2173a5af3c	person03@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\nXRNQ5C96\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-03f3-7a7a-9257-427b06083e9b	person04@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\n3R69TELA\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-045e-7cef-9a07-3224d706ef10	joao@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\n4H7VY76B\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-047c-7e2c-afbc-f72175abfa41	person02@example.com	Your Crewline reset code	Hello Member 02,\n\nEnter this code in the Crewline app to choose a new password:\n\nYWBDTA8G\n\nThe code works once and expires in 30 minutes. If you didn’t ask for it, ignore this email: your password stays the same.\n	0	2027-03-10 09:00:00+00	2027-03-10 09:30:00+00	2027-03-10 09:00:00+00
+01a30212-04db-7e22-bb10-eb72ca09c64d	person02@example.com	Timesheet to approve	Hello Member 02,\n\nMember 03 submitted 1 h for the week of Mar 1, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-050d-716c-ba52-ad37d8cf81dc	person03@example.com	Timesheet approved	Hello Member 03,\n\nMember 02 approved your week of Mar 1, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-0542-775f-8625-58f71efea3b3	person02@example.com	Expense claim to approve	Hello Member 02,\n\nMember 03 claimed €499.99.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-0565-7bda-867c-8377b6a14475	person03@example.com	Expense claim approved	Hello Member 03,\n\nMember 02 approved your claim for €499.99.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-0585-793e-8716-8387bcb38d66	person02@example.com	Expense claim to approve	Hello Member 02,\n\nMember 03 claimed €42.50.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-05b9-7281-a7b4-04f94bac4130	person01@example.com	Expense claim to approve	Hello Owner 01,\n\nMember 03 claimed €42.50.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-0612-7d0f-8f93-ea2b62b5f2dc	person02@example.com	Leave request to approve	Hello Member 02,\n\nMember 03 asked for leave: Mar 29, 2027 – Mar 30, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-0632-7d70-8ed6-d1571d526e92	person03@example.com	Leave request approved	Hello Member 03,\n\nMember 02 approved your leave: Mar 29, 2027 – Mar 30, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-0643-7c7f-a0af-acf5be0c453b	person02@example.com	Leave request to approve	Hello Member 02,\n\nMember 03 asked for leave: Apr 12, 2027 – Apr 13, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -1132,7 +1132,7 @@ COPY public.outbox_emails (id, recipient, subject, body, attempt_count, next_att
 --
 
 COPY public.password_resets (user_id, code_hash, expires_at) FROM stdin;
-01a3020e-ab47-7808-8947-b854a41a7e4c	2d7a63b1f813e007240bb0965cbb6cf19968c7890b1773f43bcaf7c24ffad004	2027-03-10 09:30:00+00
+01a30212-0327-7031-a69f-497a7d5fbc8c	9566ef16d8da86227ca32705f409d6e24b743bc7d45695979723517fc192ba7b	2027-03-10 09:30:00+00
 \.
 
 
@@ -1141,8 +1141,8 @@ COPY public.password_resets (user_id, code_hash, expires_at) FROM stdin;
 --
 
 COPY public.project_members (project_id, member_id) FROM stdin;
-01a3020e-ac1b-73b2-8938-bdbe7a99785b	01a3020e-ab59-7169-bfa6-b1350a924c7d
-01a3020e-ac1b-73b2-8938-bdbe7a99785b	01a3020e-abbc-7c93-85e1-bc3690850dc4
+01a30212-0382-7d11-887f-caf7f5efea54	01a30212-032f-713d-aead-88b26c6e8b48
+01a30212-0382-7d11-887f-caf7f5efea54	01a30212-0362-716d-b1d2-eb39979395cc
 \.
 
 
@@ -1151,7 +1151,7 @@ COPY public.project_members (project_id, member_id) FROM stdin;
 --
 
 COPY public.projects (id, org_id, name, description, owner_id, status, status_before_archive, start_date, deadline, budget, hourly_rate, created_at, updated_at) FROM stdin;
-01a3020e-ac1b-73b2-8938-bdbe7a99785b	01a3020e-ab1b-73cb-b16d-309ee1836e15	Website		01a3020e-ab59-7169-bfa6-b1350a924c7d	active	\N	2027-01-09	\N	500	50	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-0382-7d11-887f-caf7f5efea54	01a30212-030e-7489-8760-950ff9ae23c4	Website		01a30212-032f-713d-aead-88b26c6e8b48	active	\N	2027-01-09	\N	500	50	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -1160,12 +1160,12 @@ COPY public.projects (id, org_id, name, description, owner_id, status, status_be
 --
 
 COPY public.rate_limits (key, attempt_count, expires_at) FROM stdin;
-407ca233f9f3e629df69f39264825015a67cd9a94b094b4352e709d63e085b24	1	2027-03-10 09:15:00+00
-6fd64075643bbe8674067ea05d1df09332bb81a5082af7a81303d5719e7704cb	1	2027-03-10 09:15:00+00
-94b2d73d239db3475a6259ee2d522b74a72e263dfd76bed437d647fb11a4a60e	1	2027-03-10 09:15:00+00
-cbced5d87c3d332fd805f19a2d08c7f9638dbb2d66e149465801667143f4c181	1	2027-03-10 09:15:00+00
-da61d1baaa5c22b900573aa5eee0852f9762f553178b0e21a80ab199d4e6fd4e	1	2027-03-10 09:15:00+00
-ca184605713dc5561d63229486ef11ee1f37efa37933cf61f645d4ab0964b67d	1	2027-03-10 09:15:00+00
+8ebdda8a798b3919c00fa6e01f83393ab7939318a6904ee84bdce4a34e7dbbf4	1	2027-03-10 09:15:00+00
+c2c70247d9fb22b2a4d478f2ead4d351e35d9a3cb908eb1f3104a54734870c0d	1	2027-03-10 09:15:00+00
+d09c49fe7ea6d939e3eb0201052678be1aa33543444e9377909d5c3d679299bf	1	2027-03-10 09:15:00+00
+ea32bf57d86bcd63d9020740ab7ab2948f17fa842eb4fabb65fcfa9285ab432c	1	2027-03-10 09:15:00+00
+ebe33b97d963aa86849fbf445dcaeb8c8d9f92c72f159448c717fbe8f138e23b	1	2027-03-10 09:15:00+00
+2c82afaeff9d4e6346141994b4558469efca940c3535a4e6e22c0221ff1d6340	1	2027-03-10 09:15:00+00
 a15c9f518da60f6e69e3d5c2f986dc42fec4073cccab1817934a5ca28f03753d	8	2027-03-10 09:01:00+00
 0c793efb398762bcfd974eb3b75430302531f691bf17909bf795fc9c479d467c	1	2027-03-10 09:15:00+00
 \.
@@ -1176,7 +1176,7 @@ a15c9f518da60f6e69e3d5c2f986dc42fec4073cccab1817934a5ca28f03753d	8	2027-03-10 09
 --
 
 COPY public.reminders (kind, subject_id, recipient_id, date) FROM stdin;
-taskOverdue	01a3020e-ad9c-73ea-a3e2-a5d3b789200d	01a3020e-abbc-7c93-85e1-bc3690850dc4	2027-03-10
+taskOverdue	01a30212-047f-7d90-a754-472812f7e7a4	01a30212-0362-716d-b1d2-eb39979395cc	2027-03-10
 \.
 
 
@@ -1185,7 +1185,7 @@ taskOverdue	01a3020e-ad9c-73ea-a3e2-a5d3b789200d	01a3020e-abbc-7c93-85e1-bc36908
 --
 
 COPY public.review_cycles (id, org_id, name, criteria, period_start, period_end, status, shared_at, created_at, updated_at) FROM stdin;
-01a3020e-b0f1-7125-9c3a-06271db87a2d	01a3020e-ab1b-73cb-b16d-309ee1836e15	2026	["Quality"]	2026-01-01	2026-12-31	open	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000001+00
+01a30212-064d-77dc-92a3-d9443b2ea192	01a30212-030e-7489-8760-950ff9ae23c4	2026	["Quality"]	2026-01-01	2026-12-31	open	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000001+00
 \.
 
 
@@ -1194,11 +1194,11 @@ COPY public.review_cycles (id, org_id, name, criteria, period_start, period_end,
 --
 
 COPY public.reviews (id, org_id, cycle_id, member_id, reviewer_id, kind, scores, comments, former_drafts, status, submitted_at, updated_at) FROM stdin;
-01a3020e-b11d-778f-8f51-1b3e68af8663	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-b0f1-7125-9c3a-06271db87a2d	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-ab59-7169-bfa6-b1350a924c7d	self	{}		{}	draft	\N	2027-03-10 09:00:00+00
-01a3020e-b11d-7797-93a1-c793158d1d01	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-b0f1-7125-9c3a-06271db87a2d	01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-ab23-7bbb-96ed-878e6784b307	manager	{}		{}	draft	\N	2027-03-10 09:00:00+00
-01a3020e-b11d-779d-8310-0008a7af4f38	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-b0f1-7125-9c3a-06271db87a2d	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ab59-7169-bfa6-b1350a924c7d	manager	{}		{}	draft	\N	2027-03-10 09:00:00+00
-01a3020e-b11d-779f-9da6-57ec56b23d10	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-b0f1-7125-9c3a-06271db87a2d	01a3020e-ab23-7bbb-96ed-878e6784b307	01a3020e-ab23-7bbb-96ed-878e6784b307	self	{}		{}	draft	\N	2027-03-10 09:00:00+00
-01a3020e-b11d-7799-ab5d-b10dbc021701	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-b0f1-7125-9c3a-06271db87a2d	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-abbc-7c93-85e1-bc3690850dc4	self	{"Quality": 4}	A good year	{}	submitted	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000002+00
+01a30212-065c-780c-9d16-d5b71f2f1d85	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-064d-77dc-92a3-d9443b2ea192	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-032f-713d-aead-88b26c6e8b48	self	{}		{}	draft	\N	2027-03-10 09:00:00+00
+01a30212-065c-7810-a378-a0cb68d3b1a2	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-064d-77dc-92a3-d9443b2ea192	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0313-7012-8b06-04587835a93e	manager	{}		{}	draft	\N	2027-03-10 09:00:00+00
+01a30212-065c-7814-9991-ea18d85a424e	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-064d-77dc-92a3-d9443b2ea192	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-032f-713d-aead-88b26c6e8b48	manager	{}		{}	draft	\N	2027-03-10 09:00:00+00
+01a30212-065c-7815-a6f3-194648270d2d	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-064d-77dc-92a3-d9443b2ea192	01a30212-0313-7012-8b06-04587835a93e	01a30212-0313-7012-8b06-04587835a93e	self	{}		{}	draft	\N	2027-03-10 09:00:00+00
+01a30212-065c-7813-8fc5-425b622a4064	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-064d-77dc-92a3-d9443b2ea192	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0362-716d-b1d2-eb39979395cc	self	{"Quality": 4}	A good year	{}	submitted	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000002+00
 \.
 
 
@@ -1207,8 +1207,8 @@ COPY public.reviews (id, org_id, cycle_id, member_id, reviewer_id, kind, scores,
 --
 
 COPY public.superseded_hire_dates (id, member_id, hire_date, superseded_at) FROM stdin;
-1	01a3020e-ab23-7bbb-96ed-878e6784b307	2027-03-10	2027-03-10 09:00:00+00
-2	01a3020e-abbc-7c93-85e1-bc3690850dc4	2025-01-06	2027-03-10 09:00:00.000002+00
+1	01a30212-0313-7012-8b06-04587835a93e	2027-03-10	2027-03-10 09:00:00+00
+2	01a30212-0362-716d-b1d2-eb39979395cc	2025-01-06	2027-03-10 09:00:00.000002+00
 \.
 
 
@@ -1217,7 +1217,7 @@ COPY public.superseded_hire_dates (id, member_id, hire_date, superseded_at) FROM
 --
 
 COPY public.superseded_leave_policies (id, leave_type_id, annual_days, prorates_hire_year, carry_over_cap, actor_id, superseded_at) FROM stdin;
-1	01a3020e-ac6d-79ac-8990-d4411b5e9a19	200	f	\N	01a3020e-ab23-7bbb-96ed-878e6784b307	2027-03-10 09:00:00+00
+1	01a30212-03a7-733d-b85d-5c3fc55d68e6	200	f	\N	01a30212-0313-7012-8b06-04587835a93e	2027-03-10 09:00:00+00
 \.
 
 
@@ -1226,7 +1226,7 @@ COPY public.superseded_leave_policies (id, leave_type_id, annual_days, prorates_
 --
 
 COPY public.tasks (id, org_id, project_id, title, description, creator_id, assignee_id, due_date, priority, estimate_hours, status, completed_at, completed_by_id, archived_at, created_at, updated_at) FROM stdin;
-01a3020e-ad9c-73ea-a3e2-a5d3b789200d	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-ac1b-73b2-8938-bdbe7a99785b	Draft the home page		01a3020e-ab59-7169-bfa6-b1350a924c7d	01a3020e-abbc-7c93-85e1-bc3690850dc4	2027-03-08	medium	\N	todo	\N	\N	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30212-047f-7d90-a754-472812f7e7a4	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0382-7d11-887f-caf7f5efea54	Draft the home page		01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0362-716d-b1d2-eb39979395cc	2027-03-08	medium	\N	todo	\N	\N	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -1235,8 +1235,8 @@ COPY public.tasks (id, org_id, project_id, title, description, creator_id, assig
 --
 
 COPY public.time_entries (id, org_id, member_id, project_id, task_id, work_date, start_at, end_at, minutes, note, needs_review, origin_id, is_interrupted, created_at) FROM stdin;
-6d0af8ba-fbfe-40cc-95a5-a9a9188c4029	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ac1b-73b2-8938-bdbe7a99785b	\N	2027-03-03	2027-03-03 08:00:00+00	2027-03-03 09:00:00+00	60		f	\N	f	2027-03-10 09:00:00+00
-06706fc1-918b-4e60-8547-2fc3a84a8b90	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	01a3020e-ac1b-73b2-8938-bdbe7a99785b	01a3020e-ad9c-73ea-a3e2-a5d3b789200d	2027-03-10	2027-03-10 09:00:00+00	\N	0		f	\N	f	2027-03-10 09:00:00+00
+518c1cd5-5494-47dc-9b29-15a472b6a1a6	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0382-7d11-887f-caf7f5efea54	\N	2027-03-03	2027-03-03 08:00:00+00	2027-03-03 09:00:00+00	60		f	\N	f	2027-03-10 09:00:00+00
+91ecf257-3c74-4316-91ff-2de49dcca3c8	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0382-7d11-887f-caf7f5efea54	01a30212-047f-7d90-a754-472812f7e7a4	2027-03-10	2027-03-10 09:00:00+00	\N	0		f	\N	f	2027-03-10 09:00:00+00
 \.
 
 
@@ -1245,7 +1245,7 @@ COPY public.time_entries (id, org_id, member_id, project_id, task_id, work_date,
 --
 
 COPY public.timesheets (id, org_id, member_id, week_start, status, total_minutes, current_step, submitted_at) FROM stdin;
-01a3020e-ae32-7c0d-bfb1-f75910022779	01a3020e-ab1b-73cb-b16d-309ee1836e15	01a3020e-abbc-7c93-85e1-bc3690850dc4	2027-03-01	approved	60	1	2027-03-10 09:00:00+00
+01a30212-04c1-7663-ad5e-b642f3c931cb	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	2027-03-01	approved	60	1	2027-03-10 09:00:00+00
 \.
 
 
@@ -1254,10 +1254,10 @@ COPY public.timesheets (id, org_id, member_id, week_start, status, total_minutes
 --
 
 COPY public.users (id, email, password_hash, display_name, language, created_at) FROM stdin;
-01a3020e-a98b-7c9c-aad9-c7240dba5720	person01@example.com	$2a$04$lS48ALiY0jzU4SBLC0H7WucKj6FKduYg2Cf.GVAv20h9FLHFpd0fy	Owner 01	en	2027-03-10 09:00:00+00
-01a3020e-ab47-7808-8947-b854a41a7e4c	person02@example.com	$2a$04$rT8ezF3Hqx/ilkmmU7h7de1tb.VsPhikLbbHhcGrWCLlQ0XetvakG	Member 02	en	2027-03-10 09:00:00+00
-01a3020e-abad-796b-a7b6-99aac5ec27d8	person03@example.com	$2a$04$guEuplbAVF.V2TdOCfqJQ.IGNnzOW3jeyv9MTGwaErjBLGbF6KBXS	Member 03	en	2027-03-10 09:00:00+00
-01a3020e-acb3-7e08-b86e-ac3d1483fd28	person04@example.com	$2a$04$HBRemksyDbtTk/PFkbmDfu1wabENLG/jWWsjdxUWI34qdPaUe5rBC	李明	en	2027-03-10 09:00:00+00
+01a30212-0204-7ce2-8e32-3f1603ef51c9	person01@example.com	$2a$04$uZWsqIusAYIzM.I86w9iG.642EBvtBws1OGDPKL4D0km8vCzVyPEe	Owner 01	en	2027-03-10 09:00:00+00
+01a30212-0327-7031-a69f-497a7d5fbc8c	person02@example.com	$2a$04$/JKkjR0HQxdnzWJd07tdxOAO50gMBd.w9lPSnKDEuF2nu8ehChlBu	Member 02	en	2027-03-10 09:00:00+00
+01a30212-035c-70c0-ab56-7bf32558a7b4	person03@example.com	$2a$04$1n1SWYGc4O/Hxqq.6aHnxOEGkxe7qQBnBmxmlj.kqtO8GGUOmmdeC	Member 03	en	2027-03-10 09:00:00+00
+01a30212-03df-7a3d-880a-13d2eb758d3b	person04@example.com	$2a$04$OlOfdaFjisjBmEDHmxjzoOPUybFa2FVJRJ9v3LeOg2ORkcAVkgEHq	李明	en	2027-03-10 09:00:00+00
 \.
 
 
@@ -1266,7 +1266,7 @@ COPY public.users (id, email, password_hash, display_name, language, created_at)
 --
 
 COPY public.work_schedules (id, org_id, member_id, effective_from, weekdays, hours_per_day) FROM stdin;
-01a3020e-b016-7a54-8d57-6ac23f4e2f69	01a3020e-ab1b-73cb-b16d-309ee1836e15	\N	2027-03-10	[1, 2, 3, 4]	7.5
+01a30212-05ea-75ce-9e9e-de10a07b3972	01a30212-030e-7489-8760-950ff9ae23c4	\N	2027-03-10	[1, 2, 3, 4]	7.5
 \.
 
 
@@ -1275,7 +1275,7 @@ COPY public.work_schedules (id, org_id, member_id, effective_from, weekdays, hou
 --
 
 COPY public.workflows (id, org_id, subject_type, steps) FROM stdin;
-01a3020e-af50-7cf2-b0a0-bedc26080268	01a3020e-ab1b-73cb-b16d-309ee1836e15	expense	["directManager", "hr"]
+01a30212-056b-7918-a213-bb6849851831	01a30212-030e-7489-8760-950ff9ae23c4	expense	["directManager", "hr"]
 \.
 
 
@@ -2035,7 +2035,7 @@ CREATE INDEX project_members_by_member ON public.project_members USING btree (me
 -- Name: projects_by_name; Type: INDEX; Schema: public; Owner: -
 --
 
-CREATE INDEX projects_by_name ON public.projects USING btree (org_id, name, id);
+CREATE INDEX projects_by_name ON public.projects USING btree (org_id, ((status = 'completed'::text)), name, id);
 
 
 --
