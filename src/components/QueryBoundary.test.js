@@ -3,8 +3,9 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {renderScreen} from '../testing';
 import {QueryBoundary, Text} from '.';
 
-function renderBoundary(query) {
+function renderBoundary(query, options) {
   return renderScreen(QueryBoundary, {
+    ...options,
     props: {query, children: task => <Text>{task.title}</Text>},
   });
 }
@@ -28,4 +29,9 @@ test('offers a way back from a record that is gone', async () => {
   const {navigation} = await renderBoundary({error: {status: 404}});
   fireEvent.press(screen.getByRole('button', {name: 'Go back'}));
   expect(navigation.getCurrentRoute().name).toBe('Previous');
+});
+
+test('offers a retry offline without waiting for the request to time out', async () => {
+  await renderBoundary({isFetching: true}, {isOffline: true});
+  expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
 });

@@ -22,11 +22,14 @@ export function QueryFallback({query, skeleton, goneMessage, plain}) {
   const {isOffline} = useConnectivity();
   const goBack = useGoBack();
   const {error} = query;
+  // On a link that gets no answer, a request fails only at its timeout.
+  const isUnreachable =
+    isOffline && (error ? isConnectionError(error) : query.isFetching);
 
-  if (!error) {
+  if (!error && !isUnreachable) {
     return skeleton;
   }
-  if (isGoneError(error)) {
+  if (error && isGoneError(error)) {
     const isForbidden = error.status === HTTP_FORBIDDEN;
     return (
       <EmptyPlaceholder
@@ -54,7 +57,6 @@ export function QueryFallback({query, skeleton, goneMessage, plain}) {
       />
     );
   }
-  const isUnreachable = isOffline && isConnectionError(error);
   return (
     <EmptyPlaceholder
       plain={plain}

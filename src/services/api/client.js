@@ -2,7 +2,11 @@ import axios from 'axios';
 
 import {i18n} from '../../i18n';
 import {isConnectionError} from '../../utils/errors';
-import {createApiError, parseErrorResponse} from './apiError';
+import {
+  createApiError,
+  parseDownloadFailure,
+  parseErrorResponse,
+} from './apiError';
 import {operations} from './generated/operations';
 import {buildRequest, omitEmptyValues} from './requests';
 
@@ -18,11 +22,11 @@ const DEFAULT_TRANSPORT = {
   openSocket: (url, protocols) => new WebSocket(url, protocols),
 };
 
-function parseResponse(operation, response) {
+function parseResponse({responseType}, response) {
   if (response.status < 200 || response.status >= 300) {
     return {error: parseErrorResponse(response)};
   }
-  if (operation.responseType === 'text') {
+  if (responseType === 'text') {
     return {data: response.data};
   }
   if (response.status === 204 || response.data === '') {
@@ -127,11 +131,8 @@ export function createApiClient({
     const token = sessionToken;
     try {
       return {data: await transfer({...options, token})};
-    } catch ({status}) {
-      const error = status
-        ? parseErrorResponse({status})
-        : createApiError('network_error');
-      return reportResult({error}, token);
+    } catch (failure) {
+      return reportResult({error: parseDownloadFailure(failure)}, token);
     }
   }
 
@@ -167,7 +168,7 @@ export function createApiClient({
       http
         .get(`${getServerAddress()}/healthz`, {timeout: PROBE_TIMEOUT_MS})
         .then(
-          response => response.status < 300,
+          response => !parseResponse({responseType: 'json'}, response).error,
           () => false,
         ),
 

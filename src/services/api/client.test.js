@@ -87,6 +87,8 @@ describe('responses', () => {
     ['a problem', buildProblem(422, 'rule', {params}), 422, 'rule', params],
     ['a page of a proxy', buildResponse(413, '<html>'), 413, 'unknown', {}],
     ['a bad gateway', buildResponse(502, '<html>'), 0, 'network_error', {}],
+    ["a proxy's 404", buildResponse(404, '<html>'), 0, 'network_error', {}],
+    ["a portal's 401", buildResponse(401, '<html>'), 0, 'network_error', {}],
     ['no answer', NO_ANSWER, 0, 'network_error', {}],
     ['a timeout', TIMEOUT, 0, 'timeout', {}],
   ])('give one error shape for %s', async (_, result, status, code, values) => {

@@ -1,4 +1,4 @@
-import {buildProblem, TIMEOUT} from '../../testing/fakeServer';
+import {buildProblem, buildResponse, TIMEOUT} from '../../testing/fakeServer';
 import {advanceTime} from '../../testing/fakeTime';
 import {startTestRuntime} from '../../testing/startTestRuntime';
 import {selectIsOffline} from './connectivitySlice';
@@ -44,4 +44,13 @@ it('recovers once a probe is answered', async () => {
   await advanceTime(10_000);
 
   expect(app.isOffline()).toBe(false);
+});
+
+it('stays offline while a captive portal answers the probe', async () => {
+  const app = await startAndRequest(TIMEOUT);
+
+  app.server.setHandlers({healthz: buildResponse(200, '<html>')});
+  await advanceTime(60_000);
+
+  expect(app.isOffline()).toBe(true);
 });
