@@ -11,6 +11,7 @@ import {
 import {buildClaimRequest} from '../testing/queueRequests';
 import {
   useDashboardFilters,
+  useImageSource,
   usePagedQuery,
   useQueuedMutation,
   useQueuedRecords,
@@ -137,5 +138,21 @@ it('lists a queued record under its kind only', async () => {
     claims: [{recordId: claim.recordId, status: 'queued', isEditable: true}],
     leaveRequests: [],
     unsentCount: 1,
+  });
+});
+
+describe('useImageSource', () => {
+  const RECEIPT_PATH = '/api/v1/expenses/expense-1/receipt?v=1';
+
+  it('gives the downloaded file', async () => {
+    const {getValue} = await renderValues(() => useImageSource(RECEIPT_PATH));
+
+    expect(getValue().source.uri).toMatch(/^file:.*receipt-v-1\.jpg$/);
+  });
+
+  it('is not loading without a path', async () => {
+    const {getValue} = await renderValues(() => useImageSource(null));
+
+    expect(getValue()).toMatchObject({source: undefined, isLoading: false});
   });
 });

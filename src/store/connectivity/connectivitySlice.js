@@ -3,7 +3,8 @@ import {useSelector} from 'react-redux';
 
 export const connectivitySlice = createSlice({
   name: 'connectivity',
-  initialState: {hasLink: true, isServerReachable: true},
+  // `hasLink` is null until the device reports it, shortly after the start.
+  initialState: {hasLink: null, isServerReachable: true},
   reducers: {
     linkChanged(state, {payload}) {
       state.hasLink = payload;
@@ -17,7 +18,12 @@ export const connectivitySlice = createSlice({
 export const {linkChanged, reachabilityChanged} = connectivitySlice.actions;
 
 export function selectIsOffline({connectivity}) {
-  return !connectivity.hasLink || !connectivity.isServerReachable;
+  return connectivity.hasLink === false || !connectivity.isServerReachable;
+}
+
+/** Unlike the negation of selectIsOffline, this is false while the link is unknown. */
+export function selectIsOnline({connectivity}) {
+  return connectivity.hasLink === true && connectivity.isServerReachable;
 }
 
 function selectLastUpdatedAt(state) {

@@ -1,6 +1,6 @@
 import {createApiError} from '../../services/api';
-import {observeResume} from '../connectivity/startConnectivity';
-import {combineCleanups, observeState} from '../observeState';
+import {selectIsOnline} from '../connectivity/connectivitySlice';
+import {combineCleanups, observeAppState, observeState} from '../observeState';
 import {selectMemberKey} from '../session/sessionSlice';
 import {storageFailed} from '../storageSlice';
 import {createSender} from './createSender';
@@ -155,7 +155,8 @@ export function createQueue(context) {
       sender = createSender(context, {memberKey: getMemberKey(), updateItems});
       sender.sendItems();
       return combineCleanups([
-        observeResume(store, sender.sendItems),
+        observeAppState('active', sender.sendItems),
+        observeState(store, selectIsOnline, sender.sendItems),
         sender.stop,
       ]);
     },

@@ -1,6 +1,6 @@
 import {api, createApiError, operations} from '../../services/api';
 import {createRetryTimer} from '../../utils/retryTimer';
-import {selectIsOffline} from '../connectivity/connectivitySlice';
+import {selectIsOnline} from '../connectivity/connectivitySlice';
 import {selectMemberKey} from '../session/sessionSlice';
 import {storageFailed} from '../storageSlice';
 import {findNextItem, getItemOutcome} from './queueItems';
@@ -22,7 +22,7 @@ export function createSender(
     const state = store.getState();
     return (
       !isStopped &&
-      !selectIsOffline(state) &&
+      selectIsOnline(state) &&
       selectMemberKey(state) === memberKey
     );
   }

@@ -143,6 +143,22 @@ describe('editing an unsent record', () => {
     ]);
   });
 
+  it('is possible after a restart on which the link is reported late', async () => {
+    const app = await startQueueApp();
+    app.setOffline();
+    const claim = buildClaimRequest();
+    await app.runtime.queue.submit(claim);
+    jest.spyOn(app.fakes.network, 'addEventListener').mockReturnValue(() => {});
+    const {runtime} = await app.restart();
+    await advanceTime();
+
+    const actual = await runtime.queue.submit(editClaim(claim), {
+      replaceRecord: true,
+    });
+
+    expect(actual).toEqual({outcome: 'queued'});
+  });
+
   it('rejects an edit of a creation that may have arrived', async () => {
     const app = await startQueueApp({
       createExpense: buildProblem(500, 'internal_error'),
