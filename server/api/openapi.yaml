@@ -863,6 +863,10 @@ paths:
       tags: [TimeEntries]
       parameters:
         - {$ref: '#/components/parameters/Id'}
+        - name: allDays
+          in: query
+          description: Also replace the later days that an overnight entry was split into
+          schema: {type: boolean}
       requestBody:
         required: true
         content:
@@ -881,6 +885,10 @@ paths:
       tags: [TimeEntries]
       parameters:
         - {$ref: '#/components/parameters/Id'}
+        - name: allDays
+          in: query
+          description: Also delete the later days that an overnight entry was split into
+          schema: {type: boolean}
       responses:
         '204':
           description: Done

@@ -64,6 +64,10 @@ paths:
       tags: [TimeEntries]
       parameters:
         - {$ref: '#/components/parameters/Id'}
+        - name: allDays
+          in: query
+          description: Also replace the later days that an overnight entry was split into
+          schema: {type: boolean}
       requestBody:
         required: true
         content:
@@ -82,6 +86,10 @@ paths:
       tags: [TimeEntries]
       parameters:
         - {$ref: '#/components/parameters/Id'}
+        - name: allDays
+          in: query
+          description: Also delete the later days that an overnight entry was split into
+          schema: {type: boolean}
       responses:
         '204':
           description: Done

@@ -44,7 +44,7 @@ func (s *Server) GetTimeEntry(ctx context.Context, request openapi.GetTimeEntryR
 func (s *Server) UpdateTimeEntry(ctx context.Context, request openapi.UpdateTimeEntryRequestObject) (openapi.UpdateTimeEntryResponseObject, error) {
 	body := request.Body
 	input := timesheet.EntryInput{ProjectID: body.ProjectID, TaskID: body.TaskID, Start: body.Start, End: body.End, Note: valueOrZero(body.Note)}
-	entry, err := s.timesheets.UpdateEntry(ctx, getActor(ctx), request.ID, input)
+	entry, err := s.timesheets.UpdateEntry(ctx, getActor(ctx), request.ID, input, valueOrZero(request.Params.AllDays))
 	if err != nil {
 		return nil, err
 	}
@@ -52,7 +52,7 @@ func (s *Server) UpdateTimeEntry(ctx context.Context, request openapi.UpdateTime
 }
 
 func (s *Server) DeleteTimeEntry(ctx context.Context, request openapi.DeleteTimeEntryRequestObject) (openapi.DeleteTimeEntryResponseObject, error) {
-	if err := s.timesheets.DeleteEntry(ctx, getActor(ctx), request.ID); err != nil {
+	if err := s.timesheets.DeleteEntry(ctx, getActor(ctx), request.ID, valueOrZero(request.Params.AllDays)); err != nil {
 		return nil, err
 	}
 	return openapi.DeleteTimeEntry204Response{}, nil

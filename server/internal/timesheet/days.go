@@ -90,6 +90,21 @@ func replaceRows(tx *gorm.DB, rows []model.TimeEntry) error {
 	return tx.Create(&continuations).Error
 }
 
+// deleteContinuations deletes the later days of origin, and refuses one that lies in a locked week.
+func deleteContinuations(tx *gorm.DB, origin model.TimeEntry) error {
+	var continuations []model.TimeEntry
+	err := whereContinues(tx, origin, origin.WorkDate.AddDays(maxContinuationDays)).Find(&continuations).Error
+	if err != nil || len(continuations) == 0 {
+		return err
+	}
+	for _, continuation := range continuations {
+		if err := requireUnlocked(tx, continuation); err != nil {
+			return err
+		}
+	}
+	return tx.Delete(&continuations).Error
+}
+
 // whereContinues selects the continuations of origin that lie after its date, up to lastDate.
 func whereContinues(query *gorm.DB, origin model.TimeEntry, lastDate civil.Date) *gorm.DB {
 	return query.Where("time_entries.member_id = ? AND work_date > ? AND work_date <= ? AND origin_id = ?",

@@ -56,13 +56,14 @@ func (s *Service) CreateEntry(ctx context.Context, actor auth.Actor, entryID uui
 }
 
 // UpdateEntry changes the actor's entry and clears needsReview. An input without End leaves a timer running.
-func (s *Service) UpdateEntry(ctx context.Context, actor auth.Actor, entryID uuid.UUID, input EntryInput) (Entry, error) {
+// With allDays, input also replaces the entry's continuations.
+func (s *Service) UpdateEntry(ctx context.Context, actor auth.Actor, entryID uuid.UUID, input EntryInput, allDays bool) (Entry, error) {
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Entry, error) {
 		stored, err := lockOwnEntry(tx, actor, entryID)
 		if err != nil {
 			return Entry{}, err
 		}
-		if err := prepareChange(tx, stored); err != nil {
+		if err := prepareChange(tx, stored, allDays); err != nil {
 			return Entry{}, err
 		}
 		if err := replaceEntry(tx, actor, stored, input.applyTo(stored)); err != nil {
@@ -73,7 +74,8 @@ func (s *Service) UpdateEntry(ctx context.Context, actor auth.Actor, entryID uui
 }
 
 // DeleteEntry deletes the actor's entry or discards their running timer. A repeat changes nothing.
-func (s *Service) DeleteEntry(ctx context.Context, actor auth.Actor, entryID uuid.UUID) error {
+// With allDays it also deletes the entry's continuations.
+func (s *Service) DeleteEntry(ctx context.Context, actor auth.Actor, entryID uuid.UUID, allDays bool) error {
 	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
 		deletion := model.DeletedTimeEntry{ID: entryID, MemberID: actor.MemberID}
 		entry, err := lockOwnEntry(tx, actor, entryID)
@@ -84,7 +86,7 @@ func (s *Service) DeleteEntry(ctx context.Context, actor auth.Actor, entryID uui
 		if err != nil {
 			return err
 		}
-		if err := prepareChange(tx, entry); err != nil {
+		if err := prepareChange(tx, entry, allDays); err != nil {
 			return err
 		}
 		if err := tx.Where("id = ?", entryID).Delete(&model.TimeEntry{}).Error; err != nil {
@@ -155,9 +157,17 @@ func insertEntry(tx *gorm.DB, actor auth.Actor, entry model.TimeEntry) error {
 
 // prepareChange checks that stored may be edited or deleted. The member's change to a continuation
 // is final, so a late stop of its timer no longer rewrites it.
-func prepareChange(tx *gorm.DB, stored model.TimeEntry) error {
-	if err := requireUnlocked(tx, stored); err != nil || stored.OriginID == nil {
+func prepareChange(tx *gorm.DB, stored model.TimeEntry, allDays bool) error {
+	if err := requireUnlocked(tx, stored); err != nil {
 		return err
+	}
+	if allDays {
+		if err := deleteContinuations(tx, stored); err != nil {
+			return err
+		}
+	}
+	if stored.OriginID == nil {
+		return nil
 	}
 	return tx.Model(&model.TimeEntry{}).Where("id = ?", stored.OriginID).Update("is_interrupted", false).Error
 }

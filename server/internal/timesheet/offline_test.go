@@ -152,3 +152,32 @@ func TestLateEditOfATimerDoesNotRestartIt(t *testing.T) {
 	timer.Note = "Call"
 	require.Equal(t, timer, f.reloadEntry(timer))
 }
+
+func TestEditOfAllDaysShortensATimerThatRanOvernight(t *testing.T) {
+	f := newFixture(t)
+	timer := f.startTimer("2027-03-08 14:00")
+	f.stopTimer(timer, "2027-03-09 08:00")
+
+	f.employee.Put(getEntryPath(timer)+"?allDays=true", f.buildBody("2027-03-08 14:00", "2027-03-08 18:00")).RequireStatus(200)
+
+	require.Equal(t, []dayPart{{Date: "2027-03-08", Minutes: 240}}, f.listDayParts())
+}
+
+func TestDeletionOfAllDaysLeavesNoContinuation(t *testing.T) {
+	f := newFixture(t)
+	entry := f.logTime("2027-03-08 22:00", "2027-03-09 02:00")
+
+	f.employee.Delete(getEntryPath(entry) + "?allDays=true").RequireStatus(204)
+
+	require.Empty(t, f.listDayParts())
+}
+
+func TestDeletionOfAllDaysIsRefusedWhenALaterDayIsLocked(t *testing.T) {
+	f := newFixture(t)
+	entry := f.logTime("2027-03-07 22:00", "2027-03-08 02:00")
+	f.submitWeek(thisWeek)
+
+	f.employee.Delete(getEntryPath(entry)+"?allDays=true").RequireCode(422, "timesheet_locked")
+
+	require.Len(t, f.listDayParts(), 2)
+}
