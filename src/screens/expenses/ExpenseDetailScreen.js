@@ -8,7 +8,6 @@ import {
   ScreenLayout,
   useSheet,
 } from '../../components';
-import {useGetExpenseQuery} from '../../services/api';
 import {useSession} from '../../store';
 import {getErrorText} from '../../utils/errors';
 import {ApprovalSteps} from '../approvals/ApprovalSteps';
@@ -19,6 +18,7 @@ import {isEditableExpense} from './expenseRules';
 import {ExpenseSummary} from './ExpenseSummary';
 import {ReimbursementSheet} from './ReimbursementSheet';
 import {RejectionAlert} from './RejectionAlert';
+import {useExpenseQuery} from './useExpenseQuery';
 import {useUnsentExpense} from './useUnsentExpenses';
 
 function UnsentAlert({unsent}) {
@@ -42,7 +42,7 @@ export function ExpenseDetailScreen({route}) {
   const {t} = useTranslation('expenses');
   const {expenseId} = route.params;
   const {member, isHr} = useSession();
-  const query = useGetExpenseQuery({id: expenseId});
+  const query = useExpenseQuery(expenseId);
   const unsent = useUnsentExpense(expenseId);
   const reimbursementSheet = useSheet();
   const expense = hasUsableData(query) ? query.data : undefined;

@@ -78,16 +78,13 @@ export function ExpenseForm({title, expense, isNew, notice}) {
       convertedAmount: isForeign ? values.convertedAmount : null,
     };
     const editId = isNew ? undefined : createUuid();
-    const {outcome, error} = await submitRequests(
+    const {outcome} = await submitRequests(
       [
         buildClaimRequest(claim, {isDraft, editId}),
         ...listReceiptRequests(claim, receipt),
       ],
       {replaceRecord: wasUnsent},
     );
-    if (outcome === 'refused') {
-      throw error;
-    }
     if (outcome === 'queued') {
       return t('form.queued');
     }

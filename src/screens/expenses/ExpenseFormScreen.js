@@ -9,13 +9,13 @@ import {
   ScreenLayout,
   useFormatters,
 } from '../../components';
-import {useGetExpenseQuery} from '../../services/api';
 import {useServices} from '../../services/device/ServicesContext';
 import {useSession} from '../../store';
 import {toCalendarDate} from '../../utils/calendarDates';
 import {useProjectOptions} from '../projects/useProjectOptions';
 import {ExpenseForm} from './ExpenseForm';
 import {RejectionAlert} from './RejectionAlert';
+import {useExpenseQuery} from './useExpenseQuery';
 import {useUnsentExpense} from './useUnsentExpenses';
 
 function NoProjectsPlaceholder({navigation}) {
@@ -75,7 +75,7 @@ function NewExpenseForm({projectId, navigation}) {
 
 function StoredExpenseForm({expenseId}) {
   const {t} = useTranslation('expenses');
-  const query = useGetExpenseQuery({id: expenseId});
+  const query = useExpenseQuery(expenseId);
   const title = t('form.editTitle');
   return hasUsableData(query) ? (
     <ExpenseForm

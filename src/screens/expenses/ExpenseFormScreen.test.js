@@ -1,7 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
-import {buildPage, buildProblem, renderScreen} from '../../testing';
+import {buildPage, buildProblem, NO_ANSWER, renderScreen} from '../../testing';
 import {buildExpense} from '../../testing/expenseBuilders';
 import {buildProject} from '../../testing/projectBuilders';
 import {ExpenseFormScreen} from './ExpenseFormScreen';
@@ -151,6 +151,19 @@ test('drops the converted amount when a claim changes to the own currency', asyn
     convertedAmount: null,
     editId: expect.any(String),
   });
+});
+
+test('edits a draft offline whose detail was never opened', async () => {
+  const draft = buildExpense({status: 'draft', description: 'Taxi'});
+  await renderForm({
+    params: {expenseId: draft.id},
+    isOffline: true,
+    handlers: {listExpenses: buildPage([draft]), getExpense: NO_ANSWER},
+  });
+
+  const actual = await screen.findByLabelText('Description (optional)');
+
+  expect(actual).toHaveDisplayValue('Taxi');
 });
 
 describe('a claim made offline', () => {

@@ -33,10 +33,7 @@ export function ExpenseReceipt({expense, unsent, isClaimant}) {
     if (requests.length === 0) {
       return;
     }
-    const {outcome, error} = await submitRequests(requests);
-    if (outcome === 'refused') {
-      throw error;
-    }
+    const {outcome} = await submitRequests(requests);
     const sentMessage = receipt ? t('receipt.saved') : t('receipt.removed');
     showToast(outcome === 'queued' ? t('form.queued') : sentMessage);
   }

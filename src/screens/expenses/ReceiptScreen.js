@@ -8,8 +8,8 @@ import {
   ScreenLayout,
   useGoBack,
 } from '../../components';
-import {useGetExpenseQuery} from '../../services/api';
 import {useImageSource} from '../../store';
+import {useExpenseQuery} from './useExpenseQuery';
 import {ZoomableImage} from './ZoomableImage';
 
 function ReceiptViewer({source}) {
@@ -24,7 +24,7 @@ function ReceiptViewer({source}) {
 function StoredReceipt({expenseId}) {
   const {t} = useTranslation('expenses');
   const goBack = useGoBack();
-  const query = useGetExpenseQuery({id: expenseId});
+  const query = useExpenseQuery(expenseId);
   const expense = hasUsableData(query) ? query.data : undefined;
   const image = useImageSource(expense?.receiptUrl);
 

@@ -4,6 +4,7 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {
+  ErrorAlert,
   FormLayout,
   PickerField,
   Text,
@@ -74,14 +75,14 @@ export function LeaveRequestForm({leaveTypes, memberId, unsent}) {
     };
   }
 
-  async function sendRequest(values) {
+  function sendRequest(values) {
     const body = toRequestBody(values);
     const display = {
       leaveTypeName: leaveType.name,
       memberName: otherMember?.displayName,
       days: workCalendar && sumDays(calculateCharges(body, workCalendar)),
     };
-    const result = await submitToQueue(
+    return submitToQueue(
       {
         kind: 'leaveRequest',
         recordId: requestId,
@@ -91,10 +92,6 @@ export function LeaveRequestForm({leaveTypes, memberId, unsent}) {
       },
       {replaceRecord: unsent !== undefined},
     );
-    if (result.outcome === 'refused') {
-      throw result.error;
-    }
-    return result;
   }
 
   function getSuccessMessage({outcome, data}) {
@@ -110,6 +107,7 @@ export function LeaveRequestForm({leaveTypes, memberId, unsent}) {
       title={onBehalfOfId ? t('form.titleForMember') : t('form.title')}
       submitLabel={t('form.submit')}
       onlineOnly={false}>
+      <ErrorAlert error={unsent?.error} />
       {isHr ? (
         <MemberField
           name="onBehalfOfId"

@@ -3,10 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {useAction} from '../../components';
 import {useGetTimerQuery} from '../../services/api';
 import {useServices} from '../../services/device/ServicesContext';
-import {useToday} from '../../store';
+import {useQueuedMutation, useToday} from '../../store';
 import {buildCreateRequest, buildStopRequest, pickWork} from './entryRequests';
 import {deriveTimer} from './queuedEntries';
-import {useEntrySubmit} from './useEntryWrites';
 import {useQueuedEntries} from './useQueuedEntries';
 
 /**
@@ -16,7 +15,7 @@ import {useQueuedEntries} from './useQueuedEntries';
 export function useTimer() {
   const {t} = useTranslation('time');
   const {createUuid} = useServices();
-  const submit = useEntrySubmit();
+  const submit = useQueuedMutation();
   const {data} = useGetTimerQuery();
   const {running, lastEntry} = deriveTimer(
     data,

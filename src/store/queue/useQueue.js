@@ -7,10 +7,18 @@ import {selectQueueItems} from './queueSlice';
 
 /**
  * Returns `submit(requests, {replaceRecord})`, where a request is
- * `{kind, recordId, operation, args, display?, file?}`.
+ * `{kind, recordId, operation, args, display?, file?}`. It resolves to `{outcome, data?}`,
+ * and rejects with the server's error when that refuses at once.
  */
 export function useQueuedMutation() {
-  return useRuntime().queue.submit;
+  const {queue} = useRuntime();
+  return async function submit(requests, options) {
+    const result = await queue.submit(requests, options);
+    if (result.outcome === 'refused') {
+      throw result.error;
+    }
+    return result;
+  };
 }
 
 /** Returns `discardRecord(recordId)`, `discardItem(id)` and `retryRecord(recordId)`. */
