@@ -102,6 +102,32 @@ test('a timer and an entry made offline survive a restart and arrive once', asyn
   expect(entries.filter(entry => entry.end === null)).toEqual([]);
 });
 
+test('a server that stops answering counts as offline, and a lost response adds no second entry', async ({
+  organization,
+  openApp,
+}) => {
+  test.slow();
+  const {employee} = await addEmployeeWithTasks(organization);
+  const page = await openApp(employee, {path: 'time'});
+  await pressButton(page, 'Log time');
+  await chooseOption(page, 'Project', 'Web shop');
+  const isServerUrl = url => /^\/(api\/|healthz)/.test(url.pathname);
+  // The server receives each request, and the app receives no response.
+  await page.route(isServerUrl, route => route.fetch());
+
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('button', {name: /Queued/})).toBeVisible();
+  await restartApp(page);
+  await expect(getVisibleText(page, /^Offline/)).toBeVisible({timeout: 30_000});
+  await page.unrouteAll({behavior: 'ignoreErrors'});
+
+  await expect(page.getByRole('button', {name: /Queued/})).toHaveCount(0, {
+    timeout: 45_000,
+  });
+  await expect(page.getByTestId('time-entry')).toHaveCount(1);
+  expect(await employee.api.list('/time-entries')).toHaveLength(1);
+});
+
 test('a rejected week is corrected, submitted again and approved', async ({
   organization,
   openApp,

@@ -1,6 +1,6 @@
 const path = require('node:path');
 
-const {goOffline} = require('../support/app');
+const {goOffline, goOnline} = require('../support/app');
 
 const LIST_PATH = 'requests?segment=expenses';
 const FORM_PATH = 'expenses/new';
@@ -35,21 +35,38 @@ async function fillForm({page, t, demo}) {
   await page.getByText(t('expenses:receipt.view')).waitFor();
 }
 
+async function queueClaim({page, t, demo}) {
+  await goOffline(page);
+  await clickButton(page, t('requests:create.expenses'));
+  await fillForm({page, t, demo});
+  await clickButton(page, t('common:actions.submit'));
+  await page.getByText(t('expenses:unsent.title')).waitFor();
+}
+
+function refuseCreation(route) {
+  return route.request().method() === 'POST'
+    ? route.fulfill({
+        status: 422,
+        json: {status: 422, code: 'project_archived'},
+      })
+    : route.fallback();
+}
+
 module.exports = [
   {name: 'list', role: 'employee', path: LIST_PATH},
   {name: 'list-loading', path: LIST_PATH, state: 'loading'},
   {name: 'list-error', path: LIST_PATH, state: 'error'},
   {name: 'list-empty', path: LIST_PATH, state: 'empty'},
+  {name: 'list-queued', role: 'employee', path: LIST_PATH, steps: queueClaim},
   {
-    name: 'list-queued',
+    name: 'list-refused',
     role: 'employee',
     path: LIST_PATH,
     async steps({page, t, demo}) {
-      await goOffline(page);
-      await clickButton(page, t('requests:create.expenses'));
-      await fillForm({page, t, demo});
-      await clickButton(page, t('common:actions.submit'));
-      await page.getByText(t('expenses:unsent.title')).waitFor();
+      await queueClaim({page, t, demo});
+      await page.route('**/api/v1/expenses', refuseCreation);
+      await goOnline(page);
+      await page.getByText(t('common:enums.queueStatus.refused')).waitFor();
     },
   },
   {

@@ -1,4 +1,4 @@
-const {pressButton} = require('../support/app');
+const {goOffline, goOnline, pressButton} = require('../support/app');
 
 const getWeekPath = weekOffset => demo =>
   `time?date=${demo.dates.getWeekday(weekOffset, 0)}`;
@@ -8,6 +8,39 @@ async function setTime({page, t}, label, time) {
   await page.getByTestId('date-time-picker').fill(time);
   await pressButton(page, t('common:actions.done'));
   await page.getByTestId('sheet').waitFor({state: 'hidden'});
+}
+
+async function queueEntry({page, t}) {
+  await goOffline(page);
+  await page
+    .getByRole('button', {name: t('time:logTime')})
+    .first()
+    .click();
+  await pressButton(page, t('common:actions.save'));
+}
+
+// The week is approved, so the server refuses the entry and stores nothing.
+async function queueRefusedEntry({page, t}) {
+  await queueEntry({page, t});
+  await goOnline(page);
+  const label = page.getByText(t('common:enums.queueStatus.refused'));
+  await page.mouse.wheel(0, 2000);
+  await label.scrollIntoViewIfNeeded();
+  return label;
+}
+
+async function markFirstEntryForReview({page, t}) {
+  await page.route('**/time-entries?*', async route => {
+    const json = await (await route.fetch()).json();
+    json.items.slice(0, 1).forEach(entry => {
+      entry.needsReview = true;
+    });
+    await route.fulfill({json});
+  });
+  await page.reload();
+  await page
+    .getByText(t('time:entry.needsReview'), {exact: true})
+    .scrollIntoViewIfNeeded();
 }
 
 module.exports = [
@@ -20,6 +53,33 @@ module.exports = [
   {name: 'week-loading', path: 'time', state: 'loading'},
   {name: 'week-error', path: 'time', state: 'error'},
   {name: 'week-offline', role: 'employee', path: 'time', state: 'offline'},
+  {
+    name: 'week-queued',
+    role: 'employee',
+    path: 'time',
+    async steps({page, t}) {
+      await queueEntry({page, t});
+      await pressButton(page, t('time:timer.stop'));
+    },
+  },
+  {
+    name: 'week-refused',
+    role: 'employee',
+    path: getWeekPath(-2),
+    steps: queueRefusedEntry,
+  },
+  {
+    name: 'refused-menu',
+    role: 'employee',
+    path: getWeekPath(-2),
+    steps: async context => (await queueRefusedEntry(context)).click(),
+  },
+  {
+    name: 'week-needs-review',
+    role: 'employee',
+    path: getWeekPath(-1),
+    steps: markFirstEntryForReview,
+  },
   {
     name: 'start-timer',
     role: 'manager',

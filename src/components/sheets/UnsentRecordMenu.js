@@ -8,11 +8,12 @@ import {useSheet} from './useSheet';
 
 /**
  * Edit, resend and discard for a `record` of the offline queue, `{id, status, isEditable}`.
- * Without `onEdit`, the menu has no Edit.
+ * Without `onEdit`, the menu has no Edit. Without `onDiscard`, all of the record's items are discarded.
  */
 export function UnsentRecordMenu({
   record,
   onEdit,
+  onDiscard,
   discardTitle,
   discardMessage,
   ...menuProps
@@ -52,7 +53,7 @@ export function UnsentRecordMenu({
         message={discardMessage}
         confirmLabel={t('common:actions.discard')}
         onlineOnly={false}
-        onConfirm={() => discardRecord(record.id)}
+        onConfirm={onDiscard ?? (() => discardRecord(record.id))}
       />
     </>
   );

@@ -30,7 +30,9 @@ export function EditEntryScreen({route, navigation}) {
       ]}
       storedEntry={entry}
       defaultValues={{...pickWork(entry), ...getTimeValues(entry, clock)}}
-      onSave={fields => updateEntry({...fields, id: entry.id})}>
+      onSave={fields =>
+        updateEntry({...fields, id: entry.id, isMultiDay: entry.isMultiDay})
+      }>
       {entry.queueError ? (
         <InlineAlert
           title={t('common:enums.queueStatus.refused')}

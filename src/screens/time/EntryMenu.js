@@ -3,86 +3,96 @@ import {useTranslation} from 'react-i18next';
 
 import {
   ActionMenuSheet,
-  ConfirmationSheet,
+  UnsentRecordMenu,
   useAction,
   useSheet,
 } from '../../components';
-import {useQueueActions} from '../../store';
 import {DeleteEntrySheet} from './DeleteEntrySheet';
 import {getEntryName, isRunning} from './queuedEntries';
+import {useEntryWrites} from './useEntryWrites';
 import {useTimer} from './useTimer';
 
-function EntryActions({entry, ...sheetProps}) {
+function EntryActions({entry, onEdit, ...sheetProps}) {
   const {t} = useTranslation('time');
   const navigation = useNavigation();
   const deleteSheet = useSheet();
-  const discardSheet = useSheet();
-  const {discardRecord, retryRecord} = useQueueActions();
   const {startTimer} = useTimer();
-  const [retryEntry] = useAction(() => retryRecord(entry.id));
   const [continueEntry] = useAction(() => startTimer(entry), {
     successMessage: t('timer.started'),
   });
 
-  const isRefused = entry.queueStatus === 'refused';
-  const canChange = !entry.locked && !entry.isDeleted;
-  const canRepeat = !isRefused && !isRunning(entry);
   const actions = [
-    canChange && {
+    !entry.locked && {
       icon: 'edit-2',
       label: t('common:actions.edit'),
-      onPress: () => navigation.navigate('TimeEntryEdit', {entry}),
+      onPress: onEdit,
     },
-    canRepeat && {
+    !isRunning(entry) && {
       icon: 'repeat',
       label: t('entry.repeat'),
       onPress: () => navigation.navigate('TimeEntryForm', {template: entry}),
     },
-    canRepeat && {
+    !isRunning(entry) && {
       icon: 'play',
       label: t('entry.continue'),
       onPress: continueEntry,
     },
-    isRefused && {
-      icon: 'refresh-cw',
-      label: t('common:actions.retry'),
-      onPress: retryEntry,
-    },
-    isRefused && {
-      icon: 'x',
-      label: t('common:actions.discard'),
-      onPress: discardSheet.open,
+    !entry.locked && {
+      icon: 'trash-2',
+      label: t('common:actions.delete'),
+      onPress: deleteSheet.open,
       destructive: true,
     },
-    canChange &&
-      !isRefused && {
-        icon: 'trash-2',
-        label: t('common:actions.delete'),
-        onPress: deleteSheet.open,
-        destructive: true,
-      },
   ];
-  const name = getEntryName(entry);
-
   return (
     <>
-      <ActionMenuSheet {...sheetProps} title={name} actions={actions} />
+      <ActionMenuSheet {...sheetProps} actions={actions} />
       <DeleteEntrySheet {...deleteSheet.props} entry={entry} />
-      <ConfirmationSheet
-        {...discardSheet.props}
-        title={t('discard.title')}
-        message={t('discard.message', {name})}
-        confirmLabel={t('common:actions.discard')}
-        onlineOnly={false}
-        onConfirm={() => discardRecord(entry.id)}
-      />
     </>
+  );
+}
+
+/** The actions on a refused change or a queued deletion. */
+function UnsentChangeActions({entry, ...menuProps}) {
+  const {t} = useTranslation('time');
+  const {discardChange} = useEntryWrites();
+  const name = getEntryName(entry);
+  return (
+    <UnsentRecordMenu
+      {...menuProps}
+      record={{
+        id: entry.id,
+        status: entry.queueStatus,
+        isEditable: !entry.isDeleted,
+      }}
+      onDiscard={() => discardChange(entry)}
+      discardTitle={t('discard.title')}
+      discardMessage={
+        entry.isDeleted
+          ? t('discard.deletionMessage', {name})
+          : t('discard.message', {name})
+      }
+    />
   );
 }
 
 /** The actions on the member's own entry. `sheet` comes from useSheet, and is opened with that entry. */
 export function EntryMenu({sheet}) {
-  return sheet.payload ? (
-    <EntryActions {...sheet.props} entry={sheet.payload} />
-  ) : null;
+  const navigation = useNavigation();
+  const entry = sheet.payload;
+  if (!entry) {
+    return null;
+  }
+  const Actions =
+    entry.queueStatus === 'refused' || entry.isDeleted
+      ? UnsentChangeActions
+      : EntryActions;
+  return (
+    <Actions
+      {...sheet.props}
+      title={getEntryName(entry)}
+      entry={entry}
+      onEdit={() => navigation.navigate('TimeEntryEdit', {entry})}
+    />
+  );
 }

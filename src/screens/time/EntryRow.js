@@ -30,7 +30,7 @@ function EntryDetails({entry, note}) {
             <StatusLabel kind="queueStatus" value={entry.queueStatus} />
           ) : null}
           {entry.isDeleted ? (
-            <TagBadge tone="neutral" label={t('entry.deleting')} />
+            <TagBadge tone="neutral" label={t('entry.deletion')} />
           ) : null}
           {entry.needsReview ? (
             <TagBadge tone="danger" label={t('entry.needsReview')} />
@@ -92,7 +92,9 @@ export function EntryRow({entry, scope = 'member', onPress}) {
       }
       chevron={false}
       onPress={
-        onPress && memberId === member.id ? () => onPress(entry) : undefined
+        onPress && memberId === member.id
+          ? () => onPress(entry.wholeEntry ?? entry)
+          : undefined
       }>
       {extraNote || hasBadges(entry) ? (
         <EntryDetails entry={entry} note={extraNote} />

@@ -190,3 +190,86 @@ describe('offline', () => {
     await waitFor(() => expect(screen.queryByText('Travel')).toBeNull());
   });
 });
+
+describe('an offline change to a stored entry', () => {
+  const REFUSAL = buildProblem(422, 'timesheet_locked');
+
+  async function deleteFirstEntry() {
+    const rows = await screen.findAllByRole('button', {name: /^Workshop/});
+    await userEvent.press(rows[0]);
+    await pressButton('Delete');
+    await screen.findByText('Delete this entry?');
+    await pressButton('Delete');
+    await screen.findByText('Deletion');
+  }
+
+  async function discardChange() {
+    await pressButton(/Queued|Refused/);
+    await pressButton('Discard');
+    await screen.findByText('Discard this change?');
+    await pressButton('Discard');
+  }
+
+  test('leaves the total as it was once it is refused', async () => {
+    const {setOffline} = await renderWeek({
+      isOffline: true,
+      handlers: {deleteTimeEntry: REFUSAL},
+    });
+    await deleteFirstEntry();
+
+    await setOffline(false);
+
+    await screen.findByText('Refused');
+    expect(screen.getByText('2:00 of 40:00 expected')).toBeOnTheScreen();
+  });
+
+  test('is undone by discarding a queued deletion', async () => {
+    await renderWeek({isOffline: true});
+    await deleteFirstEntry();
+
+    await discardChange();
+
+    expect(await screen.findByText('2:00 of 40:00 expected')).toBeOnTheScreen();
+  });
+
+  test('deletes every day of a timer that was stopped after midnight', async () => {
+    const timer = buildRunningEntry({
+      date: '2027-03-09',
+      start: '2027-03-09T22:00:00.000Z',
+    });
+    const {server, setOffline} = await renderWeek({
+      entries: [timer],
+      isOffline: true,
+      handlers: {stopTimer: entry, deleteTimeEntry: null},
+    });
+    await pressButton('Stop timer');
+    await deleteFirstEntry();
+
+    await setOffline(false);
+
+    await waitFor(() =>
+      expect(server.getRequests('deleteTimeEntry')).toMatchObject([
+        {params: {id: timer.id}, query: {allDays: true}},
+      ]),
+    );
+  });
+
+  test('still stops the timer when its refused edit is discarded', async () => {
+    const {server, setOffline} = await renderWeek({
+      entries: [buildRunningEntry()],
+      isOffline: true,
+      handlers: {updateTimeEntry: REFUSAL, stopTimer: entry},
+    });
+    await pressButton(/Workshop · Web shop/);
+    await saveWithNote('Travel');
+    await pressButton('Stop timer');
+    await setOffline(false);
+    await screen.findByText('Refused');
+
+    await discardChange();
+
+    await waitFor(() =>
+      expect(server.getRequests('stopTimer')).toHaveLength(1),
+    );
+  });
+});

@@ -18,6 +18,11 @@ function buildBody({projectId, taskId, start, end, note}) {
   return {projectId, taskId, start, end, note};
 }
 
+// The server stores a queued overnight entry as one entry per day, and the change is meant for all of them.
+function buildEntryArgs({id, isMultiDay}) {
+  return isMultiDay ? {id, allDays: true} : {id};
+}
+
 /** Returns the fields that say what was worked on, for a new timer or a repeated entry. */
 export function pickWork({
   projectId,
@@ -41,7 +46,7 @@ export function buildCreateRequest(entry) {
 
 export function buildUpdateRequest(entry) {
   return buildRequest('updateTimeEntry', entry, {
-    id: entry.id,
+    ...buildEntryArgs(entry),
     body: buildBody(entry),
   });
 }
@@ -55,5 +60,5 @@ export function buildStopRequest(entry, end) {
 }
 
 export function buildDeleteRequest(entry) {
-  return buildRequest('deleteTimeEntry', entry, {id: entry.id});
+  return buildRequest('deleteTimeEntry', entry, buildEntryArgs(entry));
 }

@@ -1,18 +1,53 @@
+import {convertToInstant, convertToLocal} from '../../store/clock/utcOffsets';
 import {buildRunningEntry, buildTimeEntry} from '../../testing/timeBuilders';
 import {
   buildCreateRequest,
   buildDeleteRequest,
   buildStopRequest,
 } from './entryRequests';
-import {buildQueuedEntry, deriveTimer, mergeEntries} from './queuedEntries';
+import {
+  buildQueuedEntry,
+  deriveTimer,
+  listDayRows,
+  mergeEntries,
+} from './queuedEntries';
 
 const TODAY = '2027-03-10';
+const UTC_CLOCK = {
+  toLocal: instant => convertToLocal([], instant),
+  toInstant: (date, time) => convertToInstant([], date, time),
+};
 
 function queueEntry(requests, status = 'queued') {
-  return buildQueuedEntry({status, items: requests}, instant =>
-    instant.slice(0, 10),
-  );
+  return buildQueuedEntry({status, items: requests}, UTC_CLOCK);
 }
+
+describe('listDayRows', () => {
+  function listStoppedTimerRows(end) {
+    const timer = buildRunningEntry({start: '2027-03-07T22:00:00.000Z'});
+    return listDayRows(queueEntry([buildStopRequest(timer, end)]), UTC_CLOCK);
+  }
+
+  test('an overnight entry has a row on each date', () => {
+    expect(listStoppedTimerRows('2027-03-08T01:00:00.000Z')).toMatchObject([
+      {date: '2027-03-07', minutes: 120},
+      {date: '2027-03-08', minutes: 60},
+    ]);
+  });
+
+  test('an entry that ends at midnight has one row', () => {
+    expect(listStoppedTimerRows('2027-03-08T00:00:00.000Z')).toMatchObject([
+      {date: '2027-03-07', minutes: 120},
+    ]);
+  });
+
+  test('a timer stopped after 60 hours is capped and needs review', () => {
+    expect(listStoppedTimerRows('2027-03-10T10:00:00.000Z')).toMatchObject([
+      {minutes: 120, needsReview: true},
+      {minutes: 1320, needsReview: true},
+    ]);
+  });
+});
 
 describe('deriveTimer', () => {
   const running = buildRunningEntry();

@@ -1,14 +1,14 @@
 import {getQueryItems} from '../../components/QueryFallback';
 import {usePagedQuery} from '../../store';
 import {mergeEntries} from './queuedEntries';
-import {useQueuedEntries} from './useQueuedEntries';
+import {useQueuedRows} from './useQueuedEntries';
 
 /** Returns the readable entries whose `field` ('projectId' or 'taskId') is `id`, with the queued ones. */
 export function useBookedEntries(field, id) {
   const query = usePagedQuery('listTimeEntries', {[field]: id});
   const entries = mergeEntries(
     getQueryItems(query),
-    useQueuedEntries(),
+    useQueuedRows(),
     entry => entry[field] === id,
   );
   return {query, entries};

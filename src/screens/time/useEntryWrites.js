@@ -10,22 +10,10 @@ import {
   QUEUE_KIND,
 } from './entryRequests';
 
-/** Returns the queue's `submit`, changed to reject with the server's error when it refuses at once. */
-export function useEntrySubmit() {
-  const submit = useQueuedMutation();
-  return async (requests, options) => {
-    const result = await submit(requests, options);
-    if (result.outcome === 'refused') {
-      throw result.error;
-    }
-    return result;
-  };
-}
-
 export function useEntryWrites() {
-  const submit = useEntrySubmit();
+  const submit = useQueuedMutation();
   const records = useQueuedRecords(QUEUE_KIND);
-  const {discardRecord} = useQueueActions();
+  const {discardItem, discardRecord} = useQueueActions();
 
   function getQueueState({id}) {
     const record = records.find(({recordId}) => recordId === id);
@@ -37,6 +25,10 @@ export function useEntryWrites() {
       isLocal: Boolean(hasUnsentCreation && record.isEditable),
       // A write that is added behind a refused one would never be sent.
       isRefused: record?.status === 'refused',
+      refusedEdit: record?.items.find(
+        item =>
+          item.operation === 'updateTimeEntry' && item.status === 'refused',
+      ),
     };
   }
 
@@ -54,9 +46,16 @@ export function useEntryWrites() {
       : submit(buildDeleteRequest(entry), {replaceRecord: isRefused});
   }
 
+  // The stop that waits behind a refused edit stays, or the timer would run again.
+  function discardChange(entry) {
+    const {refusedEdit} = getQueueState(entry);
+    return refusedEdit ? discardItem(refusedEdit.id) : discardRecord(entry.id);
+  }
+
   return {
     createEntry: entry => submit(buildCreateRequest(entry)),
     updateEntry,
     deleteEntry,
+    discardChange,
   };
 }

@@ -3,7 +3,7 @@ import {useEffect} from 'react';
 import {useGetTimesheetQuery} from '../../services/api';
 import {usePagedQuery} from '../../store';
 import {mergeEntries} from './queuedEntries';
-import {useQueuedEntries} from './useQueuedEntries';
+import {useQueuedRows} from './useQueuedEntries';
 import {applyEntryTotals, getWeekEnd, isInWeek} from './weekDays';
 
 // The same arguments as in prefetchedQueries.js, so that this week is cached for offline use.
@@ -20,8 +20,15 @@ export function useOwnWeek(weekStart) {
     to: getWeekEnd(weekStart),
     limit: PAGE_SIZE,
   });
-  const entries = mergeEntries(entriesQuery.items, useQueuedEntries(), entry =>
-    isInWeek(entry.date, weekStart),
+  const queuedRows = useQueuedRows();
+  const applyRows = rows =>
+    mergeEntries(entriesQuery.items, rows, row =>
+      isInWeek(row.date, weekStart),
+    );
+  const entries = applyRows(queuedRows);
+  // A refused change leaves the stored entry as it is, so that one still counts.
+  const countedEntries = applyRows(
+    queuedRows.filter(row => row.queueStatus !== 'refused'),
   );
 
   // The totals need every page.
@@ -33,7 +40,7 @@ export function useOwnWeek(weekStart) {
   }, [loadMore, error]);
 
   const timesheet = timesheetQuery.currentData;
-  const summedWeek = applyEntryTotals(timesheet, weekStart, entries);
+  const summedWeek = applyEntryTotals(timesheet, weekStart, countedEntries);
   const hasEntries = entriesQuery.data !== undefined;
   return {
     entries,

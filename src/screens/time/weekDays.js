@@ -48,7 +48,7 @@ function sumByProject(entries) {
  */
 export function applyEntryTotals(timesheet, weekStart, entries) {
   const countedEntries = entries.filter(
-    entry => entry.minutes > 0 && entry.queueStatus !== 'refused',
+    entry => entry.minutes > 0 && !entry.isDeleted,
   );
   const days = Array.from({length: DAYS_PER_WEEK}, (_, index) => {
     const date = addCalendarDays(weekStart, index);
