@@ -45,7 +45,6 @@ type Dependencies struct {
 
 // Server implements the operations of the contract.
 type Server struct {
-	openapi.StrictServerInterface
 	services
 
 	app             *fiber.App
