@@ -18,10 +18,8 @@ type account struct {
 	leaveType model.LeaveType
 	// changes is ordered newest first.
 	changes []termsChange
-	// storedEntitled and storedUsed are the sums of the stored ledger entries.
-	storedEntitled daysByYear
-	storedUsed     daysByYear
-	pending        daysByYear
+	totals  map[int]yearTotals
+	pending daysByYear
 	// now is in the organization's time zone.
 	now time.Time
 }
@@ -39,24 +37,43 @@ func (a account) getBalance(year int) Balance {
 		LeaveTypeID:   a.leaveType.ID,
 		LeaveTypeName: a.leaveType.Name,
 		Year:          year,
-		Used:          a.storedUsed[year],
+		Used:          a.totals[year].Used,
 		Pending:       a.pending[year],
 	}
-	if closingTerms := a.getClosingTerms(year); closingTerms.annualDays != nil {
-		balance.Entitled = new(closingTerms.calculateAllowance(year).Add(a.calculateCarryOver(year)).Add(a.storedEntitled[year]))
+	if a.getClosingTerms(year).annualDays != nil {
+		allowance := a.getAllowanceTerms(year).calculateAllowance(year)
+		balance.Entitled = new(allowance.Add(a.calculateCarryOver(year)).Add(a.totals[year].Entitled))
 	}
 	return balance
 }
 
 // getClosingTerms returns the terms at the end of year, or the present ones until then.
 func (a account) getClosingTerms(year int) terms {
-	closingTerms := terms{policy: getPolicy(a.leaveType), hireDate: a.member.HireDate}
+	return a.revertChanges(func(change termsChange) bool { return a.getYear(change.changedAt) > year })
+}
+
+// getAllowanceTerms returns the terms that determine the allowance of year. An imported entitlement is
+// stored as its difference to the allowance, so the allowance keeps the terms that it had at the import.
+func (a account) getAllowanceTerms(year int) terms {
+	return a.revertChanges(func(change termsChange) bool {
+		return a.getYear(change.changedAt) > year || a.isAfterImport(change, year)
+	})
+}
+
+func (a account) isAfterImport(change termsChange, year int) bool {
+	importedAt := a.totals[year].EntitlementImportedAt
+	return importedAt != nil && change.changedAt.After(*importedAt)
+}
+
+// revertChanges returns the present terms without the changes for which isReverted is true.
+func (a account) revertChanges(isReverted func(termsChange) bool) terms {
+	reverted := terms{policy: getPolicy(a.leaveType), hireDate: a.member.HireDate}
 	for _, change := range a.changes {
-		if a.getYear(change.changedAt) > year {
-			closingTerms = change.revert(closingTerms)
+		if isReverted(change) {
+			reverted = change.revert(reverted)
 		}
 	}
-	return closingTerms
+	return reverted
 }
 
 // calculateCarryOver returns the days that move into year. Pending days of the previous year do not
@@ -104,9 +121,9 @@ func (a account) findShortfall(charge daysByYear) (shortfall, bool) {
 // With the stored ones they add up to the entitlement of getBalance.
 func (a account) deriveEntries(year int) []model.LeaveLedgerEntry {
 	var entries []model.LeaveLedgerEntry
-	yearTerms := a.getClosingTerms(year)
+	yearTerms := a.getAllowanceTerms(year)
 	for index, change := range a.changes {
-		if a.getYear(change.changedAt) != year {
+		if a.getYear(change.changedAt) != year || a.isAfterImport(change, year) {
 			continue
 		}
 		previousTerms := change.revert(yearTerms)

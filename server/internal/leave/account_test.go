@@ -70,11 +70,14 @@ func TestEntitlementEqualsSumOfLedger(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
 		drawn := drawUnusedAccount(t)
 		for year := firstYear; year <= currentYear; year++ {
-			drawn.storedEntitled[year], drawn.storedUsed[year] = drawDays(t, "adjustment", -10, 10), drawDays(t, "used", 0, 30)
+			drawn.totals[year] = yearTotals{
+				Entitled: drawDays(t, "adjustment", -10, 10), Used: drawDays(t, "used", 0, 30),
+				EntitlementImportedAt: rapid.SampledFrom([]*time.Time{nil, new(getYearStart(year).AddDays(180).StartIn(time.UTC))}).Draw(t, "importedAt"),
+			}
 		}
 		year := rapid.IntRange(firstYear-1, currentYear+1).Draw(t, "year")
 
-		actual := drawn.storedEntitled[year]
+		actual := drawn.totals[year].Entitled
 		for _, entry := range drawn.deriveEntries(year) {
 			actual = actual.Add(entry.EntitledChange)
 		}

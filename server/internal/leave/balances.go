@@ -60,12 +60,6 @@ func LoadBalances(db *gorm.DB, actor auth.Actor, memberID uuid.UUID, year int) (
 	return listBalances(accounts, year), err
 }
 
-// LoadMemberBalances is LoadBalances for many members. It checks no permission.
-func LoadMemberBalances(db *gorm.DB, actor auth.Actor, memberIDs []uuid.UUID, year int) ([]Balance, error) {
-	accounts, err := loadAccountsByMemberID(db, actor, memberIDs)
-	return listBalances(accounts, year), err
-}
-
 func listBalances(accounts []account, year int) []Balance {
 	var balances []Balance
 	for _, loaded := range accounts {

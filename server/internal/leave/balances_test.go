@@ -3,13 +3,9 @@ package leave_test
 import (
 	"testing"
 
-	"github.com/shopspring/decimal"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
 	"crewline/internal/apitest"
-	"crewline/internal/leave"
 	"crewline/internal/openapi"
 )
 
@@ -17,14 +13,6 @@ func (f fixture) setHireDate(hireDate string) {
 	apitest.Put[openapi.Member](f.Owner, "/members/"+f.employee.MemberID.String(), apitest.JSON{
 		"displayName": f.employee.Name, "role": "employee", "hireDate": hireDate,
 	})
-}
-
-func (f fixture) importBalance(t *testing.T, entitled, used float64) {
-	imported := leave.ImportedBalance{
-		MemberID: f.employee.MemberID, LeaveTypeID: f.leaveTypeID, Entitled: new(decimal.NewFromFloat(entitled)), Used: new(decimal.NewFromFloat(used)),
-	}
-	actor := f.NewActor(f.Owner)
-	require.NoError(t, f.DB.Transaction(func(tx *gorm.DB) error { return leave.ImportBalances(tx, actor, []leave.ImportedBalance{imported}) }))
 }
 
 func TestBalanceExistsForPastAndNextYear(t *testing.T) {
@@ -106,22 +94,4 @@ func TestTypeNamesAreUniqueInAnyLetterCase(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})
 
 	f.Owner.Post("/leave-types", apitest.JSON{"name": " annual "}).RequireFieldError("name", "duplicate")
-}
-
-func TestImportSetsTheTotals(t *testing.T) {
-	f := newFixture(t, apitest.JSON{"annualDays": 10})
-	f.createApprovedRequest("2027-03-15", "2027-03-15")
-
-	f.importBalance(t, 27.5, 4)
-
-	assert.Equal(t, totals{entitled: 27.5, used: 4}, f.getTotals(2027))
-}
-
-func TestRepeatedImportWritesNothing(t *testing.T) {
-	f := newFixture(t, apitest.JSON{"annualDays": 10})
-
-	f.importBalance(t, 25, 4)
-	f.importBalance(t, 25, 4)
-
-	assert.Equal(t, []string{"import 15 4", "grant 10 0"}, f.describeLedger(2027))
 }

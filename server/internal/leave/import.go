@@ -13,8 +13,8 @@ import (
 	"crewline/internal/model"
 )
 
-// ImportedBalance holds the totals that a balance of the current year should have.
-// A nil total stays as it is, and Entitled is ignored for an uncapped type.
+// ImportedBalance holds the current year's totals as they were recorded outside Crewline. Requests and
+// adjustments count on top of them. A nil total stays as it is, and Entitled is ignored for an uncapped type.
 type ImportedBalance struct {
 	MemberID    uuid.UUID
 	LeaveTypeID uuid.UUID
@@ -22,35 +22,23 @@ type ImportedBalance struct {
 	Used        *decimal.Decimal
 }
 
+// importChange is the ledger entry that brings one balance to its imported totals.
+type importChange struct {
+	imported      ImportedBalance
+	leaveTypeName string
+	entry         model.LeaveLedgerEntry
+}
+
 // ImportBalances writes the difference between each balance and its imported totals to the ledger,
 // so a repeated import writes nothing. A member and leave type may appear in imports only once.
 func ImportBalances(tx *gorm.DB, actor auth.Actor, imports []ImportedBalance) error {
-	if len(imports) == 0 {
-		return nil
-	}
-	balances, err := lockImportedBalances(tx, actor, imports)
-	if err != nil {
+	changes, err := listImportChanges(tx, actor, imports, database.ForUpdate)
+	if err != nil || len(changes) == 0 {
 		return err
 	}
-
-	var entries []model.LeaveLedgerEntry
-	var auditEntries []audit.Entry
-	for _, imported := range imports {
-		key := accountKey{imported.MemberID, imported.LeaveTypeID}
-		balance, exists := balances[key]
-		if !exists {
-			return apperror.NotFound("member or leave type")
-		}
-		entry := newEntry(actor, model.LedgerKindImport, key, balance.Year)
-		entry.EntitledChange = calculateDifference(imported.Entitled, balance.Entitled)
-		entry.UsedChange = calculateDifference(imported.Used, &balance.Used)
-		if !entry.EntitledChange.IsZero() || !entry.UsedChange.IsZero() {
-			entries = append(entries, entry)
-			auditEntries = append(auditEntries, newImportAuditEntry(imported, balance))
-		}
-	}
-	if len(entries) == 0 {
-		return nil
+	entries, auditEntries := make([]model.LeaveLedgerEntry, len(changes)), make([]audit.Entry, len(changes))
+	for index, change := range changes {
+		entries[index], auditEntries[index] = change.entry, newImportAuditEntry(change)
 	}
 	if err := insertRows(tx, entries); err != nil {
 		return err
@@ -61,36 +49,65 @@ func ImportBalances(tx *gorm.DB, actor auth.Actor, imports []ImportedBalance) er
 	return live.Publish(tx, live.Event{OrgID: actor.OrgID, SubjectType: model.SubjectTypeLeaveBalance, SubjectID: actor.OrgID, Audience: live.Everyone()})
 }
 
-func lockImportedBalances(tx *gorm.DB, actor auth.Actor, imports []ImportedBalance) (map[accountKey]Balance, error) {
+// PreviewImport returns the ids of the members whose balances ImportBalances would change.
+func PreviewImport(db *gorm.DB, actor auth.Actor, imports []ImportedBalance) (map[uuid.UUID]bool, error) {
+	changes, err := listImportChanges(db, actor, imports)
+	changedMemberIDs := map[uuid.UUID]bool{}
+	for _, change := range changes {
+		changedMemberIDs[change.imported.MemberID] = true
+	}
+	return changedMemberIDs, err
+}
+
+func listImportChanges(db *gorm.DB, actor auth.Actor, imports []ImportedBalance, memberScopes ...func(*gorm.DB) *gorm.DB) ([]importChange, error) {
+	if len(imports) == 0 {
+		return nil, nil
+	}
 	memberIDs := make([]uuid.UUID, len(imports))
 	for index, imported := range imports {
 		memberIDs[index] = imported.MemberID
 	}
-	var members []model.Member
-	if err := selectMembers(tx, actor, memberIDs).Scopes(database.ForUpdate).Find(&members).Error; err != nil {
+	accounts, err := loadAccountsByMemberID(db, actor, memberIDs, memberScopes...)
+	if err != nil {
 		return nil, err
 	}
-	accounts, err := loadAccounts(tx, actor, members)
-	year := actor.Today().Year()
-	balances := make(map[accountKey]Balance, len(accounts))
+	accountsByKey := make(map[accountKey]account, len(accounts))
 	for _, loaded := range accounts {
-		balances[accountKey{loaded.member.ID, loaded.leaveType.ID}] = loaded.getBalance(year)
+		accountsByKey[accountKey{loaded.member.ID, loaded.leaveType.ID}] = loaded
 	}
-	return balances, err
+
+	var changes []importChange
+	for _, imported := range imports {
+		loaded, exists := accountsByKey[accountKey{imported.MemberID, imported.LeaveTypeID}]
+		if !exists {
+			return nil, apperror.NotFound("member or leave type")
+		}
+		if entry := newImportEntry(actor, loaded, imported); !entry.EntitledChange.IsZero() || !entry.UsedChange.IsZero() {
+			changes = append(changes, importChange{imported: imported, leaveTypeName: loaded.leaveType.Name, entry: entry})
+		}
+	}
+	return changes, nil
 }
 
-func calculateDifference(target, current *decimal.Decimal) decimal.Decimal {
-	if target == nil || current == nil {
-		return decimal.Zero
+// newImportEntry leaves requests and adjustments out of the comparison, so that importing an old file again cannot undo them.
+func newImportEntry(actor auth.Actor, loaded account, imported ImportedBalance) model.LeaveLedgerEntry {
+	year := actor.Today().Year()
+	entry := newEntry(actor, model.LedgerKindImport, accountKey{imported.MemberID, imported.LeaveTypeID}, year)
+	if entitled := loaded.getBalance(year).Entitled; imported.Entitled != nil && entitled != nil {
+		entry.EntitledChange = imported.Entitled.Sub(entitled.Sub(loaded.totals[year].Adjusted))
 	}
-	return target.Sub(*current)
+	if imported.Used != nil {
+		entry.UsedChange = imported.Used.Sub(loaded.totals[year].ImportedUsed)
+	}
+	return entry
 }
 
-func newImportAuditEntry(imported ImportedBalance, balance Balance) audit.Entry {
+func newImportAuditEntry(change importChange) audit.Entry {
+	imported := change.imported
 	return audit.Entry{
 		Action: audit.ActionBalanceImported, MemberID: imported.MemberID, SubjectType: model.SubjectTypeLeaveBalance, SubjectID: imported.MemberID,
 		Params: audit.Params{
-			"leaveTypeName": balance.LeaveTypeName, "year": balance.Year,
+			"leaveTypeName": change.leaveTypeName, "year": change.entry.Year,
 			"entitled": toAuditDays(imported.Entitled), "used": toAuditDays(imported.Used),
 		},
 	}

@@ -98,7 +98,7 @@ func LoadLedgerEntries(db *gorm.DB, actor auth.Actor, memberIDs []uuid.UUID) ([]
 		return nil, err
 	}
 	for _, loaded := range accounts {
-		years := slices.Collect(maps.Keys(loaded.storedUsed))
+		years := slices.Collect(maps.Keys(loaded.totals))
 		for year := loaded.getFirstRecordedYear(); year <= loaded.now.Year(); year++ {
 			years = append(years, year)
 		}

@@ -2,6 +2,7 @@ package leave
 
 import (
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
@@ -26,17 +27,25 @@ type yearTotals struct {
 	Entitled    decimal.Decimal
 	Used        decimal.Decimal
 	Pending     decimal.Decimal
+	// Adjusted is the part of Entitled that HR added, and ImportedUsed the part of Used that imports added.
+	Adjusted     decimal.Decimal
+	ImportedUsed decimal.Decimal
+	// EntitlementImportedAt is the time of the first import that changed Entitled.
+	EntitlementImportedAt *time.Time
 }
 
 // One statement reads one snapshot, so a concurrent approval is seen as pending or as used, never as both or neither.
 const yearTotalsQuery = `
-	SELECT member_id, leave_type_id, year, sum(entitled) AS entitled, sum(used) AS used, sum(pending) AS pending
+	SELECT member_id, leave_type_id, year, sum(entitled) AS entitled, sum(used) AS used, sum(pending) AS pending,
+		coalesce(sum(entitled) FILTER (WHERE kind = 'adjustment'), 0) AS adjusted,
+		coalesce(sum(used) FILTER (WHERE kind = 'import'), 0) AS imported_used,
+		min(created_at) FILTER (WHERE kind = 'import' AND entitled <> 0) AS entitlement_imported_at
 	FROM (
-		SELECT member_id, leave_type_id, year, entitled_change AS entitled, used_change AS used, 0 AS pending
+		SELECT member_id, leave_type_id, year, entitled_change AS entitled, used_change AS used, 0 AS pending, kind, created_at
 		FROM leave_ledger_entries
 		WHERE member_id = ANY(@memberIDs)
 		UNION ALL
-		SELECT member_id, leave_type_id, extract(year FROM leave_days.date)::integer, 0, 0, leave_days.days
+		SELECT member_id, leave_type_id, extract(year FROM leave_days.date)::integer, 0, 0, leave_days.days, NULL, NULL
 		FROM leave_requests JOIN leave_days ON leave_days.request_id = leave_requests.id
 		WHERE member_id = ANY(@memberIDs) AND status = 'pending'
 	) amounts
@@ -92,9 +101,9 @@ func loadAccount(db *gorm.DB, actor auth.Actor, member model.Member, leaveTypeID
 	return account{}, apperror.NotFound("leave type")
 }
 
-func loadAccountsByMemberID(db *gorm.DB, actor auth.Actor, memberIDs []uuid.UUID) ([]account, error) {
+func loadAccountsByMemberID(db *gorm.DB, actor auth.Actor, memberIDs []uuid.UUID, memberScopes ...func(*gorm.DB) *gorm.DB) ([]account, error) {
 	var members []model.Member
-	if err := selectMembers(db, actor, memberIDs).Find(&members).Error; err != nil {
+	if err := selectMembers(db, actor, memberIDs).Scopes(memberScopes...).Find(&members).Error; err != nil {
 		return nil, err
 	}
 	return loadAccounts(db, actor, members)
@@ -106,9 +115,9 @@ func selectMembers(db *gorm.DB, actor auth.Actor, memberIDs []uuid.UUID) *gorm.D
 }
 
 func (a *account) setTotals(rows []yearTotals) {
-	a.storedEntitled, a.storedUsed, a.pending = daysByYear{}, daysByYear{}, daysByYear{}
+	a.totals, a.pending = map[int]yearTotals{}, daysByYear{}
 	for _, row := range rows {
-		a.storedEntitled[row.Year], a.storedUsed[row.Year], a.pending[row.Year] = row.Entitled, row.Used, row.Pending
+		a.totals[row.Year], a.pending[row.Year] = row, row.Pending
 	}
 }
 

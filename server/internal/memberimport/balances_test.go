@@ -89,3 +89,15 @@ func TestEveryColumnOfTheTemplateIsReadInEveryLanguage(t *testing.T) {
 		assert.Len(t, result.Rows[0].Balances, 2, language)
 	}
 }
+
+func TestPreviewCountsABalanceThatWasAdjustedSinceTheImportAsUnchanged(t *testing.T) {
+	org := newOrganizationWithLeaveTypes(t)
+	importFile(org.Owner, balanceFile)
+	org.Owner.Post("/leave-balances/adjust", apitest.JSON{
+		"memberId":    listInvited(org.Owner)[0].ID,
+		"leaveTypeId": apitest.Get[openapi.LeaveTypeList](org.Owner, "/leave-types").Items[0].ID,
+		"year":        2027, "days": 2, "reason": "Anniversary",
+	}).RequireSuccess()
+
+	assert.Equal(t, 1, previewFile(org.Owner, balanceFile).UnchangedCount)
+}

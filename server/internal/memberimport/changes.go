@@ -3,8 +3,6 @@ package memberimport
 import (
 	"slices"
 
-	"github.com/google/uuid"
-	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
 
 	"crewline/internal/auth"
@@ -35,36 +33,24 @@ func listChangedFields(previous *model.Member, current model.Member) []string {
 
 // markChangedBalances adds "balances" to the changed fields of existing members whose totals differ from the file's.
 func markChangedBalances(db *gorm.DB, actor auth.Actor, rows []Row) error {
-	var memberIDs []uuid.UUID
-	for _, row := range rows {
-		if row.Previous != nil && len(row.Balances) > 0 {
-			memberIDs = append(memberIDs, row.Member.ID)
-		}
-	}
-	if len(memberIDs) == 0 {
-		return nil
-	}
-	stored, err := leave.LoadMemberBalances(db, actor, memberIDs, actor.Today().Year())
-	if err != nil {
-		return err
-	}
-	type balanceKey struct{ memberID, leaveTypeID uuid.UUID }
-	storedBalances := map[balanceKey]leave.Balance{}
-	for _, balance := range stored {
-		storedBalances[balanceKey{balance.MemberID, balance.LeaveTypeID}] = balance
-	}
+	existingRows := slices.DeleteFunc(slices.Clone(rows), func(row Row) bool { return row.Previous == nil })
+	changedMemberIDs, err := leave.PreviewImport(db, actor, listImportedBalances(existingRows))
 	for index, row := range rows {
-		isChanged := func(listed Balance) bool {
-			current := storedBalances[balanceKey{row.Member.ID, listed.LeaveType.ID}]
-			return changesTotal(listed.Entitled, current.Entitled) || changesTotal(listed.Used, &current.Used)
-		}
-		if row.Previous != nil && slices.ContainsFunc(row.Balances, isChanged) {
+		if changedMemberIDs[row.Member.ID] {
 			rows[index].ChangedFields = append(row.ChangedFields, changedBalances)
 		}
 	}
-	return nil
+	return err
 }
 
-func changesTotal(listed, current *decimal.Decimal) bool {
-	return listed != nil && (current == nil || !listed.Equal(*current))
+func listImportedBalances(rows []Row) []leave.ImportedBalance {
+	var balances []leave.ImportedBalance
+	for _, row := range rows {
+		for _, balance := range row.Balances {
+			balances = append(balances, leave.ImportedBalance{
+				MemberID: row.Member.ID, LeaveTypeID: balance.LeaveType.ID, Entitled: balance.Entitled, Used: balance.Used,
+			})
+		}
+	}
+	return balances
 }

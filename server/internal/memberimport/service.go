@@ -109,19 +109,13 @@ func buildRefusal(errors []RowError) error {
 
 func applyRows(tx *gorm.DB, actor auth.Actor, rows []Row, sendsInvites bool) error {
 	var changes []member.ImportedChange
-	var balances []leave.ImportedBalance
 	for _, row := range rows {
 		if row.Previous == nil || len(row.ChangedFields) > 0 {
 			changes = append(changes, member.ImportedChange{Previous: row.Previous, Current: row.Member})
-		}
-		for _, balance := range row.Balances {
-			balances = append(balances, leave.ImportedBalance{
-				MemberID: row.Member.ID, LeaveTypeID: balance.LeaveType.ID, Entitled: balance.Entitled, Used: balance.Used,
-			})
 		}
 	}
 	if err := member.ApplyImport(tx, actor, changes, sendsInvites); err != nil {
 		return err
 	}
-	return leave.ImportBalances(tx, actor, balances)
+	return leave.ImportBalances(tx, actor, listImportedBalances(rows))
 }
