@@ -26,6 +26,10 @@ const (
 	ActionBalanceAdjusted   Action = "balanceAdjusted"   // leaveTypeName, year, days, reason
 	ActionBalanceImported   Action = "balanceImported"   // leaveTypeName, year, entitled, used
 	ActionAllowanceChanged  Action = "allowanceChanged"  // leaveTypeName, from, to
+	ActionCarryOverChanged  Action = "carryOverChanged"  // leaveTypeName, from, to
+	ActionProrationChanged  Action = "prorationChanged"  // leaveTypeName, isEnabled
+	ActionHireDateChanged   Action = "hireDateChanged"   // from, to
+	ActionLeaveRecalculated Action = "leaveRecalculated" // count
 	ActionWorkflowChanged   Action = "workflowChanged"   // requestType, from, to
 	ActionStepApproved      Action = "stepApproved"      // requestType, step, isSelfApproved
 	ActionStepRejected      Action = "stepRejected"      // requestType, step, isSelfApproved
@@ -44,6 +48,10 @@ var kindByAction = map[Action]model.AuditKind{
 	ActionBalanceAdjusted:   model.AuditKindBalance,
 	ActionBalanceImported:   model.AuditKindBalance,
 	ActionAllowanceChanged:  model.AuditKindBalance,
+	ActionCarryOverChanged:  model.AuditKindBalance,
+	ActionProrationChanged:  model.AuditKindBalance,
+	ActionHireDateChanged:   model.AuditKindBalance,
+	ActionLeaveRecalculated: model.AuditKindBalance,
 	ActionWorkflowChanged:   model.AuditKindWorkflow,
 	ActionStepApproved:      model.AuditKindDecision,
 	ActionStepRejected:      model.AuditKindDecision,

@@ -1,11 +1,10 @@
 package leave
 
 import (
-	"slices"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"crewline/internal/audit"
 	"crewline/internal/auth"
 	"crewline/internal/calendar"
 	"crewline/internal/civil"
@@ -13,21 +12,6 @@ import (
 	"crewline/internal/model"
 	"crewline/internal/notification"
 )
-
-// revision replaces the dates that a request charges. Both lists are ordered by date.
-type revision struct {
-	request      model.LeaveRequest
-	previousDays []model.LeaveDay
-	days         []model.LeaveDay
-}
-
-func (r revision) changesDates() bool {
-	return !slices.EqualFunc(r.previousDays, r.days, func(first, second model.LeaveDay) bool { return first.Date == second.Date })
-}
-
-func (r revision) getChargeDifference() daysByYear {
-	return subtractDays(sumDaysByYear(r.days), sumDaysByYear(r.previousDays))
-}
 
 // Recalculate charges leave again by the present holidays and schedules, for memberIDs or, with none,
 // for the whole organization, and notifies each member whose charge changed. It covers pending
@@ -46,6 +30,11 @@ func Recalculate(tx *gorm.DB, actor auth.Actor, memberIDs ...uuid.UUID) error {
 		return err
 	}
 
+	return announceRevisions(tx, actor, revisions)
+}
+
+// announceRevisions notifies the members whose charge changed, and audits the number of their requests.
+func announceRevisions(tx *gorm.DB, actor auth.Actor, revisions []revision) error {
 	var messages []notification.Message
 	for _, change := range revisions {
 		if len(change.getChargeDifference()) > 0 {
@@ -54,7 +43,16 @@ func Recalculate(tx *gorm.DB, actor auth.Actor, memberIDs ...uuid.UUID) error {
 			messages = append(messages, message)
 		}
 	}
-	return notification.Send(tx, actor, messages...)
+	if len(messages) == 0 {
+		return nil
+	}
+	if err := notification.Send(tx, actor, messages...); err != nil {
+		return err
+	}
+	return audit.Record(tx, actor, audit.Entry{
+		Action: audit.ActionLeaveRecalculated, SubjectType: model.SubjectTypeCalendar, SubjectID: actor.OrgID,
+		Params: audit.Params{"count": len(messages)},
+	})
 }
 
 // lockRecalculatedRequests locks the members who have such requests, and then reads those requests.
@@ -110,51 +108,4 @@ func listRevisions(tx *gorm.DB, actor auth.Actor, requests []model.LeaveRequest)
 		}
 	}
 	return revisions, nil
-}
-
-// applyRevisions stores the new dates and totals, and a ledger entry of kind for each approved request.
-func applyRevisions(tx *gorm.DB, actor auth.Actor, kind model.LedgerKind, revisions []revision) error {
-	if len(revisions) == 0 {
-		return nil
-	}
-	var requestIDs database.UUIDArray
-	var days []model.LeaveDay
-	var entries []model.LeaveLedgerEntry
-	for _, change := range revisions {
-		requestIDs = append(requestIDs, change.request.ID)
-		days = append(days, change.days...)
-		if change.request.Status == model.LeaveStatusApproved {
-			entries = append(entries, newUsageEntries(actor, kind, change.request, change.getChargeDifference())...)
-		}
-	}
-	if err := tx.Where("request_id = ANY(?)", requestIDs).Delete(&model.LeaveDay{}).Error; err != nil {
-		return err
-	}
-	if err := insertRows(tx, days); err != nil {
-		return err
-	}
-	total := gorm.Expr("(SELECT COALESCE(sum(leave_days.days), 0) FROM leave_days WHERE leave_days.request_id = leave_requests.id)")
-	if err := tx.Model(&model.LeaveRequest{}).Where("id = ANY(?)", requestIDs).Update("days", total).Error; err != nil {
-		return err
-	}
-	return insertRows(tx, entries)
-}
-
-// loadDays returns the charged dates of each request, in order.
-func loadDays(db *gorm.DB, requests []model.LeaveRequest) (map[uuid.UUID][]model.LeaveDay, error) {
-	requestIDs := make(database.UUIDArray, len(requests))
-	for index, request := range requests {
-		requestIDs[index] = request.ID
-	}
-	var rows []model.LeaveDay
-	err := db.Where("request_id = ANY(?)", requestIDs).Order("request_id, date").Find(&rows).Error
-	days := make(map[uuid.UUID][]model.LeaveDay, len(requests))
-	for _, row := range rows {
-		days[row.RequestID] = append(days[row.RequestID], row)
-	}
-	return days, err
-}
-
-func listDaysBefore(days []model.LeaveDay, date civil.Date) []model.LeaveDay {
-	return slices.DeleteFunc(slices.Clone(days), func(day model.LeaveDay) bool { return !day.Date.Before(date) })
 }

@@ -103,13 +103,28 @@ func recordPolicyChange(tx *gorm.DB, actor auth.Actor, previous, updated model.L
 		ActorID:          &actor.MemberID,
 		SupersededAt:     actor.Now,
 	}).Error
-	if err != nil || areEqualDays(previous.AnnualDays, updated.AnnualDays) {
+	if err != nil {
 		return err
 	}
-	return audit.Record(tx, actor, audit.Entry{
-		Action: audit.ActionAllowanceChanged, SubjectType: model.SubjectTypeLeaveType, SubjectID: updated.ID,
-		Params: audit.Params{"leaveTypeName": updated.Name, "from": toAuditDays(previous.AnnualDays), "to": toAuditDays(updated.AnnualDays)},
-	})
+	return audit.Record(tx, actor, listPolicyAuditEntries(previous, updated)...)
+}
+
+func listPolicyAuditEntries(previous, updated model.LeaveType) []audit.Entry {
+	var entries []audit.Entry
+	addEntry := func(action audit.Action, params audit.Params) {
+		params["leaveTypeName"] = updated.Name
+		entries = append(entries, audit.Entry{Action: action, SubjectType: model.SubjectTypeLeaveType, SubjectID: updated.ID, Params: params})
+	}
+	if !areEqualDays(previous.AnnualDays, updated.AnnualDays) {
+		addEntry(audit.ActionAllowanceChanged, audit.Params{"from": toAuditDays(previous.AnnualDays), "to": toAuditDays(updated.AnnualDays)})
+	}
+	if !areEqualDays(previous.CarryOverCap, updated.CarryOverCap) {
+		addEntry(audit.ActionCarryOverChanged, audit.Params{"from": toAuditDays(previous.CarryOverCap), "to": toAuditDays(updated.CarryOverCap)})
+	}
+	if previous.ProratesHireYear != updated.ProratesHireYear {
+		addEntry(audit.ActionProrationChanged, audit.Params{"isEnabled": updated.ProratesHireYear})
+	}
+	return entries
 }
 
 func loadTypes(db *gorm.DB, actor auth.Actor) ([]model.LeaveType, error) {

@@ -49,6 +49,20 @@ const VALUE_BUILDERS = {
       to: formatAllowance(to),
     };
   },
+  carryOverChanged: ({leaveTypeName, from, to}, {formatDays}) => ({
+    leaveTypeName,
+    from: formatDays(from ?? 0),
+    to: formatDays(to ?? 0),
+  }),
+  prorationChanged: ({leaveTypeName, isEnabled}) => ({
+    context: isEnabled ? 'on' : 'off',
+    leaveTypeName,
+  }),
+  hireDateChanged: ({from, to}, {formatDate}) => ({
+    from: formatDate(from, 'full'),
+    to: formatDate(to, 'full'),
+  }),
+  leaveRecalculated: ({count}) => ({count}),
   workflowChanged({requestType, from, to}, {getEnumLabel}) {
     const formatSteps = steps =>
       steps.map(step => getEnumLabel('approverRole', step)).join(', ');
