@@ -2,6 +2,8 @@ const {randomUUID} = require('node:crypto');
 
 const {createAccount} = require('../dev/accounts');
 const {
+  chooseDate,
+  createEmail,
   expect,
   expectAccessible,
   fillField,
@@ -11,7 +13,6 @@ const {
   test,
 } = require('./support');
 const {chooseCsvFile} = require('./support/importFile');
-const {createEmail} = require('./support/organization');
 
 const MAX_PERSON_COUNT = 10_000;
 
@@ -38,13 +39,6 @@ async function joinAsImported(serverUrl, organization, name) {
   const account = await createAccount(serverUrl, member);
   await account.api.post('/invites/accept', {code: member.inviteCode});
   return {...member, ...account};
-}
-
-async function chooseDate(page, label, date) {
-  await pressButton(page, label);
-  await page.getByTestId('date-time-picker').fill(date);
-  await pressButton(page, 'Done');
-  await expect(page.getByTestId('date-time-picker')).toBeHidden();
 }
 
 async function chooseMember(page, label, name) {
@@ -135,7 +129,7 @@ test('an imported company plans around a leave request', async ({
     await pressButton(ownerPage, 'Save');
     await pressButton(ownerPage, 'Add a holiday');
     await fillField(ownerPage, 'Name', 'Founding day');
-    await chooseDate(ownerPage, /^Date/, wednesday);
+    await chooseDate(ownerPage, 'Date', wednesday);
     await pressButton(ownerPage, /^Add$/);
     await expect(getVisibleText(ownerPage, 'Holiday added')).toBeVisible();
   });
@@ -156,7 +150,7 @@ test('an imported company plans around a leave request', async ({
     await pressButton(page, 'New task');
     await fillField(page, 'Title', 'Payment testing');
     await chooseMember(page, /^Assignee/, requester.displayName);
-    await chooseDate(page, /^Due date/, tuesday);
+    await chooseDate(page, 'Due date', tuesday);
     await expect(
       getVisibleText(page, 'João Pereira has asked for leave on the due date.'),
     ).toBeVisible();
