@@ -46,6 +46,7 @@ components:
           project,
           task,
           leave,
+          absence,
           leaveType,
           leaveBalance,
           calendar,

@@ -3,7 +3,7 @@ paths:
     get:
       operationId: listAbsences
       summary: List who is away
-      tags: [Leave, Members]
+      tags: [Absences, Leave, Members]
       parameters:
         - {$ref: '#/components/parameters/PlanningFrom'}
         - {$ref: '#/components/parameters/PlanningTo'}
@@ -22,7 +22,7 @@ paths:
     get:
       operationId: listAbsenceDays
       summary: Count who is away on each date
-      tags: [Leave, Calendars]
+      tags: [Absences, Leave, Calendars]
       parameters:
         - {$ref: '#/components/parameters/PlanningFrom'}
         - {$ref: '#/components/parameters/PlanningTo'}
@@ -38,7 +38,7 @@ paths:
     get:
       operationId: getLeaveImpact
       summary: List tasks due and teammates away during a request
-      tags: [Leave, Tasks, TimeEntries]
+      tags: [Absences, Leave, Tasks, TimeEntries]
       parameters:
         - {$ref: '#/components/parameters/Id'}
       responses:
@@ -52,7 +52,7 @@ paths:
     get:
       operationId: previewLeaveImpact
       summary: List tasks due and teammates away during dates that are not requested yet
-      tags: [Leave, Tasks, TimeEntries]
+      tags: [Absences, Leave, Tasks, TimeEntries]
       parameters:
         - {$ref: '#/components/parameters/PlanningFrom'}
         - {$ref: '#/components/parameters/PlanningTo'}
@@ -71,7 +71,7 @@ paths:
     get:
       operationId: listWorkload
       summary: Compare remaining estimates with available hours (Manager+)
-      tags: [Tasks, Leave, Calendars, TimeEntries, Members, Projects]
+      tags: [Tasks, Absences, Leave, Calendars, TimeEntries, Members, Projects]
       parameters:
         - {$ref: '#/components/parameters/PlanningFrom'}
         - {$ref: '#/components/parameters/PlanningTo'}
@@ -159,7 +159,7 @@ components:
         unestimatedTaskCount: {type: integer}
     Workload:
       type: object
-      required: [memberId, displayName, team, availableHours, assignedHours, taskCount, unestimatedTaskCount, weeks]
+      required: [memberId, displayName, team, availableHours, assignedHours, taskCount, unestimatedTaskCount, overdueTaskCount, weeks]
       properties:
         memberId: {type: string, format: uuid}
         displayName: {type: string}
@@ -168,6 +168,7 @@ components:
         assignedHours: {type: number, format: double}
         taskCount: {type: integer}
         unestimatedTaskCount: {type: integer}
+        overdueTaskCount: {type: integer, description: Open tasks that were due before both today and the range}
         weeks: {type: array, items: {$ref: '#/components/schemas/WorkloadWeek'}}
     AbsenceList:
       type: object

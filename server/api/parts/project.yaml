@@ -147,7 +147,7 @@ paths:
     get:
       operationId: listTasks
       summary: List readable tasks by due date
-      tags: [Tasks, Projects, Leave]
+      tags: [Tasks, Projects, Absences, Leave]
       parameters:
         - {name: projectId, in: query, schema: {type: string, format: uuid}}
         - {name: assigneeId, in: query, schema: {type: string, format: uuid}}
@@ -187,7 +187,7 @@ paths:
     get:
       operationId: getTask
       summary: Get a task
-      tags: [Tasks, Projects, Leave]
+      tags: [Tasks, Projects, Absences, Leave]
       parameters:
         - {$ref: '#/components/parameters/Id'}
       responses:

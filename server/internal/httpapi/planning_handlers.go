@@ -112,6 +112,7 @@ func toWorkloadResponse(workload planning.Workload) openapi.Workload {
 		AssignedHours:        workload.AssignedHours.InexactFloat64(),
 		TaskCount:            workload.TaskCount,
 		UnestimatedTaskCount: workload.UnestimatedTaskCount,
+		OverdueTaskCount:     workload.OverdueTaskCount,
 		Weeks:                mapSlice(workload.Weeks, toWorkloadWeekResponse),
 	}
 }

@@ -45,3 +45,8 @@ func publishRequest(tx *gorm.DB, request model.LeaveRequest) error {
 	}
 	return live.Publish(tx, live.Event{OrgID: request.OrgID, SubjectType: model.SubjectTypeLeave, SubjectID: request.ID, Audience: readers})
 }
+
+// publishAbsence tells every colleague that a member's approved leave changed. It names no request.
+func publishAbsence(tx *gorm.DB, request model.LeaveRequest) error {
+	return live.Publish(tx, live.Event{OrgID: request.OrgID, SubjectType: model.SubjectTypeAbsence, SubjectID: request.MemberID, Audience: live.Everyone()})
+}

@@ -63,12 +63,15 @@ func approveRequest(tx *gorm.DB, actor auth.Actor, request model.LeaveRequest) e
 	if err := automation.RunLeaveApproved(tx, actor, request); err != nil {
 		return err
 	}
-	return rerouteOwnApprovals(tx, actor, request)
+	return applyAbsenceChange(tx, actor, request)
 }
 
-// rerouteOwnApprovals moves the steps that the member decides to or from their delegate,
-// after leave that covers today was approved or cancelled.
-func rerouteOwnApprovals(tx *gorm.DB, actor auth.Actor, request model.LeaveRequest) error {
+// applyAbsenceChange follows the approval or cancellation of leave. When the leave covers today,
+// it moves the steps that the member decides to or from their delegate.
+func applyAbsenceChange(tx *gorm.DB, actor auth.Actor, request model.LeaveRequest) error {
+	if err := publishAbsence(tx, request); err != nil {
+		return err
+	}
 	if today := actor.Today(); request.StartDate.After(today) || request.EndDate.Before(today) {
 		return nil
 	}

@@ -101,7 +101,7 @@ func refundRequest(tx *gorm.DB, actor auth.Actor, request model.LeaveRequest) er
 	if err := notification.Send(tx, actor, message); err != nil {
 		return err
 	}
-	return rerouteOwnApprovals(tx, actor, request)
+	return applyAbsenceChange(tx, actor, request)
 }
 
 func shortenRequest(tx *gorm.DB, actor auth.Actor, request model.LeaveRequest, endDate civil.Date) error {

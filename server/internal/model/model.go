@@ -35,6 +35,7 @@ const (
 	SubjectTypeProject        SubjectType = "project"
 	SubjectTypeTask           SubjectType = "task"
 	SubjectTypeLeave          SubjectType = "leave"
+	SubjectTypeAbsence        SubjectType = "absence"
 	SubjectTypeLeaveType      SubjectType = "leaveType"
 	SubjectTypeLeaveBalance   SubjectType = "leaveBalance"
 	SubjectTypeCalendar       SubjectType = "calendar"

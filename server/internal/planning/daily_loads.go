@@ -25,11 +25,7 @@ type dailyLoads struct {
 }
 
 // fetchDailyLoads runs five queries, whatever the number of members and dates.
-func fetchDailyLoads(db *gorm.DB, actor auth.Actor, members []model.Member, dates DateRange) (loads dailyLoads, err error) {
-	memberIDs := make([]uuid.UUID, len(members))
-	for index, member := range members {
-		memberIDs[index] = member.ID
-	}
+func fetchDailyLoads(db *gorm.DB, actor auth.Actor, memberIDs []uuid.UUID, dates DateRange) (loads dailyLoads, err error) {
 	if loads.calendars, err = calendar.LoadWorkCalendars(db, actor.OrgID, memberIDs, dates.From, dates.To); err != nil {
 		return dailyLoads{}, err
 	}
@@ -74,7 +70,7 @@ func fetchTaskLoads(db *gorm.DB, actor auth.Actor, memberIDs []uuid.UUID, dates 
 		Key memberDate `gorm:"embedded"`
 		Load
 	}
-	err := selectOpenTasks(db, actor, dates).
+	err := selectDueTasks(db, actor, dates).
 		Select(`tasks.assignee_id AS member_id, tasks.due_date AS date, coalesce(sum(`+remainingHours+`), 0) AS assigned_hours,
 			count(*) AS task_count, count(*) FILTER (WHERE tasks.estimate_hours IS NULL) AS unestimated_task_count`).
 		Where("tasks.assignee_id = ANY(?)", database.UUIDArray(memberIDs)).

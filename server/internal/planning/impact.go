@@ -73,7 +73,7 @@ func (s *Service) PreviewImpact(ctx context.Context, actor auth.Actor, memberID 
 func loadImpact(db *gorm.DB, actor auth.Actor, member model.Member, dates DateRange) (Impact, error) {
 	impact := Impact{DateRange: dates, MemberID: member.ID}
 
-	dueTasks := selectOpenTasks(db, actor, dates).Where("tasks.assignee_id = ?", member.ID).Session(&gorm.Session{})
+	dueTasks := selectDueTasks(db, actor, dates).Where("tasks.assignee_id = ?", member.ID).Session(&gorm.Session{})
 	if err := dueTasks.Count(&impact.DueTaskCount).Error; err != nil {
 		return Impact{}, err
 	}

@@ -16,9 +16,11 @@ const remainingHours = `CASE WHEN tasks.estimate_hours IS NOT NULL THEN greatest
 // hourDigits is the number of decimals in the hours that the package returns.
 const hourDigits = 2
 
-// selectOpenTasks selects the readable, unarchived tasks that are not done and are due in dates.
-func selectOpenTasks(db *gorm.DB, actor auth.Actor, dates DateRange) *gorm.DB {
-	return db.Table("tasks").
-		Scopes(projectaccess.ReadableTasks(actor), projectaccess.UnarchivedTasks).
-		Where("tasks.status <> 'done' AND tasks.due_date BETWEEN ? AND ?", dates.From, dates.To)
+// selectOpenTasks selects the readable, unarchived tasks that are not done.
+func selectOpenTasks(db *gorm.DB, actor auth.Actor) *gorm.DB {
+	return db.Table("tasks").Scopes(projectaccess.ReadableTasks(actor), projectaccess.UnarchivedTasks).Where("tasks.status <> 'done'")
+}
+
+func selectDueTasks(db *gorm.DB, actor auth.Actor, dates DateRange) *gorm.DB {
+	return selectOpenTasks(db, actor).Where("tasks.due_date BETWEEN ? AND ?", dates.From, dates.To)
 }

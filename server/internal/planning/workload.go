@@ -48,6 +48,8 @@ type Workload struct {
 	Load
 	Member model.Member
 	Weeks  []WeekLoad
+	// OverdueTaskCount counts the open tasks that were due before both today and the range. They add no hours.
+	OverdueTaskCount int
 }
 
 // WorkloadFilter selects members. It never narrows their tasks, since hours are shared by all projects.
@@ -73,13 +75,22 @@ func (s *Service) ListWorkloads(ctx context.Context, actor auth.Actor, filter Wo
 	if err != nil || len(members.Items) == 0 {
 		return database.Page[Workload]{}, err
 	}
-	loads, err := fetchDailyLoads(db, actor, members.Items, filter.DateRange)
+	memberIDs := make([]uuid.UUID, len(members.Items))
+	for index, member := range members.Items {
+		memberIDs[index] = member.ID
+	}
+	loads, err := fetchDailyLoads(db, actor, memberIDs, filter.DateRange)
+	if err != nil {
+		return database.Page[Workload]{}, err
+	}
+	overdueCounts, err := countOverdueTasks(db, actor, memberIDs, filter.From)
 	if err != nil {
 		return database.Page[Workload]{}, err
 	}
 	workloads := make([]Workload, len(members.Items))
 	for index, member := range members.Items {
 		workloads[index] = buildWorkload(member, filter.DateRange, loads)
+		workloads[index].OverdueTaskCount = overdueCounts[member.ID]
 	}
 	return database.Page[Workload]{Items: workloads, NextCursor: members.NextCursor}, nil
 }
@@ -99,10 +110,17 @@ func validateWorkloadFilter(db *gorm.DB, actor auth.Actor, filter WorkloadFilter
 	return filter.validate()
 }
 
-// selectWorkloadMembers includes invited members, since tasks can be assigned to them.
+// selectWorkloadMembers includes invited members, since tasks can be assigned to them. Available hours reveal
+// a schedule and a hire date, so a manager gets only themselves, their reports and the members of their own projects.
 func selectWorkloadMembers(db *gorm.DB, actor auth.Actor, filter WorkloadFilter) *gorm.DB {
 	query := db.Model(&model.Member{}).Where("members.org_id = ? AND members.anonymized_at IS NULL", actor.OrgID).
 		Where("(members.status <> ? OR members.end_date >= ?)", model.MemberStatusDeactivated, filter.From)
+	if !actor.IsHR() {
+		query = query.Where(`(members.id = @actor OR members.manager_id = @actor OR members.id IN (
+			SELECT member_id FROM project_members JOIN projects ON projects.id = project_members.project_id
+			WHERE projects.owner_id = @actor AND projects.status <> 'archived'
+		))`, map[string]any{"actor": actor.MemberID})
+	}
 	if filter.Team != nil {
 		query = query.Where("members.team = ?", *filter.Team)
 	}
@@ -129,4 +147,19 @@ func buildWorkload(member model.Member, dates DateRange, loads dailyLoads) Workl
 	}
 	workload.Load = workload.round()
 	return workload
+}
+
+func countOverdueTasks(db *gorm.DB, actor auth.Actor, memberIDs []uuid.UUID, from civil.Date) (map[uuid.UUID]int, error) {
+	var rows []struct {
+		AssigneeID uuid.UUID
+		TaskCount  int
+	}
+	err := selectOpenTasks(db, actor).Select("tasks.assignee_id, count(*) AS task_count").
+		Where("tasks.assignee_id = ANY(?) AND tasks.due_date < ?", database.UUIDArray(memberIDs), civil.Earliest(from, actor.Today())).
+		Group("tasks.assignee_id").Scan(&rows).Error
+	counts := make(map[uuid.UUID]int, len(rows))
+	for _, row := range rows {
+		counts[row.AssigneeID] = row.TaskCount
+	}
+	return counts, err
 }

@@ -1,15 +1,20 @@
 package planning_test
 
 import (
+	"maps"
+	"slices"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"crewline/internal/apitest"
 	"crewline/internal/civil"
+	"crewline/internal/database"
 	"crewline/internal/openapi"
+	"crewline/internal/planning"
 )
 
 func (f fixture) listWorkloads(query string) map[uuid.UUID]openapi.Workload {
@@ -60,6 +65,7 @@ func TestPendingLeaveKeepsHoursAvailable(t *testing.T) {
 func TestNoHoursAreAvailableBeforeTheHireDate(t *testing.T) {
 	f := newFixture(t)
 	newHire := f.AddMember(apitest.MemberOptions{HireDate: wednesday})
+	f.createTask(friday, apitest.JSON{"assigneeId": newHire.MemberID})
 
 	assertHours(t, 24, f.getWeekWorkload(newHire).AvailableHours)
 }
@@ -153,4 +159,44 @@ func TestWorkloadStaysInsideItsOrganization(t *testing.T) {
 	assert.NotContains(t, f.listWorkloads(weekQuery), outsider.MemberID)
 	outsider.Get("/workload" + weekQuery + "&projectId=" + f.projectID.String()).RequireStatus(404)
 	outsider.Get("/workload" + weekQuery + "&managerId=" + f.manager.MemberID.String()).RequireStatus(404)
+}
+
+func TestManagerSeesTheWorkloadOfReportsAndOfMembersOfOwnedProjects(t *testing.T) {
+	f := newFixture(t)
+	projectMember := f.AddEmployee()
+	f.createTask(tuesday, apitest.JSON{"assigneeId": projectMember.MemberID})
+	f.createTask(tuesday, apitest.JSON{"assigneeId": f.AddEmployee().MemberID, "projectId": createProject(f.Owner)})
+
+	expected := []uuid.UUID{f.manager.MemberID, f.employee.MemberID, projectMember.MemberID}
+	assert.ElementsMatch(t, expected, slices.Collect(maps.Keys(f.listWorkloads(weekQuery))))
+}
+
+func TestOverdueTasksAreCountedApart(t *testing.T) {
+	f := newFixture(t)
+	f.createTask("2027-03-09", apitest.JSON{"estimateHours": 6})
+	f.createTask("2027-03-10", apitest.JSON{"estimateHours": 6})
+
+	actual := f.getWeekWorkload(f.employee)
+
+	assert.Equal(t, 1, actual.OverdueTaskCount)
+	assertHours(t, 0, actual.AssignedHours)
+}
+
+func TestWorkloadQueryCountIsIndependentOfMembersAndTasks(t *testing.T) {
+	f := newFixture(t)
+	countQueries := func() int64 {
+		ctx, queryCount := database.WithQueryCounter(t.Context())
+		filter := planning.WorkloadFilter{DateRange: planning.DateRange{From: civil.MustParseDate(monday), To: civil.MustParseDate(friday)}}
+		_, err := planning.NewService(f.DB).ListWorkloads(ctx, f.NewActor(f.Owner), filter, database.PageRequest{Limit: 50})
+		require.NoError(t, err)
+		return queryCount.Load()
+	}
+	expected := countQueries()
+	require.Positive(t, expected)
+
+	newMember := f.AddReport(f.manager)
+	f.createTask(tuesday, apitest.JSON{"assigneeId": newMember.MemberID})
+	f.takeLeave(newMember, monday, monday)
+
+	assert.Equal(t, expected, countQueries())
 }

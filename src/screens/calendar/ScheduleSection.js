@@ -37,15 +37,17 @@ export function ScheduleSection({schedules, memberId}) {
     const isStored = schedule !== DEFAULT_SCHEDULE;
     const isInherited = Boolean(memberId) && !schedule.memberId;
     const title = formatWeekdays(schedule.weekdays);
+    const origin = joinDetails(
+      isStored && formatStart(schedule),
+      isInherited && t('schedule.inherited'),
+    );
     return (
       <ListItem
         key={schedule.id ?? 'default'}
         title={title}
-        subtitle={joinDetails(
-          formatWorkingHours(schedule),
-          isStored && formatStart(schedule),
-          isInherited && t('schedule.inherited'),
-        )}
+        subtitle={[formatWorkingHours(schedule), origin]
+          .filter(Boolean)
+          .join('\n')}
         control={
           isHr && isStored && !isInherited ? (
             <IconButton

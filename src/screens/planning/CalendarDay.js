@@ -8,7 +8,7 @@ import {joinDetails} from '../../utils/joinDetails';
 const MAX_TEXT_SCALE = 1.2;
 const MAX_SHOWN_COUNT = 99;
 
-/** The number of people away. It is outlined, not filled, when all of that leave is pending. */
+/** The number of people away. It is outlined, not filled, when any of that leave is pending. */
 export function AbsenceMark({count, isPending = false}) {
   const styles = useStyles();
   return (
@@ -58,8 +58,8 @@ export function CalendarDay({date, day, isSelected, onPress}) {
         {holidayName ? <HolidayMark /> : null}
         {awayCount + pendingCount > 0 ? (
           <AbsenceMark
-            count={awayCount || pendingCount}
-            isPending={awayCount === 0}
+            count={awayCount + pendingCount}
+            isPending={pendingCount > 0}
           />
         ) : null}
       </View>

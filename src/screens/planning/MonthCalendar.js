@@ -6,7 +6,6 @@ import {
   PeriodSelector,
   Row,
   Text,
-  useEnums,
   useFormatters,
   useIsNarrow,
 } from '../../components';
@@ -16,14 +15,13 @@ import {getMonthRange, listWeeks} from './monthGrid';
 
 function Legend({days}) {
   const {t} = useTranslation('planning');
-  const {getEnumLabel} = useEnums();
   const entries = [
     days.some(day => day.awayCount > 0) && {
       label: t('away'),
       mark: <AbsenceMark count={1} />,
     },
-    days.some(day => day.awayCount === 0 && day.pendingCount > 0) && {
-      label: getEnumLabel('leaveStatus', 'pending'),
+    days.some(day => day.pendingCount > 0) && {
+      label: t('calendar.includesPending'),
       mark: <AbsenceMark count={1} isPending />,
     },
     days.some(day => day.holidayName) && {

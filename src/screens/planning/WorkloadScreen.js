@@ -51,6 +51,7 @@ function WorkloadFilters({filters, onChange}) {
 export function WorkloadScreen({navigation}) {
   const {t} = useTranslation('planning');
   const {formatDateRange, today} = useFormatters();
+  const {isHr} = useSession();
   // On a weekend, the week to plan is the coming one.
   const [from, setFrom] = useState(() =>
     getWeekStart(addCalendarDays(today, WEEKEND_DAY_COUNT)),
@@ -95,7 +96,10 @@ export function WorkloadScreen({navigation}) {
         }
         footer={
           query.items.length > 0 ? (
-            <Text variant="caption">{t('workload.legend')}</Text>
+            <Text variant="caption">
+              {t('workload.legend')}
+              {isHr ? null : ` ${t('workload.managerScope')}`}
+            </Text>
           ) : null
         }
         getKey={workload => workload.memberId}

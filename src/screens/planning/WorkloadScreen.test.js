@@ -16,6 +16,7 @@ function renderWorkload(overrides) {
     assignedHours: 12,
     taskCount: 3,
     unestimatedTaskCount: 0,
+    overdueTaskCount: 0,
     ...overrides,
   };
   const weeks = ['2027-03-08', '2027-03-15', '2027-03-22', '2027-03-29'].map(
@@ -54,6 +55,14 @@ test('a week that is exactly full is no overload', async () => {
   await renderWorkload({assignedHours: 40});
 
   expect(screen.queryByText(/h over/)).toBeNull();
+});
+
+test('overdue tasks of earlier weeks are counted apart', async () => {
+  await renderWorkload({overdueTaskCount: 2});
+
+  expect(
+    screen.getByText('3 tasks · 2 overdue from earlier'),
+  ).toBeOnTheScreen();
 });
 
 test('tasks with no estimate are counted apart', async () => {

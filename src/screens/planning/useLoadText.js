@@ -24,6 +24,8 @@ export function useLoadText(load) {
         : t('workload.noTasks'),
       unestimatedTaskCount > 0 &&
         t('workload.unestimated', {count: unestimatedTaskCount}),
+      load.overdueTaskCount > 0 &&
+        t('workload.overdue', {count: load.overdueTaskCount}),
     ),
   };
 }

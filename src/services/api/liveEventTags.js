@@ -1,4 +1,5 @@
 const TAGS_BY_SUBJECT_TYPE = {
+  absence: ['Absences'],
   approval: ['Approvals'],
   automationRule: ['Automations'],
   calendar: ['Calendars', 'Leave'],
