@@ -614,7 +614,7 @@ paths:
     get:
       operationId: listTasks
       summary: List readable tasks by due date
-      tags: [Tasks, Projects, Leave]
+      tags: [Tasks, Projects, Absences, Leave]
       parameters:
         - {name: projectId, in: query, schema: {type: string, format: uuid}}
         - {name: assigneeId, in: query, schema: {type: string, format: uuid}}
@@ -660,7 +660,7 @@ paths:
     get:
       operationId: getTask
       summary: Get a task
-      tags: [Tasks, Projects, Leave]
+      tags: [Tasks, Projects, Absences, Leave]
       parameters:
         - {$ref: '#/components/parameters/Id'}
       responses:
@@ -2355,7 +2355,7 @@ paths:
     get:
       operationId: listAbsences
       summary: List who is away
-      tags: [Leave, Members]
+      tags: [Absences, Leave, Members]
       parameters:
         - {$ref: '#/components/parameters/PlanningFrom'}
         - {$ref: '#/components/parameters/PlanningTo'}
@@ -2374,7 +2374,7 @@ paths:
     get:
       operationId: listAbsenceDays
       summary: Count who is away on each date
-      tags: [Leave, Calendars]
+      tags: [Absences, Leave, Calendars]
       parameters:
         - {$ref: '#/components/parameters/PlanningFrom'}
         - {$ref: '#/components/parameters/PlanningTo'}
@@ -2390,7 +2390,7 @@ paths:
     get:
       operationId: getLeaveImpact
       summary: List tasks due and teammates away during a request
-      tags: [Leave, Tasks, TimeEntries]
+      tags: [Absences, Leave, Tasks, TimeEntries]
       parameters:
         - {$ref: '#/components/parameters/Id'}
       responses:
@@ -2404,7 +2404,7 @@ paths:
     get:
       operationId: previewLeaveImpact
       summary: List tasks due and teammates away during dates that are not requested yet
-      tags: [Leave, Tasks, TimeEntries]
+      tags: [Absences, Leave, Tasks, TimeEntries]
       parameters:
         - {$ref: '#/components/parameters/PlanningFrom'}
         - {$ref: '#/components/parameters/PlanningTo'}
@@ -2423,7 +2423,7 @@ paths:
     get:
       operationId: listWorkload
       summary: Compare remaining estimates with available hours (Manager+)
-      tags: [Tasks, Leave, Calendars, TimeEntries, Members, Projects]
+      tags: [Tasks, Absences, Leave, Calendars, TimeEntries, Members, Projects]
       parameters:
         - {$ref: '#/components/parameters/PlanningFrom'}
         - {$ref: '#/components/parameters/PlanningTo'}
@@ -2745,6 +2745,7 @@ components:
           project,
           task,
           leave,
+          absence,
           leaveType,
           leaveBalance,
           calendar,
@@ -4261,7 +4262,7 @@ components:
         unestimatedTaskCount: {type: integer}
     Workload:
       type: object
-      required: [memberId, displayName, team, availableHours, assignedHours, taskCount, unestimatedTaskCount, weeks]
+      required: [memberId, displayName, team, availableHours, assignedHours, taskCount, unestimatedTaskCount, overdueTaskCount, weeks]
       properties:
         memberId: {type: string, format: uuid}
         displayName: {type: string}
@@ -4270,6 +4271,7 @@ components:
         assignedHours: {type: number, format: double}
         taskCount: {type: integer}
         unestimatedTaskCount: {type: integer}
+        overdueTaskCount: {type: integer, description: Open tasks that were due before both today and the range}
         weeks: {type: array, items: {$ref: '#/components/schemas/WorkloadWeek'}}
     AbsenceList:
       type: object

@@ -35,3 +35,11 @@ func TestOnlyAHolidayThatChangesLeaveIsAudited(t *testing.T) {
 
 	assert.Equal(t, []string{"leaveRecalculated"}, f.listBalanceAuditActions())
 }
+
+func TestHireDateChangeIsAudited(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 10})
+
+	f.setHireDate("2027-07-01")
+
+	assert.Equal(t, []string{"hireDateChanged"}, f.listBalanceAuditActions())
+}

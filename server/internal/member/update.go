@@ -123,7 +123,7 @@ func checkDelegate(tx *gorm.DB, actor auth.Actor, delegateID *uuid.UUID) error {
 	return err
 }
 
-// applyHierarchyChange audits a new role or manager, and brings invitation, sockets and approvals in line with it.
+// applyHierarchyChange audits a new role, manager or hire date, and brings invitation, sockets and approvals in line with it.
 func applyHierarchyChange(tx *gorm.DB, actor auth.Actor, stored, edited model.Member) error {
 	entries := ListAuditEntries(stored, edited)
 	if len(entries) == 0 {
@@ -154,6 +154,9 @@ func ListAuditEntries(stored, edited model.Member) []audit.Entry {
 	if !model.IsSameValue(stored.ManagerID, edited.ManagerID) {
 		params := audit.Params{"fromMemberId": stored.ManagerID, "toMemberId": edited.ManagerID}
 		entries = append(entries, newAuditEntry(audit.ActionManagerChanged, stored.ID, params))
+	}
+	if edited.HireDate != stored.HireDate {
+		entries = append(entries, newAuditEntry(audit.ActionHireDateChanged, stored.ID, audit.Params{"from": stored.HireDate, "to": edited.HireDate}))
 	}
 	return entries
 }
