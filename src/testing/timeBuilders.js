@@ -3,7 +3,7 @@ import {buildId} from './builders';
 
 // The test organization's clock is UTC, and NOW is Wednesday of this week.
 export const NOW = '2027-03-10T12:00:00.000Z';
-export const WEEK_START = '2027-03-08';
+const WEEK_START = '2027-03-08';
 
 const MEMBER_ID = buildId();
 const PROJECT_ID = buildId();

@@ -62,9 +62,6 @@ func (a Actor) Today() civil.Date { return civil.DateIn(a.Now, a.Location) }
 // HasOrganization reports whether the actor has created or joined an organization.
 func (a Actor) HasOrganization() bool { return a.OrgID != uuid.Nil }
 
-// IsSystem reports whether the actor is a job rather than a member.
-func (a Actor) IsSystem() bool { return a.UserID == uuid.Nil && a.MemberID == uuid.Nil }
-
 // IsOwner reports whether the actor has the owner role.
 func (a Actor) IsOwner() bool { return a.Role == model.RoleOwner }
 

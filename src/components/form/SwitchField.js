@@ -1,10 +1,9 @@
-import {CheckboxRow} from '../CheckboxRow';
 import {ListSection} from '../ListSection';
 import {SwitchRow} from '../SwitchRow';
 import {FieldFrame} from './FieldFrame';
 import {useField} from './useField';
 
-function ToggleField({row: ToggleRow, disabled, ...fieldProps}) {
+export function SwitchField({disabled, ...fieldProps}) {
   const {value, onChange, frameProps} = useField({
     ...fieldProps,
     required: false,
@@ -13,7 +12,7 @@ function ToggleField({row: ToggleRow, disabled, ...fieldProps}) {
   return (
     <FieldFrame {...errorProps}>
       <ListSection>
-        <ToggleRow
+        <SwitchRow
           label={label}
           hint={hint}
           value={Boolean(value)}
@@ -23,12 +22,4 @@ function ToggleField({row: ToggleRow, disabled, ...fieldProps}) {
       </ListSection>
     </FieldFrame>
   );
-}
-
-export function SwitchField(fieldProps) {
-  return <ToggleField {...fieldProps} row={SwitchRow} />;
-}
-
-export function CheckboxField(fieldProps) {
-  return <ToggleField {...fieldProps} row={CheckboxRow} />;
 }
