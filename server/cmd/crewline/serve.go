@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"runtime"
 	"time"
 
 	"github.com/prometheus/client_golang/prometheus"
@@ -20,13 +21,21 @@ import (
 	"crewline/internal/scheduler"
 )
 
-const shutdownTimeout = 20 * time.Second
+const (
+	shutdownTimeout = 20 * time.Second
+	// heapBallastBytes raises the garbage collector's target. The live heap is a few megabytes, so the collector
+	// would run every dozen requests. A higher GOGC would also multiply the memory that open sockets hold.
+	heapBallastBytes = 24 << 20
+)
 
 // serve runs every long-lived part until ctx ends or one of them fails.
 func serve(ctx context.Context, settings config.Config, db *gorm.DB) error {
 	if err := settings.ValidateForServing(); err != nil {
 		return err
 	}
+	// Nothing writes to these pages, so they take no physical memory.
+	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
+
 	mailSender, err := mail.NewSender(db, settings.SMTPURL, settings.MailFrom)
 	if err != nil {
 		return err

@@ -12,7 +12,6 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
@@ -53,7 +52,7 @@ func Open(url string, poolSize int) (*gorm.DB, error) {
 	connectionConfig.RuntimeParams["tcp_keepalives_interval"] = "10"
 	connectionConfig.RuntimeParams["tcp_keepalives_count"] = "3"
 
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanInstantsAsUTC))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerTypes))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	pool.SetConnMaxIdleTime(maxConnectionIdleTime)
@@ -80,15 +79,6 @@ func buildLiteralLimit(limitClause clause.Clause, builder clause.Builder) {
 		return
 	}
 	_, _ = builder.WriteString("LIMIT " + strconv.Itoa(*limit.Limit))
-}
-
-func scanInstantsAsUTC(_ context.Context, connection *pgx.Conn) error {
-	connection.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
-	return nil
 }
 
 // Close closes the pool of db.

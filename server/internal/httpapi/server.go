@@ -11,6 +11,7 @@ import (
 
 	"github.com/gofiber/fiber/v2"
 	"github.com/prometheus/client_golang/prometheus"
+	"github.com/segmentio/encoding/json"
 	"gorm.io/gorm"
 
 	"crewline/internal/auth"
@@ -80,6 +81,7 @@ func NewServer(dependencies Dependencies) (*Server, error) {
 	}
 	s.app = fiber.New(fiber.Config{
 		ErrorHandler:                 writeProblem,
+		JSONEncoder:                  json.Marshal,
 		Immutable:                    true,
 		CaseSensitive:                true,
 		DisableStartupMessage:        true,
