@@ -25,7 +25,7 @@ export function WidgetCard({
         {icon && !isNarrow ? (
           <Icon name={icon} size={15} style={styles.icon} />
         ) : null}
-        <Text variant="secondaryStrong" style={styles.label}>
+        <Text variant="secondaryStrong" numberOfLines={2} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -54,7 +54,7 @@ export function WidgetCard({
 const styles = StyleSheet.create({
   heading: {flexDirection: 'row', gap: 6},
   icon: {marginTop: 1.5},
-  label: {flexShrink: 1},
+  label: {flexShrink: 1, minWidth: 0},
   figure: {
     flexDirection: 'row',
     flexWrap: 'wrap',

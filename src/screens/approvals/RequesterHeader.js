@@ -1,9 +1,17 @@
 import {StyleSheet, View} from 'react-native';
 
-import {MemberAvatar, Row, StatusLabel, Text} from '../../components';
+import {
+  MemberAvatar,
+  Row,
+  StatusLabel,
+  Text,
+  useIsNarrow,
+} from '../../components';
 
 /** The first row of a request's summary card. `request` has `memberName`, `memberTeam` and `status`. */
 export function RequesterHeader({request, statusKind}) {
+  const isNarrow = useIsNarrow();
+  const status = <StatusLabel kind={statusKind} value={request.status} />;
   return (
     <Row gap="md">
       <MemberAvatar name={request.memberName} size="large" decorative />
@@ -12,8 +20,9 @@ export function RequesterHeader({request, statusKind}) {
         {request.memberTeam ? (
           <Text variant="secondary">{request.memberTeam}</Text>
         ) : null}
+        {isNarrow ? status : null}
       </View>
-      <StatusLabel kind={statusKind} value={request.status} />
+      {isNarrow ? null : status}
     </Row>
   );
 }
