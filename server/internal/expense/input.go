@@ -13,6 +13,7 @@ import (
 	"crewline/internal/civil"
 	"crewline/internal/model"
 	"crewline/internal/money"
+	"crewline/internal/projectaccess"
 )
 
 var (
@@ -43,7 +44,7 @@ func applyInput(db *gorm.DB, actor auth.Actor, expense *model.Expense, input Inp
 	}
 	// A claim keeps its project after that is archived or the claimant leaves it, so that it can still be paid.
 	if expense.ProjectID == uuid.Nil || input.ProjectID != expense.ProjectID {
-		project, err := fetchReadableProject(db, actor, input.ProjectID)
+		project, err := projectaccess.FetchProject(db, actor, input.ProjectID)
 		if err != nil {
 			return err
 		}

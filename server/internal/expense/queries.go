@@ -76,12 +76,8 @@ func checkFilter(db *gorm.DB, actor auth.Actor, filter Filter) error {
 	if filter.ProjectID == nil {
 		return nil
 	}
-	_, err := fetchReadableProject(db, actor, *filter.ProjectID)
+	_, err := projectaccess.FetchProject(db, actor, *filter.ProjectID)
 	return err
-}
-
-func fetchReadableProject(db *gorm.DB, actor auth.Actor, projectID uuid.UUID) (model.Project, error) {
-	return database.FetchOne[model.Project](db.Scopes(projectaccess.ReadableProjects(actor)).Where("projects.id = ?", projectID), "project")
 }
 
 func selectExpenses(db *gorm.DB) *gorm.DB {

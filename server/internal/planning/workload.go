@@ -102,8 +102,7 @@ func validateWorkloadFilter(db *gorm.DB, actor auth.Actor, filter WorkloadFilter
 		}
 	}
 	if filter.ProjectID != nil {
-		query := db.Scopes(projectaccess.ReadableProjects(actor)).Where("projects.id = ?", *filter.ProjectID)
-		if _, err := database.FetchOne[model.Project](query, "project"); err != nil {
+		if _, err := projectaccess.FetchProject(db, actor, *filter.ProjectID); err != nil {
 			return err
 		}
 	}

@@ -74,11 +74,6 @@ func fetchProject(db *gorm.DB, actor auth.Actor, id uuid.UUID) (Project, error) 
 	return project, err
 }
 
-func fetchProjectRow(db *gorm.DB, actor auth.Actor, id uuid.UUID) (model.Project, error) {
-	query := db.Scopes(projectaccess.ReadableProjects(actor)).Where("projects.id = ?", id)
-	return database.FetchOne[model.Project](query, "project")
-}
-
 func selectProjects(db *gorm.DB, actor auth.Actor) *gorm.DB {
 	const columns = `projects.*, progress.*, ? AS can_edit,
 		(SELECT display_name FROM members WHERE members.id = projects.owner_id) AS owner_name`

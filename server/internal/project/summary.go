@@ -30,7 +30,7 @@ type Summary struct {
 // GetSummary returns the figures of a readable project. LoggedMinutes covers the entries that the actor may read.
 func (s *Service) GetSummary(ctx context.Context, actor auth.Actor, id uuid.UUID) (Summary, error) {
 	db := s.db.WithContext(ctx)
-	project, err := fetchProjectRow(db, actor, id)
+	project, err := projectaccess.FetchProject(db, actor, id)
 	if err != nil {
 		return Summary{}, err
 	}

@@ -14,6 +14,7 @@ import (
 	"crewline/internal/civil"
 	"crewline/internal/database"
 	"crewline/internal/model"
+	"crewline/internal/projectaccess"
 )
 
 const estimateDecimalPlaces = 2
@@ -48,7 +49,7 @@ func (s *Service) CreateTask(ctx context.Context, actor auth.Actor, input TaskIn
 		return Task{}, err
 	}
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Task, error) {
-		project, err := fetchProjectRow(tx, actor, input.ProjectID)
+		project, err := projectaccess.FetchProject(tx, actor, input.ProjectID)
 		if err != nil {
 			return Task{}, err
 		}

@@ -10,7 +10,6 @@ import (
 	"crewline/internal/auth"
 	"crewline/internal/civil"
 	"crewline/internal/database"
-	"crewline/internal/model"
 	"crewline/internal/projectaccess"
 )
 
@@ -48,12 +47,26 @@ func newSelection(db *gorm.DB, actor auth.Actor, filter Filter) (selection, erro
 		}
 	}
 	if filter.ProjectID != nil {
-		query := db.Scopes(projectaccess.ReadableProjects(actor)).Where("projects.id = ?", *filter.ProjectID)
-		if _, err := database.FetchOne[model.Project](query, "project"); err != nil {
+		if err := checkProjectFilter(db, actor, *filter.ProjectID); err != nil {
 			return selection{}, err
 		}
 	}
 	return selected, nil
+}
+
+// checkProjectFilter also accepts an unreadable project that the actor's hours report has a row for:
+// one that they have left, or one that only a direct report has joined.
+func checkProjectFilter(db *gorm.DB, actor auth.Actor, projectID uuid.UUID) error {
+	_, fetchErr := projectaccess.FetchProject(db, actor, projectID)
+	if !apperror.HasKind(fetchErr, apperror.KindNotFound) {
+		return fetchErr
+	}
+	hasEntries, err := database.Exists(db.Table("time_entries").
+		Scopes(projectaccess.ReadableWork(actor, "time_entries")).Where("project_id = ?", projectID))
+	if err != nil || hasEntries {
+		return err
+	}
+	return fetchErr
 }
 
 func resolveRange(filter Filter, today civil.Date) (firstDate, lastDate civil.Date) {

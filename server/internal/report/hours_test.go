@@ -99,6 +99,25 @@ func TestHoursCoverOnlyWhatTheReaderMaySee(t *testing.T) {
 	assert.Equal(t, []int{1, 11, 111}, actual)
 }
 
+func TestProjectFilterAcceptsAProjectThatTheReaderHasLeft(t *testing.T) {
+	org := apitest.NewOrganization(t)
+	employee := org.AddEmployee()
+	projectID := addProject(org.Owner, "Web shop", employee)
+	logMinutes(employee, projectID, "2027-03-01", 30)
+	logMinutes(org.Owner, projectID, "2027-03-01", 60)
+	org.Owner.Delete("/projects/" + projectID.String() + "/members/" + employee.MemberID.String()).RequireSuccess()
+
+	assert.Equal(t, 30, getHours(employee, march+"&projectId="+projectID.String()).TotalMinutes)
+}
+
+func TestProjectFilterWithoutReadableHoursIsNotFound(t *testing.T) {
+	org := apitest.NewOrganization(t)
+	projectID := addProject(org.Owner, "Web shop")
+	logMinutes(org.Owner, projectID, "2027-03-01", 60)
+
+	org.AddEmployee().Get("/reports/hours" + march + "&projectId=" + projectID.String()).RequireStatus(404)
+}
+
 func TestEntriesThatNeedReviewAreLeftOut(t *testing.T) {
 	org := apitest.NewOrganization(t)
 	timerID := uuid.New()

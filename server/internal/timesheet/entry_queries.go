@@ -86,8 +86,7 @@ func validateFilter(db *gorm.DB, actor auth.Actor, filter EntryFilter) error {
 		}
 	}
 	if filter.ProjectID != nil {
-		query := db.Scopes(projectaccess.ReadableProjects(actor)).Select("id").Where("id = ?", filter.ProjectID)
-		if _, err := database.FetchOne[model.Project](query, "project"); err != nil {
+		if _, err := projectaccess.FetchProject(db, actor, *filter.ProjectID); err != nil {
 			return err
 		}
 	}
