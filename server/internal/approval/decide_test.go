@@ -167,7 +167,7 @@ func TestEmailsHoldNoLeaveTypeReasonOrComment(t *testing.T) {
 		emails := f.ListEmails(recipient.Email)
 		email := emails[len(emails)-1]
 		require.Equal(t, expectedSubject, email.Subject)
-		require.Contains(t, email.Body, "Apr 5, 2027")
+		require.Contains(t, email.Body, "5 Apr 2027")
 		require.NotRegexp(t, leaveTypeName+"|"+leaveReason+"|"+comment, email.Body)
 	}
 }

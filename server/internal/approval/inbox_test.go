@@ -68,7 +68,7 @@ func TestNotificationDescribesEachType(t *testing.T) {
 	}
 
 	name := f.employee.Name
-	expected := []string{name + " submitted 1.5 h for the week of Mar 1, 2027.", name + " claimed €14.50.", name + " asked for leave: Apr 5, 2027."}
+	expected := []string{name + " submitted 1.5 h for the week of 1 Mar 2027.", name + " claimed €14.50.", name + " asked for leave: 5 Apr 2027."}
 	require.Equal(t, expected, actual)
 }
 

@@ -8,7 +8,7 @@ import (
 	"github.com/bojanz/currency"
 	"github.com/go-playground/locales"
 	"github.com/go-playground/locales/de"
-	"github.com/go-playground/locales/en"
+	"github.com/go-playground/locales/en_GB"
 	"github.com/go-playground/locales/es"
 	"github.com/shopspring/decimal"
 
@@ -22,7 +22,7 @@ var (
 	minutesPerHour = decimal.NewFromInt(60)
 
 	localeRules = map[model.Language]locales.Translator{
-		model.LanguageEn: en.New(),
+		model.LanguageEn: en_GB.New(), // The app writes the day first.
 		model.LanguageEs: es.New(),
 		model.LanguageDe: de.New(),
 	}

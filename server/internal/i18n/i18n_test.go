@@ -20,8 +20,8 @@ func TestTemplateFunctionsFollowReaderLanguage(t *testing.T) {
 		source   string
 		expected string
 	}{
-		{model.LanguageEn, "{{dateRange .start .end}}", "Mar 10, 2027 – Mar 12, 2027"},
-		{model.LanguageEn, "{{dateRange .start .start}}", "Mar 10, 2027"},
+		{model.LanguageEn, "{{dateRange .start .end}}", "10 Mar 2027 – 12 Mar 2027"},
+		{model.LanguageEn, "{{dateRange .start .start}}", "10 Mar 2027"},
 		{model.LanguageDe, "{{date .start}}", "10.03.2027"},
 		{model.LanguageEn, "{{number .amount}}", "1,234.5"},
 		{model.LanguageDe, "{{number .amount}}", "1.234,5"},
