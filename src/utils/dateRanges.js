@@ -11,7 +11,6 @@ import {
   startOfYear,
   subDays,
   subMonths,
-  subWeeks,
   subYears,
 } from 'date-fns';
 
@@ -23,7 +22,6 @@ const getYearBounds = date => [startOfYear(date), endOfYear(date)];
 
 const BOUNDS_BY_PRESET = {
   thisWeek: getWeekBounds,
-  lastWeek: today => getWeekBounds(subWeeks(today, 1)),
   nextWeek: today => getWeekBounds(addWeeks(today, 1)),
   thisMonth: getMonthBounds,
   lastMonth: today => getMonthBounds(subMonths(today, 1)),
