@@ -16,7 +16,7 @@ export function ScreenHeader({title, isTab, showLogo, actions = [], onBack}) {
   const goBack = useGoBack();
   const handleBack = onBack ?? goBack;
   const shownActions = actions.filter(Boolean);
-  // Equal widths on both sides keep a stack title centered.
+  // Equal widths on both sides center a stack title, until it needs the space beside the back button.
   const sideStyle = {width: Math.max(1, shownActions.length) * MIN_TOUCH_SIZE};
 
   return (
@@ -31,7 +31,7 @@ export function ScreenHeader({title, isTab, showLogo, actions = [], onBack}) {
             ) : null}
           </View>
         ) : (
-          <View style={[styles.side, sideStyle]}>
+          <View style={[styles.start, sideStyle]}>
             {handleBack ? (
               <IconButton
                 icon="chevron-left"
@@ -51,7 +51,7 @@ export function ScreenHeader({title, isTab, showLogo, actions = [], onBack}) {
           style={styles.title}>
           {title}
         </Text>
-        <View style={[styles.side, sideStyle]}>
+        <View style={[styles.actions, sideStyle]}>
           {shownActions.map(action => (
             <IconButton key={action.icon} {...action} />
           ))}
@@ -76,6 +76,8 @@ const useStyles = createStyles(({colors}) => ({
   },
   tabStart: {paddingLeft: 10},
   logo: {paddingRight: spacing.sm},
-  side: {flexDirection: 'row'},
-  title: {flex: 1},
+  // The large factor makes this side shrink to its minimum before the title wraps.
+  start: {minWidth: MIN_TOUCH_SIZE, flexShrink: 1000},
+  actions: {flexDirection: 'row'},
+  title: {minWidth: 0, flexGrow: 1, flexShrink: 1},
 }));
