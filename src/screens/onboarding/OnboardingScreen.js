@@ -52,7 +52,11 @@ export function OnboardingScreen({route, navigation}) {
       ]}>
       {segment === 'steps' ? <OwnedStepList header={header} /> : null}
       {segment === 'people' ? (
-        <ProgressList header={header} onAssign={openAssignSheet} />
+        <ProgressList
+          header={header}
+          onAssign={openAssignSheet}
+          onCreateTemplate={openTemplateForm}
+        />
       ) : null}
       {segment === 'templates' ? (
         <TemplateList

@@ -18,6 +18,15 @@ test("HR sees each person's progress and overdue steps", async () => {
   ).toBeOnTheScreen();
 });
 
+test('HR without a template is asked to build one before assigning it', async () => {
+  await renderScreen(OnboardingScreen, {
+    role: 'hr',
+    handlers: {listOnboardingTemplates: buildPage([])},
+  });
+
+  expect(screen.getByRole('button', {name: 'New template'})).toBeOnTheScreen();
+});
+
 test('an employee who follows a link to the templates gets their own steps', async () => {
   await renderScreen(OnboardingScreen, {
     role: 'employee',

@@ -6,10 +6,15 @@ import {ProgressRow} from './ProgressRow';
 
 const getMemberId = progress => progress.member.id;
 
-export function ProgressList({header, onAssign}) {
+export function ProgressList({header, onAssign, onCreateTemplate}) {
   const {t} = useTranslation('onboarding');
   const {isHr} = useSession();
   const query = usePagedQuery('listOnboardingProgress', {});
+  const templates = usePagedQuery('listOnboardingTemplates', {}, {skip: !isHr});
+  const hasNoTemplate = templates.data?.items.length === 0;
+  const emptyAction = hasNoTemplate
+    ? {label: t('templates.create'), onPress: onCreateTemplate}
+    : {label: t('assign.title'), onPress: onAssign};
 
   return (
     <PagedList
@@ -26,9 +31,7 @@ export function ProgressList({header, onAssign}) {
         message: isHr
           ? t('people.emptyMessageHr')
           : t('people.emptyMessageManager'),
-        action: isHr
-          ? {label: t('assign.title'), onPress: onAssign, onlineOnly: true}
-          : undefined,
+        action: isHr ? {...emptyAction, onlineOnly: true} : undefined,
       }}
     />
   );
