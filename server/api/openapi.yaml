@@ -4323,6 +4323,7 @@ components:
           lastTimeEntry,
           projects,
           onboarding,
+          openReviewCount,
           unreadNotificationCount,
           setup
         ]
@@ -4352,6 +4353,9 @@ components:
           allOf:
             - {$ref: '#/components/schemas/OnboardingSummary'}
           nullable: true
+        openReviewCount:
+          description: The reviews that the caller has yet to submit. 0 under a project or member filter
+          type: integer
         unreadNotificationCount: {type: integer}
         setup: {$ref: '#/components/schemas/DashboardSetup'}
     ChartPoint:

@@ -49,11 +49,8 @@ components:
           runningTimer,
           lastTimeEntry,
           projects,
-
-
           onboarding,
-
-
+          openReviewCount,
           unreadNotificationCount,
           setup
         ]
@@ -83,5 +80,8 @@ components:
           allOf:
             - {$ref: '#/components/schemas/OnboardingSummary'}
           nullable: true
+        openReviewCount:
+          description: The reviews that the caller has yet to submit. 0 under a project or member filter
+          type: integer
         unreadNotificationCount: {type: integer}
         setup: {$ref: '#/components/schemas/DashboardSetup'}

@@ -13,10 +13,10 @@ import (
 	"crewline/internal/civil"
 	"crewline/internal/database"
 	"crewline/internal/leave"
-	"crewline/internal/model"
 	"crewline/internal/notification"
 	"crewline/internal/onboarding"
 	"crewline/internal/projectaccess"
+	"crewline/internal/review"
 	"crewline/internal/timesheet"
 )
 
@@ -47,6 +47,7 @@ type Dashboard struct {
 	Timer                   timesheet.Timer
 	Projects                []Project
 	Onboarding              *onboarding.Summary
+	OpenReviewCount         int
 	UnreadNotificationCount int
 	Setup                   Setup
 }
@@ -89,6 +90,9 @@ func (s *Service) GetDashboard(ctx context.Context, actor auth.Actor, filter Fil
 		if dashboard.Onboarding, err = onboarding.LoadSummary(loader.db, actor); err != nil {
 			return Dashboard{}, err
 		}
+		if dashboard.OpenReviewCount, err = review.CountOpen(loader.db, actor); err != nil {
+			return Dashboard{}, err
+		}
 	}
 	if dashboard.UnreadNotificationCount, err = notification.CountUnread(loader.db, actor); err != nil {
 		return Dashboard{}, err
@@ -111,7 +115,6 @@ func (l cardLoader) checkFilter() error {
 	if l.filter.ProjectID == nil {
 		return nil
 	}
-	query := l.db.Scopes(projectaccess.ReadableProjects(l.actor)).Where("projects.id = ?", *l.filter.ProjectID)
-	_, err := database.FetchOne[model.Project](query, "project")
+	_, err := projectaccess.FetchProject(l.db, l.actor, *l.filter.ProjectID)
 	return err
 }

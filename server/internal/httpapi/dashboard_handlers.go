@@ -25,6 +25,7 @@ func (s *Server) GetDashboard(ctx context.Context, request openapi.GetDashboardR
 		LastTimeEntry:           mapPointer(home.Timer.LastEntry, toTimeEntryResponse),
 		Projects:                mapSlice(home.Projects, toDashboardProjectResponse),
 		Onboarding:              mapPointer(home.Onboarding, toOnboardingSummaryResponse),
+		OpenReviewCount:         home.OpenReviewCount,
 		UnreadNotificationCount: home.UnreadNotificationCount,
 		Setup:                   openapi.DashboardSetup(home.Setup),
 	}, nil

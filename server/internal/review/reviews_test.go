@@ -10,7 +10,6 @@ import (
 	"crewline/internal/apitest"
 	"crewline/internal/model"
 	"crewline/internal/openapi"
-	"crewline/internal/review"
 )
 
 func TestDraftKeepsPartialScores(t *testing.T) {
@@ -152,11 +151,14 @@ func TestReviewsArePagedWithoutGaps(t *testing.T) {
 	assert.Equal(t, expected[1:], listReviewPaths(f.Owner, "cursor="+*first.NextCursor))
 }
 
-func TestCountOpenIncludesSelfAndManagerReviews(t *testing.T) {
+func TestHomeCountsOpenSelfAndManagerReviews(t *testing.T) {
 	f := newFixture(t)
 
-	actual, err := review.CountOpen(f.DB, f.NewActor(f.manager))
+	assert.Equal(t, 2, apitest.Get[openapi.Dashboard](f.manager, "/dashboard").OpenReviewCount)
+}
 
-	require.NoError(t, err)
-	assert.Equal(t, 2, actual)
+func TestHomeCountsNoReviewUnderAMemberFilter(t *testing.T) {
+	f := newFixture(t)
+
+	assert.Zero(t, apitest.Get[openapi.Dashboard](f.manager, "/dashboard?memberId="+f.employee.MemberID.String()).OpenReviewCount)
 }

@@ -10,6 +10,7 @@ import {NoMatchesPlaceholder} from '../../components/NoMatchesPlaceholder';
 import {useGetDashboardQuery} from '../../services/api';
 import {isGoneError} from '../../utils/errors';
 import {OnboardingCard} from '../onboarding/OnboardingCard';
+import {OpenReviewsCard} from '../reviews/OpenReviewsCard';
 import {TimerCard} from '../time/TimerCard';
 import {ActiveFilters} from './ActiveFilters';
 import {CreateMenu} from './CreateMenu';
@@ -47,6 +48,9 @@ function DashboardCards({query, filters}) {
       {dashboard => (
         <>
           <WidgetGrid dashboard={dashboard} filters={filters} />
+          {dashboard.openReviewCount > 0 ? (
+            <OpenReviewsCard count={dashboard.openReviewCount} />
+          ) : null}
           {dashboard.onboarding ? (
             <OnboardingCard summary={dashboard.onboarding} />
           ) : null}

@@ -27,6 +27,7 @@ function buildDashboard(overrides) {
     oldestApprovalAt: null,
     leaveBalance: null,
     projects: [WEB_SHOP],
+    openReviewCount: 0,
     unreadNotificationCount: 0,
     setup: {hasColleagues: true, hasLeaveTypes: true, hasProjects: true},
     ...overrides,
@@ -79,6 +80,18 @@ describe('HomeScreen', () => {
 
     expect(screen.getByText('Add leave types')).toBeOnTheScreen();
     expect(screen.queryByText('Invite your team')).toBeNull();
+  });
+
+  it('links to the reviews that wait to be written', async () => {
+    const getDashboard = buildDashboard({openReviewCount: 2});
+    const {navigation} = await renderHome({getDashboard});
+
+    fireEvent.press(screen.getByText('2 reviews to write'));
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'Performance',
+      params: {segment: 'open'},
+    });
   });
 
   it('carries the project filter into the list that a card opens', async () => {
