@@ -1,4 +1,4 @@
-const DEFAULT_LANGUAGE = 'en';
+export const DEFAULT_LANGUAGE = 'en';
 
 // A language is named in itself, so that a reader finds it whatever language is active.
 export const LANGUAGE_NAMES = {en: 'English', es: 'Español', de: 'Deutsch'};
