@@ -42,11 +42,13 @@ func CreateHolidayCalendar(tx *gorm.DB, actor auth.Actor, input HolidayCalendarI
 }
 
 // UpdateHolidayCalendar renames a calendar or changes whether it is the default.
-func UpdateHolidayCalendar(tx *gorm.DB, actor auth.Actor, calendarID uuid.UUID, input HolidayCalendarInput) (HolidayCalendar, error) {
-	if _, err := fetchHolidayCalendar(tx, actor, calendarID); err != nil {
-		return HolidayCalendar{}, err
+func UpdateHolidayCalendar(tx *gorm.DB, actor auth.Actor, calendarID uuid.UUID, input HolidayCalendarInput) (updated HolidayCalendar, wasDefault bool, err error) {
+	previous, err := fetchHolidayCalendar(tx, actor, calendarID)
+	if err != nil {
+		return HolidayCalendar{}, false, err
 	}
-	return storeHolidayCalendar(tx, actor, calendarID, input)
+	updated, err = storeHolidayCalendar(tx, actor, calendarID, input)
+	return updated, previous.IsDefault, err
 }
 
 // DeleteHolidayCalendar deletes a calendar. Its members then follow the default calendar, if any.

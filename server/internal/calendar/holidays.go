@@ -68,16 +68,16 @@ func AddPublicHolidays(tx *gorm.DB, actor auth.Actor, calendarID uuid.UUID, regi
 	return loadHolidaysOfYears(tx, calendarID, year, year)
 }
 
-// DeleteHoliday removes a holiday from a calendar.
-func DeleteHoliday(tx *gorm.DB, actor auth.Actor, calendarID, holidayID uuid.UUID) error {
+// DeleteHoliday removes a holiday from a calendar and returns it.
+func DeleteHoliday(tx *gorm.DB, actor auth.Actor, calendarID, holidayID uuid.UUID) (model.Holiday, error) {
 	if _, err := fetchHolidayCalendar(tx, actor, calendarID); err != nil {
-		return err
+		return model.Holiday{}, err
 	}
 	holiday, err := database.FetchOne[model.Holiday](tx.Where("calendar_id = ? AND id = ?", calendarID, holidayID), "holiday")
 	if err != nil {
-		return err
+		return model.Holiday{}, err
 	}
-	return tx.Delete(&holiday).Error
+	return holiday, tx.Delete(&holiday).Error
 }
 
 func newHoliday(calendarID uuid.UUID, input HolidayInput) model.Holiday {

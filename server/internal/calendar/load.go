@@ -83,6 +83,11 @@ func joinFollowedCalendar(db *gorm.DB, orgID uuid.UUID) *gorm.DB {
 		Where("members.org_id = ?", orgID)
 }
 
+// SelectFollowerIDs returns the query for the ids of the members who follow a holiday calendar.
+func SelectFollowerIDs(db *gorm.DB, orgID, calendarID uuid.UUID) *gorm.DB {
+	return joinFollowedCalendar(db, orgID).Select("members.id").Where("followed.id = ?", calendarID)
+}
+
 // loadCalendarIDs maps each member who follows a holiday calendar to its id.
 func loadCalendarIDs(db *gorm.DB, orgID uuid.UUID, memberIDs []uuid.UUID) (map[uuid.UUID]uuid.UUID, error) {
 	var rows []model.CalendarAssignment

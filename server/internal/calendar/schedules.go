@@ -59,13 +59,13 @@ func SetWorkSchedule(tx *gorm.DB, actor auth.Actor, input WorkScheduleInput) (mo
 	return schedule, tx.Create(&schedule).Error
 }
 
-// DeleteWorkSchedule deletes a schedule, so that the one before it stays in force.
-func DeleteWorkSchedule(tx *gorm.DB, actor auth.Actor, scheduleID uuid.UUID) error {
+// DeleteWorkSchedule deletes and returns a schedule, so that the one before it stays in force.
+func DeleteWorkSchedule(tx *gorm.DB, actor auth.Actor, scheduleID uuid.UUID) (model.WorkSchedule, error) {
 	schedule, err := database.FetchOne[model.WorkSchedule](tx.Where("org_id = ? AND id = ?", actor.OrgID, scheduleID), "work schedule")
 	if err != nil {
-		return err
+		return model.WorkSchedule{}, err
 	}
-	return tx.Delete(&schedule).Error
+	return schedule, tx.Delete(&schedule).Error
 }
 
 func selectSchedules(db *gorm.DB, actor auth.Actor, memberID *uuid.UUID) *gorm.DB {

@@ -13,12 +13,15 @@ import (
 	"crewline/internal/notification"
 )
 
-// Recalculate charges leave again by the present holidays and schedules, for memberIDs or, with none,
-// for the whole organization, and notifies each member whose charge changed. It covers pending
+// Recalculate charges leave again in scope by the present holidays and schedules,
+// and notifies each member whose charge changed. It covers pending
 // requests, and approved ones from today on.
 // The caller holds calendar.LockExclusive and publishes the live event.
-func Recalculate(tx *gorm.DB, actor auth.Actor, memberIDs ...uuid.UUID) error {
-	requests, err := lockRecalculatedRequests(tx, actor, memberIDs)
+func Recalculate(tx *gorm.DB, actor auth.Actor, scope RecalculationScope) error {
+	if scope.IsEmpty {
+		return nil
+	}
+	requests, err := lockRecalculatedRequests(tx, actor, scope)
 	if err != nil {
 		return err
 	}
@@ -56,18 +59,15 @@ func announceRevisions(tx *gorm.DB, actor auth.Actor, revisions []revision) erro
 }
 
 // lockRecalculatedRequests locks the members who have such requests, and then reads those requests.
-func lockRecalculatedRequests(tx *gorm.DB, actor auth.Actor, memberIDs []uuid.UUID) ([]model.LeaveRequest, error) {
+func lockRecalculatedRequests(tx *gorm.DB, actor auth.Actor, scope RecalculationScope) ([]model.LeaveRequest, error) {
 	query := tx.Model(&model.LeaveRequest{}).Where("org_id = ? AND (status = ? OR (status = ? AND end_date >= ?))",
 		actor.OrgID, model.LeaveStatusPending, model.LeaveStatusApproved, actor.Today())
-	if len(memberIDs) > 0 {
-		query = query.Where("member_id = ANY(?)", database.UUIDArray(memberIDs))
-	}
-	query = query.Session(&gorm.Session{})
+	query = scope.applyTo(query, actor.OrgID).Session(&gorm.Session{})
 
 	var lockedIDs []uuid.UUID
 	err := tx.Model(&model.Member{}).Scopes(database.ForUpdate).Where("id IN (?)", query.Select("member_id")).
 		Order("id").Pluck("id", &lockedIDs).Error
-	if err != nil {
+	if err != nil || len(lockedIDs) == 0 {
 		return nil, err
 	}
 	var requests []model.LeaveRequest

@@ -14,9 +14,8 @@ import (
 	"crewline/internal/model"
 )
 
-// changeCalendar runs change as HR and recalculates leave in the same transaction: that of memberID,
-// or everyone's when it is nil.
-func (s *Service) changeCalendar(ctx context.Context, actor auth.Actor, memberID *uuid.UUID, change func(tx *gorm.DB) error) error {
+// changeCalendar runs change as HR and recalculates the leave in the scope that it returns, in the same transaction.
+func (s *Service) changeCalendar(ctx context.Context, actor auth.Actor, change func(tx *gorm.DB) (leave.RecalculationScope, error)) error {
 	if err := actor.RequireHR(); err != nil {
 		return err
 	}
@@ -27,16 +26,15 @@ func (s *Service) changeCalendar(ctx context.Context, actor auth.Actor, memberID
 		if err := calendar.LockExclusive(tx, actor.OrgID); err != nil {
 			return err
 		}
-		if err := change(tx); err != nil {
+		scope, err := change(tx)
+		if err != nil {
 			return err
 		}
-		var affectedIDs []uuid.UUID
 		event := live.Event{OrgID: actor.OrgID, SubjectType: model.SubjectTypeCalendar, SubjectID: actor.OrgID, Audience: live.Everyone()}
-		if memberID != nil {
-			affectedIDs = []uuid.UUID{*memberID}
-			event.SubjectID, event.Audience = *memberID, live.RecordReaders(*memberID)
+		if scope.MemberID != nil {
+			event.SubjectID, event.Audience = *scope.MemberID, live.RecordReaders(*scope.MemberID)
 		}
-		if err := leave.Recalculate(tx, actor, affectedIDs...); err != nil {
+		if err := leave.Recalculate(tx, actor, scope); err != nil {
 			return err
 		}
 		return live.Publish(tx, event)
@@ -45,73 +43,76 @@ func (s *Service) changeCalendar(ctx context.Context, actor auth.Actor, memberID
 
 // CreateHolidayCalendar adds a calendar, which may replace the default one.
 func (s *Service) CreateHolidayCalendar(ctx context.Context, actor auth.Actor, input calendar.HolidayCalendarInput) (created calendar.HolidayCalendar, err error) {
-	err = s.changeCalendar(ctx, actor, nil, func(tx *gorm.DB) error {
+	err = s.changeCalendar(ctx, actor, func(tx *gorm.DB) (leave.RecalculationScope, error) {
 		created, err = calendar.CreateHolidayCalendar(tx, actor, input)
-		return err
+		return leave.RecalculationScope{IsEmpty: !input.IsDefault}, err
 	})
 	return created, err
 }
 
 // UpdateHolidayCalendar renames a calendar or changes whether it is the default.
 func (s *Service) UpdateHolidayCalendar(ctx context.Context, actor auth.Actor, calendarID uuid.UUID, input calendar.HolidayCalendarInput) (updated calendar.HolidayCalendar, err error) {
-	err = s.changeCalendar(ctx, actor, nil, func(tx *gorm.DB) error {
-		updated, err = calendar.UpdateHolidayCalendar(tx, actor, calendarID, input)
-		return err
+	err = s.changeCalendar(ctx, actor, func(tx *gorm.DB) (leave.RecalculationScope, error) {
+		var wasDefault bool
+		updated, wasDefault, err = calendar.UpdateHolidayCalendar(tx, actor, calendarID, input)
+		return leave.RecalculationScope{IsEmpty: input.IsDefault == wasDefault}, err
 	})
 	return updated, err
 }
 
 // DeleteHolidayCalendar deletes a calendar with its holidays.
 func (s *Service) DeleteHolidayCalendar(ctx context.Context, actor auth.Actor, calendarID uuid.UUID) error {
-	return s.changeCalendar(ctx, actor, nil, func(tx *gorm.DB) error {
-		return calendar.DeleteHolidayCalendar(tx, actor, calendarID)
+	return s.changeCalendar(ctx, actor, func(tx *gorm.DB) (leave.RecalculationScope, error) {
+		return leave.RecalculationScope{}, calendar.DeleteHolidayCalendar(tx, actor, calendarID)
 	})
 }
 
 // AssignHolidayCalendar makes a member follow calendarID, or the default calendar when it is nil.
 func (s *Service) AssignHolidayCalendar(ctx context.Context, actor auth.Actor, memberID uuid.UUID, calendarID *uuid.UUID) error {
-	return s.changeCalendar(ctx, actor, &memberID, func(tx *gorm.DB) error {
-		return calendar.AssignHolidayCalendar(tx, actor, memberID, calendarID)
+	return s.changeCalendar(ctx, actor, func(tx *gorm.DB) (leave.RecalculationScope, error) {
+		return leave.RecalculationScope{MemberID: &memberID}, calendar.AssignHolidayCalendar(tx, actor, memberID, calendarID)
 	})
 }
 
 // CreateHoliday adds one holiday to a calendar.
 func (s *Service) CreateHoliday(ctx context.Context, actor auth.Actor, calendarID uuid.UUID, input calendar.HolidayInput) (created model.Holiday, err error) {
-	err = s.changeCalendar(ctx, actor, nil, func(tx *gorm.DB) error {
+	err = s.changeCalendar(ctx, actor, func(tx *gorm.DB) (leave.RecalculationScope, error) {
 		created, err = calendar.CreateHoliday(tx, actor, calendarID, input)
-		return err
+		return leave.RecalculationScope{CalendarID: &calendarID, Date: &input.Date}, err
 	})
 	return created, err
 }
 
 // AddPublicHolidays adds a region's holidays of one year to a calendar.
 func (s *Service) AddPublicHolidays(ctx context.Context, actor auth.Actor, calendarID uuid.UUID, regionCode string, year int) (holidays []model.Holiday, err error) {
-	err = s.changeCalendar(ctx, actor, nil, func(tx *gorm.DB) error {
+	err = s.changeCalendar(ctx, actor, func(tx *gorm.DB) (leave.RecalculationScope, error) {
 		holidays, err = calendar.AddPublicHolidays(tx, actor, calendarID, regionCode, year)
-		return err
+		return leave.RecalculationScope{CalendarID: &calendarID}, err
 	})
 	return holidays, err
 }
 
 // DeleteHoliday removes one holiday from a calendar.
 func (s *Service) DeleteHoliday(ctx context.Context, actor auth.Actor, calendarID, holidayID uuid.UUID) error {
-	return s.changeCalendar(ctx, actor, nil, func(tx *gorm.DB) error {
-		return calendar.DeleteHoliday(tx, actor, calendarID, holidayID)
+	return s.changeCalendar(ctx, actor, func(tx *gorm.DB) (leave.RecalculationScope, error) {
+		holiday, err := calendar.DeleteHoliday(tx, actor, calendarID, holidayID)
+		return leave.RecalculationScope{CalendarID: &calendarID, Date: &holiday.Date}, err
 	})
 }
 
 // SetWorkSchedule stores a schedule of the organization or of one member.
 func (s *Service) SetWorkSchedule(ctx context.Context, actor auth.Actor, input calendar.WorkScheduleInput) (schedule model.WorkSchedule, err error) {
-	err = s.changeCalendar(ctx, actor, input.MemberID, func(tx *gorm.DB) error {
+	err = s.changeCalendar(ctx, actor, func(tx *gorm.DB) (leave.RecalculationScope, error) {
 		schedule, err = calendar.SetWorkSchedule(tx, actor, input)
-		return err
+		return leave.RecalculationScope{MemberID: input.MemberID}, err
 	})
 	return schedule, err
 }
 
 // DeleteWorkSchedule deletes a schedule of the organization or of one member.
 func (s *Service) DeleteWorkSchedule(ctx context.Context, actor auth.Actor, scheduleID uuid.UUID) error {
-	return s.changeCalendar(ctx, actor, nil, func(tx *gorm.DB) error {
-		return calendar.DeleteWorkSchedule(tx, actor, scheduleID)
+	return s.changeCalendar(ctx, actor, func(tx *gorm.DB) (leave.RecalculationScope, error) {
+		schedule, err := calendar.DeleteWorkSchedule(tx, actor, scheduleID)
+		return leave.RecalculationScope{MemberID: schedule.MemberID}, err
 	})
 }
