@@ -1,7 +1,9 @@
 -- +goose Up
 -- Lower case without diacritics, so that a search for "joao" finds "João".
+-- ASCII text, in which each character is one byte, skips the normalization, which is ten times slower.
 CREATE FUNCTION fold_text(value text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
-    RETURN lower(regexp_replace(normalize(value, NFD), '[\u0300-\u036f]', '', 'g') COLLATE "und-x-icu") COLLATE "default";
+    RETURN CASE WHEN octet_length(value) = length(value) THEN lower(value COLLATE "C") COLLATE "default"
+        ELSE lower(regexp_replace(normalize(value, NFD), '[\u0300-\u036f]', '', 'g') COLLATE "und-x-icu") COLLATE "default" END;
 
 CREATE TABLE members (
     id uuid PRIMARY KEY,
@@ -28,6 +30,7 @@ CREATE TABLE members (
 );
 CREATE UNIQUE INDEX members_unique_email ON members (org_id, email) WHERE anonymized_at IS NULL;
 CREATE INDEX members_by_name ON members (org_id, display_name, id);
+CREATE INDEX members_by_team ON members (org_id, team, display_name, id);
 CREATE INDEX members_by_role ON members (org_id, role, status);
 CREATE INDEX members_by_manager ON members (manager_id);
 CREATE INDEX members_by_delegate ON members (delegate_id) WHERE delegate_id IS NOT NULL;

@@ -34,4 +34,7 @@ CREATE UNIQUE INDEX approvals_one_pending_step ON approvals (subject_id) WHERE d
 CREATE INDEX approvals_by_approver ON approvals (approver_id, decision, created_at, id);
 CREATE INDEX approvals_by_requester ON approvals (requester_id);
 CREATE INDEX approvals_by_assignee ON approvals (assignee_id) WHERE assignee_id IS NOT NULL;
-CREATE INDEX approvals_pending ON approvals (org_id, approver_role, created_at, id) WHERE decision = 'pending';
+CREATE INDEX approvals_pending ON approvals (org_id, created_at, id) WHERE decision = 'pending';
+-- These two find the pending steps that a change to any member can reroute, and the inbox of a role.
+CREATE INDEX approvals_pending_by_role ON approvals (approver_role, org_id) WHERE decision = 'pending' AND approver_role IS NOT NULL;
+CREATE INDEX approvals_pending_on_requester ON approvals (org_id) WHERE decision = 'pending' AND approver_id = requester_id;

@@ -64,6 +64,8 @@ CREATE TABLE leave_requests (
         WHERE (status IN ('pending', 'approved'))
 );
 CREATE INDEX leave_requests_by_member ON leave_requests (member_id, start_date, id);
+CREATE INDEX leave_requests_by_member_end_date ON leave_requests (member_id, end_date, start_date) INCLUDE (status);
+CREATE INDEX leave_requests_by_type ON leave_requests (leave_type_id);
 CREATE INDEX leave_requests_by_end_date ON leave_requests (org_id, end_date, start_date);
 
 -- The dates that a request charges. Rows stay when the request ends, so join leave_requests for its status.
@@ -90,5 +92,6 @@ CREATE TABLE leave_ledger_entries (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX leave_ledger_entries_by_balance ON leave_ledger_entries (member_id, year, leave_type_id);
+CREATE INDEX leave_ledger_entries_by_type ON leave_ledger_entries (leave_type_id);
 CREATE INDEX leave_ledger_entries_by_request ON leave_ledger_entries (request_id) WHERE request_id IS NOT NULL;
 CREATE INDEX leave_ledger_entries_by_actor ON leave_ledger_entries (actor_id) WHERE actor_id IS NOT NULL;

@@ -36,7 +36,7 @@ CREATE UNIQUE INDEX time_entries_one_running_timer ON time_entries (member_id) W
 CREATE INDEX time_entries_by_member ON time_entries (member_id, work_date, start_at, id);
 CREATE INDEX time_entries_by_project ON time_entries (project_id, work_date);
 CREATE INDEX time_entries_by_date ON time_entries (org_id, work_date);
-CREATE INDEX time_entries_by_task ON time_entries (task_id, work_date) WHERE task_id IS NOT NULL;
+CREATE INDEX time_entries_by_task ON time_entries (task_id, work_date) INCLUDE (minutes, needs_review) WHERE task_id IS NOT NULL;
 
 -- A deleted id stays known, so that a resent deletion succeeds and a resent creation does not restore the entry.
 CREATE TABLE deleted_time_entries (

@@ -108,10 +108,10 @@ func selectPending(db *gorm.DB, orgID uuid.UUID) *gorm.DB {
 // delegate. A step of a role, an assignee or a sole owner can depend on any member, so it is always kept.
 func whereRouteDependsOn(query *gorm.DB, memberIDs database.UUIDArray) *gorm.DB {
 	return query.Where(`(requester_id = ANY(@memberIDs) OR approver_id = ANY(@memberIDs)
-		OR requester_id IN (
+		OR requester_id = ANY(ARRAY(
 			SELECT id FROM members
 			WHERE manager_id = ANY(@memberIDs) OR manager_id = ANY(ARRAY(SELECT id FROM members WHERE delegate_id = ANY(@memberIDs)))
-		)
+		))
 		OR approver_role IS NOT NULL OR assignee_id IS NOT NULL OR approver_id = requester_id)`,
 		map[string]any{"memberIDs": memberIDs})
 }

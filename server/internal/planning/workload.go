@@ -115,8 +115,9 @@ func selectWorkloadMembers(db *gorm.DB, actor auth.Actor, filter WorkloadFilter)
 	query := db.Model(&model.Member{}).Where("members.org_id = ? AND members.anonymized_at IS NULL", actor.OrgID).
 		Where("(members.status <> ? OR members.end_date >= ?)", model.MemberStatusDeactivated, filter.From)
 	if !actor.IsHR() {
-		query = query.Where(`(members.id = @actor OR members.manager_id = @actor OR members.id IN (
-			SELECT member_id FROM project_members JOIN projects ON projects.id = project_members.project_id
+		query = query.Where(`members.id = ANY (ARRAY(
+			SELECT id FROM members WHERE id = @actor OR manager_id = @actor
+			UNION SELECT member_id FROM project_members JOIN projects ON projects.id = project_members.project_id
 			WHERE projects.owner_id = @actor AND projects.status <> 'archived'
 		))`, map[string]any{"actor": actor.MemberID})
 	}

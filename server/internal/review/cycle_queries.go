@@ -18,8 +18,9 @@ const completionJoin = `CROSS JOIN LATERAL (
 		count(*) FILTER (WHERE kind = 'self' AND reviews.status <> 'draft') AS self_submitted_count,
 		count(*) FILTER (WHERE kind = 'manager') AS manager_review_count,
 		count(*) FILTER (WHERE kind = 'manager' AND reviews.status <> 'draft') AS manager_submitted_count
-	FROM reviews JOIN members ON members.id = reviews.member_id
-	WHERE reviews.cycle_id = review_cycles.id AND (reviews.status <> 'draft' OR members.status = 'active') AND ?
+	FROM reviews
+	WHERE reviews.cycle_id = review_cycles.id AND ?
+		AND (reviews.status <> 'draft' OR reviews.member_id NOT IN (SELECT id FROM members WHERE org_id = ? AND status <> 'active'))
 ) AS completion`
 
 const participantColumns = `members.id AS member_id, members.display_name, members.team, members.status <> 'active' AS is_deactivated,
@@ -98,7 +99,7 @@ func (s *Service) ListParticipants(
 }
 
 func selectCycles(db *gorm.DB, actor auth.Actor) *gorm.DB {
-	return queryReadableCycles(db, actor).Joins(completionJoin, buildIsTrackable(actor)).Select("review_cycles.*, completion.*")
+	return queryReadableCycles(db, actor).Joins(completionJoin, buildIsTrackable(actor), actor.OrgID).Select("review_cycles.*, completion.*")
 }
 
 func loadCycle(db *gorm.DB, actor auth.Actor, cycleID uuid.UUID) (Cycle, error) {
