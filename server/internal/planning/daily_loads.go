@@ -39,11 +39,8 @@ func fetchDailyLoads(db *gorm.DB, actor auth.Actor, memberIDs []uuid.UUID, dates
 func (d dailyLoads) getLoad(member model.Member, date civil.Date) Load {
 	key := memberDate{MemberID: member.ID, Date: date}
 	load := d.taskLoads[key]
-	isEmployed := !date.Before(member.HireDate) && (member.EndDate == nil || !date.After(*member.EndDate))
-	if isEmployed {
-		workingHours := d.calendars[member.ID].GetWorkingHours(date)
-		load.AvailableHours = workingHours.Sub(workingHours.Mul(d.leaveDays[key]))
-	}
+	employment := calendar.Employment{HireDate: member.HireDate, EndDate: member.EndDate}
+	load.AvailableHours = d.calendars[member.ID].GetAvailableHours(date, employment, d.leaveDays[key])
 	return load
 }
 

@@ -138,13 +138,9 @@ func loadWeek(db *gorm.DB, actor auth.Actor, memberID uuid.UUID, weekStart civil
 	return week, err
 }
 
-// buildDay expects the scheduled hours less approved leave, and none outside the member's employment.
 func (row weekRow) buildDay(date civil.Date, workCalendar calendar.WorkCalendar) Day {
 	day := Day{Date: date, Minutes: row.DayMinutes[date], LeaveDays: row.LeaveDays[date], HolidayName: workCalendar.GetHolidayName(date)}
-	if date.Before(row.HireDate) || (row.EndDate != nil && date.After(*row.EndDate)) {
-		return day
-	}
-	workingShare := decimal.NewFromInt(1).Sub(day.LeaveDays)
-	day.ExpectedMinutes = int(workCalendar.GetWorkingHours(date).Mul(workingShare).Mul(minutesPerHour).Round(0).IntPart())
+	expectedHours := workCalendar.GetAvailableHours(date, calendar.Employment{HireDate: row.HireDate, EndDate: row.EndDate}, day.LeaveDays)
+	day.ExpectedMinutes = int(expectedHours.Mul(minutesPerHour).Round(0).IntPart())
 	return day
 }
