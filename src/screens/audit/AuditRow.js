@@ -27,6 +27,7 @@ function getEntryRoute(entry) {
   switch (entry.subjectType) {
     case 'leaveBalance':
       return {name: 'LeaveBalances', params: {memberId: entry.subjectId}};
+    case 'calendar':
     case 'leaveType':
       return {name: 'LeaveSettings'};
     default:

@@ -79,8 +79,8 @@ const useStyles = createStyles(({colors, tones}) => ({
   },
   selectedDay: {borderColor: colors.accent},
   number: {
-    minWidth: 24,
-    minHeight: 24,
+    minWidth: 26,
+    minHeight: 26,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: spacing.lg,
+    rowGap: spacing.xs,
     padding: spacing.sm,
   },
 });
