@@ -53,7 +53,7 @@ async function chooseDate(label, date) {
     fireEvent.press(doneButton);
   }
   await waitFor(() =>
-    expect(screen.queryByTestId('date-time-picker')).toBeNull(),
+    expect(screen.queryByTestId('date-time-picker')).not.toBeOnTheScreen(),
   );
 }
 
@@ -197,7 +197,9 @@ describe('a queued request', () => {
 
     await setOffline(false);
 
-    await waitFor(() => expect(screen.queryByText('Queued')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Queued')).not.toBeOnTheScreen(),
+    );
     expect(
       server.getRequests('createLeaveRequest').map(({body}) => body.endDate),
     ).toEqual(['2027-03-23']);
@@ -222,6 +224,8 @@ describe('a queued request', () => {
     await screen.findByText('Discard this request?');
     await pressButton('Discard');
 
-    await waitFor(() => expect(screen.queryByText('Queued')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Queued')).not.toBeOnTheScreen(),
+    );
   });
 });

@@ -187,7 +187,9 @@ describe('offline', () => {
     await screen.findByText('Discard this change?');
     await pressButton('Discard');
 
-    await waitFor(() => expect(screen.queryByText('Travel')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Travel')).not.toBeOnTheScreen(),
+    );
   });
 });
 
