@@ -118,7 +118,10 @@ test('a server that stops answering counts as offline, and a lost response adds 
   await pressButton(page, 'Save');
   await expect(page.getByRole('button', {name: /Queued/})).toBeVisible();
   await restartApp(page);
-  await expect(getVisibleText(page, /^Offline/)).toBeVisible({timeout: 30_000});
+  await openTab(page, 'Time');
+  await expect(page.getByRole('status').getByText(/^Offline/)).toBeVisible({
+    timeout: 30_000,
+  });
   await page.unrouteAll({behavior: 'ignoreErrors'});
 
   await expect(page.getByRole('button', {name: /Queued/})).toHaveCount(0, {

@@ -37,7 +37,7 @@ async function markFirstEntryForReview({page, t}) {
     });
     await route.fulfill({json});
   });
-  await page.reload();
+  await pressButton(page, t('time:week.previous'));
   await page
     .getByText(t('time:entry.needsReview'), {exact: true})
     .scrollIntoViewIfNeeded();
@@ -77,7 +77,7 @@ module.exports = [
   {
     name: 'week-needs-review',
     role: 'employee',
-    path: getWeekPath(-1),
+    path: 'time',
     steps: markFirstEntryForReview,
   },
   {
