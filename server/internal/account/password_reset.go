@@ -54,7 +54,7 @@ func (s *Service) RequestPasswordReset(ctx context.Context, actor auth.Actor, em
 func (s *Service) ResetPassword(ctx context.Context, actor auth.Actor, input PasswordResetInput) (string, error) {
 	email := mailaddress.Normalize(input.Email)
 	codeTarget := "reset code of " + email
-	if err := auth.CountGuess(s.db.WithContext(ctx), actor, codeTarget); err != nil {
+	if err := auth.CountResetCodeGuess(s.db.WithContext(ctx), actor, codeTarget); err != nil {
 		return "", err
 	}
 	passwordHash, err := s.hashPassword(input.Password, "password")

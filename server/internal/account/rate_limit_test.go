@@ -117,6 +117,21 @@ func TestPasswordResetLiftsSignInLimit(t *testing.T) {
 	signIn(ana, anaEmail, newPassword).RequireStatus(200)
 }
 
+func TestAddressesThatBlockSignInDoNotBlockPasswordReset(t *testing.T) {
+	server := apitest.NewServer(t, trustLoopbackProxy)
+	server.SignUp(anaEmail)
+	wrongReset := apitest.JSON{"email": anaEmail, "code": "WRONG234", "password": incorrectPassword}
+	for index := range 5 {
+		stranger := connectFrom(server, fmt.Sprint("192.0.2.", index))
+		exhaustGuesses(stranger)
+		for range guessesPerAddress {
+			stranger.Post("/auth/reset-password", wrongReset).RequireStatus(422)
+		}
+	}
+
+	resetPassword(server, anaEmail, requestResetCode(t, server, anaEmail)).RequireStatus(200)
+}
+
 func TestResetCodeGuessesAreLimited(t *testing.T) {
 	server := apitest.NewServer(t)
 	for range guessesPerAddress {

@@ -20,6 +20,8 @@ const (
 	guessWindow          = 15 * time.Minute
 	maxGuessesPerAddress = 10
 	maxGuessesPerAccount = 50
+	// maxResetCodeGuessesPerAccount finds one of 2^40 codes with a probability below 1 in 100 million.
+	maxResetCodeGuessesPerAccount = 10_000
 	// ipv6PrefixLength is the network that one subscriber typically controls.
 	ipv6PrefixLength = 64
 )
@@ -66,7 +68,17 @@ func LimitClientAddress(db *gorm.DB, actor Actor, maxPerMinute int) error {
 // One address reaches its own limit long before the limit for all addresses,
 // so a stranger who guesses does not lock out the account's owner.
 func CountGuess(db *gorm.DB, actor Actor, target string) error {
-	for _, limit := range listGuessLimits(actor, target) {
+	return countAttempts(db, actor, listGuessLimits(actor, target, maxGuessesPerAccount))
+}
+
+// CountResetCodeGuess is CountGuess with a far higher limit for all addresses. A reset is how
+// the owner lifts a blocked sign-in, so the few addresses that block sign-in must not block it too.
+func CountResetCodeGuess(db *gorm.DB, actor Actor, target string) error {
+	return countAttempts(db, actor, listGuessLimits(actor, target, maxResetCodeGuessesPerAccount))
+}
+
+func countAttempts(db *gorm.DB, actor Actor, limits []RateLimit) error {
+	for _, limit := range limits {
 		if err := limit.CountAttempt(db, actor.Now); err != nil {
 			return err
 		}
@@ -76,18 +88,19 @@ func CountGuess(db *gorm.DB, actor Actor, target string) error {
 
 // ClearGuesses forgets the guesses at target after a correct one.
 func ClearGuesses(db *gorm.DB, actor Actor, target string) error {
-	var keys []string
-	for _, limit := range listGuessLimits(actor, target) {
-		keys = append(keys, hashKey(limit.Key))
-	}
+	keys := []string{hashKey(getAddressKey(actor, target)), hashKey(target)}
 	return db.Where("key IN ?", keys).Delete(&model.RateLimit{}).Error
 }
 
-func listGuessLimits(actor Actor, target string) []RateLimit {
+func listGuessLimits(actor Actor, target string, maxPerAccount int) []RateLimit {
 	return []RateLimit{
-		{target + " from " + formatNetwork(actor.ClientAddress), maxGuessesPerAddress, guessWindow},
-		{target, maxGuessesPerAccount, guessWindow},
+		{getAddressKey(actor, target), maxGuessesPerAddress, guessWindow},
+		{target, maxPerAccount, guessWindow},
 	}
+}
+
+func getAddressKey(actor Actor, target string) string {
+	return target + " from " + formatNetwork(actor.ClientAddress)
 }
 
 func formatNetwork(address netip.Addr) string {
