@@ -56,6 +56,7 @@ func TestMixedWorkloadOnTwoReplicasHasNoServerError(t *testing.T) {
 		_, hasSucceeded := succeededNames.Load(name)
 		assert.True(t, hasSucceeded, "operation %q was always refused", name)
 	}
+	assert.Empty(t, f.listTotalMismatches())
 }
 
 // raceDeactivation sends request while the deactivation of the employee is held at its write to table.
