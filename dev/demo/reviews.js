@@ -63,7 +63,7 @@ async function findReview(author, cycle, subject, kind) {
 
 async function loadReviews(demo) {
   const {dates, people} = demo;
-  const {priya, tomas, jonas, aiko, liam} = people;
+  const {priya, tomas, jonas, aiko, liam, noor} = people;
   const createCycle = (name, startOffset, endOffset) =>
     priya.api.post('/review-cycles', {
       name,
@@ -76,7 +76,12 @@ async function loadReviews(demo) {
 
   const closed = await createCycle('Annual review', -550, -186);
   await runAction(closed, 'open');
-  await Promise.all(Object.values(people).map(person => submitReviews(person)));
+  // Noor was hired after this cycle's period.
+  await Promise.all(
+    Object.values(people).map(person =>
+      submitReviews(person, review => review.memberId !== noor.id),
+    ),
+  );
   await runAction(closed, 'share');
   await runAction(closed, 'close');
 

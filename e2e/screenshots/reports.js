@@ -14,7 +14,7 @@ module.exports = [
     path: 'reports',
     steps: ({page, t}) =>
       page
-        .getByRole('button', {name: t('common:dateRange.presets.thisMonth')})
+        .getByRole('button', {name: t('common:dateRange.presets.last30Days')})
         .click(),
   },
 ];

@@ -17,7 +17,7 @@ export function ScreenHeader({title, isTab, showLogo, actions = [], onBack}) {
   const handleBack = onBack ?? goBack;
   const shownActions = actions.filter(Boolean);
   // Equal widths on both sides center a stack title, until it needs the space beside the back button.
-  const sideStyle = {width: Math.max(1, shownActions.length) * MIN_TOUCH_SIZE};
+  const sideWidth = Math.max(1, shownActions.length) * MIN_TOUCH_SIZE;
 
   return (
     <View style={[styles.header, {paddingTop: insets.top}]}>
@@ -31,7 +31,7 @@ export function ScreenHeader({title, isTab, showLogo, actions = [], onBack}) {
             ) : null}
           </View>
         ) : (
-          <View style={[styles.start, sideStyle]}>
+          <View style={[styles.start, {maxWidth: sideWidth}]}>
             {handleBack ? (
               <IconButton
                 icon="chevron-left"
@@ -51,7 +51,7 @@ export function ScreenHeader({title, isTab, showLogo, actions = [], onBack}) {
           style={styles.title}>
           {title}
         </Text>
-        <View style={[styles.actions, sideStyle]}>
+        <View style={[styles.actions, {width: sideWidth}]}>
           {shownActions.map(action => (
             <IconButton key={action.icon} {...action} />
           ))}
@@ -76,8 +76,8 @@ const useStyles = createStyles(({colors}) => ({
   },
   tabStart: {paddingLeft: 10},
   logo: {paddingRight: spacing.sm},
-  // The large factor makes this side shrink to its minimum before the title wraps.
-  start: {minWidth: MIN_TOUCH_SIZE, flexShrink: 1000},
+  // The large factor gives this side the space that the title leaves, up to its maxWidth.
+  start: {flexBasis: MIN_TOUCH_SIZE, flexGrow: 1000},
   actions: {flexDirection: 'row'},
   title: {minWidth: 0, flexGrow: 1, flexShrink: 1},
 }));

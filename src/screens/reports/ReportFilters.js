@@ -14,6 +14,7 @@ import {ProjectChooser} from '../projects/ProjectChooser';
 
 const RANGE_PRESETS = [
   'thisWeek',
+  'last30Days',
   'thisMonth',
   'lastMonth',
   'thisQuarter',

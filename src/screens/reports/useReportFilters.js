@@ -6,7 +6,7 @@ import {getPresetRange} from '../../utils/dateRanges';
 const NO_SELECTION = {project: null, member: null, team: null};
 
 const DEFAULT_PRESETS = {
-  hours: 'thisMonth',
+  hours: 'last30Days',
   leave: 'thisYear',
   expenses: 'thisYear',
   headcount: 'last12Months',
