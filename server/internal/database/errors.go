@@ -24,7 +24,7 @@ func ViolatesForeignKey(err error) bool {
 	return isPostgresError && postgresError.Code == pgerrcode.ForeignKeyViolation
 }
 
-// IsTransient reports whether err is a lost connection, a timeout or a deadlock, after which a retry can succeed.
+// IsTransient reports whether err is a lost connection, a timeout, a deadlock or a stale plan, after which a retry can succeed.
 func IsTransient(err error) bool {
 	if _, isConnectError := errors.AsType[*pgconn.ConnectError](err); isConnectError {
 		return true
@@ -32,9 +32,15 @@ func IsTransient(err error) bool {
 	if postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err); isPostgresError {
 		code := postgresError.Code
 		return pgerrcode.IsConnectionException(code) || pgerrcode.IsOperatorIntervention(code) ||
-			pgerrcode.IsInsufficientResources(code) || pgerrcode.IsTransactionRollback(code)
+			pgerrcode.IsInsufficientResources(code) || pgerrcode.IsTransactionRollback(code) || isStalePlan(postgresError)
 	}
 	_, isNetworkError := errors.AsType[*net.OpError](err)
 	return isNetworkError || pgconn.SafeToRetry(err) || errors.Is(err, context.DeadlineExceeded) ||
 		errors.Is(err, driver.ErrBadConn) || errors.Is(err, sql.ErrTxDone) || errors.Is(err, io.ErrUnexpectedEOF)
+}
+
+// isStalePlan reports a prepared statement whose columns another replica's migration has changed.
+// pgx discards the statement after this error, so its next execution succeeds.
+func isStalePlan(postgresError *pgconn.PgError) bool {
+	return postgresError.Code == pgerrcode.FeatureNotSupported && postgresError.Routine == "RevalidateCachedQuery"
 }
