@@ -8,6 +8,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"io/fs"
 	"os"
 
 	"github.com/klauspost/compress/flate"
@@ -38,7 +39,13 @@ type Archive struct {
 func (a *Archive) Read(buffer []byte) (int, error) { return a.file.Read(buffer) }
 
 // Close deletes the temporary file.
-func (a *Archive) Close() error { return errors.Join(a.file.Close(), os.Remove(a.file.Name())) }
+func (a *Archive) Close() error {
+	closeErr := a.file.Close()
+	if err := os.Remove(a.file.Name()); !errors.Is(err, fs.ErrNotExist) {
+		return errors.Join(closeErr, err)
+	}
+	return closeErr
+}
 
 // Export builds the archive on disk before anything is sent. Memory use is then independent of its
 // size, a failure is a clean error, and a slow download holds no database connection.
@@ -50,6 +57,9 @@ func (s *Service) Export(ctx context.Context, actor auth.Actor) (*Archive, error
 	if err != nil {
 		return nil, err
 	}
+	// An unlinked file stays readable while it is open, so a crash leaves no personal data behind.
+	// Windows refuses to unlink an open file, and Close deletes it there.
+	_ = os.Remove(file.Name())
 	archive := &Archive{FileName: fmt.Sprintf("crewline-%s.zip", actor.Today()), file: file}
 	if archive.Size, err = s.fillFile(ctx, actor, file); err != nil {
 		return nil, errors.Join(err, archive.Close())
