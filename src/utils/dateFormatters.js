@@ -41,6 +41,7 @@ function getPatterns(conventions, includesYear) {
   const long = conventions.long + (includesYear ? conventions.longYear : '');
   return {
     day: conventions.day,
+    dayMonth: conventions.short,
     short,
     long,
     weekdayShort: `EEE, ${short}`,
@@ -51,6 +52,7 @@ function getPatterns(conventions, includesYear) {
     weekdayNarrow: 'ccccc',
     month: 'LLLL',
     monthAbbreviated: 'LLL',
+    monthYearAbbreviated: 'LLL yyyy',
     monthYear: `LLLL${conventions.longYear}`,
   };
 }

@@ -18,7 +18,7 @@ export function ChartFrame({points, label, formatValue, children}) {
     .join(', ');
 
   const chartProps = {
-    // Labels may repeat, as months do over two years, so the index is the category.
+    // The index is the category, so that two points with the same label stay apart.
     data: points.map((point, index) => ({
       category: `#${index}`,
       value: point.value,

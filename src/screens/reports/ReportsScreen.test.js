@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {format} from 'date-fns';
 
 import {flushUpdates, renderScreen} from '../../testing';
 import {ReportsScreen} from './ReportsScreen';
@@ -48,6 +49,20 @@ describe('ReportsScreen', () => {
       projectId: 'project-1',
       groupBy: 'member',
     });
+  });
+
+  it('names the year of each month when the chart spans more than twelve', async () => {
+    const points = Array.from({length: 13}, (_value, monthIndex) => ({
+      startDate: format(new Date(2026, monthIndex), 'yyyy-MM-dd'),
+      value: 1,
+    }));
+    const chart = {interval: 'month', points};
+
+    await renderReports({handlers: {getHoursReport: {...HOURS_REPORT, chart}}});
+
+    expect(
+      screen.getByLabelText(/Jan 2026: 1, .*Jan 2027: 1$/),
+    ).toBeOnTheScreen();
   });
 
   it('charts the expenses of one currency at a time', async () => {
