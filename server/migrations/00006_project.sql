@@ -54,6 +54,7 @@ CREATE INDEX tasks_by_project_status ON tasks (project_id, array_position('{inPr
     INCLUDE (status) WHERE archived_at IS NULL;
 CREATE INDEX tasks_by_due_date ON tasks (org_id, due_date, id);
 CREATE INDEX tasks_by_assignee ON tasks (assignee_id, due_date, id);
+CREATE INDEX tasks_open_by_assignee ON tasks (assignee_id, due_date, id) WHERE status <> 'done' AND archived_at IS NULL;
 CREATE INDEX tasks_open_by_due_date ON tasks (org_id, due_date, id) WHERE status <> 'done' AND archived_at IS NULL;
 -- Deleting a member checks these foreign keys.
 CREATE INDEX tasks_by_creator ON tasks (creator_id);

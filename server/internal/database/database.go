@@ -45,6 +45,8 @@ func Open(url string, poolSize int) (*gorm.DB, error) {
 	connectionConfig.RuntimeParams["timezone"] = "UTC"
 	// JIT compilation takes longer than any of the server's queries saves by it.
 	connectionConfig.RuntimeParams["jit"] = "off"
+	// The default assumes spinning disks, and makes the planner scan small tables where one index lookup would do.
+	connectionConfig.RuntimeParams["random_page_cost"] = "1.1"
 	connectionConfig.Tracer = queryTracer{}
 	// A host that loses power closes no connection. These probes make PostgreSQL release
 	// the locks of its open transactions after a minute instead of the default two hours.

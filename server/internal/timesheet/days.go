@@ -1,6 +1,7 @@
 package timesheet
 
 import (
+	"strconv"
 	"time"
 
 	"gorm.io/gorm"
@@ -12,6 +13,8 @@ import (
 // loadDays returns the state of entry's member on the dates from..to, without the rows that replaceRows replaces.
 func loadDays(tx *gorm.DB, entry model.TimeEntry, from, to civil.Date) (map[civil.Date]dayState, error) {
 	var rows []dayState
+	// With the last offset as a parameter, PostgreSQL assumes 1,000 dates and plans every execution anew.
+	lastOffset := gorm.Expr(strconv.Itoa(from.DaysUntil(to)))
 	err := tx.Raw(`
 		SELECT days.date,
 			(SELECT coalesce(sum(minutes), 0) FROM time_entries
@@ -20,8 +23,8 @@ func loadDays(tx *gorm.DB, entry model.TimeEntry, from, to civil.Date) (map[civi
 			(SELECT count(*) > 0 FROM timesheets
 				WHERE member_id = ? AND week_start = date_trunc('week', days.date::timestamp)::date
 					AND status IN ('submitted', 'approved')) AS is_locked
-		FROM (SELECT day_offset, ?::date + day_offset AS date FROM generate_series(0, ?::integer) day_offset) days`,
-		entry.MemberID, entry.ID, entry.ID, entry.MemberID, from, from.DaysUntil(to)).Scan(&rows).Error
+		FROM (SELECT day_offset, ?::date + day_offset AS date FROM generate_series(0, ?) day_offset) days`,
+		entry.MemberID, entry.ID, entry.ID, entry.MemberID, from, lastOffset).Scan(&rows).Error
 	days := make(map[civil.Date]dayState, len(rows))
 	for _, row := range rows {
 		days[row.Date] = row
