@@ -10,9 +10,10 @@ function fillField(page, name, text) {
 /** Sets the date field whose label starts with `label`, in English. */
 async function chooseDate(page, label, date) {
   await pressButton(page, new RegExp(`^${label}`));
-  await page.getByTestId('date-time-picker').fill(date);
+  const picker = page.getByTestId('date-time-picker');
+  await picker.fill(date);
   await pressButton(page, 'Done');
-  await page.getByTestId('sheet').waitFor({state: 'hidden'});
+  await picker.waitFor({state: 'hidden'});
 }
 
 /** Chooses `option` in the sheet of the field whose label is `label`. */
