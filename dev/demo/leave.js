@@ -106,12 +106,27 @@ async function createRequest(
   return decision ? decideRequest(demo, request, decision) : request;
 }
 
+/** Two people have a contract with more days than the type gives. */
+function importEntitlements({people}) {
+  const content = [
+    'Email,Annual leave entitled,Annual leave used',
+    `${people.aiko.email},28,0`,
+    `${people.hannah.email},30,1`,
+  ].join('\n');
+  return people.priya.api.upload('POST', '/member-imports', {
+    name: 'balances.csv',
+    type: 'text/csv',
+    content,
+  });
+}
+
 async function loadLeave(demo) {
   const {priya, jonas} = demo.people;
   demo.leaveTypes = {};
   for (const [key, leaveType] of Object.entries(LEAVE_TYPES)) {
     demo.leaveTypes[key] = await priya.api.post('/leave-types', leaveType);
   }
+  await importEntitlements(demo);
   await priya.api.post('/leave-balances/adjust', {
     memberId: jonas.id,
     leaveTypeId: demo.leaveTypes.annual.id,
