@@ -12,7 +12,7 @@ import (
 func (f fixture) listBalanceAuditActions() []string {
 	var actions []string
 	for _, entry := range apitest.Get[openapi.AuditEntryList](f.Owner, "/audit-entries?kind=balance").Items {
-		actions = append(actions, string(entry.Action))
+		actions = append(actions, entry.Action)
 	}
 	return actions
 }

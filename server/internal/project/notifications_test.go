@@ -6,8 +6,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"crewline/internal/apitest"
-	"crewline/internal/openapi"
 	"crewline/internal/model"
+	"crewline/internal/openapi"
 )
 
 func TestAssigneeIsNotifiedWithTheTaskAsSubject(t *testing.T) {

@@ -136,7 +136,7 @@ func lockOrganization(tx *gorm.DB, actor auth.Actor) error {
 
 func saveCycle(tx *gorm.DB, actor auth.Actor, cycle model.ReviewCycle) error {
 	cycle.UpdatedAt = database.GetNextUpdatedAt(actor.Now, cycle.UpdatedAt)
-	if err := tx.Save(&cycle).Error; err != nil {
+	if err := tx.Select("*").Updates(&cycle).Error; err != nil {
 		return err
 	}
 	return publishCycle(tx, live.TypeUpdated, cycle)

@@ -108,5 +108,5 @@ func requireEditable(cycleStatus model.CycleStatus, status model.ReviewStatus, i
 
 func saveReview(tx *gorm.DB, actor auth.Actor, review Review) (Review, error) {
 	review.UpdatedAt = database.GetNextUpdatedAt(actor.Now, review.UpdatedAt)
-	return review, tx.Save(&review.Review).Error
+	return review, tx.Select("*").Updates(&review.Review).Error
 }
