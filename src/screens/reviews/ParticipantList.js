@@ -70,6 +70,7 @@ export function ParticipantList({cycle, searchToggle}) {
       <ParticipantRow
         participant={participant}
         isOwn={participant.member.id === member.id}
+        isCycleShared={Boolean(cycle.sharedAt)}
         onPress={actions.length > 0 ? openMenu : undefined}
       />
     );

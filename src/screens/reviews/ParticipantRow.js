@@ -12,13 +12,14 @@ function Completion({kind, status}) {
   );
 }
 
-export function ParticipantRow({participant, isOwn, onPress}) {
+export function ParticipantRow({participant, isOwn, isCycleShared, onPress}) {
   const {t} = useTranslation('reviews');
   const {member, isDeactivated, selfStatus, managerStatus, reviewerName} =
     participant;
-  const noReviewerText = isOwn
-    ? t('participants.ownHidden')
-    : t('participants.noReviewer');
+  const ownText = isCycleShared
+    ? t('participants.ownMissing')
+    : t('participants.ownHidden');
+  const noReviewerText = isOwn ? ownText : t('participants.noReviewer');
   return (
     <ListItem
       title={member.displayName}

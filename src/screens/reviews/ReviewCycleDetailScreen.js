@@ -27,12 +27,17 @@ const ACTION_ICONS = {
 };
 
 /** Lists what HR can do with `cycle`. The first is the next step. */
-function listCycleActions({status, sharedAt}) {
+function listCycleActions({status, sharedAt, managerSubmittedCount}) {
   if (status === 'draft') {
     return ['open', 'delete'];
   }
   const sharing = sharedAt ? [] : ['share'];
-  return status === 'open' ? [...sharing, 'close', 'remind'] : sharing;
+  if (status === 'closed') {
+    return sharing;
+  }
+  return managerSubmittedCount === 0
+    ? ['remind', ...sharing, 'close']
+    : [...sharing, 'close', 'remind'];
 }
 
 function DraftCycle({cycle, onEdit}) {

@@ -44,6 +44,13 @@ test('closing says how many reviews stay unsubmitted', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the next step is a reminder while there is no manager review to share', async () => {
+  await renderCycle(buildReviewCycle({managerSubmittedCount: 0}));
+
+  expect(screen.getByRole('button', {name: 'Send reminders'})).toBeEnabled();
+  expect(screen.queryByRole('button', {name: 'Share results'})).toBeNull();
+});
+
 test('a closed cycle can still be shared', async () => {
   await renderCycle(buildReviewCycle({status: 'closed'}));
 
