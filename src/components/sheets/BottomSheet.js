@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import ActionSheet, {
@@ -67,6 +67,8 @@ function SheetWindow({
   const sheetRef = useRef(null);
   // The library's swipe gesture keeps the handlers of its first render.
   const latestOnClose = useLatest(onClose);
+  const latestOnClosed = useLatest(onClosed);
+  const [isClosed, setIsClosed] = useState(false);
 
   useEffect(() => {
     if (visible) {
@@ -76,6 +78,14 @@ function SheetWindow({
       sheetRef.current.hide();
     }
   }, [visible]);
+
+  // The library reports the close before React unmounts its modal. iOS would present a system
+  // picker on that modal, and then dismiss the picker in place of the modal.
+  useEffect(() => {
+    if (isClosed) {
+      latestOnClosed.current?.();
+    }
+  }, [isClosed, latestOnClosed]);
 
   // Returning false leaves the decision to the owner of `visible`, which may ask before it discards input.
   function handleCloseRequest() {
@@ -90,7 +100,7 @@ function SheetWindow({
       disableElevation
       drawUnderStatusBar={false}
       onRequestClose={handleCloseRequest}
-      onClose={onClosed}
+      onClose={() => setIsClosed(true)}
       overlayColor={colors.overlay}
       defaultOverlayOpacity={0.5}
       backdropProps={BACKDROP_PROPS}

@@ -4,6 +4,7 @@ import {Modal} from 'react-native';
 import {renderScreen} from '../../testing';
 import {
   ActionMenuSheet,
+  BottomSheet,
   Button,
   ConfirmationSheet,
   DateRangeSheet,
@@ -50,6 +51,14 @@ test('the Android back button closes a sheet', async () => {
   await pressAndroidBack();
   await waitUntilClosed();
   expect(screen.queryByText('Berlin')).toBeNull();
+});
+
+test('onClosed runs after the modal is unmounted', async () => {
+  const onClosed = jest.fn(() => screen.UNSAFE_queryAllByType(Modal).length);
+  await openSheet(BottomSheet, {onClosed});
+  await pressButton('Close');
+  await waitFor(() => expect(onClosed).toHaveBeenCalled());
+  expect(onClosed).toHaveReturnedWith(0);
 });
 
 test('an option sheet reports the chosen value', async () => {
