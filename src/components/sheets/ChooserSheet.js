@@ -14,7 +14,7 @@ import {OptionRow} from './OptionRow';
 // A fixed share of the window keeps the search field in place while the results change.
 const HEIGHT_RATIO = 0.66;
 
-function EmptyChoices({query, search, emptyTitle}) {
+function EmptyChoices({query, search, emptyTitle, emptyMessage}) {
   const {t} = useTranslation();
   if (!hasUsableData(query)) {
     return (
@@ -29,10 +29,13 @@ function EmptyChoices({query, search, emptyTitle}) {
       />
     );
   }
-  const title = search
-    ? t('common:states.noSearchResults')
-    : (emptyTitle ?? t('common:states.noChoices'));
-  return <EmptyPlaceholder plain icon="search" title={title} />;
+  const texts = search
+    ? {title: t('common:states.noSearchResults')}
+    : {
+        title: emptyTitle ?? t('common:states.noChoices'),
+        message: emptyMessage,
+      };
+  return <EmptyPlaceholder plain icon="search" {...texts} />;
 }
 
 /** A searchable, paged choice among the items of `query`. `noneLabel` adds a row that selects null. */
@@ -47,6 +50,7 @@ export function ChooserSheet({
   renderLeading,
   noneLabel,
   emptyTitle,
+  emptyMessage,
   onSelect,
   ...sheetProps
 }) {
@@ -97,6 +101,7 @@ export function ChooserSheet({
                 query={query}
                 search={search}
                 emptyTitle={emptyTitle}
+                emptyMessage={emptyMessage}
               />
             </View>
           }

@@ -2,6 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
+  ListItem,
+  ListSection,
   PagedList,
   ScreenLayout,
   SearchField,
@@ -14,6 +16,18 @@ import {UnsentInvitesNotice} from './UnsentInvitesNotice';
 
 const NO_FILTERS = {status: null, team: null, role: null};
 
+/** Repeats the header's icons as labelled rows, for an organization that has one member. */
+function AddPeopleSection({actions}) {
+  const {t} = useTranslation('people');
+  return (
+    <ListSection title={t('addTeam')}>
+      {actions.map(({label, ...itemProps}) => (
+        <ListItem key={label} title={label} iconColor="accent" {...itemProps} />
+      ))}
+    </ListSection>
+  );
+}
+
 export function PeopleScreen({navigation}) {
   const {t} = useTranslation('people');
   const {isHr} = useSession();
@@ -21,6 +35,8 @@ export function PeopleScreen({navigation}) {
   const [searchText, setSearchText] = useState('');
   const args = {...filters, search: useDebouncedValue(searchText.trim())};
   const query = usePagedQuery('listMembers', args);
+  const isFiltered = Object.values(args).some(Boolean);
+  const isOnlyMember = !isFiltered && query.items.length === 1;
   const hrActions = [
     {
       icon: 'file-plus',
@@ -61,7 +77,10 @@ export function PeopleScreen({navigation}) {
             {isHr ? <UnsentInvitesNotice /> : null}
           </>
         }
-        isFiltered={Object.values(args).some(Boolean)}
+        footer={
+          isHr && isOnlyMember ? <AddPeopleSection actions={hrActions} /> : null
+        }
+        isFiltered={isFiltered}
         onClearFilters={clearFilters}
       />
     </ScreenLayout>

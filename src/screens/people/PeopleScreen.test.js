@@ -60,3 +60,16 @@ test('HR sends the invitations of imported people', async () => {
 
   expect(await screen.findByText('2 people invited')).toBeOnTheScreen();
 });
+
+test('the only member of an organization is prompted to add the team', async () => {
+  await renderScreen(PeopleScreen, {
+    role: 'owner',
+    handlers: {
+      listMembers: buildPage([buildMember()]),
+      listTeams: {items: []},
+      getUnsentInvites: {count: 0},
+    },
+  });
+
+  expect(screen.getByText('Invite someone')).toBeOnTheScreen();
+});

@@ -1,17 +1,24 @@
 import {useTranslation} from 'react-i18next';
 
 import {ChooserSheet, useEnums} from '../../components';
+import {useSession} from '../../store';
 import {useProjectOptions} from './useProjectOptions';
 
 /** A searchable sheet of projects. It works offline. */
 export function ProjectChooser(sheetProps) {
   const {t} = useTranslation('projects');
   const {getEnumLabel} = useEnums();
+  const {isManagerOrAbove} = useSession();
   const {chooser} = useProjectOptions();
   return (
     <ChooserSheet
       title={t('project')}
       emptyTitle={t('empty.title')}
+      emptyMessage={
+        isManagerOrAbove
+          ? t('empty.chooserMessage')
+          : t('empty.employeeMessage')
+      }
       {...sheetProps}
       {...chooser}
       getLabel={project => project.name}
