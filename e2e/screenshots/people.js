@@ -13,6 +13,7 @@ const openDeactivation = pressButtons(
 );
 
 module.exports = [
+  {name: 'directory-empty', path: 'people', state: 'empty'},
   {name: 'grid', role: 'hr', path: 'people'},
   {name: 'grid-employee', role: 'employee', path: 'people'},
   {name: 'grid-loading', path: 'people', state: 'loading'},

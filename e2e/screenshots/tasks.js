@@ -26,6 +26,10 @@ module.exports = [
   },
   {name: 'detail-archived', path: getDetailPath('giftVouchers')},
   {
+    name: 'archived',
+    path: demo => `projects/${demo.projects.webShop.id}/archived-tasks`,
+  },
+  {
     name: 'form',
     path: demo => `tasks/form?projectId=${demo.projects.webShop.id}`,
   },

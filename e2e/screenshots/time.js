@@ -98,6 +98,18 @@ module.exports = [
     path: getWeekPath(-1),
     steps: ({page, t}) => pressButton(page, t('time:submit.action')),
   },
+  {
+    name: 'form-edit',
+    role: 'employee',
+    path: getWeekPath(-1),
+    async steps({page, t}) {
+      await page.getByTestId('time-entry').first().click();
+      await pressButton(page.getByTestId('sheet'), t('common:actions.edit'));
+      await page
+        .getByRole('heading', {name: t('time:form.editTitle')})
+        .waitFor();
+    },
+  },
   {name: 'form', role: 'employee', path: 'time-entries/new'},
   {
     name: 'form-invalid',
