@@ -25,7 +25,7 @@ const (
 	shutdownTimeout = 20 * time.Second
 	// heapBallastBytes raises the garbage collector's target. The live heap is a few megabytes, so the collector
 	// would run every dozen requests. A higher GOGC would also multiply the memory that open sockets hold.
-	heapBallastBytes = 24 << 20
+	heapBallastBytes = 16 << 20
 )
 
 // serve runs every long-lived part until ctx ends or one of them fails.
