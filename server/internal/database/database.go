@@ -8,7 +8,6 @@ import (
 	"fmt"
 	"io/fs"
 	"log/slog"
-	"strconv"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -17,8 +16,8 @@ import (
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 	"gorm.io/gorm/logger"
+	"gorm.io/gorm/schema"
 )
 
 const (
@@ -61,6 +60,7 @@ func Open(url string, poolSize int) (*gorm.DB, error) {
 
 	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		SkipDefaultTransaction: true,
+		NamingStrategy:         namingStrategy{schema.NamingStrategy{IdentifierMaxLength: maxIdentifierLength}},
 		NowFunc:                Now,
 		// Callers log the errors that they do not handle. GORM's log would add query arguments.
 		Logger: logger.Discard,
@@ -70,17 +70,6 @@ func Open(url string, poolSize int) (*gorm.DB, error) {
 	}
 	db.ClauseBuilders["LIMIT"] = buildLiteralLimit
 	return db, nil
-}
-
-// buildLiteralLimit writes LIMIT as a number. With a parameter, PostgreSQL assumes that a tenth
-// of the rows is read, rejects the cached plan as too expensive, and plans every execution anew.
-func buildLiteralLimit(limitClause clause.Clause, builder clause.Builder) {
-	limit, isLimit := limitClause.Expression.(clause.Limit)
-	if !isLimit || limit.Limit == nil || *limit.Limit < 0 || limit.Offset > 0 {
-		limitClause.Build(builder)
-		return
-	}
-	_, _ = builder.WriteString("LIMIT " + strconv.Itoa(*limit.Limit))
 }
 
 // Close closes the pool of db.

@@ -1,11 +1,9 @@
 package database
 
 import (
-	"database/sql/driver"
 	"errors"
 	"strings"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -40,13 +38,4 @@ func ForUpdate(query *gorm.DB) *gorm.DB {
 // ContainsPattern returns the LIKE pattern that matches values which contain text literally.
 func ContainsPattern(text string) string {
 	return "%" + likeEscaper.Replace(strings.TrimSpace(text)) + "%"
-}
-
-// UUIDArray binds ids as one parameter, as in `id = ANY(?)`. Unlike `IN ?`, it has no limit
-// on its length and keeps one prepared statement for all lengths.
-type UUIDArray []uuid.UUID
-
-// Value implements driver.Valuer.
-func (ids UUIDArray) Value() (driver.Value, error) {
-	return "{" + strings.Join(uuid.UUIDs(ids).Strings(), ",") + "}", nil
 }

@@ -19,6 +19,10 @@ import (
 // statusPosition must equal the expression of the index tasks_by_project_status, and statusOrder its array.
 const statusPosition = "array_position('{inProgress,review,todo,done}'::text[], tasks.status)"
 
+// listedColumns are those that a list shows. Scanning columns is the largest cost of a page of tasks.
+const listedColumns = `tasks.id, tasks.project_id, tasks.title, tasks.description, tasks.assignee_id, tasks.due_date, tasks.priority,
+	tasks.estimate_hours, tasks.status, tasks.completed_at, tasks.archived_at, tasks.updated_at`
+
 var statusOrder = []model.TaskStatus{model.TaskStatusInProgress, model.TaskStatusReview, model.TaskStatusTodo, model.TaskStatusDone}
 
 // Task is a task with the names that its row shows and one actor's right to edit it.
@@ -56,7 +60,7 @@ type TaskFilter struct {
 	IsStatusGrouped bool
 }
 
-// ListTasks returns the readable tasks by due date, with undated ones last.
+// ListTasks returns the readable tasks by due date, with undated ones last. It fills only the fields that a list shows.
 func (s *Service) ListTasks(ctx context.Context, actor auth.Actor, filter TaskFilter, request database.PageRequest) (database.Page[Task], error) {
 	keys := []database.SortKey[Task]{
 		database.AscendingNullsLast("tasks.due_date", func(task Task) *civil.Date { return task.DueDate }),
@@ -66,7 +70,7 @@ func (s *Service) ListTasks(ctx context.Context, actor auth.Actor, filter TaskFi
 		getPosition := func(task Task) int { return slices.Index(statusOrder, task.Status) + 1 }
 		keys = slices.Insert(keys, 0, database.Ascending(statusPosition, getPosition))
 	}
-	return database.FetchPage(selectTasks(s.db.WithContext(ctx), actor).Scopes(filter.apply), request, keys...)
+	return database.FetchPage(selectTasks(s.db.WithContext(ctx), actor, listedColumns).Scopes(filter.apply), request, keys...)
 }
 
 func (f TaskFilter) apply(query *gorm.DB) *gorm.DB {
@@ -107,13 +111,13 @@ func (s *Service) GetTask(ctx context.Context, actor auth.Actor, id uuid.UUID) (
 }
 
 func fetchTask(db *gorm.DB, actor auth.Actor, id uuid.UUID) (Task, error) {
-	return database.FetchOne[Task](selectTasks(db, actor).Where("tasks.id = ?", id), "task")
+	query := selectTasks(db, actor, "tasks.*, projects.owner_id AS project_owner_id")
+	return database.FetchOne[Task](query.Where("tasks.id = ?", id), "task")
 }
 
 // selectTasks reads names by scalar subqueries, which run only for the rows of the page.
-func selectTasks(db *gorm.DB, actor auth.Actor) *gorm.DB {
-	const columns = `tasks.*, projects.name AS project_name, projects.owner_id AS project_owner_id,
-		projects.status = 'archived' AS is_project_archived,
+func selectTasks(db *gorm.DB, actor auth.Actor, storedColumns string) *gorm.DB {
+	columns := storedColumns + `, projects.name AS project_name, projects.status = 'archived' AS is_project_archived,
 		(SELECT display_name FROM members WHERE members.id = tasks.assignee_id) AS assignee_name,
 		(SELECT display_name FROM members WHERE members.id = tasks.completed_by_id) AS completed_by_name,
 		? AS is_due_during_leave, ? AS can_edit`
