@@ -55,7 +55,10 @@ func (s *Service) RemoveMember(ctx context.Context, actor auth.Actor, projectID,
 		if err := clearAssignee(tx.Where("project_id = ?", projectID), actor, memberID); err != nil {
 			return err
 		}
-		if err := notification.Send(tx, actor, newProjectMessage("projectMemberRemoved", project, memberID)); err != nil {
+		// An employee can no longer open the project, so the notification leads to Home.
+		message := newProjectMessage("projectMemberRemoved", project, memberID)
+		message.SubjectType, message.SubjectID = model.SubjectTypeOrganization, actor.OrgID
+		if err := notification.Send(tx, actor, message); err != nil {
 			return err
 		}
 		event := newProjectEvent(actor, projectID, live.TypeUpdated)

@@ -44,7 +44,7 @@ func LoadTimer(db *gorm.DB, actor auth.Actor) (Timer, error) {
 		Select("projects.status <> 'archived'").Where("projects.id = time_entries.project_id")
 	lastEntry, err := findFirst[Entry](selectEntries(db).
 		Where("time_entries.member_id = ? AND end_at IS NOT NULL AND work_date <= ?", actor.MemberID, actor.Today()).
-		Where("(?)", openProject).Order("work_date DESC, start_at DESC"))
+		Where("start_at <= ?", actor.Now).Where("(?)", openProject).Order("work_date DESC, start_at DESC"))
 	return Timer{Running: running, LastEntry: lastEntry}, err
 }
 

@@ -114,6 +114,14 @@ func TestLastEntrySkipsArchivedProjectsAndFutureDates(t *testing.T) {
 	require.Equal(t, &expected, f.getTimer().LastEntry)
 }
 
+func TestLastEntrySkipsWorkPlannedForLaterToday(t *testing.T) {
+	f := newFixture(t)
+	expected := f.logTime("2027-03-10 07:00", "2027-03-10 08:00")
+	f.logTime("2027-03-10 15:00", "2027-03-10 16:00")
+
+	require.Equal(t, &expected, f.getTimer().LastEntry)
+}
+
 func TestDeactivationStopsTheTimer(t *testing.T) {
 	f := newFixture(t)
 	f.startTimer("2027-03-10 08:00")
