@@ -3528,6 +3528,10 @@ components:
       type: object
       required: [memberId, leaveTypeId, year, days, reason]
       properties:
+        id:
+          type: string
+          format: uuid
+          description: Made by the client. A repeat with the same id changes nothing
         memberId: {type: string, format: uuid}
         leaveTypeId: {type: string, format: uuid}
         year: {type: integer, minimum: 2000, maximum: 2100}

@@ -61,7 +61,8 @@ func (s *Server) ListLeaveLedger(ctx context.Context, request openapi.ListLeaveL
 func (s *Server) AdjustLeaveBalance(ctx context.Context, request openapi.AdjustLeaveBalanceRequestObject) (openapi.AdjustLeaveBalanceResponseObject, error) {
 	body := request.Body
 	balance, err := s.leave.AdjustBalance(ctx, getActor(ctx), leave.Adjustment{
-		MemberID: body.MemberID, LeaveTypeID: body.LeaveTypeID, Year: body.Year, Days: roundToHundredths(body.Days), Reason: body.Reason,
+		ID: valueOr(body.ID, model.NewID()), MemberID: body.MemberID, LeaveTypeID: body.LeaveTypeID,
+		Year: body.Year, Days: roundToHundredths(body.Days), Reason: body.Reason,
 	})
 	if err != nil {
 		return nil, err

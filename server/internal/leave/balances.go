@@ -8,6 +8,7 @@ import (
 	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
 
+	"crewline/internal/apperror"
 	"crewline/internal/audit"
 	"crewline/internal/auth"
 	"crewline/internal/database"
@@ -35,8 +36,9 @@ func (b Balance) GetAvailable() *decimal.Decimal {
 	return new(b.Entitled.Sub(b.Used).Sub(b.Pending))
 }
 
-// Adjustment adds Days, which may be negative, to an entitlement.
+// Adjustment adds Days, which may be negative, to an entitlement. ID becomes the id of its ledger entry.
 type Adjustment struct {
+	ID          uuid.UUID
 	MemberID    uuid.UUID
 	LeaveTypeID uuid.UUID
 	Year        int
@@ -93,18 +95,35 @@ func (s *Service) AdjustBalance(ctx context.Context, actor auth.Actor, adjustmen
 			return Balance{}, errTypeUncapped
 		}
 
+		if isStored, err := isAdjustmentStored(tx, adjustment); isStored || err != nil {
+			return balance, err
+		}
 		key := accountKey{member.ID, adjustment.LeaveTypeID}
 		if err := requireLedgerCapacity(tx, key, adjustment.Year); err != nil {
 			return Balance{}, err
 		}
 		entry := newEntry(actor, model.LedgerKindAdjustment, key, adjustment.Year)
-		entry.EntitledChange, entry.Reason = adjustment.Days, strings.TrimSpace(adjustment.Reason)
+		entry.ID, entry.EntitledChange, entry.Reason = adjustment.ID, adjustment.Days, strings.TrimSpace(adjustment.Reason)
 		if err := tx.Create(&entry).Error; err != nil {
 			return Balance{}, err
 		}
 		balance.Entitled = new(balance.Entitled.Add(adjustment.Days))
 		return balance, announceAdjustment(tx, actor, entry, balance.LeaveTypeName)
 	})
+}
+
+// isAdjustmentStored recognizes a retry after a lost response, and refuses an id that names another change.
+func isAdjustmentStored(tx *gorm.DB, adjustment Adjustment) (bool, error) {
+	var entries []model.LeaveLedgerEntry
+	if err := tx.Where("id = ?", adjustment.ID).Find(&entries).Error; err != nil || len(entries) == 0 {
+		return false, err
+	}
+	stored := entries[0]
+	if stored.MemberID != adjustment.MemberID || stored.LeaveTypeID != adjustment.LeaveTypeID ||
+		stored.Year != adjustment.Year || !stored.EntitledChange.Equal(adjustment.Days) {
+		return false, apperror.Conflict("adjustment_already_saved", "id belongs to a different ledger entry")
+	}
+	return true, nil
 }
 
 func announceAdjustment(tx *gorm.DB, actor auth.Actor, entry model.LeaveLedgerEntry, leaveTypeName string) error {

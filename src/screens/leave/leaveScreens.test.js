@@ -13,6 +13,7 @@ import {
   leaveHandlers,
   NOW,
 } from '../../testing/leaveBuilders';
+import {getErrorText} from '../../utils/errors';
 import {LeaveHistoryScreen} from './LeaveHistoryScreen';
 import {LeaveOverview} from './LeaveOverview';
 import {LeaveRequestDetailScreen} from './LeaveRequestDetailScreen';
@@ -188,12 +189,30 @@ describe('LeaveHistoryScreen', () => {
 
     await screen.findByText('Balance adjusted');
     expect(server.getRequests('adjustLeaveBalance')[0].body).toEqual({
+      id: expect.any(String),
       memberId: balance.memberId,
       leaveTypeId: annualLeave.id,
       year: 2027,
       days: -1.5,
       reason: 'Paid out',
     });
+  });
+
+  test('retries a failed adjustment under the same id', async () => {
+    const {server} = await renderHistory('hr');
+    server.setHandlers({adjustLeaveBalance: buildProblem(503, 'unavailable')});
+    fireEvent.press(screen.getByRole('button', {name: 'Adjust balance'}));
+    fireEvent.changeText(await screen.findByLabelText('Days to add'), '2');
+    fireEvent.changeText(screen.getByLabelText('Reason'), 'Bonus');
+    fireEvent.press(screen.getByRole('button', {name: 'Save'}));
+    await screen.findByText(getErrorText({status: 503, code: 'unavailable'}));
+    server.setHandlers({adjustLeaveBalance: balance});
+
+    fireEvent.press(screen.getByRole('button', {name: 'Save'}));
+
+    await screen.findByText('Balance adjusted');
+    const [first, retry] = server.getRequests('adjustLeaveBalance');
+    expect(retry.body.id).toBe(first.body.id);
   });
 });
 
