@@ -141,4 +141,4 @@ async function loadLeave(demo) {
   }
 }
 
-module.exports = {load: loadLeave};
+module.exports = {createRequest, decideRequest, load: loadLeave};

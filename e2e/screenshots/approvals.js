@@ -20,6 +20,11 @@ module.exports = [
   },
   {name: 'steps', role: 'hr', path: getRequestPath},
   {
+    name: 'steps-delegated',
+    role: 'manager',
+    path: demo => `leave/${demo.leaveRequests.weiDelegated.id}`,
+  },
+  {
     name: 'reject',
     role: 'manager',
     path: getRequestPath,
