@@ -95,7 +95,7 @@ func storeHolidayCalendar(tx *gorm.DB, actor auth.Actor, calendarID uuid.UUID, i
 
 func selectHolidayCalendars(db *gorm.DB, actor auth.Actor) *gorm.DB {
 	followers := joinFollowedCalendar(db, actor.OrgID).Select("followed.id AS calendar_id, count(*) AS member_count").
-		Where("members.status <> ?", model.MemberStatusDeactivated).Group("followed.id")
+		Where("members.status <> 'deactivated'").Group("followed.id")
 	return db.Table("holiday_calendars").Select("holiday_calendars.*, COALESCE(followers.member_count, 0) AS member_count").
 		Joins("LEFT JOIN (?) followers ON followers.calendar_id = holiday_calendars.id", followers).
 		Where("org_id = ?", actor.OrgID)

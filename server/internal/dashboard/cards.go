@@ -9,7 +9,6 @@ import (
 	"crewline/internal/approval"
 	"crewline/internal/civil"
 	"crewline/internal/leave"
-	"crewline/internal/model"
 	"crewline/internal/project"
 	"crewline/internal/projectaccess"
 	"crewline/internal/timesheet"
@@ -105,7 +104,7 @@ func (l cardLoader) keepMatchingEntry(entry *timesheet.Entry) *timesheet.Entry {
 func (l cardLoader) listProjects() ([]Project, error) {
 	const isJoined = "projects.id IN (SELECT project_id FROM project_members WHERE member_id = ?)"
 	const order = "is_completed, is_joined DESC, deadline, name, id"
-	query := l.db.Table("projects").Scopes(projectaccess.ReadableProjects(l.actor)).Where("status <> ?", model.ProjectStatusArchived)
+	query := l.db.Table("projects").Scopes(projectaccess.ReadableProjects(l.actor)).Where("status <> 'archived'")
 	if l.filter.ProjectID != nil {
 		query = query.Where("projects.id = ?", *l.filter.ProjectID)
 	}

@@ -66,7 +66,7 @@ func (s *Service) ListTeams(ctx context.Context, actor auth.Actor) ([]Team, erro
 	var teams []Team
 	err := s.db.WithContext(ctx).Model(&model.Member{}).
 		Select("team AS name, count(*) AS member_count").
-		Where("org_id = ? AND team IS NOT NULL AND status <> ?", actor.OrgID, model.MemberStatusDeactivated).
+		Where("org_id = ? AND team IS NOT NULL AND status <> 'deactivated'", actor.OrgID).
 		Group("team").Order("fold_text(team), team").Scan(&teams).Error
 	return teams, err
 }

@@ -11,7 +11,6 @@ import (
 	"crewline/internal/civil"
 	"crewline/internal/database"
 	"crewline/internal/leave"
-	"crewline/internal/model"
 )
 
 // Absence is a member's leave as the actor may see it. HalfDay, RequestID and LeaveTypeName are
@@ -94,7 +93,7 @@ func (s *Service) ListAbsenceDays(ctx context.Context, actor auth.Actor, filter 
 func selectVisibleLeave(db *gorm.DB, actor auth.Actor, filter AbsenceFilter) *gorm.DB {
 	query := db.Table("leave_requests").
 		Joins("JOIN members ON members.id = leave_requests.member_id").
-		Where("leave_requests.org_id = ? AND members.status <> ?", actor.OrgID, model.MemberStatusDeactivated).
+		Where("leave_requests.org_id = ? AND members.status <> 'deactivated'", actor.OrgID).
 		Where("leave_requests.end_date >= ? AND leave_requests.start_date <= ?", filter.From, filter.To).
 		Where("(leave_requests.status = 'approved' OR (leave_requests.status = 'pending' AND ?))", leave.IsReadableBy(actor))
 	if filter.MemberID != nil {

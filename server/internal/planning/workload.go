@@ -113,7 +113,7 @@ func validateWorkloadFilter(db *gorm.DB, actor auth.Actor, filter WorkloadFilter
 // a schedule and a hire date, so a manager gets only themselves, their reports and the members of their own projects.
 func selectWorkloadMembers(db *gorm.DB, actor auth.Actor, filter WorkloadFilter) *gorm.DB {
 	query := db.Model(&model.Member{}).Where("members.org_id = ? AND members.anonymized_at IS NULL", actor.OrgID).
-		Where("(members.status <> ? OR members.end_date >= ?)", model.MemberStatusDeactivated, filter.From)
+		Where("(members.status <> 'deactivated' OR members.end_date >= ?)", filter.From)
 	if !actor.IsHR() {
 		query = query.Where(`members.id = ANY (ARRAY(
 			SELECT id FROM members WHERE id = @actor OR manager_id = @actor
