@@ -1,4 +1,5 @@
 export {buildId, buildMember, buildPage, buildSession} from './builders';
+export {confirmPicker} from './confirmPicker';
 export {
   buildProblem,
   buildResponse,

@@ -1,7 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {Platform} from 'react-native';
 
-import {renderScreen} from '../../testing';
+import {confirmPicker, renderScreen} from '../../testing';
 import {getFieldErrorText} from '../../utils/errors';
 import {
   DateField,
@@ -195,14 +194,11 @@ describe('DecimalField', () => {
 });
 
 describe('a picker field', () => {
-  // Android's dialog has its own button; the inline iOS picker needs the sheet's.
   async function confirmPickerAndSave() {
-    if (Platform.OS === 'ios') {
-      await pressButton('Done');
-      await waitFor(() =>
-        expect(screen.queryAllByTestId('sheet').length).toBe(0),
-      );
-    }
+    await confirmPicker();
+    await waitFor(() =>
+      expect(screen.queryAllByTestId('sheet').length).toBe(0),
+    );
     await pressButton('Save');
   }
 

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
@@ -131,8 +132,12 @@ function SheetWindow({
  * A sheet that opens from this one must be among its children, or iOS will not present it.
  */
 export function BottomSheet(props) {
-  const openCount = useOpenCount(props.visible);
-  return openCount > 0 ? <SheetWindow key={openCount} {...props} /> : null;
+  // A modal would stay above a screen that a link or an alert opens meanwhile.
+  const visible = useIsFocused() && props.visible;
+  const openCount = useOpenCount(visible);
+  return openCount > 0 ? (
+    <SheetWindow key={openCount} {...props} visible={visible} />
+  ) : null;
 }
 
 const useStyles = createStyles(({colors}) => ({

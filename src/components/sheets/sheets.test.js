@@ -53,6 +53,19 @@ test('the Android back button closes a sheet', async () => {
   expect(screen.queryByText('Berlin')).toBeNull();
 });
 
+test('a sheet leaves when a link opens another screen', async () => {
+  const {navigation} = await renderScreen(SheetScreen, {
+    props: {Sheet: BottomSheet},
+  });
+  await pressButton('Open');
+
+  await act(async () => navigation.navigate('TaskDetail'));
+
+  await waitFor(() =>
+    expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(0),
+  );
+});
+
 test('onClosed runs after the modal is unmounted', async () => {
   const onClosed = jest.fn(() => screen.UNSAFE_queryAllByType(Modal).length);
   await openSheet(BottomSheet, {onClosed});

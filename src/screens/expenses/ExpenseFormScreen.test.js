@@ -1,7 +1,12 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {Platform} from 'react-native';
 
-import {buildPage, buildProblem, NO_ANSWER, renderScreen} from '../../testing';
+import {
+  buildPage,
+  buildProblem,
+  confirmPicker,
+  NO_ANSWER,
+  renderScreen,
+} from '../../testing';
 import {buildExpense} from '../../testing/expenseBuilders';
 import {buildProject} from '../../testing/projectBuilders';
 import {ExpenseFormScreen} from './ExpenseFormScreen';
@@ -35,10 +40,7 @@ async function fillForm(amount) {
   fireEvent.changeText(await screen.findByLabelText('Amount'), amount);
   await pressButton(/^Category/);
   fireEvent.press(await screen.findByRole('radio', {name: 'Meals'}));
-  // Android's dialog closes on the choice itself.
-  if (Platform.OS === 'ios') {
-    await pressButton('Done');
-  }
+  await confirmPicker();
   await waitForSheetToClose();
 }
 

@@ -11,6 +11,7 @@ import {
   buildMember,
   buildPage,
   buildProblem,
+  confirmPicker,
   flushUpdates,
   renderScreen,
 } from '../../testing';
@@ -48,10 +49,7 @@ async function pressButton(name) {
 async function chooseDate(label, date) {
   await pressButton(new RegExp(`^${label}`));
   fireEvent.changeText(await screen.findByTestId('date-time-picker'), date);
-  const doneButton = screen.queryByRole('button', {name: 'Done'});
-  if (doneButton) {
-    fireEvent.press(doneButton);
-  }
+  await confirmPicker();
   await waitFor(() =>
     expect(screen.queryByTestId('date-time-picker')).not.toBeOnTheScreen(),
   );

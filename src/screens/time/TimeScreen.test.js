@@ -5,7 +5,12 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 
-import {buildPage, buildProblem, renderScreen} from '../../testing';
+import {
+  buildPage,
+  buildProblem,
+  confirmPicker,
+  renderScreen,
+} from '../../testing';
 import {
   buildRunningEntry,
   buildTimeEntry,
@@ -51,7 +56,7 @@ async function saveWithNote(note) {
 async function setEnd(time) {
   await pressButton(/^End,/);
   fireEvent.changeText(await screen.findByTestId('date-time-picker'), time);
-  await pressButton('Done');
+  await confirmPicker();
 }
 
 async function queueRefusedEntry() {
