@@ -156,7 +156,11 @@ export function createQueue(context) {
       sender.sendItems();
       return combineCleanups([
         observeAppState('active', sender.sendItems),
-        observeState(store, selectIsOnline, sender.sendItems),
+        observeState(store, selectIsOnline, isOnline => {
+          if (isOnline) {
+            sender.sendItems();
+          }
+        }),
         sender.stop,
       ]);
     },
