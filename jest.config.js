@@ -1,3 +1,5 @@
+const os = require('node:os');
+
 // Packages that publish ES modules or untranspiled source, as prefixes of their names.
 const TRANSFORMED_PACKAGES = [
   'react-native',
@@ -16,6 +18,8 @@ function createPlatformProject(platform) {
     preset: '@react-native/jest-preset',
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch: ['<rootDir>/src/**/*.test.js', '<rootDir>/dev/**/*.test.js'],
+    // The store notifies in a microtask, which must not wait for a fake clock to advance.
+    fakeTimers: {doNotFake: ['queueMicrotask']},
     haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: [
@@ -35,5 +39,7 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first render of a test file also loads most of React Native.
   testTimeout: 60_000,
+  // Jest's default leaves one core idle, which halves its speed on two.
+  maxWorkers: Math.min(os.availableParallelism(), 8),
   projects: [createPlatformProject('ios'), createPlatformProject('android')],
 };

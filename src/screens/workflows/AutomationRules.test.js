@@ -47,7 +47,7 @@ test("a rule's switch turns it off", async () => {
     updateAutomationRule: {...rule, enabled: false},
   });
 
-  fireEvent(screen.getByRole('switch', {name: SENTENCE}), 'valueChange', false);
+  fireEvent(screen.getByLabelText(SENTENCE), 'valueChange', false);
 
   await screen.findByText('Rule switched off');
   expect(server.getRequests('updateAutomationRule')[0].body).toEqual({
