@@ -30,7 +30,7 @@ CREATE EXTENSION IF NOT EXISTS btree_gist WITH SCHEMA public;
 
 CREATE FUNCTION public.fold_text(value text) RETURNS text
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
-    RETURN (lower((regexp_replace(NORMALIZE(value, NFD), '[\u0300-\u036f]'::text, ''::text, 'g'::text) COLLATE "und-x-icu")) COLLATE "default");
+    RETURN CASE WHEN (octet_length(value) = length(value)) THEN (lower((value COLLATE "C")) COLLATE "default") ELSE (lower((regexp_replace(NORMALIZE(value, NFD), '[\u0300-\u036f]'::text, ''::text, 'g'::text) COLLATE "und-x-icu")) COLLATE "default") END;
 
 
 --
@@ -825,12 +825,12 @@ CREATE TABLE public.workflows (
 --
 
 COPY public.approvals (id, org_id, subject_type, subject_id, requester_id, round, round_steps, step, approver_id, approver_role, assignee_id, is_unattended, decision, comment, decided_at, created_at) FROM stdin;
-01a30212-04ca-7bf6-862e-75de6c0b9603	01a30212-030e-7489-8760-950ff9ae23c4	timesheet	01a30212-04c1-7663-ad5e-b642f3c931cb	01a30212-0362-716d-b1d2-eb39979395cc	1	["directManager"]	1	01a30212-032f-713d-aead-88b26c6e8b48	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-0537-79ca-91ba-c8bac25cd061	01a30212-030e-7489-8760-950ff9ae23c4	expense	ebff03a5-2e3b-4a95-bda8-3f4ab2b5776d	01a30212-0362-716d-b1d2-eb39979395cc	1	["directManager"]	1	01a30212-032f-713d-aead-88b26c6e8b48	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-057b-7802-904b-20e1b805630c	01a30212-030e-7489-8760-950ff9ae23c4	expense	8e75137b-8998-4d5e-823e-d527842aec86	01a30212-0362-716d-b1d2-eb39979395cc	1	["directManager", "hr"]	1	01a30212-032f-713d-aead-88b26c6e8b48	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-05b0-7c16-849b-20488e22f912	01a30212-030e-7489-8760-950ff9ae23c4	expense	8e75137b-8998-4d5e-823e-d527842aec86	01a30212-0362-716d-b1d2-eb39979395cc	1	["directManager", "hr"]	2	\N	hr	\N	f	pending	\N	\N	2027-03-10 09:00:00+00
-01a30212-060a-71ab-b1c6-985874c868ce	01a30212-030e-7489-8760-950ff9ae23c4	leave	07cc2878-dcf0-4318-a090-81abe785e09f	01a30212-0362-716d-b1d2-eb39979395cc	1	["directManager"]	1	01a30212-032f-713d-aead-88b26c6e8b48	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-063e-70bf-81fe-95636cdad3f6	01a30212-030e-7489-8760-950ff9ae23c4	leave	51ff20e3-a0f1-41b2-8ce0-005212c850ed	01a30212-0362-716d-b1d2-eb39979395cc	1	["directManager"]	1	01a30212-032f-713d-aead-88b26c6e8b48	\N	\N	f	pending	\N	\N	2027-03-10 09:00:00+00
+01a30237-1ade-7a6a-9764-cdc688a5b6d6	01a30237-1a33-7313-b14d-7c0fcaf27758	timesheet	01a30237-1ada-7e9d-9eef-240320db71e8	01a30237-1a6b-772d-bd66-df75fe51b22a	1	["directManager"]	1	01a30237-1a48-7173-b009-c7473f78e88f	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1b0e-746d-9aeb-ba44e14e38dc	01a30237-1a33-7313-b14d-7c0fcaf27758	expense	7db68355-b5bd-4819-ad4a-9a066a22dd0e	01a30237-1a6b-772d-bd66-df75fe51b22a	1	["directManager"]	1	01a30237-1a48-7173-b009-c7473f78e88f	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1b25-73fe-a27e-d87154f41e93	01a30237-1a33-7313-b14d-7c0fcaf27758	expense	bb8904e5-8b21-43f2-9839-2e52fc9b28f5	01a30237-1a6b-772d-bd66-df75fe51b22a	1	["directManager", "hr"]	1	01a30237-1a48-7173-b009-c7473f78e88f	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1b39-7a99-88cc-e7da83c9fe6b	01a30237-1a33-7313-b14d-7c0fcaf27758	expense	bb8904e5-8b21-43f2-9839-2e52fc9b28f5	01a30237-1a6b-772d-bd66-df75fe51b22a	1	["directManager", "hr"]	2	\N	hr	\N	f	pending	\N	\N	2027-03-10 09:00:00+00
+01a30237-1b61-71a3-80ed-30f949ff8de2	01a30237-1a33-7313-b14d-7c0fcaf27758	leave	604e12b8-d8d9-47e3-939c-61fba03adbe9	01a30237-1a6b-772d-bd66-df75fe51b22a	1	["directManager"]	1	01a30237-1a48-7173-b009-c7473f78e88f	\N	\N	f	approved	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1b85-7532-a1d2-9bca37713284	01a30237-1a33-7313-b14d-7c0fcaf27758	leave	8d681b0e-20f2-424f-8658-a542755640f4	01a30237-1a6b-772d-bd66-df75fe51b22a	1	["directManager"]	1	01a30237-1a48-7173-b009-c7473f78e88f	\N	\N	f	pending	\N	\N	2027-03-10 09:00:00+00
 \.
 
 
@@ -839,13 +839,15 @@ COPY public.approvals (id, org_id, subject_type, subject_id, requester_id, round
 --
 
 COPY public.audit_entries (id, org_id, actor_id, member_id, kind, action, subject_type, subject_id, params, created_at) FROM stdin;
-01a30212-0449-780e-a806-0b7bd6c0bb9f	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0313-7012-8b06-04587835a93e	01a30212-03e4-7459-b3f5-340724cb60bd	status	memberDeactivated	member	01a30212-03e4-7459-b3f5-340724cb60bd	{}	2027-03-10 09:00:00+00
-01a30212-0504-74db-a6cd-ff2258326d4a	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0362-716d-b1d2-eb39979395cc	decision	stepApproved	timesheet	01a30212-04c1-7663-ad5e-b642f3c931cb	{"step": 1, "requestType": "timesheet", "isSelfApproved": false}	2027-03-10 09:00:00+00
-01a30212-0550-7062-be7f-3bb1fbcff5e5	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0362-716d-b1d2-eb39979395cc	decision	stepApproved	expense	ebff03a5-2e3b-4a95-bda8-3f4ab2b5776d	{"step": 1, "requestType": "expense", "isSelfApproved": false}	2027-03-10 09:00:00+00
-01a30212-0570-7bec-9803-3b3efcd10cba	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0313-7012-8b06-04587835a93e	\N	workflow	workflowChanged	workflow	01a30212-056b-7918-a213-bb6849851831	{"to": ["directManager", "hr"], "from": ["directManager"], "requestType": "expense"}	2027-03-10 09:00:00+00
-01a30212-05af-70f4-a10a-adda07839c5c	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0362-716d-b1d2-eb39979395cc	decision	stepApproved	expense	8e75137b-8998-4d5e-823e-d527842aec86	{"step": 1, "requestType": "expense", "isSelfApproved": false}	2027-03-10 09:00:00+00
-01a30212-05f7-71fd-93e4-eada3c8e2eb7	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0313-7012-8b06-04587835a93e	\N	balance	allowanceChanged	leaveType	01a30212-03a7-733d-b85d-5c3fc55d68e6	{"to": 27.5, "from": 200, "leaveTypeName": "Vacation"}	2027-03-10 09:00:00+00
-01a30212-0623-71a4-a20a-ce1d3869a0ab	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0362-716d-b1d2-eb39979395cc	decision	stepApproved	leave	07cc2878-dcf0-4318-a090-81abe785e09f	{"step": 1, "requestType": "leave", "isSelfApproved": false}	2027-03-10 09:00:00+00
+01a30237-1aae-739a-a9bc-45a41fbad1e6	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a35-716f-86f0-71cfd1713285	01a30237-1a92-7b1a-b797-28e143f2406b	status	memberDeactivated	member	01a30237-1a92-7b1a-b797-28e143f2406b	{}	2027-03-10 09:00:00+00
+01a30237-1ab8-7070-9798-0c32018e90d0	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a35-716f-86f0-71cfd1713285	01a30237-1a6b-772d-bd66-df75fe51b22a	balance	hireDateChanged	member	01a30237-1a6b-772d-bd66-df75fe51b22a	{"to": "2024-09-02", "from": "2025-01-06"}	2027-03-10 09:00:00+00
+01a30237-1aee-71de-b3a4-f5e39c47537b	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a48-7173-b009-c7473f78e88f	01a30237-1a6b-772d-bd66-df75fe51b22a	decision	stepApproved	timesheet	01a30237-1ada-7e9d-9eef-240320db71e8	{"step": 1, "requestType": "timesheet", "isSelfApproved": false}	2027-03-10 09:00:00+00
+01a30237-1b18-7a82-89df-10af7509e50a	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a48-7173-b009-c7473f78e88f	01a30237-1a6b-772d-bd66-df75fe51b22a	decision	stepApproved	expense	7db68355-b5bd-4819-ad4a-9a066a22dd0e	{"step": 1, "requestType": "expense", "isSelfApproved": false}	2027-03-10 09:00:00+00
+01a30237-1b21-7c7f-892b-d548e94acb8b	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a35-716f-86f0-71cfd1713285	\N	workflow	workflowChanged	workflow	01a30237-1b20-7824-917e-6a01edf1b813	{"to": ["directManager", "hr"], "from": ["directManager"], "requestType": "expense"}	2027-03-10 09:00:00+00
+01a30237-1b38-7364-b1c2-bf702f556665	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a48-7173-b009-c7473f78e88f	01a30237-1a6b-772d-bd66-df75fe51b22a	decision	stepApproved	expense	bb8904e5-8b21-43f2-9839-2e52fc9b28f5	{"step": 1, "requestType": "expense", "isSelfApproved": false}	2027-03-10 09:00:00+00
+01a30237-1b56-7db4-a908-4bee1e12a9cd	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a35-716f-86f0-71cfd1713285	\N	balance	allowanceChanged	leaveType	01a30237-1a82-7165-872e-539fec6d8a7b	{"to": 27.5, "from": 200, "leaveTypeName": "Vacation"}	2027-03-10 09:00:00+00
+01a30237-1b56-7db7-8c0c-c3f25141fadf	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a35-716f-86f0-71cfd1713285	\N	balance	carryOverChanged	leaveType	01a30237-1a82-7165-872e-539fec6d8a7b	{"to": 5, "from": null, "leaveTypeName": "Vacation"}	2027-03-10 09:00:00+00
+01a30237-1b6b-7dc2-b222-26463309ec42	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a48-7173-b009-c7473f78e88f	01a30237-1a6b-772d-bd66-df75fe51b22a	decision	stepApproved	leave	604e12b8-d8d9-47e3-939c-61fba03adbe9	{"step": 1, "requestType": "leave", "isSelfApproved": false}	2027-03-10 09:00:00+00
 \.
 
 
@@ -854,9 +856,9 @@ COPY public.audit_entries (id, org_id, actor_id, member_id, kind, action, subjec
 --
 
 COPY public.auth_sessions (id, user_id, expires_at, created_at) FROM stdin;
-01a30212-0207-798a-aeff-a5ffc2eca2bc	01a30212-0204-7ce2-8e32-3f1603ef51c9	2199-12-31 00:00:00+00	2027-03-10 09:00:00+00
-01a30212-0327-7a28-9b0e-0a2a9fd41b6c	01a30212-0327-7031-a69f-497a7d5fbc8c	2199-12-31 00:00:00+00	2027-03-10 09:00:00+00
-01a30212-035c-79f7-9957-e6ea00911dd4	01a30212-035c-70c0-ab56-7bf32558a7b4	2199-12-31 00:00:00+00	2027-03-10 09:00:00+00
+01a30237-19cc-7e69-852f-5dce5b8b696a	01a30237-19c9-7e5f-9220-fbb423791ed0	2199-12-31 00:00:00+00	2027-03-10 09:00:00+00
+01a30237-1a44-7dfd-a6f3-43f190c02756	01a30237-1a40-7c64-9c18-631955849377	2199-12-31 00:00:00+00	2027-03-10 09:00:00+00
+01a30237-1a66-7a6b-84ed-8af43ca4f76a	01a30237-1a64-7995-999a-c2e354d0a1b6	2199-12-31 00:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -865,8 +867,8 @@ COPY public.auth_sessions (id, user_id, expires_at, created_at) FROM stdin;
 --
 
 COPY public.automation_rules (id, org_id, trigger, action, target, enabled, created_at, updated_at) FROM stdin;
-01a30212-0315-7b7e-bd9b-86310373b60d	01a30212-030e-7489-8760-950ff9ae23c4	taskOverdue	notify	member	t	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-03be-7be5-8490-9c3b2d4fa8ae	01a30212-030e-7489-8760-950ff9ae23c4	newHireAdded	assignChecklist	01a30212-03b0-714d-8075-314945ff30ec	t	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1a36-7713-9993-556fd9c86acb	01a30237-1a33-7313-b14d-7c0fcaf27758	taskOverdue	notify	member	t	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1a85-7e47-961c-22233413920f	01a30237-1a33-7313-b14d-7c0fcaf27758	newHireAdded	assignChecklist	01a30237-1a83-7bbd-850e-1ecc3699303c	t	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -875,8 +877,8 @@ COPY public.automation_rules (id, org_id, trigger, action, target, enabled, crea
 --
 
 COPY public.budget_alerts (project_id, threshold_percent) FROM stdin;
-01a30212-0382-7d11-887f-caf7f5efea54	80
-01a30212-0382-7d11-887f-caf7f5efea54	100
+01a30237-1a76-7839-9308-ee4253550575	80
+01a30237-1a76-7839-9308-ee4253550575	100
 \.
 
 
@@ -885,7 +887,7 @@ COPY public.budget_alerts (project_id, threshold_percent) FROM stdin;
 --
 
 COPY public.calendar_assignments (member_id, calendar_id) FROM stdin;
-01a30212-0362-716d-b1d2-eb39979395cc	01a30212-05c9-730b-9bb1-b2d3437045d5
+01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1b41-7f1b-8536-68b3672f9f0f
 \.
 
 
@@ -894,7 +896,7 @@ COPY public.calendar_assignments (member_id, calendar_id) FROM stdin;
 --
 
 COPY public.comments (id, task_id, author_id, body, created_at) FROM stdin;
-01a30212-0491-78d2-9652-5f0766baf986	01a30212-047f-7d90-a754-472812f7e7a4	01a30212-0362-716d-b1d2-eb39979395cc	First line\n\tsecond line with a \\ and a '	2027-03-10 09:00:00+00
+01a30237-1ac8-7edb-a9c0-f707004fe460	01a30237-1ac1-7215-9e0f-bb46b7bdbafb	01a30237-1a6b-772d-bd66-df75fe51b22a	First line\n\tsecond line with a \\ and a '	2027-03-10 09:00:00+00
 \.
 
 
@@ -903,7 +905,7 @@ COPY public.comments (id, task_id, author_id, body, created_at) FROM stdin;
 --
 
 COPY public.deleted_time_entries (id, member_id) FROM stdin;
-bc1da256-40f9-4a31-a993-8db795f64435	01a30212-0362-716d-b1d2-eb39979395cc
+1ad5bd32-b60a-44ed-8a6e-96d9676bf389	01a30237-1a6b-772d-bd66-df75fe51b22a
 \.
 
 
@@ -912,7 +914,7 @@ bc1da256-40f9-4a31-a993-8db795f64435	01a30212-0362-716d-b1d2-eb39979395cc
 --
 
 COPY public.device_tokens (token, member_id, auth_session_id, platform) FROM stdin;
-push-token	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-035c-79f7-9957-e6ea00911dd4	ios
+push-token	01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1a66-7a6b-84ed-8af43ca4f76a	ios
 \.
 
 
@@ -921,8 +923,8 @@ push-token	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-035c-79f7-9957-e6ea0091
 --
 
 COPY public.expenses (id, org_id, member_id, project_id, amount, currency, converted_amount, converted_currency, date, category, description, receipt_path, status, current_step, last_edit_id, reimbursed_at, created_at, updated_at) FROM stdin;
-ebff03a5-2e3b-4a95-bda8-3f4ab2b5776d	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0382-7d11-887f-caf7f5efea54	499.99	EUR	\N	\N	2027-03-10	travel		\N	approved	1	\N	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-8e75137b-8998-4d5e-823e-d527842aec86	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0382-7d11-887f-caf7f5efea54	42.5	EUR	\N	\N	2027-03-10	travel		01a30212-030e-7489-8760-950ff9ae23c4/1a01e29d-e048-4991-b495-15d38d358d94.jpg	submitted	2	\N	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+7db68355-b5bd-4819-ad4a-9a066a22dd0e	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1a76-7839-9308-ee4253550575	499.99	EUR	\N	\N	2027-03-10	travel		\N	approved	1	\N	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+bb8904e5-8b21-43f2-9839-2e52fc9b28f5	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1a76-7839-9308-ee4253550575	42.5	EUR	\N	\N	2027-03-10	travel		01a30237-1a33-7313-b14d-7c0fcaf27758/2823c51d-bb60-405a-830c-fb648dfa0393.jpg	submitted	2	\N	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -931,20 +933,20 @@ ebff03a5-2e3b-4a95-bda8-3f4ab2b5776d	01a30212-030e-7489-8760-950ff9ae23c4	01a302
 --
 
 COPY public.goose_db_version (id, version_id, is_applied, tstamp) FROM stdin;
-1	0	t	2027-01-11 00:06:55.662746
-2	1	t	2027-01-11 00:06:55.687481
-3	2	t	2027-01-11 00:06:55.812915
-4	3	t	2027-01-11 00:06:55.87917
-5	4	t	2027-01-11 00:06:56.014892
-6	5	t	2027-01-11 00:06:56.058225
-7	6	t	2027-01-11 00:06:56.140526
-8	7	t	2027-01-11 00:06:56.337679
-9	8	t	2027-01-11 00:06:56.46691
-10	9	t	2027-01-11 00:06:56.73037
-11	10	t	2027-01-11 00:06:56.882246
-12	11	t	2027-01-11 00:06:56.922409
-13	12	t	2027-01-11 00:06:57.008932
-14	13	t	2027-01-11 00:06:57.067578
+1	0	t	2027-01-11 00:23:22.331621
+2	1	t	2027-01-11 00:23:22.352522
+3	2	t	2027-01-11 00:23:22.420808
+4	3	t	2027-01-11 00:23:22.493903
+5	4	t	2027-01-11 00:23:22.606484
+6	5	t	2027-01-11 00:23:22.645619
+7	6	t	2027-01-11 00:23:22.710054
+8	7	t	2027-01-11 00:23:22.837833
+9	8	t	2027-01-11 00:23:22.925645
+10	9	t	2027-01-11 00:23:23.138646
+11	10	t	2027-01-11 00:23:23.221053
+12	11	t	2027-01-11 00:23:23.246364
+13	12	t	2027-01-11 00:23:23.287338
+14	13	t	2027-01-11 00:23:23.32359
 \.
 
 
@@ -953,7 +955,7 @@ COPY public.goose_db_version (id, version_id, is_applied, tstamp) FROM stdin;
 --
 
 COPY public.holiday_calendars (id, org_id, name, is_default) FROM stdin;
-01a30212-05c9-730b-9bb1-b2d3437045d5	01a30212-030e-7489-8760-950ff9ae23c4	Head office	t
+01a30237-1b41-7f1b-8536-68b3672f9f0f	01a30237-1a33-7313-b14d-7c0fcaf27758	Head office	t
 \.
 
 
@@ -962,7 +964,7 @@ COPY public.holiday_calendars (id, org_id, name, is_default) FROM stdin;
 --
 
 COPY public.holidays (id, calendar_id, date, name) FROM stdin;
-01a30212-05d1-74e0-a0bc-447a2765b80f	01a30212-05c9-730b-9bb1-b2d3437045d5	2027-03-29	Easter Monday
+01a30237-1b46-72d1-94f9-4a1a9c6aa91f	01a30237-1b41-7f1b-8536-68b3672f9f0f	2027-03-29	Easter Monday
 \.
 
 
@@ -971,8 +973,8 @@ COPY public.holidays (id, calendar_id, date, name) FROM stdin;
 --
 
 COPY public.job_runs (org_id, job_name, date) FROM stdin;
-01a30212-030e-7489-8760-950ff9ae23c4	taskOverdue	2027-03-10
-01a30212-030e-7489-8760-950ff9ae23c4	timesheetMissing	2027-03-10
+01a30237-1a33-7313-b14d-7c0fcaf27758	taskOverdue	2027-03-10
+01a30237-1a33-7313-b14d-7c0fcaf27758	timesheetMissing	2027-03-10
 \.
 
 
@@ -981,9 +983,9 @@ COPY public.job_runs (org_id, job_name, date) FROM stdin;
 --
 
 COPY public.leave_days (request_id, date, days) FROM stdin;
-07cc2878-dcf0-4318-a090-81abe785e09f	2027-03-30	1
-51ff20e3-a0f1-41b2-8ce0-005212c850ed	2027-04-12	1
-51ff20e3-a0f1-41b2-8ce0-005212c850ed	2027-04-13	1
+604e12b8-d8d9-47e3-939c-61fba03adbe9	2027-03-30	1
+8d681b0e-20f2-424f-8658-a542755640f4	2027-04-12	1
+8d681b0e-20f2-424f-8658-a542755640f4	2027-04-13	1
 \.
 
 
@@ -992,7 +994,7 @@ COPY public.leave_days (request_id, date, days) FROM stdin;
 --
 
 COPY public.leave_ledger_entries (id, org_id, member_id, leave_type_id, year, kind, entitled_change, used_change, request_id, reason, actor_id, created_at) FROM stdin;
-01a30212-0630-7706-81c3-1ad3afbd2a0a	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-03a7-733d-b85d-5c3fc55d68e6	2027	approval	0	1	07cc2878-dcf0-4318-a090-81abe785e09f		01a30212-032f-713d-aead-88b26c6e8b48	2027-03-10 09:00:00+00
+01a30237-1b72-7a2f-8ba1-5f9a2d9150e7	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1a82-7165-872e-539fec6d8a7b	2027	approval	0	1	604e12b8-d8d9-47e3-939c-61fba03adbe9		01a30237-1a48-7173-b009-c7473f78e88f	2027-03-10 09:00:00+00
 \.
 
 
@@ -1001,8 +1003,8 @@ COPY public.leave_ledger_entries (id, org_id, member_id, leave_type_id, year, ki
 --
 
 COPY public.leave_requests (id, org_id, member_id, leave_type_id, start_date, end_date, half_day, days, reason, status, current_step, created_at) FROM stdin;
-07cc2878-dcf0-4318-a090-81abe785e09f	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-03a7-733d-b85d-5c3fc55d68e6	2027-03-29	2027-03-30	f	1	Appointment at the cardiology clinic	approved	1	2027-03-10 09:00:00+00
-51ff20e3-a0f1-41b2-8ce0-005212c850ed	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-03a7-733d-b85d-5c3fc55d68e6	2027-04-12	2027-04-13	f	2	Appointment at the cardiology clinic	pending	1	2027-03-10 09:00:00+00
+604e12b8-d8d9-47e3-939c-61fba03adbe9	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1a82-7165-872e-539fec6d8a7b	2027-03-29	2027-03-30	f	1	Appointment at the cardiology clinic	approved	1	2027-03-10 09:00:00+00
+8d681b0e-20f2-424f-8658-a542755640f4	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1a82-7165-872e-539fec6d8a7b	2027-04-12	2027-04-13	f	2	Appointment at the cardiology clinic	pending	1	2027-03-10 09:00:00+00
 \.
 
 
@@ -1011,7 +1013,7 @@ COPY public.leave_requests (id, org_id, member_id, leave_type_id, start_date, en
 --
 
 COPY public.leave_types (id, org_id, name, annual_days, requires_approval, prorates_hire_year, carry_over_cap, archived_at, created_at) FROM stdin;
-01a30212-03a7-733d-b85d-5c3fc55d68e6	01a30212-030e-7489-8760-950ff9ae23c4	Vacation	27.5	t	f	5	\N	2027-03-10 09:00:00+00
+01a30237-1a82-7165-872e-539fec6d8a7b	01a30237-1a33-7313-b14d-7c0fcaf27758	Vacation	27.5	t	f	5	\N	2027-03-10 09:00:00+00
 \.
 
 
@@ -1020,11 +1022,11 @@ COPY public.leave_types (id, org_id, name, annual_days, requires_approval, prora
 --
 
 COPY public.members (id, org_id, user_id, display_name, email, role, status, manager_id, delegate_id, team, hire_date, end_date, invite_code, invite_expires_at, invite_sent_at, inviter_id, is_imported, anonymized_at, created_at, updated_at) FROM stdin;
-01a30212-0313-7012-8b06-04587835a93e	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0204-7ce2-8e32-3f1603ef51c9	Owner 01	person01@example.com	owner	active	\N	\N	\N	2025-01-06	\N	\N	\N	\N	\N	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-032f-713d-aead-88b26c6e8b48	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0327-7031-a69f-497a7d5fbc8c	Member 02	person02@example.com	manager	active	\N	\N	\N	2025-01-06	\N	\N	\N	2027-03-10 09:00:00+00	01a30212-0313-7012-8b06-04587835a93e	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000001+00
-01a30212-03e4-7459-b3f5-340724cb60bd	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-03df-7a3d-880a-13d2eb758d3b	李明	person04@example.com	employee	deactivated	\N	\N	Operations	2025-01-06	2027-03-10	\N	\N	2027-03-10 09:00:00+00	01a30212-0313-7012-8b06-04587835a93e	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000002+00
-01a30212-0452-7c20-9278-213d8bed02ed	01a30212-030e-7489-8760-950ff9ae23c4	\N	João O'Brien	joao@example.com	employee	invited	\N	\N	\N	2027-03-10	\N	4H7VY76B	2027-03-24 09:00:00+00	2027-03-10 09:00:00+00	01a30212-0313-7012-8b06-04587835a93e	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-0362-716d-b1d2-eb39979395cc	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-035c-70c0-ab56-7bf32558a7b4	Member 03	person03@example.com	employee	active	01a30212-032f-713d-aead-88b26c6e8b48	\N	Design	2024-09-02	\N	\N	\N	2027-03-10 09:00:00+00	01a30212-0313-7012-8b06-04587835a93e	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000002+00
+01a30237-1a35-716f-86f0-71cfd1713285	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-19c9-7e5f-9220-fbb423791ed0	Owner 01	person01@example.com	owner	active	\N	\N	\N	2025-01-06	\N	\N	\N	\N	\N	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1a48-7173-b009-c7473f78e88f	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a40-7c64-9c18-631955849377	Member 02	person02@example.com	manager	active	\N	\N	\N	2025-01-06	\N	\N	\N	2027-03-10 09:00:00+00	01a30237-1a35-716f-86f0-71cfd1713285	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000001+00
+01a30237-1a92-7b1a-b797-28e143f2406b	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a90-7e50-9fb0-b37b20b439ca	李明	person04@example.com	employee	deactivated	\N	\N	Operations	2025-01-06	2027-03-10	\N	\N	2027-03-10 09:00:00+00	01a30237-1a35-716f-86f0-71cfd1713285	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000002+00
+01a30237-1ab1-798e-848c-56bfb6f0c91c	01a30237-1a33-7313-b14d-7c0fcaf27758	\N	João O'Brien	joao@example.com	employee	invited	\N	\N	\N	2027-03-10	\N	QCNAB8D4	2027-03-24 09:00:00+00	2027-03-10 09:00:00+00	01a30237-1a35-716f-86f0-71cfd1713285	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a64-7995-999a-c2e354d0a1b6	Member 03	person03@example.com	employee	active	01a30237-1a48-7173-b009-c7473f78e88f	\N	Design	2024-09-02	\N	\N	\N	2027-03-10 09:00:00+00	01a30237-1a35-716f-86f0-71cfd1713285	f	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000002+00
 \.
 
 
@@ -1033,7 +1035,7 @@ COPY public.members (id, org_id, user_id, display_name, email, role, status, man
 --
 
 COPY public.monthly_time_totals (org_id, project_id, member_id, month_start, minutes) FROM stdin;
-01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0382-7d11-887f-caf7f5efea54	01a30212-0362-716d-b1d2-eb39979395cc	2027-03-01	60
+01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a76-7839-9308-ee4253550575	01a30237-1a6b-772d-bd66-df75fe51b22a	2027-03-01	60
 \.
 
 
@@ -1042,7 +1044,7 @@ COPY public.monthly_time_totals (org_id, project_id, member_id, month_start, min
 --
 
 COPY public.muted_categories (member_id, category) FROM stdin;
-01a30212-0362-716d-b1d2-eb39979395cc	projects
+01a30237-1a6b-772d-bd66-df75fe51b22a	projects
 \.
 
 
@@ -1051,29 +1053,29 @@ COPY public.muted_categories (member_id, category) FROM stdin;
 --
 
 COPY public.notifications (id, org_id, member_id, type, category, params, actor_id, about_member_id, subject_type, subject_id, read, created_at) FROM stdin;
-01a30212-034a-793b-9b9d-fb926d16f53a	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0313-7012-8b06-04587835a93e	memberJoined	people	{"email": "person02@example.com"}	01a30212-032f-713d-aead-88b26c6e8b48	\N	member	01a30212-032f-713d-aead-88b26c6e8b48	f	2027-03-10 09:00:00+00
-01a30212-037b-7115-8d60-ad194000d7c0	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0313-7012-8b06-04587835a93e	memberJoined	people	{"email": "person03@example.com"}	01a30212-0362-716d-b1d2-eb39979395cc	\N	member	01a30212-0362-716d-b1d2-eb39979395cc	f	2027-03-10 09:00:00+00
-01a30212-0399-7626-be00-4ff47aed07a1	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	projectMemberAdded	projects	{"projectName": "Website"}	01a30212-032f-713d-aead-88b26c6e8b48	\N	project	01a30212-0382-7d11-887f-caf7f5efea54	f	2027-03-10 09:00:00+00
-01a30212-03d7-7304-bbd4-a839e75bbc1a	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	checklistAssigned	onboarding	{"count": 1, "templateName": "First week"}	01a30212-0313-7012-8b06-04587835a93e	01a30212-0362-716d-b1d2-eb39979395cc	onboarding	01a30212-0362-716d-b1d2-eb39979395cc	f	2027-03-10 09:00:00+00
-01a30212-040d-73ea-84b6-381a47be711b	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0313-7012-8b06-04587835a93e	memberJoined	people	{"email": "person04@example.com"}	01a30212-03e4-7459-b3f5-340724cb60bd	\N	member	01a30212-03e4-7459-b3f5-340724cb60bd	f	2027-03-10 09:00:00+00
-01a30212-041a-704a-8587-000df24b8211	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-03e4-7459-b3f5-340724cb60bd	checklistAssigned	onboarding	{"count": 1, "templateName": "First week"}	\N	01a30212-03e4-7459-b3f5-340724cb60bd	onboarding	01a30212-03e4-7459-b3f5-340724cb60bd	f	2027-03-10 09:00:00+00
-01a30212-0489-769e-9967-aa28da6c2c68	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	taskAssigned	tasks	{"taskTitle": "Draft the home page", "projectName": "Website"}	01a30212-032f-713d-aead-88b26c6e8b48	\N	task	01a30212-047f-7d90-a754-472812f7e7a4	f	2027-03-10 09:00:00+00
-01a30212-0498-7ca1-96a2-fd251d595243	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	taskCommented	tasks	{"taskTitle": "Draft the home page", "projectName": "Website"}	01a30212-0362-716d-b1d2-eb39979395cc	\N	task	01a30212-047f-7d90-a754-472812f7e7a4	f	2027-03-10 09:00:00+00
-01a30212-04db-71a7-839b-5532cdfb44cc	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	approvalRequested	requests	{"endDate": "2027-03-07", "minutes": 60, "startDate": "2027-03-01", "requestType": "timesheet"}	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0362-716d-b1d2-eb39979395cc	timesheet	01a30212-04c1-7663-ad5e-b642f3c931cb	f	2027-03-10 09:00:00+00
-01a30212-050c-754b-a650-8da58fcb28da	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	requestApproved	requests	{"endDate": "2027-03-07", "minutes": 60, "startDate": "2027-03-01", "requestType": "timesheet"}	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0362-716d-b1d2-eb39979395cc	timesheet	01a30212-04c1-7663-ad5e-b642f3c931cb	f	2027-03-10 09:00:00+00
-01a30212-0541-7dec-a0a4-3e017887083c	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	approvalRequested	requests	{"amount": "499.99", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0362-716d-b1d2-eb39979395cc	expense	ebff03a5-2e3b-4a95-bda8-3f4ab2b5776d	f	2027-03-10 09:00:00+00
-01a30212-0562-78c4-9482-116cf6a149fc	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	budgetSpent	projects	{"percent": 109, "projectName": "Website"}	\N	\N	project	01a30212-0382-7d11-887f-caf7f5efea54	f	2027-03-10 09:00:00+00
-01a30212-0563-74df-8795-8a50f2acea29	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	requestApproved	requests	{"amount": "499.99", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0362-716d-b1d2-eb39979395cc	expense	ebff03a5-2e3b-4a95-bda8-3f4ab2b5776d	f	2027-03-10 09:00:00+00
-01a30212-0584-753f-9cac-9fe63f6d9761	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	approvalRequested	requests	{"amount": "42.5", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0362-716d-b1d2-eb39979395cc	expense	8e75137b-8998-4d5e-823e-d527842aec86	f	2027-03-10 09:00:00+00
-01a30212-05b8-79af-9044-33fac69517dd	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0313-7012-8b06-04587835a93e	approvalRequested	requests	{"amount": "42.5", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0362-716d-b1d2-eb39979395cc	expense	8e75137b-8998-4d5e-823e-d527842aec86	f	2027-03-10 09:00:00+00
-01a30212-060f-7929-8cc3-50e82387bddb	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	approvalRequested	requests	{"endDate": "2027-03-30", "startDate": "2027-03-29", "requestType": "leave"}	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0362-716d-b1d2-eb39979395cc	leave	07cc2878-dcf0-4318-a090-81abe785e09f	f	2027-03-10 09:00:00+00
-01a30212-0632-76e8-a141-068ba4a70f65	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	requestApproved	requests	{"endDate": "2027-03-30", "startDate": "2027-03-29", "requestType": "leave"}	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0362-716d-b1d2-eb39979395cc	leave	07cc2878-dcf0-4318-a090-81abe785e09f	f	2027-03-10 09:00:00+00
-01a30212-0643-7530-b424-9bde96db4741	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	approvalRequested	requests	{"endDate": "2027-04-13", "startDate": "2027-04-12", "requestType": "leave"}	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0362-716d-b1d2-eb39979395cc	leave	51ff20e3-a0f1-41b2-8ce0-005212c850ed	f	2027-03-10 09:00:00+00
-01a30212-065e-798d-a82e-fc1866295622	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	selfReviewRequested	reviews	{"count": 1, "cycleName": "2026"}	01a30212-0313-7012-8b06-04587835a93e	01a30212-032f-713d-aead-88b26c6e8b48	review	01a30212-065c-780c-9d16-d5b71f2f1d85	f	2027-03-10 09:00:00+00
-01a30212-065e-7991-9541-92a2881cae7e	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	selfReviewRequested	reviews	{"count": 1, "cycleName": "2026"}	01a30212-0313-7012-8b06-04587835a93e	01a30212-0362-716d-b1d2-eb39979395cc	review	01a30212-065c-7813-8fc5-425b622a4064	f	2027-03-10 09:00:00+00
-01a30212-065e-7992-8fc6-e779a6b77daa	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	managerReviewRequested	reviews	{"count": 1, "cycleName": "2026"}	01a30212-0313-7012-8b06-04587835a93e	01a30212-0362-716d-b1d2-eb39979395cc	review	01a30212-065c-7814-9991-ea18d85a424e	f	2027-03-10 09:00:00+00
-01a30212-0688-778d-a06f-66241ab25058	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-032f-713d-aead-88b26c6e8b48	selfReviewSubmitted	reviews	{"cycleName": "2026"}	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0362-716d-b1d2-eb39979395cc	review	01a30212-065c-7813-8fc5-425b622a4064	f	2027-03-10 09:00:00+00
-01a30212-069c-757e-8beb-db2375ac3f03	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	taskOverdue	tasks	{"dueDate": "2027-03-08", "taskTitle": "Draft the home page", "namesMember": false, "projectName": "Website"}	\N	\N	task	01a30212-047f-7d90-a754-472812f7e7a4	f	2027-03-10 09:00:00+00
+01a30237-1a58-74da-9475-d667ba7202a0	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a35-716f-86f0-71cfd1713285	memberJoined	people	{"email": "person02@example.com"}	01a30237-1a48-7173-b009-c7473f78e88f	\N	member	01a30237-1a48-7173-b009-c7473f78e88f	f	2027-03-10 09:00:00+00
+01a30237-1a73-77b7-9574-efd77abf58b3	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a35-716f-86f0-71cfd1713285	memberJoined	people	{"email": "person03@example.com"}	01a30237-1a6b-772d-bd66-df75fe51b22a	\N	member	01a30237-1a6b-772d-bd66-df75fe51b22a	f	2027-03-10 09:00:00+00
+01a30237-1a7f-744a-924f-8ee480c243c8	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a6b-772d-bd66-df75fe51b22a	projectMemberAdded	projects	{"projectName": "Website"}	01a30237-1a48-7173-b009-c7473f78e88f	\N	project	01a30237-1a76-7839-9308-ee4253550575	f	2027-03-10 09:00:00+00
+01a30237-1a8d-7865-9901-b3bfbc112805	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a6b-772d-bd66-df75fe51b22a	checklistAssigned	onboarding	{"count": 1, "templateName": "First week"}	01a30237-1a35-716f-86f0-71cfd1713285	01a30237-1a6b-772d-bd66-df75fe51b22a	onboarding	01a30237-1a6b-772d-bd66-df75fe51b22a	f	2027-03-10 09:00:00+00
+01a30237-1a9c-7d83-9df2-e9e2cf9184e8	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a35-716f-86f0-71cfd1713285	memberJoined	people	{"email": "person04@example.com"}	01a30237-1a92-7b1a-b797-28e143f2406b	\N	member	01a30237-1a92-7b1a-b797-28e143f2406b	f	2027-03-10 09:00:00+00
+01a30237-1aa0-7048-89fe-7565431aaa1b	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a92-7b1a-b797-28e143f2406b	checklistAssigned	onboarding	{"count": 1, "templateName": "First week"}	\N	01a30237-1a92-7b1a-b797-28e143f2406b	onboarding	01a30237-1a92-7b1a-b797-28e143f2406b	f	2027-03-10 09:00:00+00
+01a30237-1ac5-79ab-812d-69df7992693f	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a6b-772d-bd66-df75fe51b22a	taskAssigned	tasks	{"taskTitle": "Draft the home page", "projectName": "Website"}	01a30237-1a48-7173-b009-c7473f78e88f	\N	task	01a30237-1ac1-7215-9e0f-bb46b7bdbafb	f	2027-03-10 09:00:00+00
+01a30237-1acc-7427-a82f-b9a7ee7a787d	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a48-7173-b009-c7473f78e88f	taskCommented	tasks	{"taskTitle": "Draft the home page", "projectName": "Website"}	01a30237-1a6b-772d-bd66-df75fe51b22a	\N	task	01a30237-1ac1-7215-9e0f-bb46b7bdbafb	f	2027-03-10 09:00:00+00
+01a30237-1ae3-77b3-9c95-c49761130a7e	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a48-7173-b009-c7473f78e88f	approvalRequested	requests	{"endDate": "2027-03-07", "minutes": 60, "startDate": "2027-03-01", "requestType": "timesheet"}	01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1a6b-772d-bd66-df75fe51b22a	timesheet	01a30237-1ada-7e9d-9eef-240320db71e8	f	2027-03-10 09:00:00+00
+01a30237-1af1-7f27-aba1-46012f9f3521	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a6b-772d-bd66-df75fe51b22a	requestApproved	requests	{"endDate": "2027-03-07", "minutes": 60, "startDate": "2027-03-01", "requestType": "timesheet"}	01a30237-1a48-7173-b009-c7473f78e88f	01a30237-1a6b-772d-bd66-df75fe51b22a	timesheet	01a30237-1ada-7e9d-9eef-240320db71e8	f	2027-03-10 09:00:00+00
+01a30237-1b10-7e14-a0fc-b4c35a58fb5a	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a48-7173-b009-c7473f78e88f	approvalRequested	requests	{"amount": "499.99", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1a6b-772d-bd66-df75fe51b22a	expense	7db68355-b5bd-4819-ad4a-9a066a22dd0e	f	2027-03-10 09:00:00+00
+01a30237-1b1e-7155-8029-bf699af9494f	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a48-7173-b009-c7473f78e88f	budgetSpent	projects	{"percent": 109, "projectName": "Website"}	\N	\N	project	01a30237-1a76-7839-9308-ee4253550575	f	2027-03-10 09:00:00+00
+01a30237-1b1e-7d11-a025-87f7f7ca0b02	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a6b-772d-bd66-df75fe51b22a	requestApproved	requests	{"amount": "499.99", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a30237-1a48-7173-b009-c7473f78e88f	01a30237-1a6b-772d-bd66-df75fe51b22a	expense	7db68355-b5bd-4819-ad4a-9a066a22dd0e	f	2027-03-10 09:00:00+00
+01a30237-1b27-7e0c-9738-b6545567e774	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a48-7173-b009-c7473f78e88f	approvalRequested	requests	{"amount": "42.5", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1a6b-772d-bd66-df75fe51b22a	expense	bb8904e5-8b21-43f2-9839-2e52fc9b28f5	f	2027-03-10 09:00:00+00
+01a30237-1b3d-7312-b900-3f4463f60fbc	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a35-716f-86f0-71cfd1713285	approvalRequested	requests	{"amount": "42.5", "endDate": "2027-03-10", "currency": "EUR", "startDate": "2027-03-10", "requestType": "expense"}	01a30237-1a48-7173-b009-c7473f78e88f	01a30237-1a6b-772d-bd66-df75fe51b22a	expense	bb8904e5-8b21-43f2-9839-2e52fc9b28f5	f	2027-03-10 09:00:00+00
+01a30237-1b62-7aa4-995e-ecd4221e667a	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a48-7173-b009-c7473f78e88f	approvalRequested	requests	{"endDate": "2027-03-30", "startDate": "2027-03-29", "requestType": "leave"}	01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1a6b-772d-bd66-df75fe51b22a	leave	604e12b8-d8d9-47e3-939c-61fba03adbe9	f	2027-03-10 09:00:00+00
+01a30237-1b77-75af-afae-4329ab14915e	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a6b-772d-bd66-df75fe51b22a	requestApproved	requests	{"endDate": "2027-03-30", "startDate": "2027-03-29", "requestType": "leave"}	01a30237-1a48-7173-b009-c7473f78e88f	01a30237-1a6b-772d-bd66-df75fe51b22a	leave	604e12b8-d8d9-47e3-939c-61fba03adbe9	f	2027-03-10 09:00:00+00
+01a30237-1b86-7cbe-8c30-0cebfc858ed8	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a48-7173-b009-c7473f78e88f	approvalRequested	requests	{"endDate": "2027-04-13", "startDate": "2027-04-12", "requestType": "leave"}	01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1a6b-772d-bd66-df75fe51b22a	leave	8d681b0e-20f2-424f-8658-a542755640f4	f	2027-03-10 09:00:00+00
+01a30237-1b91-7982-9600-e106b562084f	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a48-7173-b009-c7473f78e88f	selfReviewRequested	reviews	{"count": 1, "cycleName": "2026"}	01a30237-1a35-716f-86f0-71cfd1713285	01a30237-1a48-7173-b009-c7473f78e88f	review	01a30237-1b8f-7937-8034-0181fea28470	f	2027-03-10 09:00:00+00
+01a30237-1b91-7985-b5a0-4513f166f832	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a6b-772d-bd66-df75fe51b22a	selfReviewRequested	reviews	{"count": 1, "cycleName": "2026"}	01a30237-1a35-716f-86f0-71cfd1713285	01a30237-1a6b-772d-bd66-df75fe51b22a	review	01a30237-1b8f-793b-9c89-586268b34efb	f	2027-03-10 09:00:00+00
+01a30237-1b91-7986-9d3c-0e22f820c3cb	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a48-7173-b009-c7473f78e88f	managerReviewRequested	reviews	{"count": 1, "cycleName": "2026"}	01a30237-1a35-716f-86f0-71cfd1713285	01a30237-1a6b-772d-bd66-df75fe51b22a	review	01a30237-1b8f-793c-af03-a2b6901af79c	f	2027-03-10 09:00:00+00
+01a30237-1b9f-7a74-b2d0-30bd540ac95d	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a48-7173-b009-c7473f78e88f	selfReviewSubmitted	reviews	{"cycleName": "2026"}	01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1a6b-772d-bd66-df75fe51b22a	review	01a30237-1b8f-793b-9c89-586268b34efb	f	2027-03-10 09:00:00+00
+01a30237-1bb2-739d-9e44-8bf4d8283b63	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a6b-772d-bd66-df75fe51b22a	taskOverdue	tasks	{"dueDate": "2027-03-08", "taskTitle": "Draft the home page", "namesMember": false, "projectName": "Website"}	\N	\N	task	01a30237-1ac1-7215-9e0f-bb46b7bdbafb	f	2027-03-10 09:00:00+00
 \.
 
 
@@ -1082,8 +1084,8 @@ COPY public.notifications (id, org_id, member_id, type, category, params, actor_
 --
 
 COPY public.onboarding_items (id, org_id, member_id, template_id, "position", title, owner_role, due_date, done_at, done_by_id) FROM stdin;
-01a30212-0418-71dd-8cb7-7767f5d4a82b	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-03e4-7459-b3f5-340724cb60bd	01a30212-03b0-714d-8075-314945ff30ec	0	Sign the contract	employee	2025-01-05	\N	\N
-01a30212-03c9-743a-91b6-c7b4dedc17d6	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-03b0-714d-8075-314945ff30ec	0	Sign the contract	employee	2024-09-01	\N	\N
+01a30237-1a9f-7127-8fa7-8db0e398443d	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a92-7b1a-b797-28e143f2406b	01a30237-1a83-7bbd-850e-1ecc3699303c	0	Sign the contract	employee	2025-01-05	\N	\N
+01a30237-1a8a-74c1-8774-b4f123212e9d	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1a83-7bbd-850e-1ecc3699303c	0	Sign the contract	employee	2024-09-01	\N	\N
 \.
 
 
@@ -1092,7 +1094,7 @@ COPY public.onboarding_items (id, org_id, member_id, template_id, "position", ti
 --
 
 COPY public.onboarding_templates (id, org_id, name, steps, created_at, updated_at) FROM stdin;
-01a30212-03b0-714d-8075-314945ff30ec	01a30212-030e-7489-8760-950ff9ae23c4	First week	[{"title": "Sign the contract", "ownerRole": "employee", "dueOffsetDays": -1}]	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1a83-7bbd-850e-1ecc3699303c	01a30237-1a33-7313-b14d-7c0fcaf27758	First week	[{"title": "Sign the contract", "ownerRole": "employee", "dueOffsetDays": -1}]	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -1101,7 +1103,7 @@ COPY public.onboarding_templates (id, org_id, name, steps, created_at, updated_a
 --
 
 COPY public.organizations (id, name, time_zone, currency, created_at) FROM stdin;
-01a30212-030e-7489-8760-950ff9ae23c4	Northwind	Europe/Berlin	EUR	2027-03-10 09:00:00+00
+01a30237-1a33-7313-b14d-7c0fcaf27758	Northwind	Europe/Berlin	EUR	2027-03-10 09:00:00+00
 \.
 
 
@@ -1110,20 +1112,20 @@ COPY public.organizations (id, name, time_zone, currency, created_at) FROM stdin
 --
 
 COPY public.outbox_emails (id, recipient, subject, body, attempt_count, next_attempt_at, expires_at, created_at) FROM stdin;
-01a30212-0337-7a81-87a7-eb993cac8583	person02@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\n3VNXX2QL\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-036d-7812-acd7-bb2173a5af3c	person03@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\nXRNQ5C96\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-03f3-7a7a-9257-427b06083e9b	person04@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\n3R69TELA\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-045e-7cef-9a07-3224d706ef10	joao@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\n4H7VY76B\n\nThe code works once and expires on Mar 24, 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-047c-7e2c-afbc-f72175abfa41	person02@example.com	Your Crewline reset code	Hello Member 02,\n\nEnter this code in the Crewline app to choose a new password:\n\nYWBDTA8G\n\nThe code works once and expires in 30 minutes. If you didn’t ask for it, ignore this email: your password stays the same.\n	0	2027-03-10 09:00:00+00	2027-03-10 09:30:00+00	2027-03-10 09:00:00+00
-01a30212-04db-7e22-bb10-eb72ca09c64d	person02@example.com	Timesheet to approve	Hello Member 02,\n\nMember 03 submitted 1 h for the week of Mar 1, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-050d-716c-ba52-ad37d8cf81dc	person03@example.com	Timesheet approved	Hello Member 03,\n\nMember 02 approved your week of Mar 1, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-0542-775f-8625-58f71efea3b3	person02@example.com	Expense claim to approve	Hello Member 02,\n\nMember 03 claimed €499.99.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-0565-7bda-867c-8377b6a14475	person03@example.com	Expense claim approved	Hello Member 03,\n\nMember 02 approved your claim for €499.99.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-0585-793e-8716-8387bcb38d66	person02@example.com	Expense claim to approve	Hello Member 02,\n\nMember 03 claimed €42.50.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-05b9-7281-a7b4-04f94bac4130	person01@example.com	Expense claim to approve	Hello Owner 01,\n\nMember 03 claimed €42.50.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-0612-7d0f-8f93-ea2b62b5f2dc	person02@example.com	Leave request to approve	Hello Member 02,\n\nMember 03 asked for leave: Mar 29, 2027 – Mar 30, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-0632-7d70-8ed6-d1571d526e92	person03@example.com	Leave request approved	Hello Member 03,\n\nMember 02 approved your leave: Mar 29, 2027 – Mar 30, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
-01a30212-0643-7c7f-a0af-acf5be0c453b	person02@example.com	Leave request to approve	Hello Member 02,\n\nMember 03 asked for leave: Apr 12, 2027 – Apr 13, 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1a4c-7a62-8003-8751ceccaa41	person02@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\nEYQH26GU\n\nThe code works once and expires on 24 Mar 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1a6f-714f-bec2-cd400829d59a	person03@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\n9T8Q2Y35\n\nThe code works once and expires on 24 Mar 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1a96-79b0-9f4d-c7fe926db586	person04@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\nY8JEDFKU\n\nThe code works once and expires on 24 Mar 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1ab3-76a4-ae2c-9c02a2f85f1f	joao@example.com	Join Northwind on Crewline	Hello,\n\nOwner 01 invited you to Northwind on Crewline.\n\nOpen the Crewline app, create an account and join with this invite code:\n\nQCNAB8D4\n\nThe code works once and expires on 24 Mar 2027.\n	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1abf-7be3-b0a9-669e000fbdd2	person02@example.com	Your Crewline reset code	Hello Member 02,\n\nEnter this code in the Crewline app to choose a new password:\n\nVB24SSCX\n\nThe code works once and expires in 30 minutes. If you didn’t ask for it, ignore this email: your password stays the same.\n	0	2027-03-10 09:00:00+00	2027-03-10 09:30:00+00	2027-03-10 09:00:00+00
+01a30237-1ae3-7e52-9031-0405932710d9	person02@example.com	Timesheet to approve	Hello Member 02,\n\nMember 03 submitted 1 h for the week of 1 Mar 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1af4-7b67-88c4-ee29eb40208e	person03@example.com	Timesheet approved	Hello Member 03,\n\nMember 02 approved your week of 1 Mar 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1b11-749b-9e5b-2b5e0017d5f2	person02@example.com	Expense claim to approve	Hello Member 02,\n\nMember 03 claimed €499.99.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1b1f-7341-b435-5de8d715f4c1	person03@example.com	Expense claim approved	Hello Member 03,\n\nMember 02 approved your claim for €499.99.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1b28-73fa-98c5-68e8bf841e7e	person02@example.com	Expense claim to approve	Hello Member 02,\n\nMember 03 claimed €42.50.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1b3d-785f-b2de-ccc1ff27498c	person01@example.com	Expense claim to approve	Hello Owner 01,\n\nMember 03 claimed €42.50.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1b63-7082-8124-4d0136133500	person02@example.com	Leave request to approve	Hello Member 02,\n\nMember 03 asked for leave: 29 Mar 2027 – 30 Mar 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1b77-7b27-8d52-3119f251cedf	person03@example.com	Leave request approved	Hello Member 03,\n\nMember 02 approved your leave: 29 Mar 2027 – 30 Mar 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1b87-7344-b827-a9dcd2dd288b	person02@example.com	Leave request to approve	Hello Member 02,\n\nMember 03 asked for leave: 12 Apr 2027 – 13 Apr 2027.\n\nOpen Crewline on your phone to see the details. You can turn these emails off in the app’s settings.	0	2027-03-10 09:00:00+00	2027-03-13 09:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -1132,7 +1134,7 @@ COPY public.outbox_emails (id, recipient, subject, body, attempt_count, next_att
 --
 
 COPY public.password_resets (user_id, code_hash, expires_at) FROM stdin;
-01a30212-0327-7031-a69f-497a7d5fbc8c	9566ef16d8da86227ca32705f409d6e24b743bc7d45695979723517fc192ba7b	2027-03-10 09:30:00+00
+01a30237-1a40-7c64-9c18-631955849377	be8608d74db2a0cf3410b631e3588e00db7829e64731a8d3fb0d42940ac09bab	2027-03-10 09:30:00+00
 \.
 
 
@@ -1141,8 +1143,8 @@ COPY public.password_resets (user_id, code_hash, expires_at) FROM stdin;
 --
 
 COPY public.project_members (project_id, member_id) FROM stdin;
-01a30212-0382-7d11-887f-caf7f5efea54	01a30212-032f-713d-aead-88b26c6e8b48
-01a30212-0382-7d11-887f-caf7f5efea54	01a30212-0362-716d-b1d2-eb39979395cc
+01a30237-1a76-7839-9308-ee4253550575	01a30237-1a48-7173-b009-c7473f78e88f
+01a30237-1a76-7839-9308-ee4253550575	01a30237-1a6b-772d-bd66-df75fe51b22a
 \.
 
 
@@ -1151,7 +1153,7 @@ COPY public.project_members (project_id, member_id) FROM stdin;
 --
 
 COPY public.projects (id, org_id, name, description, owner_id, status, status_before_archive, start_date, deadline, budget, hourly_rate, created_at, updated_at) FROM stdin;
-01a30212-0382-7d11-887f-caf7f5efea54	01a30212-030e-7489-8760-950ff9ae23c4	Website		01a30212-032f-713d-aead-88b26c6e8b48	active	\N	2027-01-09	\N	500	50	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1a76-7839-9308-ee4253550575	01a30237-1a33-7313-b14d-7c0fcaf27758	Website		01a30237-1a48-7173-b009-c7473f78e88f	active	\N	2027-01-09	\N	500	50	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -1160,12 +1162,12 @@ COPY public.projects (id, org_id, name, description, owner_id, status, status_be
 --
 
 COPY public.rate_limits (key, attempt_count, expires_at) FROM stdin;
-8ebdda8a798b3919c00fa6e01f83393ab7939318a6904ee84bdce4a34e7dbbf4	1	2027-03-10 09:15:00+00
-c2c70247d9fb22b2a4d478f2ead4d351e35d9a3cb908eb1f3104a54734870c0d	1	2027-03-10 09:15:00+00
-d09c49fe7ea6d939e3eb0201052678be1aa33543444e9377909d5c3d679299bf	1	2027-03-10 09:15:00+00
-ea32bf57d86bcd63d9020740ab7ab2948f17fa842eb4fabb65fcfa9285ab432c	1	2027-03-10 09:15:00+00
-ebe33b97d963aa86849fbf445dcaeb8c8d9f92c72f159448c717fbe8f138e23b	1	2027-03-10 09:15:00+00
-2c82afaeff9d4e6346141994b4558469efca940c3535a4e6e22c0221ff1d6340	1	2027-03-10 09:15:00+00
+ff05c5b3dc226b249091b744f68d02b7608a4f0f13cbdfa8bf80193e93e5a4ed	1	2027-03-10 09:15:00+00
+b1867f7a1d93e7b756fcc64e04175a0958d8f4f8a28d16a1010d6cc4c5a53ec5	1	2027-03-10 09:15:00+00
+c13736267e9375f0e02444947f9c5b943041e2e190344a42d4a9f247aa253990	1	2027-03-10 09:15:00+00
+f4dc3618e8b813079364c4604a533056a3977315bbc548f74836b7ea5f131645	1	2027-03-10 09:15:00+00
+63c3b0c75dbdbe7d7ed28839adabd58e2011ac3a43683dd31f5e473d72d998ea	1	2027-03-10 09:15:00+00
+1c8fefd047e2206a5e38a4fcbd559991f515b916ab0561606ac1004bcd7825fc	1	2027-03-10 09:15:00+00
 a15c9f518da60f6e69e3d5c2f986dc42fec4073cccab1817934a5ca28f03753d	8	2027-03-10 09:01:00+00
 0c793efb398762bcfd974eb3b75430302531f691bf17909bf795fc9c479d467c	1	2027-03-10 09:15:00+00
 \.
@@ -1176,7 +1178,7 @@ a15c9f518da60f6e69e3d5c2f986dc42fec4073cccab1817934a5ca28f03753d	8	2027-03-10 09
 --
 
 COPY public.reminders (kind, subject_id, recipient_id, date) FROM stdin;
-taskOverdue	01a30212-047f-7d90-a754-472812f7e7a4	01a30212-0362-716d-b1d2-eb39979395cc	2027-03-10
+taskOverdue	01a30237-1ac1-7215-9e0f-bb46b7bdbafb	01a30237-1a6b-772d-bd66-df75fe51b22a	2027-03-10
 \.
 
 
@@ -1185,7 +1187,7 @@ taskOverdue	01a30212-047f-7d90-a754-472812f7e7a4	01a30212-0362-716d-b1d2-eb39979
 --
 
 COPY public.review_cycles (id, org_id, name, criteria, period_start, period_end, status, shared_at, created_at, updated_at) FROM stdin;
-01a30212-064d-77dc-92a3-d9443b2ea192	01a30212-030e-7489-8760-950ff9ae23c4	2026	["Quality"]	2026-01-01	2026-12-31	open	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000001+00
+01a30237-1b8c-72a5-a491-0041d5d6f963	01a30237-1a33-7313-b14d-7c0fcaf27758	2026	["Quality"]	2026-01-01	2026-12-31	open	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000001+00
 \.
 
 
@@ -1194,11 +1196,11 @@ COPY public.review_cycles (id, org_id, name, criteria, period_start, period_end,
 --
 
 COPY public.reviews (id, org_id, cycle_id, member_id, reviewer_id, kind, scores, comments, former_drafts, status, submitted_at, updated_at) FROM stdin;
-01a30212-065c-780c-9d16-d5b71f2f1d85	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-064d-77dc-92a3-d9443b2ea192	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-032f-713d-aead-88b26c6e8b48	self	{}		{}	draft	\N	2027-03-10 09:00:00+00
-01a30212-065c-7810-a378-a0cb68d3b1a2	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-064d-77dc-92a3-d9443b2ea192	01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0313-7012-8b06-04587835a93e	manager	{}		{}	draft	\N	2027-03-10 09:00:00+00
-01a30212-065c-7814-9991-ea18d85a424e	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-064d-77dc-92a3-d9443b2ea192	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-032f-713d-aead-88b26c6e8b48	manager	{}		{}	draft	\N	2027-03-10 09:00:00+00
-01a30212-065c-7815-a6f3-194648270d2d	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-064d-77dc-92a3-d9443b2ea192	01a30212-0313-7012-8b06-04587835a93e	01a30212-0313-7012-8b06-04587835a93e	self	{}		{}	draft	\N	2027-03-10 09:00:00+00
-01a30212-065c-7813-8fc5-425b622a4064	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-064d-77dc-92a3-d9443b2ea192	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0362-716d-b1d2-eb39979395cc	self	{"Quality": 4}	A good year	{}	submitted	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000002+00
+01a30237-1b8f-7937-8034-0181fea28470	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1b8c-72a5-a491-0041d5d6f963	01a30237-1a48-7173-b009-c7473f78e88f	01a30237-1a48-7173-b009-c7473f78e88f	self	{}		{}	draft	\N	2027-03-10 09:00:00+00
+01a30237-1b8f-793a-8b8b-98c87409cb5b	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1b8c-72a5-a491-0041d5d6f963	01a30237-1a48-7173-b009-c7473f78e88f	01a30237-1a35-716f-86f0-71cfd1713285	manager	{}		{}	draft	\N	2027-03-10 09:00:00+00
+01a30237-1b8f-793c-af03-a2b6901af79c	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1b8c-72a5-a491-0041d5d6f963	01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1a48-7173-b009-c7473f78e88f	manager	{}		{}	draft	\N	2027-03-10 09:00:00+00
+01a30237-1b8f-793e-a54b-a6740903a752	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1b8c-72a5-a491-0041d5d6f963	01a30237-1a35-716f-86f0-71cfd1713285	01a30237-1a35-716f-86f0-71cfd1713285	self	{}		{}	draft	\N	2027-03-10 09:00:00+00
+01a30237-1b8f-793b-9c89-586268b34efb	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1b8c-72a5-a491-0041d5d6f963	01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1a6b-772d-bd66-df75fe51b22a	self	{"Quality": 4}	A good year	{}	submitted	2027-03-10 09:00:00+00	2027-03-10 09:00:00.000002+00
 \.
 
 
@@ -1207,8 +1209,8 @@ COPY public.reviews (id, org_id, cycle_id, member_id, reviewer_id, kind, scores,
 --
 
 COPY public.superseded_hire_dates (id, member_id, hire_date, superseded_at) FROM stdin;
-1	01a30212-0313-7012-8b06-04587835a93e	2027-03-10	2027-03-10 09:00:00+00
-2	01a30212-0362-716d-b1d2-eb39979395cc	2025-01-06	2027-03-10 09:00:00.000002+00
+1	01a30237-1a35-716f-86f0-71cfd1713285	2027-03-10	2027-03-10 09:00:00+00
+2	01a30237-1a6b-772d-bd66-df75fe51b22a	2025-01-06	2027-03-10 09:00:00.000002+00
 \.
 
 
@@ -1217,7 +1219,7 @@ COPY public.superseded_hire_dates (id, member_id, hire_date, superseded_at) FROM
 --
 
 COPY public.superseded_leave_policies (id, leave_type_id, annual_days, prorates_hire_year, carry_over_cap, actor_id, superseded_at) FROM stdin;
-1	01a30212-03a7-733d-b85d-5c3fc55d68e6	200	f	\N	01a30212-0313-7012-8b06-04587835a93e	2027-03-10 09:00:00+00
+1	01a30237-1a82-7165-872e-539fec6d8a7b	200	f	\N	01a30237-1a35-716f-86f0-71cfd1713285	2027-03-10 09:00:00+00
 \.
 
 
@@ -1226,7 +1228,7 @@ COPY public.superseded_leave_policies (id, leave_type_id, annual_days, prorates_
 --
 
 COPY public.tasks (id, org_id, project_id, title, description, creator_id, assignee_id, due_date, priority, estimate_hours, status, completed_at, completed_by_id, archived_at, created_at, updated_at) FROM stdin;
-01a30212-047f-7d90-a754-472812f7e7a4	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0382-7d11-887f-caf7f5efea54	Draft the home page		01a30212-032f-713d-aead-88b26c6e8b48	01a30212-0362-716d-b1d2-eb39979395cc	2027-03-08	medium	\N	todo	\N	\N	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
+01a30237-1ac1-7215-9e0f-bb46b7bdbafb	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a76-7839-9308-ee4253550575	Draft the home page		01a30237-1a48-7173-b009-c7473f78e88f	01a30237-1a6b-772d-bd66-df75fe51b22a	2027-03-08	medium	\N	todo	\N	\N	\N	2027-03-10 09:00:00+00	2027-03-10 09:00:00+00
 \.
 
 
@@ -1235,8 +1237,8 @@ COPY public.tasks (id, org_id, project_id, title, description, creator_id, assig
 --
 
 COPY public.time_entries (id, org_id, member_id, project_id, task_id, work_date, start_at, end_at, minutes, note, needs_review, origin_id, is_interrupted, created_at) FROM stdin;
-518c1cd5-5494-47dc-9b29-15a472b6a1a6	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0382-7d11-887f-caf7f5efea54	\N	2027-03-03	2027-03-03 08:00:00+00	2027-03-03 09:00:00+00	60		f	\N	f	2027-03-10 09:00:00+00
-91ecf257-3c74-4316-91ff-2de49dcca3c8	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	01a30212-0382-7d11-887f-caf7f5efea54	01a30212-047f-7d90-a754-472812f7e7a4	2027-03-10	2027-03-10 09:00:00+00	\N	0		f	\N	f	2027-03-10 09:00:00+00
+6f3d2a77-e6f5-44da-8d6e-5a0725069135	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1a76-7839-9308-ee4253550575	\N	2027-03-03	2027-03-03 08:00:00+00	2027-03-03 09:00:00+00	60		f	\N	f	2027-03-10 09:00:00+00
+8040eccb-48a3-4bb7-b551-7b40fadd5070	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a6b-772d-bd66-df75fe51b22a	01a30237-1a76-7839-9308-ee4253550575	01a30237-1ac1-7215-9e0f-bb46b7bdbafb	2027-03-10	2027-03-10 09:00:00+00	\N	0		f	\N	f	2027-03-10 09:00:00+00
 \.
 
 
@@ -1245,7 +1247,7 @@ COPY public.time_entries (id, org_id, member_id, project_id, task_id, work_date,
 --
 
 COPY public.timesheets (id, org_id, member_id, week_start, status, total_minutes, current_step, submitted_at) FROM stdin;
-01a30212-04c1-7663-ad5e-b642f3c931cb	01a30212-030e-7489-8760-950ff9ae23c4	01a30212-0362-716d-b1d2-eb39979395cc	2027-03-01	approved	60	1	2027-03-10 09:00:00+00
+01a30237-1ada-7e9d-9eef-240320db71e8	01a30237-1a33-7313-b14d-7c0fcaf27758	01a30237-1a6b-772d-bd66-df75fe51b22a	2027-03-01	approved	60	1	2027-03-10 09:00:00+00
 \.
 
 
@@ -1254,10 +1256,10 @@ COPY public.timesheets (id, org_id, member_id, week_start, status, total_minutes
 --
 
 COPY public.users (id, email, password_hash, display_name, language, created_at) FROM stdin;
-01a30212-0204-7ce2-8e32-3f1603ef51c9	person01@example.com	$2a$04$uZWsqIusAYIzM.I86w9iG.642EBvtBws1OGDPKL4D0km8vCzVyPEe	Owner 01	en	2027-03-10 09:00:00+00
-01a30212-0327-7031-a69f-497a7d5fbc8c	person02@example.com	$2a$04$/JKkjR0HQxdnzWJd07tdxOAO50gMBd.w9lPSnKDEuF2nu8ehChlBu	Member 02	en	2027-03-10 09:00:00+00
-01a30212-035c-70c0-ab56-7bf32558a7b4	person03@example.com	$2a$04$1n1SWYGc4O/Hxqq.6aHnxOEGkxe7qQBnBmxmlj.kqtO8GGUOmmdeC	Member 03	en	2027-03-10 09:00:00+00
-01a30212-03df-7a3d-880a-13d2eb758d3b	person04@example.com	$2a$04$OlOfdaFjisjBmEDHmxjzoOPUybFa2FVJRJ9v3LeOg2ORkcAVkgEHq	李明	en	2027-03-10 09:00:00+00
+01a30237-19c9-7e5f-9220-fbb423791ed0	person01@example.com	$2a$04$X.Q1BJ11DSouxeywYI5XVusoADSlhyHCIRbnj0yzb/fBizQpnWKcG	Owner 01	en	2027-03-10 09:00:00+00
+01a30237-1a40-7c64-9c18-631955849377	person02@example.com	$2a$04$XeVSMiwQNXROc4aASd8BHO75xNnnCIBLvt3aeOv0LxVfPlp7gqkc2	Member 02	en	2027-03-10 09:00:00+00
+01a30237-1a64-7995-999a-c2e354d0a1b6	person03@example.com	$2a$04$mi28UCgFPzwt03nPEA9e5.hA/ncg8JT8reSKlJf90QnQk5jfJB6te	Member 03	en	2027-03-10 09:00:00+00
+01a30237-1a90-7e50-9fb0-b37b20b439ca	person04@example.com	$2a$04$i.aPBG.G/57iqh9pVaQqxucJx0D6hbEXxHTTjcC4X9JRjK1daUemS	李明	en	2027-03-10 09:00:00+00
 \.
 
 
@@ -1266,7 +1268,7 @@ COPY public.users (id, email, password_hash, display_name, language, created_at)
 --
 
 COPY public.work_schedules (id, org_id, member_id, effective_from, weekdays, hours_per_day) FROM stdin;
-01a30212-05ea-75ce-9e9e-de10a07b3972	01a30212-030e-7489-8760-950ff9ae23c4	\N	2027-03-10	[1, 2, 3, 4]	7.5
+01a30237-1b4d-7bd3-92c5-318ebe5a672c	01a30237-1a33-7313-b14d-7c0fcaf27758	\N	2027-03-10	[1, 2, 3, 4]	7.5
 \.
 
 
@@ -1275,7 +1277,7 @@ COPY public.work_schedules (id, org_id, member_id, effective_from, weekdays, hou
 --
 
 COPY public.workflows (id, org_id, subject_type, steps) FROM stdin;
-01a30212-056b-7918-a213-bb6849851831	01a30212-030e-7489-8760-950ff9ae23c4	expense	["directManager", "hr"]
+01a30237-1b20-7824-917e-6a01edf1b813	01a30237-1a33-7313-b14d-7c0fcaf27758	expense	["directManager", "hr"]
 \.
 
 
@@ -1748,7 +1750,21 @@ CREATE UNIQUE INDEX approvals_one_pending_step ON public.approvals USING btree (
 -- Name: approvals_pending; Type: INDEX; Schema: public; Owner: -
 --
 
-CREATE INDEX approvals_pending ON public.approvals USING btree (org_id, approver_role, created_at, id) WHERE (decision = 'pending'::text);
+CREATE INDEX approvals_pending ON public.approvals USING btree (org_id, created_at, id) WHERE (decision = 'pending'::text);
+
+
+--
+-- Name: approvals_pending_by_role; Type: INDEX; Schema: public; Owner: -
+--
+
+CREATE INDEX approvals_pending_by_role ON public.approvals USING btree (approver_role, org_id) WHERE ((decision = 'pending'::text) AND (approver_role IS NOT NULL));
+
+
+--
+-- Name: approvals_pending_on_requester; Type: INDEX; Schema: public; Owner: -
+--
+
+CREATE INDEX approvals_pending_on_requester ON public.approvals USING btree (org_id) WHERE ((decision = 'pending'::text) AND (approver_id = requester_id));
 
 
 --
@@ -1892,6 +1908,13 @@ CREATE INDEX leave_ledger_entries_by_request ON public.leave_ledger_entries USIN
 
 
 --
+-- Name: leave_ledger_entries_by_type; Type: INDEX; Schema: public; Owner: -
+--
+
+CREATE INDEX leave_ledger_entries_by_type ON public.leave_ledger_entries USING btree (leave_type_id);
+
+
+--
 -- Name: leave_requests_by_end_date; Type: INDEX; Schema: public; Owner: -
 --
 
@@ -1903,6 +1926,20 @@ CREATE INDEX leave_requests_by_end_date ON public.leave_requests USING btree (or
 --
 
 CREATE INDEX leave_requests_by_member ON public.leave_requests USING btree (member_id, start_date, id);
+
+
+--
+-- Name: leave_requests_by_member_end_date; Type: INDEX; Schema: public; Owner: -
+--
+
+CREATE INDEX leave_requests_by_member_end_date ON public.leave_requests USING btree (member_id, end_date, start_date) INCLUDE (status);
+
+
+--
+-- Name: leave_requests_by_type; Type: INDEX; Schema: public; Owner: -
+--
+
+CREATE INDEX leave_requests_by_type ON public.leave_requests USING btree (leave_type_id);
 
 
 --
@@ -1945,6 +1982,13 @@ CREATE INDEX members_by_name ON public.members USING btree (org_id, display_name
 --
 
 CREATE INDEX members_by_role ON public.members USING btree (org_id, role, status);
+
+
+--
+-- Name: members_by_team; Type: INDEX; Schema: public; Owner: -
+--
+
+CREATE INDEX members_by_team ON public.members USING btree (org_id, team, display_name, id);
 
 
 --
@@ -2130,6 +2174,13 @@ CREATE INDEX tasks_by_project_status ON public.tasks USING btree (project_id, ar
 
 
 --
+-- Name: tasks_open_by_assignee; Type: INDEX; Schema: public; Owner: -
+--
+
+CREATE INDEX tasks_open_by_assignee ON public.tasks USING btree (assignee_id, due_date, id) WHERE ((status <> 'done'::text) AND (archived_at IS NULL));
+
+
+--
 -- Name: tasks_open_by_due_date; Type: INDEX; Schema: public; Owner: -
 --
 
@@ -2161,7 +2212,7 @@ CREATE INDEX time_entries_by_project ON public.time_entries USING btree (project
 -- Name: time_entries_by_task; Type: INDEX; Schema: public; Owner: -
 --
 
-CREATE INDEX time_entries_by_task ON public.time_entries USING btree (task_id, work_date) WHERE (task_id IS NOT NULL);
+CREATE INDEX time_entries_by_task ON public.time_entries USING btree (task_id, work_date) INCLUDE (minutes, needs_review) WHERE (task_id IS NOT NULL);
 
 
 --
