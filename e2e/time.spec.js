@@ -159,7 +159,7 @@ test('a rejected week is corrected, submitted again and approved', async ({
   await pressButton(page, 'Done');
   await pressButton(page, 'Save');
   await pressButton(page, 'Submit week');
-  await pressButton(page, 'Submit');
+  await pressButton(page, /^Submit$/);
   await expect(getVisibleText(page, 'Waiting for approval')).toBeVisible();
 
   const managerPage = await openApp(manager, {path: `timesheets/${week.id}`});

@@ -1,6 +1,13 @@
+const {expect} = require('@playwright/test');
+
 /** Presses the last button whose name contains `name`, which is a sheet's when one is open. */
-function pressButton(page, name) {
-  return page.getByRole('button', {name}).last().click();
+async function pressButton(page, name) {
+  const button = page.getByRole('button', {name}).last();
+  // A click keeps its first match, even when a sheet that is just opening then covers it.
+  await expect(() => button.click({trial: true, timeout: 2000})).toPass({
+    timeout: 20_000,
+  });
+  await button.click();
 }
 
 function fillField(page, name, text) {
