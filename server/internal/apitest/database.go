@@ -19,7 +19,8 @@ import (
 	"crewline/migrations"
 )
 
-const defaultDatabaseURL = "postgres://127.0.0.1:5432/postgres"
+// defaultDatabaseURL names no host, because a default installation accepts the system user without a password only on its socket.
+const defaultDatabaseURL = "postgres:///postgres"
 
 // migrator builds the template database, once per version of the migration files.
 type migrator struct{}
