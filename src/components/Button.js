@@ -95,7 +95,7 @@ const useStyles = createStyles(() => ({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.control,
     borderWidth: 1,
   },

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../theme';
 
-/** A row whose `gap` is a key of `spacing`. */
+/** A row whose `gap` is a key of `spacing`. Wrapped lines are at most `spacing.sm` apart. */
 export function Row({
   gap = 'sm',
   align = 'center',
@@ -12,7 +12,8 @@ export function Row({
   ...viewProps
 }) {
   const layout = {
-    gap: spacing[gap],
+    columnGap: spacing[gap],
+    rowGap: Math.min(spacing[gap], spacing.sm),
     alignItems: align,
     justifyContent: justify,
   };

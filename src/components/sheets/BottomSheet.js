@@ -113,7 +113,10 @@ function SheetWindow({
           <FieldScrollView
             component={SheetScrollView}
             style={styles.scroller}
-            contentStyle={padded ? styles.padded : styles.unpadded}>
+            contentStyle={[
+              padded ? styles.padded : styles.unpadded,
+              footer && styles.aboveFooter,
+            ]}>
             {children}
           </FieldScrollView>
         ) : (
@@ -166,10 +169,11 @@ const useStyles = createStyles(({colors}) => ({
   scroller: {flexGrow: 0, flexShrink: 1},
   padded: {paddingTop: spacing.xs},
   unpadded: {gap: 0, padding: 0, paddingBottom: spacing.md},
+  aboveFooter: {paddingBottom: spacing.sm},
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.md,
     paddingBottom: spacing.lg,
   },
 }));

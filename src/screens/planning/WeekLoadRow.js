@@ -6,6 +6,7 @@ import {
   Row,
   Stack,
   Text,
+  useIsNarrow,
 } from '../../components';
 import {joinDetails} from '../../utils/joinDetails';
 import {useLoadText} from './useLoadText';
@@ -14,12 +15,13 @@ import {useLoadText} from './useLoadText';
 export function WeekLoadRow({workload, onOpenWeek}) {
   const {displayName, assignedHours, availableHours, weeks} = workload;
   const {hours, overload, tasks} = useLoadText(workload);
+  const isNarrow = useIsNarrow();
   return (
     <ListItem
       leading={<MemberAvatar name={displayName} decorative />}
       title={displayName}
-      subtitle={tasks}
-      value={hours}
+      subtitle={isNarrow ? joinDetails(hours, tasks) : tasks}
+      value={isNarrow ? null : hours}
       accessibilityLabel={joinDetails(displayName, hours, overload, tasks)}
       onPress={() => onOpenWeek(weeks[0].weekStart)}>
       <Stack gap="sm">
