@@ -93,7 +93,7 @@ test('deleting a rule names it and leaves the form', async () => {
     deleteAutomationRule: null,
   });
   await pressButton('Delete rule');
-  await screen.findByText(`“${SENTENCE}” will no longer run.`);
+  await screen.findByText(`This rule will no longer run: ${SENTENCE}.`);
   server.setHandlers({listAutomationRules: buildPage([])});
 
   await pressButton('Delete');
