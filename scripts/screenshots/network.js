@@ -13,6 +13,12 @@ function lengthenName(key, value) {
 }
 
 async function fulfillWithLongNames(route) {
+  // `route.fetch` reaches the server even while the browser context is offline.
+  const frame = route.request().frame();
+  if (!(await frame.evaluate(() => navigator.onLine))) {
+    await route.abort('internetdisconnected');
+    return;
+  }
   const response = await route.fetch();
   const isJson = response.headers()['content-type']?.includes('/json');
   const json = isJson
