@@ -31,7 +31,7 @@ const TASKS = {
     ['Export salary history', 'jonas', 'done', -28, 8],
     ['Map benefits and allowances', 'ines', 'done', -20, 10],
     ['Tell the team', 'priya', 'done', -12, 2],
-    ['Set up bank transfers', 'ines', 'done', -9, 4],
+    ['Set up bank transfers', 'ines', 'done', -1, 4],
     ['Parallel payroll run', 'priya', 'inProgress', -4, 14, {key: 'parallelRun', priority: 'high'}],
   ],
   brand: [
