@@ -31,7 +31,7 @@ const NATIVE_ONLY_PACKAGES = [
 
 const TEST_FILES = [
   '**/*.test.js',
-  'src/testing/**',
+  'dev/testing/**',
   'jest.setup.js',
   'dev/clearTimersAfterTests.js',
 ];
@@ -88,7 +88,7 @@ module.exports = [
             ...layerZones,
             {
               target: ['./src', './index.js'],
-              from: ['./dev', './e2e', './scripts', './src/testing'],
+              from: ['./dev', './e2e', './scripts'],
               message: 'The release must build without development code.',
             },
           ],

@@ -11,7 +11,7 @@ const PLATFORMS = ['ios', 'android'];
 const MAX_BYTECODE_BYTES = 8_000_000;
 const OUTPUT_DIRECTORY = path.join(CACHE_DIRECTORY, 'bundles');
 const FORBIDDEN_SOURCE_PATTERN =
-  /^(dev|e2e|scripts|src\/testing)\/|node_modules\/(react-native-web|react-dom)\//;
+  /^(dev|e2e|scripts)\/|node_modules\/(react-native-web|react-dom)\//;
 const FORBIDDEN_TEXTS = [PASSWORD, ...Object.values(LOGIN_KEYS).map(getEmail)];
 const HERMESC_DIRECTORIES = {
   darwin: 'osx-bin',

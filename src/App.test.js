@@ -2,7 +2,7 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 
 import {App} from './App';
 import {i18n} from './i18n';
-import {buildProblem, flushUpdates, startTestRuntime} from './testing';
+import {buildProblem, flushUpdates, startTestRuntime} from '../dev/testing';
 
 // The real provider renders nothing until a native view reports the insets.
 jest.mock(

@@ -7,7 +7,7 @@ import {
   NO_ANSWER,
   PENDING,
   renderScreen,
-} from '../testing';
+} from '../../dev/testing';
 import {ListItem, PagedList} from '.';
 
 const PROJECTS = [

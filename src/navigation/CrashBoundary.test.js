@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {Text} from '../components';
-import {renderScreen} from '../testing';
+import {renderScreen} from '../../dev/testing';
 import {CrashBoundary} from './CrashBoundary';
 
 afterEach(() => jest.restoreAllMocks());

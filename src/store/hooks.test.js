@@ -7,8 +7,8 @@ import {
   flushUpdates,
   PENDING,
   renderScreen,
-} from '../testing';
-import {buildClaimRequest} from '../testing/queueRequests';
+} from '../../dev/testing';
+import {buildClaimRequest} from '../../dev/testing/queueRequests';
 import {
   useDashboardFilters,
   useImageSource,

@@ -94,7 +94,7 @@ func (e *EventStream) WaitForClose() int {
 	for {
 		if _, err := e.readMessage(); err != nil {
 			closeError, isCloseError := errors.AsType[*websocket.CloseError](err)
-			require.True(t, isCloseError, "expected a close frame, got: %v", err)
+			require.True(t, isCloseError, "expected a close frame, actual error: %v", err)
 			return closeError.Code
 		}
 	}

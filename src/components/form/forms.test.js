@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {confirmPicker, renderScreen} from '../../testing';
+import {confirmPicker, renderScreen} from '../../../dev/testing';
 import {getFieldErrorText} from '../../utils/errors';
 import {
   DateField,

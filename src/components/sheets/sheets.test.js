@@ -1,7 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Modal} from 'react-native';
 
-import {renderScreen} from '../../testing';
+import {renderScreen} from '../../../dev/testing';
 import {
   ActionMenuSheet,
   BottomSheet,

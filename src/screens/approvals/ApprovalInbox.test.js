@@ -1,7 +1,12 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import {buildId, buildMember, buildPage, renderScreen} from '../../testing';
-import {buildApproval} from '../../testing/approvalBuilders';
+import {
+  buildId,
+  buildMember,
+  buildPage,
+  renderScreen,
+} from '../../../dev/testing';
+import {buildApproval} from '../../../dev/testing/approvalBuilders';
 import {ApprovalInbox} from './ApprovalInbox';
 import {PendingApprovalsScreen} from './PendingApprovalsScreen';
 

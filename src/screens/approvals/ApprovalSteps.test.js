@@ -1,7 +1,7 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import {buildMember, buildPage, renderScreen} from '../../testing';
-import {buildApprovalStep} from '../../testing/approvalBuilders';
+import {buildMember, buildPage, renderScreen} from '../../../dev/testing';
+import {buildApprovalStep} from '../../../dev/testing/approvalBuilders';
 import {ApprovalSteps} from './ApprovalSteps';
 import {ApproverPreview} from './ApproverPreview';
 

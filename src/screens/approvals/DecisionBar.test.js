@@ -5,8 +5,8 @@ import {
   within,
 } from '@testing-library/react-native';
 
-import {buildProblem, renderScreen} from '../../testing';
-import {buildApprovalStep} from '../../testing/approvalBuilders';
+import {buildProblem, renderScreen} from '../../../dev/testing';
+import {buildApprovalStep} from '../../../dev/testing/approvalBuilders';
 import {DecisionBar} from './DecisionBar';
 
 const step = buildApprovalStep({canDecide: true});

@@ -1,6 +1,6 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import {buildId, buildPage, renderScreen} from '../../testing';
+import {buildId, buildPage, renderScreen} from '../../../dev/testing';
 import {AuditLogScreen} from './AuditLogScreen';
 
 const memberId = buildId();

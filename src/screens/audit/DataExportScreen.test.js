@@ -1,6 +1,6 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import {renderScreen} from '../../testing';
+import {renderScreen} from '../../../dev/testing';
 import {DataExportScreen} from './DataExportScreen';
 
 test('a failed download shows its cause and shares nothing', async () => {

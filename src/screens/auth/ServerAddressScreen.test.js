@@ -1,6 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {flushUpdates, renderScreen, startTestRuntime} from '../../testing';
+import {
+  flushUpdates,
+  renderScreen,
+  startTestRuntime,
+} from '../../../dev/testing';
 import {ServerAddressScreen} from './ServerAddressScreen';
 
 async function saveAddress(text, {requiresHttps = false} = {}) {

@@ -1,6 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {buildProblem, flushUpdates, renderScreen, TIMEOUT} from '../../testing';
+import {
+  buildProblem,
+  flushUpdates,
+  renderScreen,
+  TIMEOUT,
+} from '../../../dev/testing';
 import {SignInScreen} from './SignInScreen';
 
 function renderSignIn(options) {

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {buildProblem, flushUpdates, renderScreen} from '../../testing';
+import {buildProblem, flushUpdates, renderScreen} from '../../../dev/testing';
 import {SignUpScreen} from './SignUpScreen';
 
 async function submitSignUp({password = 'a long password', result}) {

@@ -1,6 +1,11 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 
-import {buildId, buildMember, buildPage, renderScreen} from '../../testing';
+import {
+  buildId,
+  buildMember,
+  buildPage,
+  renderScreen,
+} from '../../../dev/testing';
 import {HolidayCalendarScreen} from './HolidayCalendarScreen';
 import {WorkScheduleFormScreen} from './WorkScheduleFormScreen';
 import {WorkScheduleScreen} from './WorkScheduleScreen';

@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {buildId, PREVIOUS_ROUTE_NAME, renderScreen} from '../../testing';
-import {buildExpense} from '../../testing/expenseBuilders';
+import {buildId, PREVIOUS_ROUTE_NAME, renderScreen} from '../../../dev/testing';
+import {buildExpense} from '../../../dev/testing/expenseBuilders';
 import {ExpenseDetailScreen} from './ExpenseDetailScreen';
 
 const claimantId = buildId();

@@ -6,9 +6,9 @@ import {
   confirmPicker,
   NO_ANSWER,
   renderScreen,
-} from '../../testing';
-import {buildExpense} from '../../testing/expenseBuilders';
-import {buildProject} from '../../testing/projectBuilders';
+} from '../../../dev/testing';
+import {buildExpense} from '../../../dev/testing/expenseBuilders';
+import {buildProject} from '../../../dev/testing/projectBuilders';
 import {ExpenseFormScreen} from './ExpenseFormScreen';
 import {ExpenseList} from './ExpenseList';
 

@@ -1,6 +1,6 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 
-import {buildId, buildPage, renderScreen} from '../../testing';
+import {buildId, buildPage, renderScreen} from '../../../dev/testing';
 import {ReimbursementsScreen} from './ReimbursementsScreen';
 
 function buildOwedTotal(memberName, claimCount) {

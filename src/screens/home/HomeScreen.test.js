@@ -5,7 +5,7 @@ import {
   buildProblem,
   flushUpdates,
   renderScreen,
-} from '../../testing';
+} from '../../../dev/testing';
 import {HomeScreen} from './HomeScreen';
 
 const WEB_SHOP = {

@@ -1,6 +1,6 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
 
-import {buildProblem, renderScreen} from '../../testing';
+import {buildProblem, renderScreen} from '../../../dev/testing';
 import {MAX_FILE_BYTES} from './importRules';
 import {PeopleImportScreen} from './PeopleImportScreen';
 

@@ -14,13 +14,13 @@ import {
   confirmPicker,
   flushUpdates,
   renderScreen,
-} from '../../testing';
+} from '../../../dev/testing';
 import {
   annualLeave,
   buildRequest,
   leaveHandlers,
   NOW,
-} from '../../testing/leaveBuilders';
+} from '../../../dev/testing/leaveBuilders';
 import {LeaveOverview} from './LeaveOverview';
 import {LeaveRequestFormScreen} from './LeaveRequestFormScreen';
 

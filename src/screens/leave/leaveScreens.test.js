@@ -5,14 +5,19 @@ import {
   within,
 } from '@testing-library/react-native';
 
-import {buildId, buildPage, buildProblem, renderScreen} from '../../testing';
+import {
+  buildId,
+  buildPage,
+  buildProblem,
+  renderScreen,
+} from '../../../dev/testing';
 import {
   annualLeave,
   buildBalance,
   buildRequest,
   leaveHandlers,
   NOW,
-} from '../../testing/leaveBuilders';
+} from '../../../dev/testing/leaveBuilders';
 import {getErrorText} from '../../utils/errors';
 import {LeaveHistoryScreen} from './LeaveHistoryScreen';
 import {LeaveOverview} from './LeaveOverview';

@@ -1,6 +1,11 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import {buildId, buildPage, NO_ANSWER, renderScreen} from '../../testing';
+import {
+  buildId,
+  buildPage,
+  NO_ANSWER,
+  renderScreen,
+} from '../../../dev/testing';
 import {NotificationsScreen} from './NotificationsScreen';
 
 const notification = {

@@ -1,10 +1,15 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
 
-import {buildPage, buildProblem, PENDING, renderScreen} from '../../testing';
+import {
+  buildPage,
+  buildProblem,
+  PENDING,
+  renderScreen,
+} from '../../../dev/testing';
 import {
   buildOnboardingItem,
   buildOnboardingProgress,
-} from '../../testing/onboardingBuilders';
+} from '../../../dev/testing/onboardingBuilders';
 import {ChecklistScreen} from './ChecklistScreen';
 
 const progress = buildOnboardingProgress();

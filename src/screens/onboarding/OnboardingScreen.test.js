@@ -1,10 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
-import {buildPage, renderScreen} from '../../testing';
+import {buildPage, renderScreen} from '../../../dev/testing';
 import {
   buildOnboardingItem,
   buildOnboardingProgress,
-} from '../../testing/onboardingBuilders';
+} from '../../../dev/testing/onboardingBuilders';
 import {OnboardingScreen} from './OnboardingScreen';
 
 test("HR sees each person's progress and overdue steps", async () => {

@@ -11,8 +11,8 @@ import {
   flushUpdates,
   PREVIOUS_ROUTE_NAME,
   renderScreen,
-} from '../../testing';
-import {buildOnboardingTemplate} from '../../testing/onboardingBuilders';
+} from '../../../dev/testing';
+import {buildOnboardingTemplate} from '../../../dev/testing/onboardingBuilders';
 import {TemplateFormScreen} from './TemplateFormScreen';
 
 const template = buildOnboardingTemplate();

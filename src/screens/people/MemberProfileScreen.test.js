@@ -6,7 +6,7 @@ import {
   buildProblem,
   PENDING,
   renderScreen,
-} from '../../testing';
+} from '../../../dev/testing';
 import {MemberProfileScreen} from './MemberProfileScreen';
 
 const INVITATION = {

@@ -1,6 +1,6 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 
-import {buildMember, buildPage, renderScreen} from '../../testing';
+import {buildMember, buildPage, renderScreen} from '../../../dev/testing';
 import {PeopleScreen} from './PeopleScreen';
 
 const members = [

@@ -5,7 +5,7 @@ import {
   buildProblem,
   flushUpdates,
   renderScreen,
-} from '../../testing';
+} from '../../../dev/testing';
 import {InviteFormScreen} from './InviteFormScreen';
 import {MemberFormScreen} from './MemberFormScreen';
 

@@ -1,4 +1,4 @@
-import {buildMember} from '../../testing';
+import {buildMember} from '../../../dev/testing';
 import {
   canAdministerMember,
   canReadRecordsOf,

@@ -5,12 +5,12 @@ import {
   buildPage,
   buildProblem,
   renderScreen,
-} from '../../testing';
+} from '../../../dev/testing';
 import {
   buildAbsence,
   buildDueTask,
   buildImpact,
-} from '../../testing/planningBuilders';
+} from '../../../dev/testing/planningBuilders';
 import {AssigneeAwayWarning} from './AssigneeAwayWarning';
 import {LeaveImpact} from './LeaveImpact';
 import {LeaveImpactPreview} from './LeaveImpactPreview';

@@ -1,7 +1,7 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import {buildId, buildPage, renderScreen} from '../../testing';
-import {buildAbsence} from '../../testing/planningBuilders';
+import {buildId, buildPage, renderScreen} from '../../../dev/testing';
+import {buildAbsence} from '../../../dev/testing/planningBuilders';
 import {WhosAwayScreen} from './WhosAwayScreen';
 
 const colleagueAbsence = buildAbsence();

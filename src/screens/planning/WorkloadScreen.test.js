@@ -1,6 +1,6 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import {buildId, buildPage, renderScreen} from '../../testing';
+import {buildId, buildPage, renderScreen} from '../../../dev/testing';
 import {WorkloadScreen} from './WorkloadScreen';
 
 const memberId = buildId();

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {renderScreen} from '../../testing';
+import {renderScreen} from '../../../dev/testing';
 import {BudgetSection} from './BudgetSection';
 
 const budget = {

@@ -5,12 +5,12 @@ import {
   buildPage,
   buildProblem,
   renderScreen,
-} from '../../testing';
+} from '../../../dev/testing';
 import {
   buildProject,
   buildProjectSummary,
   buildTask,
-} from '../../testing/projectBuilders';
+} from '../../../dev/testing/projectBuilders';
 import {ProjectDetailScreen} from './ProjectDetailScreen';
 
 function renderDetail({

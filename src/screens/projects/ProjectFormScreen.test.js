@@ -1,8 +1,8 @@
 import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
 
 import {api} from '../../services/api';
-import {buildPage, renderScreen} from '../../testing';
-import {buildProject} from '../../testing/projectBuilders';
+import {buildPage, renderScreen} from '../../../dev/testing';
+import {buildProject} from '../../../dev/testing/projectBuilders';
 import {ProjectFormScreen} from './ProjectFormScreen';
 
 function renderForm(project) {

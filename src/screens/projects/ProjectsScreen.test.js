@@ -1,7 +1,7 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import {buildPage, renderScreen} from '../../testing';
-import {buildProject} from '../../testing/projectBuilders';
+import {buildPage, renderScreen} from '../../../dev/testing';
+import {buildProject} from '../../../dev/testing/projectBuilders';
 import {ProjectsScreen} from './ProjectsScreen';
 
 function renderProjects(projects, options) {

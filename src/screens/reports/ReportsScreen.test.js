@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {format} from 'date-fns';
 
-import {flushUpdates, renderScreen} from '../../testing';
+import {flushUpdates, renderScreen} from '../../../dev/testing';
 import {ReportsScreen} from './ReportsScreen';
 
 const HOURS_REPORT = {

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {flushUpdates, renderScreen} from '../../testing';
+import {flushUpdates, renderScreen} from '../../../dev/testing';
 import {RequestsScreen} from './RequestsScreen';
 
 jest.mock('./segments', () => ({

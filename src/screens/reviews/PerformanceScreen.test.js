@@ -1,7 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
-import {buildPage, renderScreen} from '../../testing';
-import {buildReview, buildSelfReview} from '../../testing/reviewBuilders';
+import {buildPage, renderScreen} from '../../../dev/testing';
+import {
+  buildReview,
+  buildSelfReview,
+} from '../../../dev/testing/reviewBuilders';
 import {PerformanceScreen} from './PerformanceScreen';
 
 test('an employee without reports has no team and no cycles', async () => {

@@ -12,8 +12,8 @@ import {
   buildProblem,
   PREVIOUS_ROUTE_NAME,
   renderScreen,
-} from '../../testing';
-import {buildReviewCycle} from '../../testing/reviewBuilders';
+} from '../../../dev/testing';
+import {buildReviewCycle} from '../../../dev/testing/reviewBuilders';
 import {ReviewCycleDetailScreen} from './ReviewCycleDetailScreen';
 
 function renderCycle(cycle, handlers) {

@@ -1,7 +1,7 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 
-import {renderScreen} from '../../testing';
-import {buildReviewCycle} from '../../testing/reviewBuilders';
+import {renderScreen} from '../../../dev/testing';
+import {buildReviewCycle} from '../../../dev/testing/reviewBuilders';
 import {ReviewCycleFormScreen} from './ReviewCycleFormScreen';
 
 function renderForm(cycle = buildReviewCycle({status: 'draft'})) {

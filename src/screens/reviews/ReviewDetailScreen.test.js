@@ -4,8 +4,11 @@ import {
   RETRY_DELAY_MS,
   SAVE_DELAY_MS,
 } from '../../store/reviewDrafts/createDraftSender';
-import {buildPage, buildProblem, renderScreen} from '../../testing';
-import {buildReview, buildSelfReview} from '../../testing/reviewBuilders';
+import {buildPage, buildProblem, renderScreen} from '../../../dev/testing';
+import {
+  buildReview,
+  buildSelfReview,
+} from '../../../dev/testing/reviewBuilders';
 import {ReviewDetailScreen} from './ReviewDetailScreen';
 
 const SAVED_AT = '2027-03-02T09:00:00Z';

@@ -5,7 +5,7 @@ import {
   flushUpdates,
   renderScreen,
   startTestRuntime,
-} from '../../testing';
+} from '../../../dev/testing';
 import {NotificationSettingsScreen} from './NotificationSettingsScreen';
 
 function renderSettings({result = {}, ...options} = {}) {

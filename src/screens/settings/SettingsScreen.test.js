@@ -7,7 +7,7 @@ import {
   renderScreen,
   startTestRuntime,
   TEST_TOKEN,
-} from '../../testing';
+} from '../../../dev/testing';
 import {SettingsScreen} from './SettingsScreen';
 
 async function pressText(text) {

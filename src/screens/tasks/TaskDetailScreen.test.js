@@ -6,8 +6,8 @@ import {
   NO_ANSWER,
   PENDING,
   renderScreen,
-} from '../../testing';
-import {buildTask} from '../../testing/projectBuilders';
+} from '../../../dev/testing';
+import {buildTask} from '../../../dev/testing/projectBuilders';
 import {TaskDetailScreen} from './TaskDetailScreen';
 
 const assignedTask = buildTask({canChangeStatus: true, canComment: true});

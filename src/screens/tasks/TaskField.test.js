@@ -2,8 +2,8 @@ import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {useWatch} from 'react-hook-form';
 
 import {Form, useSubmitForm} from '../../components';
-import {buildPage, renderScreen} from '../../testing';
-import {buildProject, buildTask} from '../../testing/projectBuilders';
+import {buildPage, renderScreen} from '../../../dev/testing';
+import {buildProject, buildTask} from '../../../dev/testing/projectBuilders';
 import {ProjectField} from '../projects/ProjectField';
 import {TaskField} from './TaskField';
 

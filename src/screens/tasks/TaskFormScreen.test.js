@@ -6,8 +6,8 @@ import {
   buildProblem,
   flushUpdates,
   renderScreen,
-} from '../../testing';
-import {buildProject, buildTask} from '../../testing/projectBuilders';
+} from '../../../dev/testing';
+import {buildProject, buildTask} from '../../../dev/testing/projectBuilders';
 import {TaskFormScreen} from './TaskFormScreen';
 
 const task = buildTask({canEdit: true});

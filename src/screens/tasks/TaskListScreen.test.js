@@ -1,7 +1,7 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
 
-import {buildPage, renderScreen} from '../../testing';
-import {buildTask} from '../../testing/projectBuilders';
+import {buildPage, renderScreen} from '../../../dev/testing';
+import {buildTask} from '../../../dev/testing/projectBuilders';
 import {TaskListScreen} from './TaskListScreen';
 
 function renderList(task) {

@@ -10,13 +10,13 @@ import {
   buildProblem,
   confirmPicker,
   renderScreen,
-} from '../../testing';
+} from '../../../dev/testing';
 import {
   buildRunningEntry,
   buildTimeEntry,
   buildTimesheet,
   NOW,
-} from '../../testing/timeBuilders';
+} from '../../../dev/testing/timeBuilders';
 import {EditEntryScreen} from './EditEntryScreen';
 import {NewEntryScreen} from './NewEntryScreen';
 import {TimeScreen} from './TimeScreen';

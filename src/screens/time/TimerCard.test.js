@@ -1,12 +1,12 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
 
-import {renderScreen} from '../../testing';
-import {advanceTime} from '../../testing/fakeTime';
+import {renderScreen} from '../../../dev/testing';
+import {advanceTime} from '../../../dev/testing/fakeTime';
 import {
   buildRunningEntry,
   buildTimeEntry,
   NOW,
-} from '../../testing/timeBuilders';
+} from '../../../dev/testing/timeBuilders';
 import {TimerCard} from './TimerCard';
 
 beforeEach(() => jest.useFakeTimers({now: new Date(NOW), advanceTimers: true}));

@@ -1,7 +1,10 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 
-import {buildId, buildPage, renderScreen} from '../../testing';
-import {buildTimeEntry, buildTimesheet} from '../../testing/timeBuilders';
+import {buildId, buildPage, renderScreen} from '../../../dev/testing';
+import {
+  buildTimeEntry,
+  buildTimesheet,
+} from '../../../dev/testing/timeBuilders';
 import {TimesheetDetailScreen} from './TimesheetDetailScreen';
 
 const timesheet = buildTimesheet({

@@ -1,5 +1,8 @@
 import {convertToInstant, convertToLocal} from '../../store/clock/utcOffsets';
-import {buildRunningEntry, buildTimeEntry} from '../../testing/timeBuilders';
+import {
+  buildRunningEntry,
+  buildTimeEntry,
+} from '../../../dev/testing/timeBuilders';
 import {
   buildCreateRequest,
   buildDeleteRequest,

@@ -11,7 +11,7 @@ import {
   buildProblem,
   PREVIOUS_ROUTE_NAME,
   renderScreen,
-} from '../../testing';
+} from '../../../dev/testing';
 import {AutomationRuleFormScreen} from './AutomationRuleFormScreen';
 import {WorkflowsScreen} from './WorkflowsScreen';
 

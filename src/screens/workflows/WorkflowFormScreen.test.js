@@ -1,6 +1,6 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import {buildPage, renderScreen} from '../../testing';
+import {buildPage, renderScreen} from '../../../dev/testing';
 import {WorkflowFormScreen} from './WorkflowFormScreen';
 
 function renderForm(steps, subjectType = 'expense') {

@@ -4,8 +4,11 @@ import {
   buildResponse,
   NO_ANSWER,
   TIMEOUT,
-} from '../../testing/fakeServer';
-import {startTestRuntime, TEST_TOKEN} from '../../testing/startTestRuntime';
+} from '../../../dev/testing/fakeServer';
+import {
+  startTestRuntime,
+  TEST_TOKEN,
+} from '../../../dev/testing/startTestRuntime';
 import {api} from '.';
 
 jest.useFakeTimers();

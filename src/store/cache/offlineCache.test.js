@@ -1,8 +1,8 @@
 import {api} from '../../services/api';
-import {buildPage} from '../../testing/builders';
-import {buildProblem, PENDING} from '../../testing/fakeServer';
-import {advanceTime} from '../../testing/fakeTime';
-import {startTestRuntime} from '../../testing/startTestRuntime';
+import {buildPage} from '../../../dev/testing/builders';
+import {buildProblem, PENDING} from '../../../dev/testing/fakeServer';
+import {advanceTime} from '../../../dev/testing/fakeTime';
+import {startTestRuntime} from '../../../dev/testing/startTestRuntime';
 import {MAX_CACHE_LENGTH, MAX_CACHED_PAGES} from './offlineCache';
 
 const TASK = {id: 'task-1', title: 'Write copy'};

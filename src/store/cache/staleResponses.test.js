@@ -1,7 +1,7 @@
 import {api} from '../../services/api';
-import {advanceTime} from '../../testing/fakeTime';
-import {buildTimerStartRequest} from '../../testing/queueRequests';
-import {listQueueItems, startQueueApp} from '../../testing/queueTestApp';
+import {advanceTime} from '../../../dev/testing/fakeTime';
+import {buildTimerStartRequest} from '../../../dev/testing/queueRequests';
+import {listQueueItems, startQueueApp} from '../../../dev/testing/queueTestApp';
 
 const RESPONSE_DELAY_MS = 2_000;
 

@@ -1,5 +1,5 @@
-import {advanceTime} from '../../testing/fakeTime';
-import {startTestRuntime} from '../../testing/startTestRuntime';
+import {advanceTime} from '../../../dev/testing/fakeTime';
+import {startTestRuntime} from '../../../dev/testing/startTestRuntime';
 import {selectToday} from './clockSlice';
 import {convertToInstant, convertToLocal} from './utcOffsets';
 

@@ -1,6 +1,10 @@
-import {buildProblem, buildResponse, TIMEOUT} from '../../testing/fakeServer';
-import {advanceTime} from '../../testing/fakeTime';
-import {startTestRuntime} from '../../testing/startTestRuntime';
+import {
+  buildProblem,
+  buildResponse,
+  TIMEOUT,
+} from '../../../dev/testing/fakeServer';
+import {advanceTime} from '../../../dev/testing/fakeTime';
+import {startTestRuntime} from '../../../dev/testing/startTestRuntime';
 import {selectIsOffline} from './connectivitySlice';
 
 jest.useFakeTimers();

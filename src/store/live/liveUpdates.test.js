@@ -1,7 +1,10 @@
 import {api} from '../../services/api';
-import {buildProblem} from '../../testing/fakeServer';
-import {advanceTime, changeAppState} from '../../testing/fakeTime';
-import {startTestRuntime, TEST_TOKEN} from '../../testing/startTestRuntime';
+import {buildProblem} from '../../../dev/testing/fakeServer';
+import {advanceTime, changeAppState} from '../../../dev/testing/fakeTime';
+import {
+  startTestRuntime,
+  TEST_TOKEN,
+} from '../../../dev/testing/startTestRuntime';
 
 const NOTIFICATION = {
   id: 'notification-1',

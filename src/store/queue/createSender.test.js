@@ -1,12 +1,12 @@
-import {buildPage} from '../../testing/builders';
+import {buildPage} from '../../../dev/testing/builders';
 import {
   buildProblem,
   buildResponse,
   NO_ANSWER,
   PENDING,
   TIMEOUT,
-} from '../../testing/fakeServer';
-import {advanceTime, changeAppState} from '../../testing/fakeTime';
+} from '../../../dev/testing/fakeServer';
+import {advanceTime, changeAppState} from '../../../dev/testing/fakeTime';
 import {
   buildClaimRequest,
   buildEntryDeletionRequest,
@@ -14,7 +14,7 @@ import {
   buildReceiptRequest,
   buildTimerStartRequest,
   buildTimerStopRequest,
-} from '../../testing/queueRequests';
+} from '../../../dev/testing/queueRequests';
 import {
   ACCEPTING_HANDLERS,
   listKeptReceipts,
@@ -22,7 +22,7 @@ import {
   listSentOperations,
   listStatuses,
   startQueueApp,
-} from '../../testing/queueTestApp';
+} from '../../../dev/testing/queueTestApp';
 
 const REFUSAL = buildProblem(422, 'timesheet_locked');
 const SERVER_ERROR = buildProblem(500, 'internal_error');

@@ -3,21 +3,21 @@ import {
   NO_ANSWER,
   PENDING,
   TIMEOUT,
-} from '../../testing/fakeServer';
-import {advanceTime} from '../../testing/fakeTime';
+} from '../../../dev/testing/fakeServer';
+import {advanceTime} from '../../../dev/testing/fakeTime';
 import {
   buildClaimRequest,
   buildLeaveRequest,
   buildReceiptRequest,
   buildTimerStartRequest,
   buildTimerStopRequest,
-} from '../../testing/queueRequests';
+} from '../../../dev/testing/queueRequests';
 import {
   ACCEPTING_HANDLERS,
   listKeptReceipts,
   listQueueItems,
   startQueueApp,
-} from '../../testing/queueTestApp';
+} from '../../../dev/testing/queueTestApp';
 
 const ITEM_COUNT = 200;
 const MAX_STEP_COUNT = 600;

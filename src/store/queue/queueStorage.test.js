@@ -1,6 +1,6 @@
-import {advanceTime} from '../../testing/fakeTime';
-import {buildClaimRequest} from '../../testing/queueRequests';
-import {listQueueItems, startQueueApp} from '../../testing/queueTestApp';
+import {advanceTime} from '../../../dev/testing/fakeTime';
+import {buildClaimRequest} from '../../../dev/testing/queueRequests';
+import {listQueueItems, startQueueApp} from '../../../dev/testing/queueTestApp';
 import queueOfVersion1 from './fixtures/queue-v1.json';
 
 jest.useFakeTimers();

@@ -1,11 +1,11 @@
-import {buildSession} from '../../testing/builders';
-import {advanceTime} from '../../testing/fakeTime';
-import {buildClaimRequest} from '../../testing/queueRequests';
+import {buildSession} from '../../../dev/testing/builders';
+import {advanceTime} from '../../../dev/testing/fakeTime';
+import {buildClaimRequest} from '../../../dev/testing/queueRequests';
 import {
   listQueueItems,
   listSentOperations,
   startQueueApp,
-} from '../../testing/queueTestApp';
+} from '../../../dev/testing/queueTestApp';
 
 jest.useFakeTimers();
 

@@ -1,16 +1,16 @@
-import {buildProblem, PENDING} from '../../testing/fakeServer';
-import {advanceTime} from '../../testing/fakeTime';
+import {buildProblem, PENDING} from '../../../dev/testing/fakeServer';
+import {advanceTime} from '../../../dev/testing/fakeTime';
 import {
   buildClaimRequest,
   buildReceiptRequest,
-} from '../../testing/queueRequests';
+} from '../../../dev/testing/queueRequests';
 import {
   listKeptReceipts,
   listQueueItems,
   listSentOperations,
   listStatuses,
   startQueueApp,
-} from '../../testing/queueTestApp';
+} from '../../../dev/testing/queueTestApp';
 import {SUBMIT_TIMEOUT_MS} from './createQueue';
 
 const REFUSAL = buildProblem(422, 'date_in_future');

@@ -1,8 +1,15 @@
 import {api} from '../../services/api';
-import {buildProblem, NO_ANSWER, PENDING} from '../../testing/fakeServer';
-import {advanceTime} from '../../testing/fakeTime';
-import {buildClaimRequest} from '../../testing/queueRequests';
-import {startTestRuntime, TEST_TOKEN} from '../../testing/startTestRuntime';
+import {
+  buildProblem,
+  NO_ANSWER,
+  PENDING,
+} from '../../../dev/testing/fakeServer';
+import {advanceTime} from '../../../dev/testing/fakeTime';
+import {buildClaimRequest} from '../../../dev/testing/queueRequests';
+import {
+  startTestRuntime,
+  TEST_TOKEN,
+} from '../../../dev/testing/startTestRuntime';
 import {selectSession} from './sessionSlice';
 
 const UNAUTHENTICATED = buildProblem(401, 'unauthenticated');

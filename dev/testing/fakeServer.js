@@ -1,6 +1,6 @@
 import {AxiosError} from 'axios';
 
-import {operations} from '../services/api';
+import {operations} from '../../src/services/api';
 import {buildPage} from './builders';
 
 /** Handler results: the connection fails, the request times out, or it never ends. */

@@ -4,10 +4,10 @@ import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
-import {ToastHost} from '../components';
-import {ServicesProvider} from '../services/device/ServicesContext';
-import {RuntimeProvider} from '../store/StoreProvider';
-import {ThemeProvider} from '../theme';
+import {ToastHost} from '../../src/components';
+import {ServicesProvider} from '../../src/services/device/ServicesContext';
+import {RuntimeProvider} from '../../src/store/StoreProvider';
+import {ThemeProvider} from '../../src/theme';
 import {startTestRuntime} from './startTestRuntime';
 import {TestNavigator} from './TestNavigator';
 

@@ -1,4 +1,4 @@
-import {selectQueueItems} from '../store/queue/queueSlice';
+import {selectQueueItems} from '../../src/store/queue/queueSlice';
 import {startTestRuntime} from './startTestRuntime';
 
 function echoRecord({params, body}) {

@@ -1,4 +1,4 @@
-import {addCalendarDays} from '../utils/calendarDates';
+import {addCalendarDays} from '../../src/utils/calendarDates';
 import {buildId} from './builders';
 
 // The test organization's clock is UTC, and NOW is Wednesday of this week.

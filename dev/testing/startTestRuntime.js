@@ -2,9 +2,9 @@ import {cleanup} from '@testing-library/react-native';
 // eslint-disable-next-line @react-native/no-deep-imports -- The class has no top-level export.
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 
-import {createTestServices} from '../../dev/fakes/createTestServices';
-import {api} from '../services/api';
-import {startRuntime} from '../store/startRuntime';
+import {createTestServices} from '../fakes/createTestServices';
+import {api} from '../../src/services/api';
+import {startRuntime} from '../../src/store/startRuntime';
 import {buildSession} from './builders';
 import {createFakeServer} from './fakeServer';
 
