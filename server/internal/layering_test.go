@@ -23,7 +23,7 @@ var layers = [][]string{
 	{"project", "timesheet", "leave", "expense", "review"},
 	{"automation", "budget"},
 	{"approval", "onboarding", "calendar", "projectaccess"},
-	{"notification", "audit"},
+	{"notification", "audit", "memberaccess"},
 	{"mail"},
 	{"live", "i18n", "csvfile"},
 	{"auth", "database", "filestore", "money"},

@@ -2,7 +2,6 @@ package budget
 
 import (
 	"github.com/google/uuid"
-	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -40,7 +39,7 @@ func CheckThresholds(tx *gorm.DB, actor auth.Actor, projectID uuid.UUID) error {
 // ApplyChange handles a new budget or rate of a locked project. Thresholds that the cost no longer
 // reaches can alert again, and newly reached ones alert now.
 func ApplyChange(tx *gorm.DB, actor auth.Actor, previous, project model.Project) error {
-	if isSameAmount(previous.Budget, project.Budget) && isSameAmount(previous.HourlyRate, project.HourlyRate) {
+	if model.IsSameDecimal(previous.Budget, project.Budget) && model.IsSameDecimal(previous.HourlyRate, project.HourlyRate) {
 		return nil
 	}
 	usedPercent := 0
@@ -88,11 +87,4 @@ func sendAlert(tx *gorm.DB, actor auth.Actor, project model.Project, usedPercent
 		Params:       i18n.Params{"projectName": project.Name, "percent": usedPercent},
 		RecipientIDs: []uuid.UUID{project.OwnerID},
 	})
-}
-
-func isSameAmount(first, second *decimal.Decimal) bool {
-	if first == nil || second == nil {
-		return first == second
-	}
-	return first.Equal(*second)
 }

@@ -7,7 +7,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"crewline/internal/apperror"
 	"crewline/internal/approval"
 	"crewline/internal/auth"
 	"crewline/internal/database"
@@ -59,8 +58,9 @@ func (s *Service) UpdateExpense(ctx context.Context, actor auth.Actor, expenseID
 			return nil
 		case !isEditable(expense):
 			return errNotEditable
-		case edit.LoadedAt != nil && !edit.LoadedAt.Equal(expense.UpdatedAt):
-			return apperror.Stale("expense")
+		}
+		if err := database.RequireCurrentVersion("expense", edit.LoadedAt, expense.UpdatedAt); err != nil {
+			return err
 		}
 		if err := applyInput(tx, actor, &expense, edit.Input); err != nil {
 			return err

@@ -13,6 +13,7 @@ import (
 	"crewline/internal/auth"
 	"crewline/internal/database"
 	"crewline/internal/live"
+	"crewline/internal/memberaccess"
 	"crewline/internal/model"
 	"crewline/internal/notification"
 )
@@ -54,7 +55,7 @@ func (s *Service) ListBalances(ctx context.Context, actor auth.Actor, memberID u
 // LoadBalances returns the balances of a member whom the actor may read, in the order of the leave types.
 // An archived type is listed only for a year in which it has used or pending days.
 func LoadBalances(db *gorm.DB, actor auth.Actor, memberID uuid.UUID, year int) ([]Balance, error) {
-	member, err := fetchReadableMember(db, actor, memberID)
+	member, err := memberaccess.FetchReadableMember(db, actor, memberID)
 	if err != nil {
 		return nil, err
 	}

@@ -12,6 +12,7 @@ import (
 	"crewline/internal/auth"
 	"crewline/internal/civil"
 	"crewline/internal/database"
+	"crewline/internal/memberaccess"
 	"crewline/internal/model"
 )
 
@@ -29,7 +30,7 @@ type LedgerEntry struct {
 // ListLedger returns every entry of one balance, newest first. The entries add up to the balance.
 func (s *Service) ListLedger(ctx context.Context, actor auth.Actor, memberID, leaveTypeID uuid.UUID, year int) ([]LedgerEntry, error) {
 	db := s.db.WithContext(ctx)
-	member, err := fetchReadableMember(db, actor, memberID)
+	member, err := memberaccess.FetchReadableMember(db, actor, memberID)
 	if err != nil {
 		return nil, err
 	}

@@ -35,15 +35,6 @@ func FetchReadableRequest(db *gorm.DB, actor auth.Actor, requestID uuid.UUID) (m
 	return database.FetchOne[model.LeaveRequest](db.Scopes(ReadableRequests(actor)).Where("id = ?", requestID), "leave request")
 }
 
-// fetchReadableMember returns a member whose leave the actor may read, or a not-found error.
-func fetchReadableMember(db *gorm.DB, actor auth.Actor, memberID uuid.UUID) (model.Member, error) {
-	member, err := database.FetchMember(db, actor.OrgID, memberID)
-	if err == nil && !actor.CanReadRecordsOf(member) {
-		return model.Member{}, apperror.NotFound("member")
-	}
-	return member, err
-}
-
 // checkCancellation returns why the actor may not cancel request, or nil when they may.
 // Cancelling a cancelled request is allowed and has no effect.
 func checkCancellation(actor auth.Actor, request model.LeaveRequest) error {

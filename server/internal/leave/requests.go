@@ -13,6 +13,7 @@ import (
 	"crewline/internal/auth"
 	"crewline/internal/civil"
 	"crewline/internal/database"
+	"crewline/internal/memberaccess"
 	"crewline/internal/model"
 )
 
@@ -49,7 +50,7 @@ type RequestFilter struct {
 // ListRequests returns a member's requests, latest start first.
 func (s *Service) ListRequests(ctx context.Context, actor auth.Actor, filter RequestFilter, page database.PageRequest) (database.Page[Request], error) {
 	db := s.db.WithContext(ctx)
-	if _, err := fetchReadableMember(db, actor, filter.MemberID); err != nil {
+	if _, err := memberaccess.FetchReadableMember(db, actor, filter.MemberID); err != nil {
 		return database.Page[Request]{}, err
 	}
 	query := selectRequests(db).Where("leave_requests.member_id = ?", filter.MemberID)

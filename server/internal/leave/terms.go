@@ -22,15 +22,8 @@ func getPolicy(leaveType model.LeaveType) policy {
 }
 
 func (p policy) equals(other policy) bool {
-	return areEqualDays(p.annualDays, other.annualDays) && p.proratesHireYear == other.proratesHireYear &&
-		areEqualDays(p.carryOverCap, other.carryOverCap)
-}
-
-func areEqualDays(first, second *decimal.Decimal) bool {
-	if first == nil || second == nil {
-		return first == second
-	}
-	return first.Equal(*second)
+	return model.IsSameDecimal(p.annualDays, other.annualDays) && p.proratesHireYear == other.proratesHireYear &&
+		model.IsSameDecimal(p.carryOverCap, other.carryOverCap)
 }
 
 // terms is everything that determines one member's allowance of one leave type.

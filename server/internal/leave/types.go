@@ -115,10 +115,10 @@ func listPolicyAuditEntries(previous, updated model.LeaveType) []audit.Entry {
 		params["leaveTypeName"] = updated.Name
 		entries = append(entries, audit.Entry{Action: action, SubjectType: model.SubjectTypeLeaveType, SubjectID: updated.ID, Params: params})
 	}
-	if !areEqualDays(previous.AnnualDays, updated.AnnualDays) {
+	if !model.IsSameDecimal(previous.AnnualDays, updated.AnnualDays) {
 		addEntry(audit.ActionAllowanceChanged, audit.Params{"from": toAuditDays(previous.AnnualDays), "to": toAuditDays(updated.AnnualDays)})
 	}
-	if !areEqualDays(previous.CarryOverCap, updated.CarryOverCap) {
+	if !model.IsSameDecimal(previous.CarryOverCap, updated.CarryOverCap) {
 		addEntry(audit.ActionCarryOverChanged, audit.Params{"from": toAuditDays(previous.CarryOverCap), "to": toAuditDays(updated.CarryOverCap)})
 	}
 	if previous.ProratesHireYear != updated.ProratesHireYear {

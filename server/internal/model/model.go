@@ -2,7 +2,10 @@
 // Timestamps come from the request's clock, so GORM's automatic ones are switched off.
 package model
 
-import "github.com/google/uuid"
+import (
+	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
+)
 
 // NewID returns a time-ordered UUID, which keeps index inserts local and breaks ties between equal timestamps.
 func NewID() uuid.UUID {
@@ -23,6 +26,14 @@ func IsSameValue[Value comparable](first, second *Value) bool {
 		return first == second
 	}
 	return *first == *second
+}
+
+// IsSameDecimal is IsSameValue for decimals, which == would compare by representation.
+func IsSameDecimal(first, second *decimal.Decimal) bool {
+	if first == nil || second == nil {
+		return first == second
+	}
+	return first.Equal(*second)
 }
 
 // SubjectType names the kind of record that a notification, approval, audit entry or live event refers to.

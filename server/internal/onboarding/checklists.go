@@ -10,6 +10,7 @@ import (
 	"crewline/internal/auth"
 	"crewline/internal/database"
 	"crewline/internal/live"
+	"crewline/internal/memberaccess"
 	"crewline/internal/model"
 )
 
@@ -58,7 +59,7 @@ func AssignTemplate(tx *gorm.DB, actor auth.Actor, templateID, memberID uuid.UUI
 // DeleteChecklist deletes every step of a member, done or not.
 func (s *Service) DeleteChecklist(ctx context.Context, actor auth.Actor, memberID uuid.UUID) error {
 	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
-		newHire, err := fetchReadableMember(tx.Scopes(database.ForUpdate), actor, memberID)
+		newHire, err := memberaccess.FetchReadableMember(tx.Scopes(database.ForUpdate), actor, memberID)
 		if err != nil {
 			return err
 		}

@@ -10,6 +10,7 @@ import (
 	"crewline/internal/auth"
 	"crewline/internal/civil"
 	"crewline/internal/database"
+	"crewline/internal/memberaccess"
 	"crewline/internal/model"
 )
 
@@ -25,7 +26,7 @@ type Item struct {
 // ListChecklist returns a member's steps in the order of their templates.
 func (s *Service) ListChecklist(ctx context.Context, actor auth.Actor, memberID uuid.UUID, page database.PageRequest) (database.Page[Item], error) {
 	db := s.db.WithContext(ctx)
-	if _, err := fetchReadableMember(db, actor, memberID); err != nil {
+	if _, err := memberaccess.FetchReadableMember(db, actor, memberID); err != nil {
 		return database.Page[Item]{}, err
 	}
 	query := selectItems(queryReadableItems(db, actor), actor).Where("onboarding_items.member_id = ?", memberID)

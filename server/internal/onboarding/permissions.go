@@ -1,14 +1,10 @@
 package onboarding
 
 import (
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"crewline/internal/apperror"
 	"crewline/internal/auth"
-	"crewline/internal/database"
-	"crewline/internal/model"
 )
 
 // currentOwnerRole is the role that does a step today: HR takes the manager's steps while no active manager exists.
@@ -40,13 +36,4 @@ func queryOwnedOpenItems(db *gorm.DB, actor auth.Actor) *gorm.DB {
 func buildIsOwner(actor auth.Actor) clause.Expr {
 	return gorm.Expr("CASE "+currentOwnerRole+" WHEN 'employee' THEN members.id = ? WHEN 'manager' THEN managers.id = ? ELSE ? END",
 		actor.MemberID, actor.MemberID, actor.IsHR())
-}
-
-// fetchReadableMember returns a member whose checklist the actor may read.
-func fetchReadableMember(db *gorm.DB, actor auth.Actor, memberID uuid.UUID) (model.Member, error) {
-	member, err := database.FetchMember(db, actor.OrgID, memberID)
-	if err == nil && !actor.CanReadRecordsOf(member) {
-		return model.Member{}, apperror.NotFound("member")
-	}
-	return member, err
 }

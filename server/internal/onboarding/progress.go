@@ -9,6 +9,7 @@ import (
 	"crewline/internal/auth"
 	"crewline/internal/civil"
 	"crewline/internal/database"
+	"crewline/internal/memberaccess"
 )
 
 const (
@@ -51,7 +52,7 @@ func (s *Service) ListProgress(ctx context.Context, actor auth.Actor, page datab
 // GetProgress returns one member's counts, which are zero without a checklist.
 func (s *Service) GetProgress(ctx context.Context, actor auth.Actor, memberID uuid.UUID) (Progress, error) {
 	db := s.db.WithContext(ctx)
-	if _, err := fetchReadableMember(db, actor, memberID); err != nil {
+	if _, err := memberaccess.FetchReadableMember(db, actor, memberID); err != nil {
 		return Progress{}, err
 	}
 	return fetchProgress(db, actor, memberID)

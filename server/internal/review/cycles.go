@@ -122,16 +122,10 @@ func (s *Service) changeCycle(
 
 // lockCycle waits for running changes of the organization's members and of the cycle's reviews, and blocks new ones.
 func lockCycle(tx *gorm.DB, actor auth.Actor, cycleID uuid.UUID) (model.ReviewCycle, error) {
-	if err := lockOrganization(tx, actor); err != nil {
+	if err := database.LockOrganization(tx, actor.OrgID); err != nil {
 		return model.ReviewCycle{}, err
 	}
 	return fetchCycle(tx.Scopes(database.ForUpdate), actor, cycleID)
-}
-
-// lockOrganization takes the lock that a deactivation holds, so no review goes to a member who is being deactivated.
-func lockOrganization(tx *gorm.DB, actor auth.Actor) error {
-	_, err := database.FetchOrganization(tx.Scopes(database.ForUpdate), actor.OrgID)
-	return err
 }
 
 func saveCycle(tx *gorm.DB, actor auth.Actor, cycle model.ReviewCycle) error {

@@ -28,7 +28,7 @@ const changeReviewersStatement = `
 // ReassignReview gives an open manager review to another reviewer, who does not see the earlier draft.
 func (s *Service) ReassignReview(ctx context.Context, actor auth.Actor, reviewID, reviewerID uuid.UUID) error {
 	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
-		if err := lockOrganization(tx, actor); err != nil {
+		if err := database.LockOrganization(tx, actor.OrgID); err != nil {
 			return err
 		}
 		review, err := lockReview(tx, actor, reviewID)
