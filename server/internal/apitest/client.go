@@ -3,6 +3,7 @@ package apitest
 import (
 	"bytes"
 	"encoding/json"
+	"maps"
 	"mime/multipart"
 	"net/http"
 	"sync"
@@ -16,6 +17,16 @@ import (
 
 // JSON is a request body for which the generated type is too strict or too long.
 type JSON map[string]any
+
+// With returns a copy of j in which the fields of overrides are replaced or added, in order.
+func (j JSON) With(overrides ...JSON) JSON {
+	merged := JSON{}
+	maps.Copy(merged, j)
+	for _, fields := range overrides {
+		maps.Copy(merged, fields)
+	}
+	return merged
+}
 
 // Client sends requests as one person. Paths omit the base path.
 type Client struct {

@@ -3,7 +3,6 @@ package apitest
 import (
 	"cmp"
 	"fmt"
-	"maps"
 	"testing"
 	"time"
 
@@ -135,7 +134,5 @@ func (o *Organization) UpdateMember(client *Client, changes JSON) {
 func (c *Client) UpdateMember(memberID uuid.UUID, changes JSON) *Response {
 	c.server.t.Helper()
 	path := "/members/" + memberID.String()
-	record := Get[JSON](c, path)
-	maps.Copy(record, changes)
-	return c.Put(path, record)
+	return c.Put(path, Get[JSON](c, path).With(changes))
 }

@@ -20,7 +20,7 @@ func TestFirstOfTwoStepsAdvancesAndNotifiesHR(t *testing.T) {
 
 	f.manager.Approve(requestID)
 
-	actual := f.getRequest(requestID)
+	actual := f.GetLeaveRequest(requestID)
 	require.Equal(t, openapi.LeaveStatusPending, actual.Status)
 	require.Equal(t, 2, actual.CurrentStep)
 	require.Len(t, f.Owner.ListNotifications("approvalRequested"), 1)
@@ -34,7 +34,7 @@ func TestLastStepApprovesRequestAndNotifiesRequesterOnce(t *testing.T) {
 	f.manager.Approve(requestID)
 	f.Owner.Approve(requestID)
 
-	require.Equal(t, openapi.LeaveStatusApproved, f.getRequest(requestID).Status)
+	require.Equal(t, openapi.LeaveStatusApproved, f.GetLeaveRequest(requestID).Status)
 	require.Len(t, f.employee.ListNotifications("requestApproved"), 1)
 }
 
@@ -55,7 +55,7 @@ func TestRejectionEndsRequestAndKeepsComment(t *testing.T) {
 
 	f.manager.Reject(requestID, " Release week ")
 
-	actual := f.getRequest(requestID)
+	actual := f.GetLeaveRequest(requestID)
 	require.Equal(t, openapi.LeaveStatusRejected, actual.Status)
 	require.Len(t, actual.Approvals, 1)
 	require.Equal(t, new("Release week"), actual.Approvals[0].Comment)
@@ -111,7 +111,7 @@ func TestExactlyOneOfTwoConcurrentDecidersWins(t *testing.T) {
 	)
 
 	responses[1].RequireCode(http.StatusConflict, "already_decided")
-	require.Equal(t, openapi.LeaveStatusApproved, f.getRequest(requestID).Status)
+	require.Equal(t, openapi.LeaveStatusApproved, f.GetLeaveRequest(requestID).Status)
 }
 
 func TestDecisionOnWithdrawnRequestIsConflict(t *testing.T) {
@@ -119,7 +119,7 @@ func TestDecisionOnWithdrawnRequestIsConflict(t *testing.T) {
 	requestID := f.submitRequest(f.employee)
 	approvalID := f.manager.FindApproval(requestID).ID
 
-	f.employee.Post(formatRequestPath(requestID)+"/cancel", nil).RequireSuccess()
+	f.employee.Post(apitest.FormatLeaveRequestPath(requestID)+"/cancel", nil).RequireSuccess()
 
 	f.manager.Post(formatActionPath(approvalID, "approve"), nil).RequireCode(http.StatusConflict, "request_withdrawn")
 }
@@ -131,7 +131,7 @@ func TestPastApproverStillReadsRequest(t *testing.T) {
 
 	f.UpdateMember(f.employee, apitest.JSON{"managerId": nil})
 
-	f.manager.Get(formatRequestPath(requestID)).RequireSuccess()
+	f.manager.Get(apitest.FormatLeaveRequestPath(requestID)).RequireSuccess()
 }
 
 func TestRoleHolderWhoDidNotDecideLosesAccess(t *testing.T) {
@@ -139,11 +139,11 @@ func TestRoleHolderWhoDidNotDecideLosesAccess(t *testing.T) {
 	other := f.AddManager()
 	f.SetWorkflow("leave", "manager")
 	requestID := f.submitRequest(f.employee)
-	other.Get(formatRequestPath(requestID)).RequireSuccess()
+	other.Get(apitest.FormatLeaveRequestPath(requestID)).RequireSuccess()
 
 	f.manager.Approve(requestID)
 
-	other.Get(formatRequestPath(requestID)).RequireStatus(http.StatusNotFound)
+	other.Get(apitest.FormatLeaveRequestPath(requestID)).RequireStatus(http.StatusNotFound)
 }
 
 func TestDecisionIsAudited(t *testing.T) {

@@ -63,7 +63,7 @@ func TestCancellingLeaveReturnsSteps(t *testing.T) {
 	leaveID := f.addApprovedLeave(f.manager, today, today)
 	requestID := f.submitRequest(f.employee)
 
-	f.Owner.Post(formatRequestPath(leaveID)+"/cancel", nil).RequireSuccess()
+	f.Owner.Post(apitest.FormatLeaveRequestPath(leaveID)+"/cancel", nil).RequireSuccess()
 
 	require.Equal(t, listNames(f.manager), listApprovers(requestID, f.manager, delegate))
 }
@@ -107,7 +107,7 @@ func TestStepMovesWhenDelegateReturnsEarly(t *testing.T) {
 	delegateLeaveID := f.addApprovedLeave(delegate, today, today)
 	requestID := f.submitRequest(f.employee)
 
-	f.Owner.Post(formatRequestPath(delegateLeaveID)+"/cancel", nil).RequireSuccess()
+	f.Owner.Post(apitest.FormatLeaveRequestPath(delegateLeaveID)+"/cancel", nil).RequireSuccess()
 
 	require.Equal(t, listNames(delegate), listApprovers(requestID, f.manager, delegate))
 }

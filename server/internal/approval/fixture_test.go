@@ -52,10 +52,6 @@ func (f *fixture) addApprovedLeave(member *apitest.Client, startDate, endDate st
 	return requestLeave(member, f.createLeaveType(uuid.NewString(), false), startDate, endDate)
 }
 
-func (f *fixture) getRequest(requestID uuid.UUID) openapi.LeaveRequestDetail {
-	return apitest.Get[openapi.LeaveRequestDetail](f.Owner, formatRequestPath(requestID))
-}
-
 func requestLeave(member *apitest.Client, leaveTypeID uuid.UUID, startDate, endDate string) uuid.UUID {
 	input := apitest.JSON{"id": uuid.New(), "leaveTypeId": leaveTypeID, "startDate": startDate, "endDate": endDate, "reason": leaveReason}
 	return apitest.Post[openapi.LeaveRequestDetail](member, "/leave-requests", input).ID
@@ -85,8 +81,6 @@ func listNames(clients ...*apitest.Client) []string {
 	}
 	return names
 }
-
-func formatRequestPath(requestID uuid.UUID) string { return "/leave-requests/" + requestID.String() }
 
 func formatActionPath(approvalID uuid.UUID, action string) string {
 	return fmt.Sprintf("/approvals/%s/%s", approvalID, action)

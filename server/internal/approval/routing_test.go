@@ -74,11 +74,11 @@ func TestRoleWithoutEligibleHolderGoesToHR(t *testing.T) {
 func TestSoleOwnerApprovesOwnRequestExplicitly(t *testing.T) {
 	f := newFixture(t)
 	requestID := f.submitRequest(f.Owner)
-	require.Equal(t, openapi.LeaveStatusPending, f.getRequest(requestID).Status)
+	require.Equal(t, openapi.LeaveStatusPending, f.GetLeaveRequest(requestID).Status)
 
 	f.Owner.Approve(requestID)
 
-	require.True(t, f.getRequest(requestID).Approvals[0].IsSelfApproved)
+	require.True(t, f.GetLeaveRequest(requestID).Approvals[0].IsSelfApproved)
 }
 
 func TestOwnStepMovesToHRMemberWhoJoins(t *testing.T) {
@@ -131,7 +131,7 @@ func TestHRReassignsStepToAnyActiveMember(t *testing.T) {
 	f.Owner.Post(formatActionPath(f.manager.FindApproval(requestID).ID, "reassign"), apitest.JSON{"approverId": assignee.MemberID}).RequireSuccess()
 
 	require.Equal(t, listNames(assignee), listApprovers(requestID, f.manager, assignee))
-	assignee.Get(formatRequestPath(requestID)).RequireSuccess()
+	assignee.Get(apitest.FormatLeaveRequestPath(requestID)).RequireSuccess()
 }
 
 func TestReassignedStepStaysAfterManagerChange(t *testing.T) {

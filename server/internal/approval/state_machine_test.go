@@ -45,7 +45,7 @@ func TestRequestFollowsStateMachine(t *testing.T) {
 		request := &requestModel{fixture: f, status: openapi.LeaveStatusPending}
 		request.requestID = requestLeave(f.employee, f.leaveTypeID, "2027-04-05", "2027-04-05")
 		// Cancelling frees the date for the next run.
-		defer f.Owner.Post(formatRequestPath(request.requestID)+"/cancel", nil)
+		defer f.Owner.Post(apitest.FormatLeaveRequestPath(request.requestID)+"/cancel", nil)
 		for _, step := range steps {
 			request.approversByStep = append(request.approversByStep, approversByWorkflowStep[step])
 		}
@@ -65,7 +65,7 @@ func (m *requestModel) applyAction(t *rapid.T, action string, member *apitest.Cl
 	isPending := m.status == openapi.LeaveStatusPending
 	switch action {
 	case "cancel":
-		m.fixture.Owner.Post(formatRequestPath(m.requestID)+"/cancel", nil)
+		m.fixture.Owner.Post(apitest.FormatLeaveRequestPath(m.requestID)+"/cancel", nil)
 		if m.status != openapi.LeaveStatusRejected {
 			m.status = openapi.LeaveStatusCancelled
 		}
@@ -94,7 +94,7 @@ func (m *requestModel) applyDecision(action string) {
 }
 
 func (m *requestModel) checkState(t *rapid.T) {
-	actual := m.fixture.getRequest(m.requestID)
+	actual := m.fixture.GetLeaveRequest(m.requestID)
 	require.Equal(t, m.status, actual.Status)
 	for index, step := range actual.Approvals {
 		require.Equal(t, index == m.stepIndex && m.status == openapi.LeaveStatusPending, step.Status == openapi.StepStatusPending)

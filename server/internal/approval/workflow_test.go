@@ -30,7 +30,7 @@ func TestRequestKeepsStepsThatItStartedWith(t *testing.T) {
 
 	f.manager.Approve(requestID)
 
-	require.Equal(t, openapi.LeaveStatusApproved, f.getRequest(requestID).Status)
+	require.Equal(t, openapi.LeaveStatusApproved, f.GetLeaveRequest(requestID).Status)
 }
 
 func TestRequestShowsWhoDecidedAndWhoIsNext(t *testing.T) {
@@ -40,7 +40,7 @@ func TestRequestShowsWhoDecidedAndWhoIsNext(t *testing.T) {
 	f.manager.Approve(requestID)
 
 	var actual []openapi.ApprovalStep
-	for _, step := range f.getRequest(requestID).Approvals {
+	for _, step := range f.GetLeaveRequest(requestID).Approvals {
 		actual = append(actual, openapi.ApprovalStep{
 			Step: step.Step, Status: step.Status, ApproverName: step.ApproverName, ApproverRole: step.ApproverRole, CanDecide: step.CanDecide,
 		})

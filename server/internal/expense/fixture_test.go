@@ -1,7 +1,6 @@
 package expense_test
 
 import (
-	"maps"
 	"testing"
 
 	"github.com/google/uuid"
@@ -47,8 +46,7 @@ func (f fixture) newBody(overrides apitest.JSON) apitest.JSON {
 		"id": uuid.New(), "projectId": f.projectID, "amount": "14.50", "currency": "EUR",
 		"date": "2027-03-09", "category": "meals", "description": "Lunch",
 	}
-	maps.Copy(body, overrides)
-	return body
+	return body.With(overrides)
 }
 
 func (f fixture) createExpense(overrides apitest.JSON) openapi.ExpenseDetail {

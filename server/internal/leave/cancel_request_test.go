@@ -80,8 +80,8 @@ func TestDeactivationCancelsLaterLeave(t *testing.T) {
 
 	f.Deactivate(f.employee)
 
-	assert.Equal(t, openapi.LeaveStatusCancelled, f.getRequest(approved.ID).Status)
-	assert.Equal(t, openapi.LeaveStatusCancelled, f.getRequest(pending.ID).Status)
+	assert.Equal(t, openapi.LeaveStatusCancelled, f.GetLeaveRequest(approved.ID).Status)
+	assert.Equal(t, openapi.LeaveStatusCancelled, f.GetLeaveRequest(pending.ID).Status)
 	assert.Equal(t, totals{entitled: 10}, f.getTotals(2027))
 }
 
@@ -91,6 +91,6 @@ func TestDeactivationShortensLeaveThatSpansTheEndDate(t *testing.T) {
 
 	f.Deactivate(f.employee)
 
-	assert.Equal(t, "2027-03-10", f.getRequest(request.ID).EndDate.String())
+	assert.Equal(t, "2027-03-10", f.GetLeaveRequest(request.ID).EndDate.String())
 	assert.Equal(t, totals{entitled: 10, used: 3}, f.getTotals(2027))
 }

@@ -78,6 +78,6 @@ func TestRequestRacingANewHolidayIsChargedWithoutIt(t *testing.T) {
 			},
 		)
 
-		require.Equal(t, 1.0, f.getRequest(requestID).Days)
+		require.Equal(t, 1.0, f.GetLeaveRequest(requestID).Days)
 	}
 }

@@ -23,7 +23,7 @@ func TestApprovalMovesDaysFromPendingToUsed(t *testing.T) {
 
 	request := f.createApprovedRequest("2027-03-15", "2027-03-17")
 
-	assert.Equal(t, openapi.LeaveStatusApproved, f.getRequest(request.ID).Status)
+	assert.Equal(t, openapi.LeaveStatusApproved, f.GetLeaveRequest(request.ID).Status)
 	assert.Equal(t, totals{entitled: 10, used: 3}, f.getTotals(2027))
 }
 
@@ -33,7 +33,7 @@ func TestFirstOfTwoApprovalsUsesNoDays(t *testing.T) {
 
 	request := f.createApprovedRequest("2027-03-15", "2027-03-17")
 
-	assert.Equal(t, 2, f.getRequest(request.ID).CurrentStep)
+	assert.Equal(t, 2, f.GetLeaveRequest(request.ID).CurrentStep)
 	assert.Equal(t, totals{entitled: 10, pending: 3}, f.getTotals(2027))
 }
 

@@ -2,7 +2,6 @@ package leave_test
 
 import (
 	"fmt"
-	"maps"
 	"testing"
 
 	"github.com/google/uuid"
@@ -25,21 +24,12 @@ type totals struct{ entitled, used, pending float64 }
 func newFixture(t *testing.T, typeFields apitest.JSON) fixture {
 	org := apitest.NewOrganization(t)
 	manager := org.AddManager()
-	leaveType := apitest.Post[openapi.LeaveType](org.Owner, "/leave-types", mergeFields(apitest.JSON{"name": "Annual"}, typeFields))
+	leaveType := apitest.Post[openapi.LeaveType](org.Owner, "/leave-types", apitest.JSON{"name": "Annual"}.With(typeFields))
 	return fixture{Organization: org, manager: manager, employee: org.AddReport(manager), leaveTypeID: leaveType.ID}
 }
 
-func mergeFields(base apitest.JSON, overrides ...apitest.JSON) apitest.JSON {
-	for _, fields := range overrides {
-		maps.Copy(base, fields)
-	}
-	return base
-}
-
-func formatRequestPath(requestID uuid.UUID) string { return "/leave-requests/" + requestID.String() }
-
 func (f fixture) newRequestBody(startDate, endDate string, overrides ...apitest.JSON) apitest.JSON {
-	return mergeFields(apitest.JSON{"id": uuid.New(), "leaveTypeId": f.leaveTypeID, "startDate": startDate, "endDate": endDate}, overrides...)
+	return apitest.JSON{"id": uuid.New(), "leaveTypeId": f.leaveTypeID, "startDate": startDate, "endDate": endDate}.With(overrides...)
 }
 
 func (f fixture) sendRequest(startDate, endDate string, overrides ...apitest.JSON) *apitest.Response {
@@ -56,16 +46,12 @@ func (f fixture) createApprovedRequest(startDate, endDate string) openapi.LeaveR
 	return request
 }
 
-func (f fixture) getRequest(requestID uuid.UUID) openapi.LeaveRequestDetail {
-	return apitest.Get[openapi.LeaveRequestDetail](f.Owner, formatRequestPath(requestID))
-}
-
 func cancelRequest(client *apitest.Client, requestID uuid.UUID) *apitest.Response {
-	return client.Post(formatRequestPath(requestID)+"/cancel", nil)
+	return client.Post(apitest.FormatLeaveRequestPath(requestID)+"/cancel", nil)
 }
 
 func (f fixture) updateType(fields apitest.JSON) {
-	apitest.Put[openapi.LeaveType](f.Owner, "/leave-types/"+f.leaveTypeID.String(), mergeFields(apitest.JSON{"name": "Annual"}, fields))
+	apitest.Put[openapi.LeaveType](f.Owner, "/leave-types/"+f.leaveTypeID.String(), apitest.JSON{"name": "Annual"}.With(fields))
 }
 
 func (f fixture) adjustBalance(client *apitest.Client, year int, days float64) *apitest.Response {

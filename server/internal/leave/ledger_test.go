@@ -58,7 +58,7 @@ func sumRecords(f fixture, year int) (sums totals, approvedDays float64) {
 	}
 	daysByStatus := map[openapi.LeaveStatus]float64{}
 	for _, request := range apitest.Get[openapi.LeaveRequestList](f.employee, "/leave-requests?limit=200").Items {
-		for _, charge := range f.getRequest(request.ID).Years {
+		for _, charge := range f.GetLeaveRequest(request.ID).Years {
 			if charge.Year == year {
 				daysByStatus[request.Status] += charge.Days
 			}

@@ -15,7 +15,7 @@ func TestColleagueCannotReadLeave(t *testing.T) {
 	request, colleague := f.createRequest("2027-03-15", "2027-03-15"), f.AddManager()
 	memberFilter := "?memberId=" + f.employee.MemberID.String()
 
-	colleague.Get(formatRequestPath(request.ID)).RequireStatus(404)
+	colleague.Get(apitest.FormatLeaveRequestPath(request.ID)).RequireStatus(404)
 	colleague.Get("/leave-requests" + memberFilter).RequireStatus(404)
 	colleague.Get("/leave-balances" + memberFilter).RequireStatus(404)
 	colleague.Get("/leave-balances/history" + memberFilter + "&year=2027&leaveTypeId=" + f.leaveTypeID.String()).RequireStatus(404)
@@ -39,7 +39,7 @@ func TestApproverWhoIsNotTheManagerReadsTheRequestWithoutTheBalance(t *testing.T
 	f.SetWorkflow("leave", "manager")
 	request := f.createRequest("2027-03-15", "2027-03-15")
 
-	actual := apitest.Get[openapi.LeaveRequestDetail](approver, formatRequestPath(request.ID))
+	actual := apitest.Get[openapi.LeaveRequestDetail](approver, apitest.FormatLeaveRequestPath(request.ID))
 
 	assert.Equal(t, []openapi.LeaveYearCharge{{Year: 2027, Days: 1}}, actual.Years)
 }
@@ -59,7 +59,7 @@ func TestAnotherOrganizationCannotUseLeaveRecords(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})
 	request, outsider := f.createRequest("2027-03-15", "2027-03-15"), f.AddOrganization(apitest.OrganizationOptions{}).Owner
 
-	outsider.Get(formatRequestPath(request.ID)).RequireStatus(404)
+	outsider.Get(apitest.FormatLeaveRequestPath(request.ID)).RequireStatus(404)
 	f.adjustBalance(outsider, 2027, 1).RequireStatus(404)
 	outsider.Put("/leave-types/"+f.leaveTypeID.String(), apitest.JSON{"name": "Study"}).RequireStatus(404)
 	outsider.Post("/leave-requests", f.newRequestBody("2027-03-16", "2027-03-16")).RequireStatus(404)

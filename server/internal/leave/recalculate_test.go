@@ -33,7 +33,7 @@ func TestNewHolidayRefundsFutureLeaveAndNotifiesTheMember(t *testing.T) {
 
 	f.addHoliday(f.createDefaultCalendar(), "2027-03-26")
 
-	assert.Equal(t, 4.0, f.getRequest(request.ID).Days)
+	assert.Equal(t, 4.0, f.GetLeaveRequest(request.ID).Days)
 	assert.Equal(t, []string{"recalculation 0 -1", "approval 0 5", "grant 10 0"}, f.describeLedger(2027))
 	assert.Len(t, f.employee.ListNotifications("leaveRecalculated"), 1)
 }

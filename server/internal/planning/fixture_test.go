@@ -1,7 +1,6 @@
 package planning_test
 
 import (
-	"maps"
 	"testing"
 	"time"
 
@@ -45,17 +44,10 @@ func createProject(owner *apitest.Client) uuid.UUID {
 	return apitest.Post[openapi.Project](owner, "/projects", apitest.JSON{"name": "Web shop", "startDate": "2027-01-04"}).ID
 }
 
-func mergeFields(base apitest.JSON, overrides []apitest.JSON) apitest.JSON {
-	for _, fields := range overrides {
-		maps.Copy(base, fields)
-	}
-	return base
-}
-
 // requestLeave returns the id of a pending request.
 func (f fixture) requestLeave(requester *apitest.Client, startDate, endDate string, overrides ...apitest.JSON) uuid.UUID {
 	body := apitest.JSON{"id": uuid.New(), "leaveTypeId": f.leaveTypeID, "startDate": startDate, "endDate": endDate, "reason": "Surgery"}
-	return apitest.Post[openapi.LeaveRequestDetail](requester, "/leave-requests", mergeFields(body, overrides)).ID
+	return apitest.Post[openapi.LeaveRequestDetail](requester, "/leave-requests", body.With(overrides...)).ID
 }
 
 // takeLeave returns the id of an approved request.
@@ -72,7 +64,7 @@ func (f fixture) takeLeave(requester *apitest.Client, startDate, endDate string,
 // createTask assigns a task in the fixture's project to the employee.
 func (f fixture) createTask(dueDate string, overrides ...apitest.JSON) uuid.UUID {
 	body := apitest.JSON{"projectId": f.projectID, "title": "Payment testing", "assigneeId": f.employee.MemberID, "dueDate": dueDate}
-	return apitest.Post[openapi.Task](f.Owner, "/tasks", mergeFields(body, overrides)).ID
+	return apitest.Post[openapi.Task](f.Owner, "/tasks", body.With(overrides...)).ID
 }
 
 func (f fixture) logTime(member *apitest.Client, taskID uuid.UUID, duration time.Duration) {

@@ -1,7 +1,6 @@
 package project_test
 
 import (
-	"maps"
 	"testing"
 
 	"crewline/internal/apitest"
@@ -28,13 +27,8 @@ func newFixture(t *testing.T) fixture {
 	}
 }
 
-func mergeFields(base, overrides apitest.JSON) apitest.JSON {
-	maps.Copy(base, overrides)
-	return base
-}
-
 func buildProjectBody(overrides apitest.JSON) apitest.JSON {
-	return mergeFields(apitest.JSON{"name": "Web shop", "startDate": "2027-01-04"}, overrides)
+	return apitest.JSON{"name": "Web shop", "startDate": "2027-01-04"}.With(overrides)
 }
 
 func createProject(client *apitest.Client, overrides apitest.JSON) openapi.Project {
@@ -42,7 +36,7 @@ func createProject(client *apitest.Client, overrides apitest.JSON) openapi.Proje
 }
 
 func (f fixture) buildTaskBody(overrides apitest.JSON) apitest.JSON {
-	return mergeFields(apitest.JSON{"projectId": f.project.ID, "title": "Checkout flow"}, overrides)
+	return apitest.JSON{"projectId": f.project.ID, "title": "Checkout flow"}.With(overrides)
 }
 
 func (f fixture) createTask(overrides apitest.JSON) openapi.Task {

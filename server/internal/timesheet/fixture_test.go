@@ -1,7 +1,6 @@
 package timesheet_test
 
 import (
-	"maps"
 	"slices"
 	"testing"
 	"time"
@@ -76,10 +75,7 @@ func (f *fixture) buildBody(start, end string, overrides ...apitest.JSON) apites
 	if end != "" {
 		body["end"] = f.parseTime(end)
 	}
-	for _, override := range overrides {
-		maps.Copy(body, override)
-	}
-	return body
+	return body.With(overrides...)
 }
 
 func (f *fixture) sendEntry(start, end string, overrides ...apitest.JSON) *apitest.Response {
