@@ -1,5 +1,4 @@
 export {buildId, buildMember, buildPage, buildSession} from './builders';
-export {confirmPicker} from './confirmPicker';
 export {
   buildProblem,
   buildResponse,
@@ -9,6 +8,15 @@ export {
   TIMEOUT,
 } from './fakeServer';
 export {advanceTime, changeAppState} from './fakeTime';
+export {
+  confirmPicker,
+  fillField,
+  pressButton,
+  pressElement,
+  pressSheetButton,
+  waitForSheetsToClose,
+} from './interactions';
 export {flushUpdates, renderScreen} from './renderScreen';
 export {startTestRuntime, TEST_TOKEN} from './startTestRuntime';
 export {PREVIOUS_ROUTE_NAME} from './TestNavigator';
+export {waitForRequest} from './waitForRequest';
