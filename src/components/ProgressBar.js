@@ -2,7 +2,7 @@ import {View} from 'react-native';
 
 import {createStyles, radii, useTheme} from '../theme';
 
-/** `value` runs from 0 to 1 and is clamped. `label` is the accessible name. */
+/** `value` runs from 0 to 1 and is clamped. Without a `label`, screen readers skip the bar. */
 export function ProgressBar({value, label, tone}) {
   const styles = useStyles();
   const {colors, tones} = useTheme();
@@ -11,6 +11,7 @@ export function ProgressBar({value, label, tone}) {
   return (
     <View
       role="progressbar"
+      aria-hidden={!label}
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}

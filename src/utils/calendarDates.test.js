@@ -1,4 +1,10 @@
-import {addCalendarDays, countDaysBetween, getWeekStart} from './calendarDates';
+import {
+  addCalendarDays,
+  countDaysBetween,
+  getWeekEnd,
+  getWeekStart,
+  isCalendarDate,
+} from './calendarDates';
 import {getPresetRange} from './dateRanges';
 
 test('addCalendarDays crosses the end of a year', () => {
@@ -11,6 +17,20 @@ test('countDaysBetween is negative for an earlier date', () => {
 
 test('the week of a Sunday starts on the Monday before it', () => {
   expect(getWeekStart('2027-03-14')).toBe('2027-03-08');
+});
+
+test('the week of a Monday ends on the Sunday after it', () => {
+  expect(getWeekEnd('2027-03-29')).toBe('2027-04-04');
+});
+
+test.each([
+  ['2028-02-29', true],
+  ['2027-02-29', false],
+  ['2027-3-1', false],
+  [['2027-03-01'], false],
+  [undefined, false],
+])('isCalendarDate(%j) is %s', (value, expected) => {
+  expect(isCalendarDate(value)).toBe(expected);
 });
 
 test.each([
