@@ -22,7 +22,7 @@ export function FieldInput({
       return;
     }
     Keyboard.dismiss();
-    if (!nextInputRef && !isSubmitBlocked) {
+    if (!nextInputRef && form.submitsOnReturn && !isSubmitBlocked) {
       form.submit();
     }
   }

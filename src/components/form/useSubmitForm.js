@@ -9,6 +9,7 @@ import {useExclusiveTask} from '../useExclusiveTask';
  * react-hook-form's `useForm` with the behavior that every form shares: one request at a time,
  * server errors at their fields, and a toast. `limits` are a schema's generated constraints.
  * `submit(extra)` validates, then calls `onSubmit(values, extra)`, which rejects with an API error.
+ * With `submitsOnReturn: false`, the return key of the last field only closes the keyboard.
  */
 export function useSubmitForm({
   limits = {},
@@ -16,6 +17,7 @@ export function useSubmitForm({
   onSuccess,
   successMessage,
   errorFields,
+  submitsOnReturn = true,
   ...formOptions
 }) {
   const form = useForm(formOptions);
@@ -59,6 +61,7 @@ export function useSubmitForm({
   return {
     ...form,
     limits,
+    submitsOnReturn,
     isSaving,
     submitError,
     hasUnsavedChanges: form.formState.isDirty,
