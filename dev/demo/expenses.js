@@ -2,6 +2,8 @@ const {randomUUID} = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 
+const {decideAllSteps, decidePendingStep} = require('./decisions');
+
 // `day` is an offset from today. `stage` is how far the claim has come, and defaults to submitted.
 // prettier-ignore
 const EXPENSES = {
@@ -32,31 +34,17 @@ function readReceipt(name) {
   };
 }
 
-/** Decides the pending step of a claim as the person to whom it is routed. Returns the claim's new status. */
-async function decideStep(people, expenseId, action, comment) {
-  const getExpense = () => people.maya.api.get(`/expenses/${expenseId}`);
-  const {approvals, memberId} = await getExpense();
-  const step = approvals.find(({status}) => status === 'pending');
-  const hrApprover = memberId === people.priya.id ? people.maya : people.priya;
-  const approver =
-    Object.values(people).find(({id}) => id === step.approverId) ?? hrApprover;
-  await approver.api.post(`/approvals/${step.approvalId}/${action}`, {comment});
-  return (await getExpense()).status;
-}
-
 async function advanceExpense(people, expenseId, stage) {
+  const expensePath = `/expenses/${expenseId}`;
   if (stage === 'rejected') {
     const comment = 'Please attach the receipt and name the model.';
-    await decideStep(people, expenseId, 'reject', comment);
+    await decidePendingStep(people, expensePath, {decision: 'reject', comment});
   }
   if (stage === 'withHr') {
-    await decideStep(people, expenseId, 'approve');
+    await decidePendingStep(people, expensePath, {decision: 'approve'});
   }
   if (stage === 'approved' || stage === 'reimbursed') {
-    let status = 'submitted';
-    while (status === 'submitted') {
-      status = await decideStep(people, expenseId, 'approve');
-    }
+    await decideAllSteps(people, expensePath, {decision: 'approve'});
   }
   if (stage === 'reimbursed') {
     await people.priya.api.post('/reimbursements', {expenseIds: [expenseId]});

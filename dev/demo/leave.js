@@ -1,5 +1,7 @@
 const {randomUUID} = require('node:crypto');
 
+const {decideAllSteps} = require('./decisions');
+
 const LEAVE_TYPES = {
   annual: {
     name: 'Annual leave',
@@ -74,22 +76,11 @@ const REQUESTS = {
 const REJECTION_COMMENT =
   'That is the release week. Could you take the week after?';
 
-/** Decides each step of `request` as its approver, until the request is no longer pending. */
-async function decideRequest(demo, request, decision) {
-  const people = Object.values(demo.people);
-  const {maya, priya} = demo.people;
-  let current = request;
-  while (current.status === 'pending') {
-    const step = current.approvals.find(({status}) => status === 'pending');
-    const roleHolder = request.memberId === priya.id ? maya : priya;
-    const approver =
-      people.find(({id}) => id === step.approverId) ?? roleHolder;
-    await approver.api.post(`/approvals/${step.approvalId}/${decision}`, {
-      comment: decision === 'reject' ? REJECTION_COMMENT : undefined,
-    });
-    current = await maya.api.get(`/leave-requests/${request.id}`);
-  }
-  return current;
+function decideRequest({people}, request, decision) {
+  return decideAllSteps(people, `/leave-requests/${request.id}`, {
+    decision,
+    comment: decision === 'reject' ? REJECTION_COMMENT : undefined,
+  });
 }
 
 async function createRequest(
