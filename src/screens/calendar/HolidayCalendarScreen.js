@@ -25,7 +25,7 @@ export function HolidayCalendarScreen({navigation, route}) {
   const deleteSheet = useSheet();
   const calendar = query.data;
 
-  // The sheets stay outside the layout, because a deletion takes the calendar away while they close.
+  // The sheets stay outside the layout, because a deletion unmounts it while they close.
   return (
     <>
       {calendar ? (
@@ -48,6 +48,7 @@ export function HolidayCalendarScreen({navigation, route}) {
       )}
       <ActionMenuSheet
         {...menu.props}
+        title={calendar?.name}
         actions={[
           {
             icon: 'edit-2',

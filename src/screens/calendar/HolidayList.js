@@ -28,15 +28,16 @@ export function HolidayList({calendarId}) {
   const query = useListHolidaysQuery({id: calendarId, year});
   const [deleteHoliday] = useDeleteHolidayMutation();
   const addSheet = useSheet();
-  const publicSheet = useSheet();
+  const publicHolidaysSheet = useSheet();
   const removeSheet = useSheet();
 
   const holidays = query.currentData?.items;
-  const removedHoliday = removeSheet.payload;
-  const publicAction = {
+  const hasHolidays = holidays?.length > 0;
+  const selectedHoliday = removeSheet.payload;
+  const publicHolidaysAction = {
     label: t('holidays.addPublic'),
     onlineOnly: true,
-    onPress: publicSheet.open,
+    onPress: publicHolidaysSheet.open,
   };
 
   return (
@@ -69,11 +70,15 @@ export function HolidayList({calendarId}) {
           icon: 'calendar',
           title: t('holidays.emptyTitle', {year}),
           message: t('holidays.emptyMessage'),
-          action: publicAction,
+          action: publicHolidaysAction,
         }}
         footer={
-          holidays?.length > 0 && (
-            <Button {...publicAction} variant="secondary" icon="globe" />
+          hasHolidays && (
+            <Button
+              {...publicHolidaysAction}
+              variant="secondary"
+              icon="globe"
+            />
           )
         }
       />
@@ -81,7 +86,7 @@ export function HolidayList({calendarId}) {
         <Button
           label={t('holidays.add')}
           icon="plus"
-          variant={holidays?.length > 0 ? 'primary' : 'secondary'}
+          variant={hasHolidays ? 'primary' : 'secondary'}
           onlineOnly
           onPress={addSheet.open}
         />
@@ -92,17 +97,20 @@ export function HolidayList({calendarId}) {
         onSuccess={holiday => setYear(getCalendarYear(holiday.date))}
       />
       <PublicHolidaysSheet
-        {...publicSheet.props}
+        {...publicHolidaysSheet.props}
         calendarId={calendarId}
         year={year}
       />
       <ConfirmationSheet
         {...removeSheet.props}
-        title={t('holidays.removeTitle', {name: removedHoliday?.name})}
+        title={t('holidays.removeTitle', {name: selectedHoliday?.name})}
         message={t('holidays.removeMessage')}
         confirmLabel={t('common:actions.remove')}
         onConfirm={() =>
-          deleteHoliday({id: calendarId, holidayId: removedHoliday.id}).unwrap()
+          deleteHoliday({
+            id: calendarId,
+            holidayId: selectedHoliday.id,
+          }).unwrap()
         }
         successMessage={t('holidays.removed')}
       />

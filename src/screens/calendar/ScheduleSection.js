@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 
 import {
   ConfirmationSheet,
-  IconButton,
   ListItem,
   ListSection,
   useFormatters,
@@ -11,62 +10,42 @@ import {
 } from '../../components';
 import {useDeleteWorkScheduleMutation} from '../../services/api';
 import {useSession} from '../../store';
-import {joinDetails} from '../../utils/joinDetails';
-import {DEFAULT_SCHEDULE, findScheduleOn} from './schedules';
-import {useScheduleLabels} from './useScheduleLabels';
+import {ScheduleRow} from './ScheduleRow';
+import {findScheduleOn} from './schedules';
 
-/** The `schedules` of `memberId`, or of the organization when it is absent: the current one, then those to come and past ones. */
+/** The `schedules` of `memberId`, or of the organization when it is absent: current, upcoming and past. */
 export function ScheduleSection({schedules, memberId}) {
   const {t} = useTranslation('calendar');
   const navigation = useNavigation();
   const {isHr} = useSession();
   const {today, formatDate} = useFormatters();
-  const {formatWeekdays, formatWorkingHours} = useScheduleLabels();
   const [deleteSchedule] = useDeleteWorkScheduleMutation();
   const removeSheet = useSheet();
 
-  const current = findScheduleOn(schedules, today);
-  const upcoming = schedules.filter(({effectiveFrom}) => effectiveFrom > today);
-  const earlier = schedules
-    .filter(schedule => schedule.effectiveFrom <= today && schedule !== current)
+  const currentSchedule = findScheduleOn(schedules, today);
+  const upcomingSchedules = schedules.filter(
+    ({effectiveFrom}) => effectiveFrom > today,
+  );
+  const pastSchedules = schedules
+    .filter(
+      schedule =>
+        schedule.effectiveFrom <= today && schedule !== currentSchedule,
+    )
     .reverse();
-  const formatStart = schedule =>
-    t('schedule.from', {date: formatDate(schedule.effectiveFrom, 'full')});
 
-  function renderSchedule(schedule) {
-    const isStored = schedule !== DEFAULT_SCHEDULE;
-    const isInherited = Boolean(memberId) && !schedule.memberId;
-    const title = formatWeekdays(schedule.weekdays);
-    const origin = joinDetails(
-      isStored && formatStart(schedule),
-      isInherited && t('schedule.inherited'),
-    );
-    return (
-      <ListItem
-        key={schedule.id ?? 'default'}
-        title={title}
-        subtitle={[formatWorkingHours(schedule), origin]
-          .filter(Boolean)
-          .join('\n')}
-        control={
-          isHr && isStored && !isInherited ? (
-            <IconButton
-              icon="trash-2"
-              label={t('common:labels.remove', {name: title})}
-              color="textTertiary"
-              onlineOnly
-              onPress={() => removeSheet.open(schedule)}
-            />
-          ) : undefined
-        }
-      />
-    );
-  }
+  const renderSchedule = schedule => (
+    <ScheduleRow
+      key={schedule.id}
+      schedule={schedule}
+      isInherited={Boolean(memberId) && !schedule.memberId}
+      onRemove={() => removeSheet.open(schedule)}
+    />
+  );
 
   return (
     <>
       <ListSection title={t('schedule.current')}>
-        {renderSchedule(current)}
+        {renderSchedule(currentSchedule)}
         {isHr ? (
           <ListItem
             icon="edit-2"
@@ -78,10 +57,10 @@ export function ScheduleSection({schedules, memberId}) {
         ) : null}
       </ListSection>
       <ListSection title={t('schedule.upcoming')}>
-        {upcoming.map(renderSchedule)}
+        {upcomingSchedules.map(renderSchedule)}
       </ListSection>
       <ListSection title={t('schedule.earlier')}>
-        {earlier.map(renderSchedule)}
+        {pastSchedules.map(renderSchedule)}
       </ListSection>
       <ConfirmationSheet
         {...removeSheet.props}

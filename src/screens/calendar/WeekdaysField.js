@@ -12,10 +12,10 @@ export function WeekdaysField(fieldProps) {
     weekdays.length === 0 ? t('schedule.weekdaysRequired') : undefined,
   );
 
-  function toggleWeekday(toggled, isChecked) {
+  function toggleWeekday(toggledWeekday, isChecked) {
     onChange(
       ISO_WEEKDAYS.filter(weekday =>
-        weekday === toggled ? isChecked : value.includes(weekday),
+        weekday === toggledWeekday ? isChecked : value.includes(weekday),
       ),
     );
   }

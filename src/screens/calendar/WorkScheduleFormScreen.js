@@ -10,6 +10,7 @@ import {
 } from '../../components';
 import {schemaLimits, useSetWorkScheduleMutation} from '../../services/api';
 import {useToday} from '../../store';
+import {MemberHeading} from './MemberHeading';
 import {findScheduleOn} from './schedules';
 import {useSchedulesQuery} from './useSchedulesQuery';
 import {WeekdaysField} from './WeekdaysField';
@@ -32,6 +33,7 @@ function WorkScheduleForm({schedules, memberId, onSaved}) {
       form={form}
       title={t('schedule.change')}
       submitLabel={t('common:actions.save')}>
+      <MemberHeading memberId={memberId} />
       <DateField
         name="effectiveFrom"
         label={t('schedule.effectiveFrom')}

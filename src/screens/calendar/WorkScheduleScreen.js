@@ -1,12 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {
-  ListSkeleton,
-  PageHeading,
-  QueryBoundary,
-  ScreenLayout,
-} from '../../components';
-import {useGetMemberQuery} from '../../services/api';
+import {ListSkeleton, QueryBoundary, ScreenLayout} from '../../components';
+import {MemberHeading} from './MemberHeading';
 import {MemberHolidaysSection} from './MemberHolidaysSection';
 import {ScheduleSection} from './ScheduleSection';
 import {useSchedulesQuery} from './useSchedulesQuery';
@@ -16,7 +11,6 @@ export function WorkScheduleScreen({route}) {
   const memberId = route.params?.memberId;
   const {t} = useTranslation('calendar');
   const query = useSchedulesQuery(memberId);
-  const member = useGetMemberQuery({id: memberId}, {skip: !memberId}).data;
 
   return (
     <ScreenLayout
@@ -25,7 +19,7 @@ export function WorkScheduleScreen({route}) {
       <QueryBoundary query={query} skeleton={<ListSkeleton count={3} />}>
         {workCalendar => (
           <>
-            {member ? <PageHeading title={member.displayName} /> : null}
+            <MemberHeading memberId={memberId} />
             <ScheduleSection
               schedules={workCalendar.schedules}
               memberId={memberId}

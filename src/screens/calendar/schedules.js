@@ -5,6 +5,8 @@ export const DEFAULT_SCHEDULE = {weekdays: [1, 2, 3, 4, 5], hoursPerDay: 8};
 
 /** Returns the schedule in force on `date`. `schedules` is ordered oldest first. */
 export function findScheduleOn(schedules, date) {
-  const started = schedules.filter(({effectiveFrom}) => effectiveFrom <= date);
-  return started[started.length - 1] ?? DEFAULT_SCHEDULE;
+  const startedSchedules = schedules.filter(
+    ({effectiveFrom}) => effectiveFrom <= date,
+  );
+  return startedSchedules[startedSchedules.length - 1] ?? DEFAULT_SCHEDULE;
 }

@@ -15,11 +15,19 @@ export function CancelRequestButton({request}) {
   const {formatDateRange, formatDays} = useFormatters();
   const [cancelLeaveRequest] = useCancelLeaveRequestMutation();
   const sheet = useSheet();
+  const isOwn = request.memberId === member.id;
+  const isCapped = request.years.some(({available}) => available !== null);
   const details = {
     name: request.memberName,
     dates: formatDateRange(request.startDate, request.endDate),
-    days: formatDays(request.days),
   };
+  const sentences = [
+    isOwn
+      ? t('cancel.ownMessage', details)
+      : t('cancel.memberMessage', details),
+    isCapped && t('cancel.refund', {days: formatDays(request.days)}),
+    t('cancel.irreversible'),
+  ];
 
   return (
     <>
@@ -34,11 +42,7 @@ export function CancelRequestButton({request}) {
       <ConfirmationSheet
         {...sheet.props}
         title={t('cancel.title')}
-        message={
-          request.memberId === member.id
-            ? t('cancel.ownMessage', details)
-            : t('cancel.memberMessage', details)
-        }
+        message={sentences.filter(Boolean).join(' ')}
         confirmLabel={t('cancel.action')}
         cancelLabel={t('cancel.keep')}
         onConfirm={() => cancelLeaveRequest({id: request.id}).unwrap()}

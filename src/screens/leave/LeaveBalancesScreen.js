@@ -5,6 +5,7 @@ import {useGetMemberQuery} from '../../services/api';
 import {useSession, useToday} from '../../store';
 import {BalanceGrid} from './BalanceGrid';
 import {LeaveRequestRow} from './LeaveRequestRow';
+import {isUpcomingRequest} from './leaveRules';
 import {shouldShowBalances, useMemberLeave} from './useMemberLeave';
 
 /** The balances and requests of one member, for themselves, their manager and HR. */
@@ -15,17 +16,18 @@ export function LeaveBalancesScreen({navigation, route}) {
   const memberId = route.params?.memberId ?? session.member.id;
   const isOwn = memberId === session.member.id;
   const memberName = useGetMemberQuery({id: memberId}).data?.displayName;
-  const {balances, requests} = useMemberLeave(isOwn ? undefined : memberId);
+  const otherMemberId = isOwn ? undefined : memberId;
+  const {balances, requests} = useMemberLeave(otherMemberId);
 
   const createAction = (isOwn || session.isHr) && {
     icon: 'plus',
     label: isOwn ? t('form.title') : t('form.titleForMember'),
     onPress: () =>
-      navigation.navigate('LeaveRequestForm', isOwn ? undefined : {memberId}),
+      navigation.navigate('LeaveRequestForm', {memberId: otherMemberId}),
   };
   const header = shouldShowBalances({balances, requests}) && (
     <>
-      <BalanceGrid query={balances} memberId={isOwn ? undefined : memberId} />
+      <BalanceGrid query={balances} memberId={otherMemberId} />
       <ListSection>
         <ListItem
           icon="calendar"
@@ -50,7 +52,9 @@ export function LeaveBalancesScreen({navigation, route}) {
         query={requests}
         header={header}
         getSection={request =>
-          request.endDate >= today ? t('list.upcoming') : t('list.past')
+          isUpcomingRequest(request, today)
+            ? t('list.upcoming')
+            : t('list.past')
         }
         renderItem={request => <LeaveRequestRow request={request} />}
         empty={{

@@ -2,20 +2,7 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {Columns, DateField, SwitchField} from '../../components';
-import {addCalendarDays} from '../../utils/calendarDates';
-import {MAX_RANGE_DAYS} from './workingDays';
-
-const getLatestEndDate = startDate =>
-  addCalendarDays(startDate, MAX_RANGE_DAYS - 1);
-
-/** Tells whether both dates are chosen and form a range that one request may cover. */
-export function isValidRange({startDate, endDate}) {
-  return (
-    Boolean(startDate && endDate) &&
-    endDate >= startDate &&
-    endDate <= getLatestEndDate(startDate)
-  );
-}
+import {getLatestEndDate, isValidRange} from './leaveRules';
 
 export function LeaveDateFields({form}) {
   const {t} = useTranslation('leave');
@@ -24,7 +11,7 @@ export function LeaveDateFields({form}) {
     name: ['startDate', 'endDate'],
   });
 
-  function adaptOtherFields() {
+  function updateDependentFields() {
     const values = form.getValues();
     if (values.startDate && !isValidRange(values)) {
       form.setValue('endDate', values.startDate, {shouldValidate: true});
@@ -40,7 +27,7 @@ export function LeaveDateFields({form}) {
           name="startDate"
           label={t('form.startDate')}
           required
-          onValueChange={adaptOtherFields}
+          onValueChange={updateDependentFields}
         />
         <DateField
           name="endDate"
@@ -48,7 +35,7 @@ export function LeaveDateFields({form}) {
           required
           minimumDate={startDate ?? undefined}
           maximumDate={startDate ? getLatestEndDate(startDate) : undefined}
-          onValueChange={adaptOtherFields}
+          onValueChange={updateDependentFields}
         />
       </Columns>
       <SwitchField

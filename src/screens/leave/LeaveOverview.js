@@ -5,21 +5,22 @@ import {PagedList} from '../../components';
 import {useQueuedItems, useSession, useToday} from '../../store';
 import {BalanceGrid} from './BalanceGrid';
 import {LeaveRequestRow} from './LeaveRequestRow';
+import {isUpcomingRequest} from './leaveRules';
 import {UnsentRequests} from './UnsentRequests';
 import {useEmptyLeaveTypes} from './useEmptyLeaveTypes';
 import {shouldShowBalances, useMemberLeave} from './useMemberLeave';
 import {useUnsentRequests} from './useUnsentRequests';
 
-/** Adds the member's requests that the queue has just sent and that `listed` does not hold yet. */
-function addSentRequests(listed, queueItems, memberId) {
-  const sent = queueItems
+/** Adds the member's requests that the queue has just sent and that `listedRequests` does not hold yet. */
+function addSentRequests(listedRequests, queueItems, memberId) {
+  const sentRequests = queueItems
     .map(item => item.result)
     .filter(
       request =>
         request?.memberId === memberId &&
-        !listed.some(({id}) => id === request.id),
+        !listedRequests.some(({id}) => id === request.id),
     );
-  return [...listed, ...sent].sort((first, second) =>
+  return [...listedRequests, ...sentRequests].sort((first, second) =>
     second.startDate.localeCompare(first.startDate),
   );
 }
@@ -39,8 +40,8 @@ export function LeaveOverview({header}) {
     member.id,
   );
 
-  const getTitle = request =>
-    request.endDate >= today ? t('list.upcoming') : t('list.past');
+  const getSectionTitle = request =>
+    isUpcomingRequest(request, today) ? t('list.upcoming') : t('list.past');
   const whosAwayAction = {
     label: t('list.whosAway'),
     onPress: () => navigation.navigate('WhosAway'),
@@ -71,7 +72,7 @@ export function LeaveOverview({header}) {
         </>
       }
       getSection={request => ({
-        title: getTitle(request),
+        title: getSectionTitle(request),
         action: request === items[0] ? whosAwayAction : undefined,
       })}
       renderItem={request => <LeaveRequestRow request={request} />}

@@ -22,8 +22,9 @@ function YearPreview({request, charge, queuedDays, showsYear}) {
   const available = balances.currentData?.items.find(
     balance => balance.leaveTypeId === request.leaveTypeId,
   )?.available;
-  const leftAfter =
+  const remainingDays =
     typeof available === 'number' ? available - queuedDays - charge.days : null;
+  const isOverdrawn = remainingDays !== null && remainingDays < 0;
   const holidayCount = charge.holidays.length;
 
   return (
@@ -39,10 +40,10 @@ function YearPreview({request, charge, queuedDays, showsYear}) {
             label: t('preview.holidays', {count: holidayCount}),
             value: formatNumber(holidayCount),
           },
-          leftAfter !== null && {
+          remainingDays !== null && {
             label: t('preview.leftAfter'),
-            value: formatNumber(leftAfter),
-            color: leftAfter < 0 ? 'danger' : undefined,
+            value: formatNumber(remainingDays),
+            color: isOverdrawn ? 'danger' : undefined,
           },
         ]}
       />
@@ -53,12 +54,13 @@ function YearPreview({request, charge, queuedDays, showsYear}) {
           })}
         </Text>
       ) : null}
+      {isOverdrawn ? <InlineAlert message={t('preview.overdrawn')} /> : null}
     </Stack>
   );
 }
 
-/** Tells whether `unsent` will draw on the same balance as `request` once the queue sends it. */
-function isCompetingRequest(unsent, request) {
+/** Returns whether `unsent` will be charged to the same balance as `request` once the queue sends it. */
+function sharesBalance(unsent, request) {
   return (
     unsent.status === 'queued' &&
     unsent.id !== request.id &&
@@ -72,7 +74,7 @@ export function LeavePreview({request, workCalendar}) {
   const {t} = useTranslation('leave');
   const charges = calculateCharges(request, workCalendar);
   const queuedCharges = useUnsentRequests()
-    .filter(unsent => isCompetingRequest(unsent, request))
+    .filter(unsent => sharesBalance(unsent, request))
     .flatMap(unsent => calculateCharges(unsent.body, workCalendar));
 
   if (sumDays(charges) === 0) {

@@ -7,7 +7,7 @@ import {ApprovalSteps} from '../approvals/ApprovalSteps';
 import {canDecide, DecisionBar} from '../approvals/DecisionBar';
 import {LeaveImpact} from '../planning/LeaveImpact';
 import {CancelRequestButton} from './CancelRequestButton';
-import {isActiveRequest} from './requestStatus';
+import {isActiveRequest, isUpcomingRequest} from './leaveRules';
 import {RequestSummaryCard} from './RequestSummaryCard';
 
 /** A leave request, for its member and for those who decide it. */
@@ -28,7 +28,7 @@ export function LeaveRequestDetailScreen({route}) {
         {request => (
           <>
             <RequestSummaryCard request={request} />
-            {isActiveRequest(request) && request.endDate >= today ? (
+            {isActiveRequest(request) && isUpcomingRequest(request, today) ? (
               <LeaveImpact requestId={request.id} />
             ) : null}
             <ApprovalSteps

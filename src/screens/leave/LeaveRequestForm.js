@@ -21,8 +21,9 @@ import {useQueuedMutation, useSession} from '../../store';
 import {ApproverPreview} from '../approvals/ApproverPreview';
 import {MemberField} from '../people/MemberField';
 import {LeaveImpactPreview} from '../planning/LeaveImpactPreview';
-import {isValidRange, LeaveDateFields} from './LeaveDateFields';
+import {LeaveDateFields} from './LeaveDateFields';
 import {LeavePreview} from './LeavePreview';
+import {isValidRange} from './leaveRules';
 import {calculateCharges, sumDays} from './workingDays';
 
 function getDefaultValues({leaveTypes, memberId, unsent}) {
@@ -39,7 +40,7 @@ function getDefaultValues({leaveTypes, memberId, unsent}) {
   return isTypeAvailable ? values : {...values, leaveTypeId: null};
 }
 
-/** A new request, or an edit of `unsent`. HR may enter it for another member, at first `memberId`. */
+/** A new request, or an edit of `unsent`. `memberId` preselects the member for whom HR enters it. */
 export function LeaveRequestForm({leaveTypes, memberId, unsent}) {
   const {t} = useTranslation('leave');
   const navigation = useNavigation();
@@ -52,6 +53,8 @@ export function LeaveRequestForm({leaveTypes, memberId, unsent}) {
     defaultValues: getDefaultValues({leaveTypes, memberId, unsent}),
     limits: schemaLimits.LeaveRequestInput,
     onSubmit: sendRequest,
+    // The keyboard covers the preview of the days charged.
+    submitsOnReturn: false,
     successMessage: getSuccessMessage,
     onSuccess: () => navigation.goBack(),
   });

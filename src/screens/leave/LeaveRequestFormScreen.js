@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {EmptyPlaceholder, QueryBoundary, ScreenLayout} from '../../components';
 import {useListLeaveTypesQuery} from '../../services/api';
+import {useSession} from '../../store';
 import {LeaveRequestForm} from './LeaveRequestForm';
 import {useEmptyLeaveTypes} from './useEmptyLeaveTypes';
 import {useUnsentRequests} from './useUnsentRequests';
@@ -10,6 +11,7 @@ import {useUnsentRequests} from './useUnsentRequests';
 export function LeaveRequestFormScreen({route}) {
   const {memberId, unsentId} = route.params ?? {};
   const {t} = useTranslation('leave');
+  const {isHr} = useSession();
   const query = useListLeaveTypesQuery();
   const emptyLeaveTypes = useEmptyLeaveTypes();
   const unsentRequests = useUnsentRequests();
@@ -23,7 +25,7 @@ export function LeaveRequestFormScreen({route}) {
     return (
       <LeaveRequestForm
         leaveTypes={leaveTypes}
-        memberId={memberId}
+        memberId={isHr ? memberId : undefined}
         unsent={unsent}
       />
     );

@@ -33,7 +33,7 @@ function LeaveTypeRow({leaveType, onPress}) {
       )}
       badge={
         leaveType.archived ? (
-          <TagBadge label={t('types.archived')} tone="neutral" />
+          <TagBadge label={t('types.archived')} />
         ) : undefined
       }
       chevron

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Card, Stack, Text, useFormatters} from '../../components';
 import {joinDetails} from '../../utils/joinDetails';
 import {RequesterHeader} from '../approvals/RequesterHeader';
-import {isActiveRequest} from './requestStatus';
+import {isActiveRequest} from './leaveRules';
 
 export function RequestSummaryCard({request}) {
   const {t} = useTranslation('leave');

@@ -39,9 +39,9 @@ export function UnsentRequests({requests}) {
   const {formatDateRange} = useFormatters();
   const menu = useSheet();
 
-  const selected = menu.payload;
+  const selectedRequest = menu.payload;
   const formatDates = ({body}) => formatDateRange(body.startDate, body.endDate);
-  const selectedDates = selected ? formatDates(selected) : '';
+  const selectedDates = selectedRequest ? formatDates(selectedRequest) : '';
 
   return (
     <>
@@ -58,13 +58,15 @@ export function UnsentRequests({requests}) {
       <UnsentRecordMenu
         {...menu.props}
         title={selectedDates}
-        record={selected}
+        record={selectedRequest}
         onEdit={() =>
-          navigation.navigate('LeaveRequestForm', {unsentId: selected.id})
+          navigation.navigate('LeaveRequestForm', {
+            unsentId: selectedRequest.id,
+          })
         }
         discardTitle={t('unsent.discardTitle')}
         discardMessage={
-          selected?.isEditable
+          selectedRequest?.isEditable
             ? t('unsent.discardMessage', {dates: selectedDates})
             : t('unsent.discardAttemptedMessage', {dates: selectedDates})
         }

@@ -1,6 +1,5 @@
 import {LeaveBalancesScreen} from './LeaveBalancesScreen';
 import {LeaveHistoryScreen} from './LeaveHistoryScreen';
-import {LeaveOverview} from './LeaveOverview';
 import {LeaveRequestDetailScreen} from './LeaveRequestDetailScreen';
 import {LeaveRequestFormScreen} from './LeaveRequestFormScreen';
 import {LeaveSettingsScreen} from './LeaveSettingsScreen';
@@ -38,5 +37,3 @@ export const routes = [
     path: 'leave-settings/type',
   },
 ];
-
-export const requestSegments = [{name: 'leave', component: LeaveOverview}];

@@ -19,12 +19,7 @@ export function useMemberLeave(memberId) {
   };
 }
 
-/** Tells whether to draw the balances. When both queries have failed, the list alone says so. */
+/** When both queries have failed without data, only the list shows the error. */
 export function shouldShowBalances({balances, requests}) {
-  return !(
-    balances.error &&
-    requests.error &&
-    !requests.data &&
-    !balances.data
-  );
+  return ![balances, requests].every(query => query.error && !query.data);
 }

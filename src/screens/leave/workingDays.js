@@ -7,11 +7,9 @@ import {
 } from '../../utils/calendarDates';
 import {findScheduleOn} from '../calendar/schedules';
 
-export const MAX_RANGE_DAYS = 366;
-
 /**
- * Returns `[{year, days, holidays}]` for each year of the range. `holidays` are those that save a
- * day. It repeats the server's rule so that the form works offline, and both are tested against
+ * Returns `[{year, days, holidays}]` for each year of the range. `holidays` are those on a working
+ * weekday. It repeats the server's rule so that the form works offline, and both are tested against
  * server/internal/leave/testdata/working_days.json.
  */
 export function calculateCharges(
