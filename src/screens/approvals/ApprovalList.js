@@ -20,23 +20,23 @@ export function ApprovalList({organizationWide, header, renderItem, empty}) {
   const filters = {subjectType, requesterId, projectId};
   const query = usePagedQuery('listApprovals', {...filters, organizationWide});
   const isFiltered = Object.values(filters).some(Boolean);
-  const showsFilters = isFiltered || query.items.length > 0;
+  const filterBar = (isFiltered || query.items.length > 0) && (
+    <ApprovalFilters
+      filters={filters}
+      onChange={changes => navigation.setParams(changes)}
+    />
+  );
 
   return (
     <PagedList
       query={query}
       header={
-        header || showsFilters ? (
+        (header || filterBar) && (
           <>
             {header}
-            {showsFilters ? (
-              <ApprovalFilters
-                filters={filters}
-                onChange={changes => navigation.setParams(changes)}
-              />
-            ) : null}
+            {filterBar}
           </>
-        ) : null
+        )
       }
       getSection={approval =>
         t('steps.waitingSince', {

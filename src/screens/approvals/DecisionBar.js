@@ -26,8 +26,8 @@ function DecisionButtons({approvalId, isLastStep}) {
   const {t} = useTranslation('approvals');
   const offlineReason = useOfflineReason(true);
   const rejectionSheet = useSheet();
-  const [approveRequest, approval] = useApproveRequestMutation();
-  const [rejectRequest, rejection] = useRejectRequestMutation();
+  const [approveRequest, approveResult] = useApproveRequestMutation();
+  const [rejectRequest, rejectResult] = useRejectRequestMutation();
   const [approveStep, isApproving] = useAction(
     () => approveRequest({id: approvalId, body: {}}).unwrap(),
     {
@@ -37,7 +37,7 @@ function DecisionButtons({approvalId, isLastStep}) {
     },
   );
   // The step stays decidable in the cache until the request has been fetched again.
-  const isDecided = approval.isSuccess || rejection.isSuccess;
+  const isDecided = approveResult.isSuccess || rejectResult.isSuccess;
 
   async function rejectStep(comment) {
     try {

@@ -1,22 +1,19 @@
 import {useTranslation} from 'react-i18next';
 
-import {FormLayout, Text, useGoBack, useSubmitForm} from '../../components';
+import {FormLayout, Text, useSubmitForm} from '../../components';
 import {useSetDelegateMutation} from '../../services/api';
 import {useSession} from '../../store';
 import {MemberField} from '../people/MemberField';
 
-const ACTIVE_MEMBERS = {status: 'active'};
-
-export function DelegateScreen() {
+export function DelegateScreen({navigation}) {
   const {t} = useTranslation('approvals');
   const {member} = useSession();
-  const goBack = useGoBack();
   const [setDelegate] = useSetDelegateMutation();
   const form = useSubmitForm({
     defaultValues: {delegateId: member.delegateId},
     onSubmit: body => setDelegate({body}).unwrap(),
     successMessage: t('delegate.saved'),
-    onSuccess: () => goBack(),
+    onSuccess: () => navigation.goBack(),
   });
 
   return (
@@ -31,7 +28,7 @@ export function DelegateScreen() {
         placeholder={t('delegate.nobody')}
         hint={t('delegate.hint')}
         initialName={member.delegateName}
-        filter={ACTIVE_MEMBERS}
+        filter={{status: 'active'}}
         isEligible={candidate => candidate.id !== member.id}
         optional
       />

@@ -39,7 +39,7 @@ export function PendingApprovalsScreen() {
   const {t} = useTranslation('approvals');
   const getApproverLabel = useApproverLabel();
   const reassignSheet = useSheet();
-  const selected = reassignSheet.payload;
+  const selectedApproval = reassignSheet.payload;
 
   const renderApproval = approval => (
     <ApprovalRow
@@ -67,9 +67,9 @@ export function PendingApprovalsScreen() {
       />
       <ReassignSheet
         {...reassignSheet.props}
-        approvalId={selected?.id}
-        approverId={selected?.approverId}
-        requesterId={selected?.requester.id}
+        approvalId={selectedApproval?.id}
+        approverId={selectedApproval?.approverId}
+        requesterId={selectedApproval?.requester.id}
       />
     </ScreenLayout>
   );

@@ -4,8 +4,6 @@ import {useAction} from '../../components';
 import {useReassignApprovalMutation} from '../../services/api';
 import {MemberChooser} from '../people/MemberChooser';
 
-const ACTIVE_MEMBERS = {status: 'active'};
-
 /** Lets HR give a pending step to any active member except its requester. */
 export function ReassignSheet({
   approvalId,
@@ -15,7 +13,7 @@ export function ReassignSheet({
 }) {
   const {t} = useTranslation('approvals');
   const [reassignApproval] = useReassignApprovalMutation();
-  const [reassignTo] = useAction(
+  const [reassignStep] = useAction(
     member =>
       reassignApproval({
         id: approvalId,
@@ -31,10 +29,10 @@ export function ReassignSheet({
     <MemberChooser
       {...sheetProps}
       title={t('reassign.title')}
-      filter={ACTIVE_MEMBERS}
+      filter={{status: 'active'}}
       isEligible={member => member.id !== requesterId}
       selectedId={approverId}
-      onSelect={reassignTo}
+      onSelect={reassignStep}
     />
   );
 }

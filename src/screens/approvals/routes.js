@@ -1,4 +1,3 @@
-import {ApprovalInbox} from './ApprovalInbox';
 import {DelegateScreen} from './DelegateScreen';
 import {PendingApprovalsScreen} from './PendingApprovalsScreen';
 
@@ -10,5 +9,3 @@ export const routes = [
   },
   {name: 'Delegate', component: DelegateScreen, path: 'settings/delegate'},
 ];
-
-export const requestSegments = [{name: 'approvals', component: ApprovalInbox}];

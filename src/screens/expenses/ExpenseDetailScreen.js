@@ -12,12 +12,13 @@ import {useSession} from '../../store';
 import {getErrorText} from '../../utils/errors';
 import {ApprovalSteps} from '../approvals/ApprovalSteps';
 import {canDecide, DecisionBar} from '../approvals/DecisionBar';
-import {EditButtons, RemovalButton} from './ClaimantActions';
+import {EditButtons} from './EditButtons';
 import {ExpenseReceipt} from './ExpenseReceipt';
 import {isEditableExpense} from './expenseRules';
 import {ExpenseSummary} from './ExpenseSummary';
 import {ReimbursementSheet} from './ReimbursementSheet';
 import {RejectionAlert} from './RejectionAlert';
+import {RemovalButton} from './RemovalButton';
 import {useExpenseQuery} from './useExpenseQuery';
 import {useUnsentExpense} from './useUnsentExpenses';
 

@@ -8,11 +8,11 @@ import {UnsentExpenses} from './UnsentExpenses';
 import {useExpenseText} from './useExpenseText';
 import {useUnsentExpenses} from './useUnsentExpenses';
 
-/** Returns `listed` by latest date, with the claims that the queue has just sent in their newer state. */
-function mergeSentExpenses(listed, queueItems) {
-  const sent = queueItems.map(item => item.result).filter(Boolean);
+/** Returns `listedExpenses` by latest date, with the claims that the queue has just sent in their newer state. */
+function mergeSentExpenses(listedExpenses, queueItems) {
+  const sentExpenses = queueItems.map(item => item.result).filter(Boolean);
   const expensesById = new Map(
-    [...listed, ...sent].map(expense => [expense.id, expense]),
+    [...listedExpenses, ...sentExpenses].map(expense => [expense.id, expense]),
   );
   return [...expensesById.values()].sort((first, second) =>
     second.date.localeCompare(first.date),

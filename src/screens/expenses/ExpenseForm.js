@@ -21,29 +21,21 @@ import {ApproverPreview} from '../approvals/ApproverPreview';
 import {ProjectField} from '../projects/ProjectField';
 import {useProjectOptions} from '../projects/useProjectOptions';
 import {AmountFields} from './AmountFields';
-import {buildClaimRequest, buildReceiptRequests} from './expenseRequests';
+import {
+  buildClaimRequest,
+  buildReceiptRequests,
+  pickClaimFields,
+} from './expenseRequests';
+import {getReceipt} from './getReceipt';
 import {ReceiptSection} from './ReceiptSection';
 import {useReceiptPicker} from './useReceiptPicker';
-import {getReceipt, useUnsentExpense} from './useUnsentExpenses';
-
-function toFormValues(expense, unsent) {
-  return {
-    projectId: expense.projectId,
-    amount: expense.amount,
-    currency: expense.currency,
-    convertedAmount: expense.convertedAmount,
-    date: expense.date,
-    category: expense.category,
-    description: expense.description,
-    receipt: getReceipt(expense, unsent),
-  };
-}
+import {useUnsentExpense} from './useUnsentExpenses';
 
 /**
- * Saves `expense` through the offline queue. `isNew` says that the server does not have it.
- * `notice` is drawn above the fields.
+ * Saves `expense` through the offline queue. `isNew` is true when the server does not have it.
+ * `alert` is drawn above the fields.
  */
-export function ExpenseForm({title, expense, isNew, notice}) {
+export function ExpenseForm({title, expense, isNew, alert}) {
   const {t} = useTranslation('expenses');
   const navigation = useNavigation();
   const {getEnumOptions} = useEnums();
@@ -53,8 +45,12 @@ export function ExpenseForm({title, expense, isNew, notice}) {
   const submitRequests = useQueuedMutation();
   const unsent = useUnsentExpense(expense.id);
   const [wasUnsent] = useState(Boolean(unsent));
-  const [defaultValues] = useState(() => toFormValues(expense, unsent));
+  const [defaultValues] = useState(() => ({
+    ...pickClaimFields(expense),
+    receipt: getReceipt(expense, unsent),
+  }));
   const [chosenProject, setChosenProject] = useState(null);
+  const [isDraftSave, setIsDraftSave] = useState(false);
 
   function listReceiptRequests(claim, receipt) {
     // The queue deletes its copy of a photo that it sends while the form is open.
@@ -67,6 +63,7 @@ export function ExpenseForm({title, expense, isNew, notice}) {
 
   async function saveExpense({receipt, ...values}, options) {
     const isDraft = options?.isDraft === true;
+    setIsDraftSave(isDraft);
     const isForeign = values.currency !== organizationCurrency;
     const project = [chosenProject, ...projects].find(
       candidate => candidate?.id === values.projectId,
@@ -95,6 +92,8 @@ export function ExpenseForm({title, expense, isNew, notice}) {
     defaultValues,
     limits: schemaLimits.NewExpenseInput,
     onSubmit: saveExpense,
+    // The receipt follows the last text field.
+    submitsOnReturn: false,
     errorFields: {not_found: 'projectId'},
     successMessage: message => message,
     onSuccess: () => navigation.goBack(),
@@ -105,21 +104,24 @@ export function ExpenseForm({title, expense, isNew, notice}) {
   });
   const picker = useReceiptPicker(file => receiptField.onChange({file}));
   // Saving while a photo is being compressed would leave it out.
-  const disabled = picker.busySource !== null;
+  const isPicking = picker.busySource !== null;
+  const isSavingDraft = form.isSaving && isDraftSave;
+  const isSubmitting = form.isSaving && !isDraftSave;
 
   return (
     <FormLayout
       form={form}
       title={title}
       submitLabel={t('common:actions.submit')}
-      submitProps={{disabled}}
+      submitProps={{busy: isSubmitting, disabled: isPicking || isSavingDraft}}
       secondaryAction={{
         label: t('form.saveDraft'),
-        disabled: disabled || form.isSaving,
+        busy: isSavingDraft,
+        disabled: isPicking || isSubmitting,
         onPress: () => form.submit({isDraft: true}),
       }}
       onlineOnly={false}>
-      {notice}
+      {alert}
       <AmountFields form={form} />
       <ProjectField
         name="projectId"

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -9,6 +10,7 @@ import {
   ScreenLayout,
   useFormatters,
 } from '../../components';
+import {useGetProjectQuery} from '../../services/api';
 import {useServices} from '../../services/device/ServicesContext';
 import {useSession} from '../../store';
 import {toCalendarDate} from '../../utils/calendarDates';
@@ -18,8 +20,9 @@ import {RejectionAlert} from './RejectionAlert';
 import {useExpenseQuery} from './useExpenseQuery';
 import {useUnsentExpense} from './useUnsentExpenses';
 
-function NoProjectsPlaceholder({navigation}) {
+function NoProjectsPlaceholder() {
   const {t} = useTranslation('expenses');
+  const navigation = useNavigation();
   const {isManagerOrAbove} = useSession();
   return (
     <EmptyPlaceholder
@@ -41,27 +44,32 @@ function NoProjectsPlaceholder({navigation}) {
   );
 }
 
-function NewExpenseForm({projectId, navigation}) {
+function NewExpenseForm({projectId}) {
   const {t} = useTranslation('expenses');
   const {currency} = useFormatters();
   const {createUuid} = useServices();
   const [id] = useState(createUuid);
   const {chooser, projects} = useProjectOptions();
+  // `projects` is one page of the list, which may lack `projectId`.
+  const projectQuery = useGetProjectQuery({id: projectId}, {skip: !projectId});
 
   if (projects.length === 0) {
     return (
       <ScreenLayout title={t('form.newTitle')}>
         <QueryBoundary query={chooser.query}>
-          {() => <NoProjectsPlaceholder navigation={navigation} />}
+          {() => <NoProjectsPlaceholder />}
         </QueryBoundary>
       </ScreenLayout>
     );
   }
-  const initialProjectId =
-    projectId ?? (projects.length === 1 ? projects[0].id : null);
+  const project =
+    projectQuery.data ??
+    projects.find(candidate => candidate.id === projectId) ??
+    (projects.length === 1 ? projects[0] : undefined);
   const expense = {
     id,
-    projectId: initialProjectId,
+    projectId: project?.id ?? null,
+    projectName: project?.name,
     amount: null,
     currency,
     convertedAmount: null,
@@ -81,7 +89,7 @@ function StoredExpenseForm({expenseId}) {
     <ExpenseForm
       title={title}
       expense={query.data}
-      notice={<RejectionAlert expense={query.data} />}
+      alert={<RejectionAlert expense={query.data} />}
     />
   ) : (
     <ScreenLayout title={title}>
@@ -91,10 +99,10 @@ function StoredExpenseForm({expenseId}) {
 }
 
 /** Creates a claim, in `projectId` if given, or edits `expenseId` as the queue or else the server has it. */
-export function ExpenseFormScreen({navigation, route}) {
+export function ExpenseFormScreen({route}) {
   const {t} = useTranslation('expenses');
   const {expenseId, projectId} = route.params ?? {};
-  // The form keeps its origin when the queue sends the claim in the meantime.
+  // The first value is kept, so that the form stays mounted when the queue sends the claim meanwhile.
   const [unsent] = useState(useUnsentExpense(expenseId));
 
   if (unsent?.claimItem) {
@@ -103,13 +111,13 @@ export function ExpenseFormScreen({navigation, route}) {
         title={t('form.editTitle')}
         expense={unsent.expense}
         isNew={unsent.isNew}
-        notice={<ErrorAlert error={unsent.error} />}
+        alert={<ErrorAlert error={unsent.error} />}
       />
     );
   }
   return expenseId ? (
     <StoredExpenseForm expenseId={expenseId} />
   ) : (
-    <NewExpenseForm projectId={projectId} navigation={navigation} />
+    <NewExpenseForm projectId={projectId} />
   );
 }

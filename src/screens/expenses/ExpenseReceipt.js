@@ -9,10 +9,10 @@ import {
 import {useQueueActions, useQueuedMutation} from '../../store';
 import {buildReceiptRequests} from './expenseRequests';
 import {canChangeReceipt} from './expenseRules';
+import {getReceipt} from './getReceipt';
 import {ReceiptSection} from './ReceiptSection';
 import {useExpenseText} from './useExpenseText';
 import {useReceiptPicker} from './useReceiptPicker';
-import {getReceipt} from './useUnsentExpenses';
 
 /** The receipt of a stored claim. Its claimant adds, replaces and removes it through the offline queue. */
 export function ExpenseReceipt({expense, unsent, isClaimant}) {
@@ -47,7 +47,9 @@ export function ExpenseReceipt({expense, unsent, isClaimant}) {
         title={t('receipt.title')}
         expenseId={expense.id}
         receipt={getReceipt(expense, unsent)}
-        note={receiptItem && getEnumLabel('queueStatus', receiptItem.status)}
+        subtitle={
+          receiptItem && getEnumLabel('queueStatus', receiptItem.status)
+        }
         picker={canChange ? picker : undefined}
         onRemove={removalSheet.open}
       />

@@ -16,14 +16,15 @@ import {ReceiptThumbnail} from './ReceiptThumbnail';
 
 const SOURCE_ICONS = {camera: 'camera', library: 'image'};
 
-function PickerProblem({problem}) {
+function PickerError({errorCode}) {
   const {t} = useTranslation('expenses');
   const {openSettings} = useServices();
-  const isDenied = problem === 'cameraDenied' || problem === 'libraryDenied';
+  const isDenied =
+    errorCode === 'cameraDenied' || errorCode === 'libraryDenied';
   return (
     <InlineAlert
       tone={isDenied ? 'warning' : 'danger'}
-      message={t(`receipt.problems.${problem}`)}
+      message={t(`receipt.pickerErrors.${errorCode}`)}
       action={
         isDenied && {label: t('receipt.openSettings'), onPress: openSettings}
       }
@@ -33,7 +34,7 @@ function PickerProblem({problem}) {
 
 /**
  * The receipt of claim `expenseId`, or the ways to add one. `picker` comes from useReceiptPicker,
- * and without it the section is read-only. `note` replaces the line under the receipt's title.
+ * and without it the section is read-only. `subtitle` replaces the hint in the receipt's row.
  */
 export function ReceiptSection({
   title,
@@ -41,7 +42,7 @@ export function ReceiptSection({
   receipt,
   picker,
   onRemove,
-  note,
+  subtitle,
 }) {
   const {t} = useTranslation('expenses');
   const {colors} = useTheme();
@@ -78,7 +79,7 @@ export function ReceiptSection({
         <ListItem
           leading={<ReceiptThumbnail receipt={receipt} />}
           title={t('receipt.view')}
-          subtitle={note ?? t('receipt.viewHint')}
+          subtitle={subtitle ?? t('receipt.viewHint')}
           control={picker && renderChangeControl()}
           onPress={() =>
             navigation.navigate('Receipt', {expenseId, file: receipt.file})
@@ -104,7 +105,7 @@ export function ReceiptSection({
   return (
     <>
       <ListSection title={title}>{renderRows()}</ListSection>
-      {picker?.problem ? <PickerProblem problem={picker.problem} /> : null}
+      {picker?.errorCode ? <PickerError errorCode={picker.errorCode} /> : null}
       <ActionMenuSheet
         {...menu.props}
         title={t('receipt.change')}

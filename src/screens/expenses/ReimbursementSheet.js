@@ -2,12 +2,10 @@ import {useTranslation} from 'react-i18next';
 
 import {ConfirmationSheet, DetailRow, ListSection} from '../../components';
 import {schemaLimits, useReimburseExpensesMutation} from '../../services/api';
+import {getOwedTotalKey} from './expenseRules';
 import {useExpenseText} from './useExpenseText';
 
 const BATCH_SIZE = schemaLimits.ReimbursementInput.expenseIds.maxItems;
-
-export const getOwedTotalKey = ({memberId, currency}) =>
-  `${memberId}:${currency}`;
 
 /** Confirms `owedTotals` and marks exactly their claims reimbursed, so that one approved meanwhile stays owed. */
 export function ReimbursementSheet({owedTotals = [], ...sheetProps}) {

@@ -15,7 +15,8 @@ import {
 } from '../../components';
 import {usePagedQuery} from '../../store';
 import {joinDetails} from '../../utils/joinDetails';
-import {getOwedTotalKey, ReimbursementSheet} from './ReimbursementSheet';
+import {getOwedTotalKey} from './expenseRules';
+import {ReimbursementSheet} from './ReimbursementSheet';
 import {useExpenseText} from './useExpenseText';
 
 function CurrencyTotals({totals}) {
@@ -24,9 +25,7 @@ function CurrencyTotals({totals}) {
   return (
     <Card>
       <Stack gap="xs">
-        <Text variant="secondaryStrong" color="textSecondary">
-          {t('owed.total')}
-        </Text>
+        <Text variant="secondaryStrong">{t('owed.total')}</Text>
         <Row gap="lg" wrap>
           {totals.map(total => (
             <Text key={total.currency} variant="figure">
@@ -63,7 +62,9 @@ export function ReimbursementsScreen({navigation}) {
         value={isSelected(total)}
         onValueChange={isChecked =>
           setSelectedKeys(keys =>
-            isChecked ? [...keys, key] : keys.filter(other => other !== key),
+            isChecked
+              ? [...keys, key]
+              : keys.filter(otherKey => otherKey !== key),
           )
         }
         control={

@@ -38,22 +38,24 @@ export function UnsentExpenses({unsentExpenses}) {
   const navigation = useNavigation();
   const {describeExpense} = useExpenseText();
   const menu = useSheet();
-  const selected = menu.payload;
-  const claim = selected ? describeExpense(selected.expense) : '';
+  const selectedUnsent = menu.payload;
+  const claim = selectedUnsent ? describeExpense(selectedUnsent.expense) : '';
 
   function getDiscardMessage() {
-    if (!selected?.isEditable) {
+    if (!selectedUnsent?.isEditable) {
       return t('unsent.discardAttemptedMessage', {claim});
     }
-    return selected.isNew
+    return selectedUnsent.isNew
       ? t('unsent.discardMessage', {claim})
       : t('unsent.discardChangesMessage', {claim});
   }
 
   // The receipt of a claim that the server has is changed on the claim's own screen.
   function editExpense() {
-    const routeName = selected.claimItem ? 'ExpenseForm' : 'ExpenseDetail';
-    navigation.navigate(routeName, {expenseId: selected.id});
+    const routeName = selectedUnsent.claimItem
+      ? 'ExpenseForm'
+      : 'ExpenseDetail';
+    navigation.navigate(routeName, {expenseId: selectedUnsent.id});
   }
 
   return (
@@ -70,10 +72,10 @@ export function UnsentExpenses({unsentExpenses}) {
       <UnsentRecordMenu
         {...menu.props}
         title={claim}
-        record={selected}
+        record={selectedUnsent}
         onEdit={editExpense}
         discardTitle={
-          selected?.isNew
+          selectedUnsent?.isNew
             ? t('unsent.discardTitle')
             : t('unsent.discardChangesTitle')
         }

@@ -1,21 +1,22 @@
-/**
- * A receipt as screens hold it: a photo on this phone, or the one that the server stores.
- *
- * @typedef {{file: import('../../services/device/fileUris').LocalFile} | {url: string} | null} Receipt
- */
-
-/** Returns the fields of `expense` that a queued row and the form need while the server is out of reach. */
-function toDisplay(expense) {
+/** Returns the fields of `expense` that its claimant enters. */
+export function pickClaimFields(expense) {
+  const {
+    projectId,
+    amount,
+    currency,
+    convertedAmount,
+    date,
+    category,
+    description,
+  } = expense;
   return {
-    projectId: expense.projectId,
-    projectName: expense.projectName,
-    amount: expense.amount,
-    currency: expense.currency,
-    convertedAmount: expense.convertedAmount,
-    date: expense.date,
-    category: expense.category,
-    description: expense.description,
-    receiptUrl: expense.receiptUrl,
+    projectId,
+    amount,
+    currency,
+    convertedAmount,
+    date,
+    category,
+    description,
   };
 }
 
@@ -25,23 +26,19 @@ function buildRequest(expense, operation, args) {
     recordId: expense.id,
     operation,
     args,
-    display: toDisplay(expense),
+    // A queued row and the form read these offline.
+    display: {
+      ...pickClaimFields(expense),
+      projectName: expense.projectName,
+      receiptUrl: expense.receiptUrl,
+    },
   };
 }
 
 /** Returns the queue request that creates `expense`, or that changes it when there is an `editId`. */
 export function buildClaimRequest(expense, {isDraft, editId}) {
   const {id} = expense;
-  const body = {
-    projectId: expense.projectId,
-    amount: expense.amount,
-    currency: expense.currency,
-    convertedAmount: expense.convertedAmount,
-    date: expense.date,
-    category: expense.category,
-    description: expense.description,
-    draft: isDraft,
-  };
+  const body = {...pickClaimFields(expense), draft: isDraft};
   return editId
     ? buildRequest(expense, 'updateExpense', {id, body: {...body, editId}})
     : buildRequest(expense, 'createExpense', {body: {...body, id}});

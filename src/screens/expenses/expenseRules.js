@@ -8,3 +8,8 @@ export function isEditableExpense({status}) {
 export function canChangeReceipt({status, receiptUrl}) {
   return !receiptUrl || (status !== 'approved' && status !== 'reimbursed');
 }
+
+/** An owed total has no id: there is one per member and currency. */
+export function getOwedTotalKey({memberId, currency}) {
+  return `${memberId}:${currency}`;
+}

@@ -1,6 +1,5 @@
 import {ExpenseDetailScreen} from './ExpenseDetailScreen';
 import {ExpenseFormScreen} from './ExpenseFormScreen';
-import {ExpenseList} from './ExpenseList';
 import {OwedExpensesScreen} from './OwedExpensesScreen';
 import {ReceiptScreen} from './ReceiptScreen';
 import {ReimbursementsScreen} from './ReimbursementsScreen';
@@ -28,5 +27,3 @@ export const routes = [
     path: 'reimbursements/:memberId',
   },
 ];
-
-export const requestSegments = [{name: 'expenses', component: ExpenseList}];

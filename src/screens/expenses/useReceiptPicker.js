@@ -5,24 +5,24 @@ import {useServices} from '../../services/device/ServicesContext';
 
 /**
  * Returns `pickReceipt('camera' | 'library')`, which calls `onPick(file)` with a compressed JPEG.
- * `problem` names why the last attempt gave none: cameraDenied, libraryDenied, unavailable, failed or notImage.
+ * `errorCode` is the reason why the last attempt returned no file: cameraDenied, libraryDenied, unavailable, failed or notImage.
  */
 export function useReceiptPicker(onPick) {
   const {imagePicker, receiptCompressor} = useServices();
-  const [problem, setProblem] = useState(null);
+  const [errorCode, setErrorCode] = useState(null);
   const [busySource, setBusySource] = useState(null);
 
   async function compressImage(file) {
     try {
       return await receiptCompressor.compress(file);
     } catch (error) {
-      setProblem(error.code === 'unreadable_image' ? 'notImage' : 'failed');
+      setErrorCode(error.code === 'unreadable_image' ? 'notImage' : 'failed');
       return null;
     }
   }
 
   const [pickReceipt, isBusy] = useAction(async source => {
-    setProblem(null);
+    setErrorCode(null);
     setBusySource(source);
     const {status, file} = await imagePicker.pickImage(source);
     if (status === 'picked') {
@@ -31,11 +31,11 @@ export function useReceiptPicker(onPick) {
         await onPick(receiptFile);
       }
     } else if (status === 'denied' || status === 'blocked') {
-      setProblem(`${source}Denied`);
+      setErrorCode(`${source}Denied`);
     } else if (status !== 'cancelled') {
-      setProblem(status);
+      setErrorCode(status);
     }
   });
 
-  return {pickReceipt, problem, busySource: isBusy ? busySource : null};
+  return {pickReceipt, errorCode, busySource: isBusy ? busySource : null};
 }

@@ -6,15 +6,15 @@ const isReceiptItem = item => RECEIPT_OPERATIONS.includes(item.operation);
 
 function toUnsentExpense({recordId, items, ...record}) {
   const unsentItems = items.filter(item => item.status !== 'sent');
-  const latestFirst = [...unsentItems].reverse();
-  const claimItem = latestFirst.find(item => !isReceiptItem(item));
+  const itemsLatestFirst = [...unsentItems].reverse();
+  const claimItem = itemsLatestFirst.find(item => !isReceiptItem(item));
   return {
     ...record,
     id: recordId,
-    expense: {...(claimItem ?? latestFirst[0]).display, id: recordId},
+    expense: {...(claimItem ?? itemsLatestFirst[0]).display, id: recordId},
     isNew: unsentItems.some(item => item.operation === 'createExpense'),
     claimItem,
-    receiptItem: latestFirst.find(isReceiptItem),
+    receiptItem: itemsLatestFirst.find(isReceiptItem),
   };
 }
 
@@ -30,17 +30,4 @@ export function useUnsentExpenses() {
 
 export function useUnsentExpense(expenseId) {
   return useUnsentExpenses().find(({id}) => id === expenseId);
-}
-
-/**
- * Returns the receipt that `expense` has once its `unsent` changes, which may be undefined, have arrived.
- *
- * @returns {import('./expenseRequests').Receipt}
- */
-export function getReceipt(expense, unsent) {
-  if (unsent?.receiptItem) {
-    const {file} = unsent.receiptItem;
-    return file ? {file} : null;
-  }
-  return expense.receiptUrl ? {url: expense.receiptUrl} : null;
 }

@@ -3,32 +3,42 @@ import {useTranslation} from 'react-i18next';
 import {ScreenLayout, SegmentedControl} from '../../components';
 import {useGetApprovalCountQuery} from '../../services/api';
 import {useSession} from '../../store';
-import {SEGMENTS} from './segments';
+import {ApprovalInbox} from '../approvals/ApprovalInbox';
+import {ExpenseList} from '../expenses/ExpenseList';
+import {LeaveOverview} from '../leave/LeaveOverview';
 
-const FORM_ROUTE_NAMES = {leave: 'LeaveRequestForm', expenses: 'ExpenseForm'};
+// Each `List` draws its `header` prop above its rows.
+const SEGMENTS = [
+  {name: 'leave', List: LeaveOverview, formRouteName: 'LeaveRequestForm'},
+  {name: 'expenses', List: ExpenseList, formRouteName: 'ExpenseForm'},
+  {name: 'approvals', List: ApprovalInbox},
+];
 
 export function RequestsScreen({navigation, route}) {
   const {t} = useTranslation('requests');
   const {isManagerOrAbove} = useSession();
   const approvalCount = useGetApprovalCountQuery().data?.count ?? 0;
+  const {
+    name: segmentName,
+    List,
+    formRouteName,
+  } = SEGMENTS.find(({name}) => name === route.params?.segment) ?? SEGMENTS[0];
 
-  const selected =
-    SEGMENTS.find(({name}) => name === route.params?.segment) ?? SEGMENTS[0];
-  // An employee decides requests too when they have direct reports or stand in for someone.
+  // An employee decides requests too, as a member's manager or as a delegate.
   const showsApprovals =
-    isManagerOrAbove || approvalCount > 0 || selected.name === 'approvals';
-  const segments = SEGMENTS.filter(
-    ({name}) => name !== 'approvals' || showsApprovals,
-  ).map(({name}) => ({
-    value: name,
-    label: t(`segments.${name}`),
-    count: name === 'approvals' ? approvalCount : undefined,
-  }));
-
-  const formRouteName = FORM_ROUTE_NAMES[selected.name];
+    isManagerOrAbove || approvalCount > 0 || segmentName === 'approvals';
+  const segments = [
+    {value: 'leave', label: t('segments.leave')},
+    {value: 'expenses', label: t('segments.expenses')},
+    showsApprovals && {
+      value: 'approvals',
+      label: t('segments.approvals'),
+      count: approvalCount,
+    },
+  ];
   const createAction = formRouteName && {
     icon: 'plus',
-    label: t(`create.${selected.name}`),
+    label: t(`create.${segmentName}`),
     onPress: () => navigation.navigate(formRouteName),
   };
 
@@ -38,11 +48,11 @@ export function RequestsScreen({navigation, route}) {
       title={t('title')}
       actions={[createAction]}
       scroll={false}>
-      <selected.component
+      <List
         header={
           <SegmentedControl
             segments={segments}
-            value={selected.name}
+            value={segmentName}
             onChange={segment => navigation.setParams({segment})}
           />
         }

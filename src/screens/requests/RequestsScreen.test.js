@@ -3,13 +3,6 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {flushUpdates, renderScreen} from '../../../dev/testing';
 import {RequestsScreen} from './RequestsScreen';
 
-jest.mock('./segments', () => ({
-  SEGMENTS: ['leave', 'expenses', 'approvals'].map(name => ({
-    name,
-    component: ({header}) => header,
-  })),
-}));
-
 function renderRequests({count = 0, ...options} = {}) {
   return renderScreen(RequestsScreen, {
     handlers: {getApprovalCount: {count}},

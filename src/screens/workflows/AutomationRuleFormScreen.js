@@ -4,13 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {
   ConfirmationSheet,
   FormLayout,
-  hasUsableData,
   ListSkeleton,
   QueryFallback,
   ScreenLayout,
   SelectField,
   useEditForm,
-  useGoBack,
   useSheet,
 } from '../../components';
 import {
@@ -19,6 +17,7 @@ import {
   useListAutomationRulesQuery,
   useUpdateAutomationRuleMutation,
 } from '../../services/api';
+import {selectListItem} from '../../utils/selectListItem';
 import {TemplateField} from '../onboarding/TemplateField';
 import {
   ASSIGN_CHECKLIST,
@@ -35,9 +34,8 @@ const NEW_RULE = {
   enabled: true,
 };
 
-function RuleForm({rule, onDelete}) {
+function RuleForm({rule, onSaved, onDelete}) {
   const {t} = useTranslation('automations');
-  const goBack = useGoBack();
   const [createRule] = useCreateAutomationRuleMutation();
   const [updateRule] = useUpdateAutomationRuleMutation();
   const form = useEditForm({
@@ -50,7 +48,7 @@ function RuleForm({rule, onDelete}) {
       ).unwrap();
     },
     successMessage: t('saved'),
-    onSuccess: () => goBack(),
+    onSuccess: onSaved,
   });
   const [trigger, outcome] = useWatch({
     control: form.control,
@@ -104,30 +102,30 @@ function RuleForm({rule, onDelete}) {
   );
 }
 
-export function AutomationRuleFormScreen({route}) {
+export function AutomationRuleFormScreen({navigation, route}) {
   const {t} = useTranslation('automations');
   const ruleId = route.params?.ruleId;
-  const goBack = useGoBack();
-  const query = useListAutomationRulesQuery();
-  const rule = query.data?.items.find(({id}) => id === ruleId);
-  const [deleteRule, deletion] = useDeleteAutomationRuleMutation();
-  // The payload is the rule's sentence, which outlasts the rule while the sheet closes.
+  const query = selectListItem(useListAutomationRulesQuery(), ruleId);
+  const rule = query.data;
+  const [deleteRule, {isSuccess: isDeleted}] =
+    useDeleteAutomationRuleMutation();
+  // The payload is the rule's sentence, which is still shown while the sheet closes after the deletion.
   const deleteSheet = useSheet();
-  const showsForm =
-    !deletion.isSuccess && hasUsableData(query) && (!ruleId || rule);
+  const showsForm = !ruleId || (rule && !isDeleted);
 
   return (
     <>
       {showsForm ? (
         <RuleForm
           rule={rule}
+          onSaved={() => navigation.goBack()}
           onDelete={() => deleteSheet.open(describeRule(rule, t))}
         />
       ) : (
-        <ScreenLayout title={t('title')}>
-          {deletion.isSuccess ? null : (
+        <ScreenLayout title={t('editTitle')}>
+          {isDeleted ? null : (
             <QueryFallback
-              query={hasUsableData(query) ? {error: {status: 404}} : query}
+              query={query}
               skeleton={<ListSkeleton count={2} />}
             />
           )}
@@ -140,7 +138,7 @@ export function AutomationRuleFormScreen({route}) {
         confirmLabel={t('common:actions.delete')}
         onConfirm={() => deleteRule({id: ruleId}).unwrap()}
         successMessage={t('deleted')}
-        onSuccess={() => goBack()}
+        onSuccess={() => navigation.goBack()}
       />
     </>
   );

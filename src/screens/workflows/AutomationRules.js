@@ -14,10 +14,9 @@ import {
 import {useUpdateAutomationRuleMutation} from '../../services/api';
 import {describeRule} from './ruleOutcomes';
 
-function RuleRow({rule}) {
+function RuleRow({rule, isReadOnly}) {
   const {t} = useTranslation('automations');
   const navigation = useNavigation();
-  const offlineReason = useOfflineReason(true);
   const [updateRule] = useUpdateAutomationRuleMutation();
   const {id, trigger, action, target} = rule;
   const [isEnabled, setEnabled] = useOptimisticValue(
@@ -43,7 +42,7 @@ function RuleRow({rule}) {
           label={sentence}
           value={isEnabled}
           onValueChange={setEnabled}
-          disabled={offlineReason !== null}
+          disabled={isReadOnly}
         />
       }
     />
@@ -54,6 +53,7 @@ function RuleRow({rule}) {
 export function AutomationRules({query}) {
   const {t} = useTranslation('automations');
   const navigation = useNavigation();
+  const offlineReason = useOfflineReason(true);
   const addAction = {
     label: t('add'),
     onPress: () => navigation.navigate('AutomationRuleForm'),
@@ -71,9 +71,16 @@ export function AutomationRules({query}) {
             action={addAction}
           />
         ) : (
-          <ListSection title={t('title')} action={addAction}>
+          <ListSection
+            title={t('title')}
+            action={addAction}
+            footer={offlineReason}>
             {items.map(rule => (
-              <RuleRow key={rule.id} rule={rule} />
+              <RuleRow
+                key={rule.id}
+                rule={rule}
+                isReadOnly={offlineReason !== null}
+              />
             ))}
           </ListSection>
         )

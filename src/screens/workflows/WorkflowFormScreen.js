@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   FormLayout,
-  hasUsableData,
   InlineAlert,
   ListSkeleton,
   OptionSheet,
@@ -12,7 +11,6 @@ import {
   ReorderableList,
   ScreenLayout,
   useEnums,
-  useGoBack,
   useSheet,
   useSubmitForm,
 } from '../../components';
@@ -21,13 +19,13 @@ import {
   useListWorkflowsQuery,
   useUpdateWorkflowMutation,
 } from '../../services/api';
+import {selectListItem} from '../../utils/selectListItem';
 
 const MAX_STEP_COUNT = schemaLimits.WorkflowInput.steps.maxItems;
 
-function WorkflowForm({workflow: {subjectType, steps: savedSteps}}) {
+function WorkflowForm({workflow: {subjectType, steps: savedSteps}, onSaved}) {
   const {t} = useTranslation('workflows');
   const {getEnumLabel, getEnumOptions} = useEnums();
-  const goBack = useGoBack();
   // The payload is the index of the step to set. The index after the last step adds one.
   const roleSheet = useSheet();
   const [updateWorkflow] = useUpdateWorkflowMutation();
@@ -40,7 +38,7 @@ function WorkflowForm({workflow: {subjectType, steps: savedSteps}}) {
         body: {steps: approvers.map(({role}) => role)},
       }).unwrap(),
     successMessage: t('steps.saved'),
-    onSuccess: () => goBack(),
+    onSuccess: onSaved,
   });
   const {fields, append, update, move, remove} = useFieldArray({
     control: form.control,
@@ -95,25 +93,22 @@ function WorkflowForm({workflow: {subjectType, steps: savedSteps}}) {
   );
 }
 
-export function WorkflowFormScreen({route}) {
+export function WorkflowFormScreen({navigation, route}) {
   const {t} = useTranslation('workflows');
-  const query = useListWorkflowsQuery();
-  const workflow =
-    hasUsableData(query) &&
-    query.data.items.find(
-      item => item.subjectType === route.params.subjectType,
-    );
+  const query = selectListItem(
+    useListWorkflowsQuery(),
+    route.params.subjectType,
+    'subjectType',
+  );
 
-  if (workflow) {
-    return <WorkflowForm workflow={workflow} />;
+  if (!query.data) {
+    return (
+      <ScreenLayout title={t('title')}>
+        <QueryFallback query={query} skeleton={<ListSkeleton count={2} />} />
+      </ScreenLayout>
+    );
   }
   return (
-    <ScreenLayout title={t('title')}>
-      <QueryFallback
-        // A link can name a request type that does not exist.
-        query={hasUsableData(query) ? {error: {status: 404}} : query}
-        skeleton={<ListSkeleton count={2} />}
-      />
-    </ScreenLayout>
+    <WorkflowForm workflow={query.data} onSaved={() => navigation.goBack()} />
   );
 }

@@ -19,9 +19,13 @@ const TYPE_ICONS = {leave: 'sun', expense: 'credit-card', timesheet: 'clock'};
 export function WorkflowsScreen({navigation}) {
   const {t} = useTranslation('workflows');
   const {getEnumLabel} = useEnums();
-  const query = useListWorkflowsQuery();
+  const workflowsQuery = useListWorkflowsQuery();
   const rulesQuery = useListAutomationRulesQuery();
-  const refetch = () => Promise.all([query.refetch(), rulesQuery.refetch()]);
+  const query = {
+    ...workflowsQuery,
+    refetch: () =>
+      Promise.all([workflowsQuery.refetch(), rulesQuery.refetch()]),
+  };
 
   const describeSteps = steps =>
     steps
@@ -29,10 +33,8 @@ export function WorkflowsScreen({navigation}) {
       .reduce((first, next) => t('approvals.then', {first, next}));
 
   return (
-    <ScreenLayout title={t('title')} query={{...query, refetch}}>
-      <QueryBoundary
-        query={{...query, refetch}}
-        skeleton={<ListSkeleton count={3} />}>
+    <ScreenLayout title={t('title')} query={query}>
+      <QueryBoundary query={query} skeleton={<ListSkeleton count={3} />}>
         {({items}) => (
           <>
             <ListSection
