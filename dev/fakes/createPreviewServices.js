@@ -12,13 +12,13 @@ import {createSharedFakes} from './createSharedFakes';
 const blobsByPath = await loadPersistentBlobs();
 
 /**
- * Builds the real adapters on fakes that survive a reload. End-to-end tests
- * control the fakes through `window.crewlineFakes`.
+ * Builds the real adapters on fakes that keep their data in `store`. End-to-end
+ * tests control the fakes through `window.crewlineFakes`.
  */
-export function createPreviewServices() {
+export function createPreviewServices({store, initialUrl}) {
   const fakes = createSharedFakes({
-    storageStore: window.localStorage,
-    keychainStore: window.localStorage,
+    storageStore: store,
+    keychainStore: store,
     fileSystem: createFakeFileSystem({
       blobsByPath,
       fetchUrl: (url, options) => window.fetch(url, options),
@@ -32,10 +32,10 @@ export function createPreviewServices() {
   });
 
   const reportConnection = () => fakes.network.setConnected(navigator.onLine);
-  window.addEventListener('online', reportConnection);
-  window.addEventListener('offline', reportConnection);
+  window.ononline = reportConnection;
+  window.onoffline = reportConnection;
   reportConnection();
-  fakes.linking.setInitialUrl(takeInitialUrl());
+  fakes.linking.setInitialUrl(initialUrl);
   window.crewlineFakes = fakes;
 
   return createServices({
@@ -48,14 +48,4 @@ export function createPreviewServices() {
     DateTimePicker: DateTimeInput,
     OptionPicker: SelectInput,
   });
-}
-
-/** Reads the page's path as a deep link, and resets it so a reload opens Home. */
-function takeInitialUrl() {
-  const {pathname, search} = window.location;
-  if (pathname === '/') {
-    return null;
-  }
-  window.history.replaceState(null, '', '/');
-  return `crewline:/${pathname}${search}`;
 }

@@ -32,20 +32,30 @@ function getLaunchOptions() {
   };
 }
 
-/** Returns the storage of a phone on which `account` has signed in and cached nothing yet. */
-async function buildSignedInStorage(previewUrl, account) {
+/** Returns the stored items of a phone on which `account` has signed in and cached nothing yet. */
+async function buildSignedInItems(previewUrl, account) {
   const session = {serverAddress: previewUrl, me: await account.api.get('/me')};
   // The format of redux-persist. The app keeps only the session of an outdated version.
   const storedCache = {
     session: JSON.stringify(session),
     _persist: JSON.stringify({version: 0}),
   };
-  const localStorage = [
+  return [
     {name: 'fake-keychain:com.crewline.app.session', value: account.token},
     {name: 'device.hasToken', value: 'true'},
     {name: 'crewline:cache', value: JSON.stringify(storedCache)},
   ];
+}
+
+/** Returns the same items as Playwright's `storageState`. */
+async function buildSignedInStorage(previewUrl, account) {
+  const localStorage = await buildSignedInItems(previewUrl, account);
   return {cookies: [], origins: [{origin: previewUrl, localStorage}]};
 }
 
-module.exports = {PHONE_OPTIONS, buildSignedInStorage, getLaunchOptions};
+module.exports = {
+  PHONE_OPTIONS,
+  buildSignedInItems,
+  buildSignedInStorage,
+  getLaunchOptions,
+};

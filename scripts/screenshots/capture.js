@@ -1,94 +1,86 @@
+const path = require('node:path');
+
 const {
   findAccessibilityViolations,
 } = require('../../e2e/support/accessibility');
-const {goOffline, waitForApp} = require('../../e2e/support/app');
-const {
-  PHONE_OPTIONS,
-  buildSignedInStorage,
-} = require('../../e2e/support/browser');
-const {collectConsoleProblems} = require('../../e2e/support/consoleProblems');
-const {resolveAccount, setLanguage} = require('./accounts');
+const {goOffline} = require('../../e2e/support/app');
+const {buildSignedInItems} = require('../../e2e/support/browser');
 const {findClippedTexts} = require('./clippedText');
-const {simulateNetwork, trackRequests} = require('./network');
+const {isHoldingRequests} = require('./network');
 const {createTranslator} = require('./translator');
 
-const ACTION_TIMEOUT_MS = 20_000;
+const RUNNING_TIMER_PATTERN = /\d+:\d\d:\d\d/g;
 
-async function setSafeAreaInsets(page, insets) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
-}
+async function showShot({phone, shot, setup, accounts, demo, previewUrl}) {
+  const {page} = phone;
+  const {steps, state} = shot;
+  const account = accounts.getAccount(shot);
+  const idleOptions = {ignorePending: isHoldingRequests(state)};
 
-async function showShot(page, {shot, variant, account, demo, previewUrl}) {
-  const {path = '', steps, state} = shot;
-  const waitUntilIdle = trackRequests(page, {
-    ignorePending: state === 'loading',
+  await phone.restartApp({
+    state,
+    storedItems: account ? await buildSignedInItems(previewUrl, account) : [],
+    path: typeof shot.path === 'function' ? shot.path(demo) : shot.path,
   });
-  await setSafeAreaInsets(page, variant.insets);
-  await simulateNetwork(page, {state, hasLongNames: variant.hasLongNames});
-
-  const linkPath =
-    typeof path === 'function' ? await path(demo, account) : path;
-  await page.goto(`${previewUrl}/${linkPath}`);
-  await waitForApp(page);
-  await waitUntilIdle();
-
+  await phone.waitUntilIdle({ignorePending: state === 'loading'});
   if (state === 'offline') {
     await goOffline(page);
   }
-  await steps?.({page, demo, account, t: createTranslator(variant.language)});
+  await steps?.({page, demo, account, t: createTranslator(setup.language)});
   if (steps || state === 'offline') {
-    await waitUntilIdle();
+    await phone.waitUntilIdle(idleOptions);
   }
 }
 
-async function inspectPage(page) {
-  const violations = await findAccessibilityViolations(page);
-  const clippedTexts = await findClippedTexts(page);
-  return [
-    ...violations.map(violation => `axe ${violation}`),
-    ...clippedTexts.map(text => `clipped "${text}"`),
-  ];
+/** Returns what the screen says and offers, for telling whether two shots show the same. */
+async function readContent(page) {
+  const snapshot = await page.locator('body').ariaSnapshot();
+  return snapshot.replace(RUNNING_TIMER_PATTERN, '');
 }
 
-/** Saves one screen in one variant to `filePath`, also after a failed step, and returns `{findings, error}`. */
-async function captureShot({
-  browser,
-  previewUrl,
-  demo,
-  shot,
-  variant,
-  filePath,
-  scale,
-}) {
-  const account = await resolveAccount(demo, shot);
-  if (account) {
-    await setLanguage(account, variant.language);
-  }
-  const context = await browser.newContext({
-    ...PHONE_OPTIONS,
-    ...variant.contextOptions,
-    ...(account && {
-      storageState: await buildSignedInStorage(previewUrl, account),
-    }),
-    deviceScaleFactor: scale,
-  });
-  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  const page = await context.newPage();
+async function saveColorSchemes({phone, setup, getFilePath, runsAxe}) {
+  const {page} = phone;
   const findings = [];
-  collectConsoleProblems(page, findings);
+  for (const [index, colorScheme] of setup.colorSchemes.entries()) {
+    if (index > 0) {
+      await page.emulateMedia({colorScheme});
+      await phone.waitUntilIdle({ignorePending: true});
+    }
+    await page.screenshot({path: getFilePath(colorScheme)});
+    if (runsAxe) {
+      const violations = await findAccessibilityViolations(page);
+      findings.push(...violations.map(violation => `axe ${violation}`));
+    }
+  }
+  const clippedTexts = await findClippedTexts(page);
+  return [...findings, ...clippedTexts.map(text => `clipped "${text}"`)];
+}
+
+/**
+ * Saves `shot` in each color scheme of `setup`, and returns `{findings, error}`. When
+ * `namesByContent` already has the same content, it saves nothing and returns `{sameAs}`.
+ */
+async function captureShot({namesByContent, outputDirectory, ...run}) {
+  const {phone, shot, setup} = run;
+  const getFilePath = colorScheme =>
+    path.join(
+      outputDirectory,
+      `${colorScheme}-${setup.name}`,
+      `${shot.name}.png`,
+    );
 
   try {
-    await showShot(page, {shot, variant, account, demo, previewUrl});
-    await page.screenshot({path: filePath});
-    findings.push(...(await inspectPage(page)));
-    return {findings};
+    await showShot(run);
+    const content = await readContent(phone.page);
+    if (namesByContent.has(content)) {
+      return {sameAs: namesByContent.get(content)};
+    }
+    namesByContent.set(content, shot.name);
+    const findings = await saveColorSchemes({...run, getFilePath});
+    return {findings: [...phone.consoleProblems, ...findings]};
   } catch (error) {
-    await page.screenshot({path: filePath});
-    return {findings, error};
-  } finally {
-    await page.unrouteAll({behavior: 'ignoreErrors'});
-    await context.close();
+    await phone.page.screenshot({path: getFilePath(setup.colorSchemes[0])});
+    return {findings: phone.consoleProblems, error};
   }
 }
 

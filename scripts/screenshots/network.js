@@ -3,8 +3,8 @@ const LONG_NAME_SUFFIX =
 const NAME_FIELD_PATTERN = /^(name|title|team)$|(Name|Title)$/;
 const API_PATTERN = '**/api/v1/**';
 
-function isSessionRequest(request) {
-  return request.url().endsWith('/api/v1/me');
+function isDataRequest(request) {
+  return !request.url().endsWith('/api/v1/me');
 }
 
 function lengthenName(key, value) {
@@ -35,51 +35,39 @@ function fulfillWithError(route) {
   });
 }
 
-/** Makes the API behave as `state` requires: no answer while `loading`, a 500 for `error`. */
+function isWrite(request) {
+  return request.method() !== 'GET';
+}
+
+// A held request gets no answer, and so stores nothing.
+const holdRequest = () => {};
+
+const FAULTS_BY_STATE = {
+  loading: {isAffected: isDataRequest, handleRoute: holdRequest},
+  error: {isAffected: isDataRequest, handleRoute: fulfillWithError},
+  saving: {isAffected: isWrite, handleRoute: holdRequest},
+  saveError: {isAffected: isWrite, handleRoute: fulfillWithError},
+};
+
+function isHoldingRequests(state) {
+  return FAULTS_BY_STATE[state]?.handleRoute === holdRequest;
+}
+
+/** Makes the API behave as `state` requires. */
 async function simulateNetwork(page, {state, hasLongNames}) {
   if (hasLongNames) {
     await page.route(API_PATTERN, fulfillWithLongNames);
     // A time zone's `name` is an identifier.
     await page.route('**/time-zones', route => route.continue());
   }
-  if (state === 'loading' || state === 'error') {
-    await page.route(API_PATTERN, async route => {
-      if (isSessionRequest(route.request())) {
-        await route.fallback();
-      } else if (state === 'error') {
-        await fulfillWithError(route);
-      }
-    });
+  const fault = FAULTS_BY_STATE[state];
+  if (fault) {
+    await page.route(API_PATTERN, route =>
+      fault.isAffected(route.request())
+        ? fault.handleRoute(route)
+        : route.fallback(),
+    );
   }
 }
 
-/** Returns a function that resolves once `page` has had no request in flight for a moment. */
-function trackRequests(page, {ignorePending}) {
-  const QUIET_PERIOD_MS = 350;
-  const MAX_WAIT_MS = 10_000;
-  const pendingRequests = new Set();
-  let lastActivityAt = 0;
-
-  function recordEnd(request) {
-    pendingRequests.delete(request);
-    lastActivityAt = Date.now();
-  }
-  page.on('request', request => pendingRequests.add(request));
-  page.on('requestfinished', recordEnd);
-  page.on('requestfailed', recordEnd);
-
-  return async function waitUntilIdle() {
-    const deadline = Date.now() + MAX_WAIT_MS;
-    let isIdle = false;
-    while (!isIdle && Date.now() < deadline) {
-      const periodStart = Date.now();
-      await page.waitForTimeout(QUIET_PERIOD_MS);
-      await page.evaluate(() => new Promise(requestIdleCallback));
-      isIdle =
-        lastActivityAt < periodStart &&
-        (ignorePending || pendingRequests.size === 0);
-    }
-  };
-}
-
-module.exports = {simulateNetwork, trackRequests};
+module.exports = {isHoldingRequests, simulateNetwork};

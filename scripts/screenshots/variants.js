@@ -1,5 +1,6 @@
 const COLOR_SCHEMES = ['light', 'dark'];
 const LOCALES = {en: 'en-GB', es: 'es-ES', de: 'de-DE'};
+const LARGE_FONT_SCALE = 1.3;
 
 // An iPhone 14, and the smallest supported phone, which has no home indicator.
 const DEVICES = {
@@ -7,44 +8,51 @@ const DEVICES = {
   320: {height: 568, insets: {top: 20, bottom: 0}},
 };
 
-const DEFAULT_VARIANT_NAMES = ['light-390-en', 'dark-320-de'];
-
-const ALL_VARIANT_NAMES = COLOR_SCHEMES.flatMap(colorScheme =>
-  Object.keys(DEVICES).flatMap(width =>
-    ['en', 'de'].map(language => `${colorScheme}-${width}-${language}`),
+const DEFAULT_VARIANT_NAMES = [
+  ...['390-en', '320-de', '320-en', '390-de'].flatMap(name =>
+    COLOR_SCHEMES.map(colorScheme => `${colorScheme}-${name}`),
   ),
-);
+  'light-320-de-long',
+  'light-390-de-large',
+];
 
-/** Parses `<light|dark>-<390|320>-<en|es|de>[-long]`; `long` lengthens every name. */
+/** Parses `<light|dark>-<390|320>-<en|es|de>[-long|-large]`. */
 function parseVariant(name) {
   const [colorScheme, width, language, suffix] = name.split('-');
   const isValid =
     COLOR_SCHEMES.includes(colorScheme) &&
     width in DEVICES &&
     language in LOCALES &&
-    [undefined, 'long'].includes(suffix);
+    [undefined, 'long', 'large'].includes(suffix);
   if (!isValid) {
     throw new Error(
-      `Variant "${name}" does not match <light|dark>-<390|320>-<en|es|de>[-long].`,
+      `Variant "${name}" does not match <light|dark>-<390|320>-<en|es|de>[-long|-large].`,
     );
   }
   const {height, insets} = DEVICES[width];
-  return {
-    name,
+  const setup = {
+    name: name.slice(`${colorScheme}-`.length),
     language,
+    locale: LOCALES[language],
+    viewport: {width: Number(width), height},
     insets,
     hasLongNames: suffix === 'long',
-    contextOptions: {
-      colorScheme,
-      locale: LOCALES[language],
-      viewport: {width: Number(width), height},
-    },
+    fontScale: suffix === 'large' ? LARGE_FONT_SCALE : 1,
   };
+  return {colorScheme, setup};
 }
 
-function parseVariants(names = DEFAULT_VARIANT_NAMES) {
-  const allNames = [...ALL_VARIANT_NAMES, 'light-320-de-long'];
-  return (names.includes('all') ? allNames : names).map(parseVariant);
+/** Merges the variants that differ only in color scheme, which changes without a restart. */
+function parseSetups(variantNames = DEFAULT_VARIANT_NAMES) {
+  const setupsByName = new Map();
+  for (const {colorScheme, setup} of variantNames.map(parseVariant)) {
+    const {colorSchemes = []} = setupsByName.get(setup.name) ?? {};
+    setupsByName.set(setup.name, {
+      ...setup,
+      colorSchemes: [...colorSchemes, colorScheme],
+    });
+  }
+  return [...setupsByName.values()];
 }
 
-module.exports = {parseVariants};
+module.exports = {parseSetups};
