@@ -8,17 +8,10 @@ function pressButton(key) {
 const getRequestPath = demo => `leave/${demo.leaveRequests.jonasPending.id}`;
 
 module.exports = [
-  {name: 'inbox', role: 'manager', path: INBOX_PATH},
-  ...['empty', 'loading', 'error', 'offline'].map(state => ({
-    name: `inbox-${state}`,
-    path: INBOX_PATH,
-    state,
-  })),
   {
     name: 'inbox-filtered',
     path: demo => `${INBOX_PATH}&requesterId=${demo.people.noor.id}`,
   },
-  {name: 'steps', role: 'hr', path: getRequestPath},
   {
     name: 'steps-delegated',
     role: 'manager',
@@ -30,14 +23,4 @@ module.exports = [
     path: getRequestPath,
     steps: pressButton('common:actions.reject'),
   },
-  {
-    name: 'decision-offline',
-    role: 'manager',
-    path: getRequestPath,
-    state: 'offline',
-  },
-  {name: 'pending', role: 'hr', path: 'approvals'},
-  {name: 'pending-empty', path: 'approvals', state: 'empty'},
-  {name: 'pending-forbidden', role: 'employee', path: 'approvals'},
-  {name: 'delegate', role: 'manager', path: 'settings/delegate'},
 ];

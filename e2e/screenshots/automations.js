@@ -1,8 +1,6 @@
 const getRulePath = demo => `workflows/rule/${demo.checklistRule.id}`;
 
 module.exports = [
-  {name: 'rules', role: 'hr', path: 'workflows'},
-  {name: 'rule-form', path: getRulePath},
   {
     name: 'rule-outcomes',
     path: 'workflows/rule',

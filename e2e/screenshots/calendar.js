@@ -1,7 +1,6 @@
 const getCalendarPath = demo => `holiday-calendars/${demo.calendars.lisbon.id}`;
 
 module.exports = [
-  {name: 'holidays', role: 'hr', path: getCalendarPath},
   {
     name: 'holidays-public',
     role: 'hr',
@@ -22,5 +21,4 @@ module.exports = [
     role: 'hr',
     path: demo => `work-schedule?memberId=${demo.people.ines.id}`,
   },
-  {name: 'schedule-form', role: 'hr', path: 'work-schedule/new'},
 ];

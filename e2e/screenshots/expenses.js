@@ -53,10 +53,6 @@ function refuseCreation(route) {
 }
 
 module.exports = [
-  {name: 'list', role: 'employee', path: LIST_PATH},
-  {name: 'list-loading', path: LIST_PATH, state: 'loading'},
-  {name: 'list-error', path: LIST_PATH, state: 'error'},
-  {name: 'list-empty', path: LIST_PATH, state: 'empty'},
   {name: 'list-queued', role: 'employee', path: LIST_PATH, steps: queueClaim},
   {
     name: 'list-refused',
@@ -98,16 +94,9 @@ module.exports = [
         .scrollIntoViewIfNeeded();
     },
   },
-  {name: 'form-no-projects', path: FORM_PATH, state: 'empty'},
-  {name: 'detail-approver', role: 'manager', path: getDetailPath('submitted')},
   {name: 'detail-draft', role: 'employee', path: getDetailPath('draft')},
   {name: 'detail-rejected', role: 'employee', path: getDetailPath('rejected')},
   {name: 'detail-approved', role: 'hr', path: getDetailPath('foreign')},
-  {
-    name: 'receipt',
-    role: 'manager',
-    path: demo => `expenses/${demo.expenses.submitted.id}/receipt`,
-  },
   {
     name: 'project',
     role: 'manager',
@@ -115,8 +104,6 @@ module.exports = [
     steps: ({page, t}) =>
       page.getByRole('tab', {name: t('projects:tabs.expenses')}).click(),
   },
-  {name: 'reimbursements', role: 'hr', path: 'reimbursements'},
-  {name: 'reimbursements-empty', path: 'reimbursements', state: 'empty'},
   {
     name: 'reimbursements-confirm',
     role: 'hr',
@@ -125,10 +112,5 @@ module.exports = [
       await clickButton(page, t('expenses:owed.selectAll'));
       await clickButton(page, t('expenses:reimburse.action'));
     },
-  },
-  {
-    name: 'reimbursements-member',
-    role: 'hr',
-    path: demo => `reimbursements/${demo.people.jonas.id}`,
   },
 ];

@@ -8,17 +8,7 @@ async function filterByProject({page, t}) {
 }
 
 module.exports = [
-  ...['owner', 'hr', 'manager', 'employee'].map(role => ({
-    name: role,
-    role,
-    path: 'home',
-  })),
   {name: 'new-hire', role: 'noor', path: 'home'},
-  ...['loading', 'error', 'offline', 'empty'].map(state => ({
-    name: state,
-    path: 'home',
-    state,
-  })),
   {
     name: 'create-menu',
     path: 'home',

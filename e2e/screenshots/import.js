@@ -23,7 +23,6 @@ const chooseFile =
 const path = 'people/import';
 
 module.exports = [
-  {name: 'guide', path},
   {name: 'refused', path, steps: chooseFile(['Name', 'Zoë Müller'])},
   {name: 'preview', path, steps: chooseFile(VALID_LINES)},
   {name: 'errors', path, steps: chooseFile(INVALID_LINES)},

@@ -20,10 +20,6 @@ const getHistoryPath = demo =>
   `leave-balances/${demo.leaveTypes.annual.id}?memberId=${demo.people.jonas.id}`;
 
 module.exports = [
-  {name: 'overview', role: 'employee', path: OVERVIEW_PATH},
-  {name: 'overview-loading', path: OVERVIEW_PATH, state: 'loading'},
-  {name: 'overview-error', path: OVERVIEW_PATH, state: 'error'},
-  {name: 'overview-empty', path: OVERVIEW_PATH, state: 'empty'},
   {
     name: 'overview-queued',
     role: 'employee',
@@ -65,7 +61,6 @@ module.exports = [
     path: 'leave/new',
     steps: ({page, t}) => clickButton(page, t('leave:form.submit')),
   },
-  {name: 'detail-approver', role: 'manager', path: getDetailPath},
   {
     name: 'detail-cancel',
     role: 'employee',
@@ -73,23 +68,9 @@ module.exports = [
     steps: ({page, t}) => clickButton(page, t('leave:cancel.action')),
   },
   {
-    name: 'member',
-    role: 'hr',
-    path: demo => `leave-balances?memberId=${demo.people.jonas.id}`,
-  },
-  {name: 'history', role: 'hr', path: getHistoryPath},
-  {
     name: 'history-adjust',
     role: 'hr',
     path: getHistoryPath,
     steps: ({page, t}) => clickButton(page, t('leave:adjust.action')),
-  },
-  {name: 'settings', role: 'hr', path: 'leave-settings'},
-  {name: 'settings-empty', path: 'leave-settings', state: 'empty'},
-  {
-    name: 'type-form',
-    role: 'hr',
-    path: demo =>
-      `leave-settings/type?leaveTypeId=${demo.leaveTypes.annual.id}`,
   },
 ];

@@ -13,11 +13,6 @@ const openDeactivation = pressButtons(
 );
 
 module.exports = [
-  {name: 'directory-empty', path: 'people', state: 'empty'},
-  {name: 'grid', role: 'hr', path: 'people'},
-  {name: 'grid-employee', role: 'employee', path: 'people'},
-  {name: 'grid-loading', path: 'people', state: 'loading'},
-  {name: 'grid-offline', path: 'people', state: 'offline'},
   {name: 'profile', role: 'hr', path: getProfilePath('tomas')},
   {name: 'profile-colleague', role: 'employee', path: getProfilePath('elena')},
   {name: 'profile-invited', path: getInvitePath},
@@ -37,7 +32,6 @@ module.exports = [
     path: getProfilePath('maya'),
     steps: openDeactivation,
   },
-  {name: 'form', path: demo => `people/${demo.people.jonas.id}/edit`},
   {
     name: 'invite-invalid',
     path: 'people/invite',

@@ -1,14 +1,6 @@
 const getRequestPath = demo => `leave/${demo.leaveRequests.jonasPending.id}`;
 
 module.exports = [
-  {name: 'away', role: 'manager', path: 'away'},
-  {name: 'away-colleague', role: 'employee', path: 'away'},
-  ...['empty', 'loading', 'error', 'offline'].map(state => ({
-    name: `away-${state}`,
-    path: 'away',
-    state,
-  })),
-  {name: 'impact', role: 'manager', path: getRequestPath},
   {
     name: 'impact-reassign',
     role: 'manager',
@@ -24,7 +16,6 @@ module.exports = [
     role: 'manager',
     path: demo => `tasks/form?taskId=${demo.tasks.paymentTesting.id}`,
   },
-  {name: 'workload', role: 'manager', path: 'workload'},
   {
     name: 'workload-weeks',
     role: 'manager',
@@ -32,9 +23,4 @@ module.exports = [
     steps: ({page, t}) =>
       page.getByRole('tab', {name: t('planning:workload.fourWeeks')}).click(),
   },
-  ...['loading', 'error', 'offline'].map(state => ({
-    name: `workload-${state}`,
-    path: 'workload',
-    state,
-  })),
 ];

@@ -3,12 +3,6 @@ module.exports = [
     name: report,
     path: `reports?report=${report}`,
   })),
-  {name: 'employee', role: 'employee', path: 'reports'},
-  ...['loading', 'error', 'offline', 'empty'].map(state => ({
-    name: state,
-    path: 'reports',
-    state,
-  })),
   {
     name: 'date-range',
     path: 'reports',

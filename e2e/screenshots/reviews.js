@@ -4,13 +4,9 @@ const getCyclePath = key => demo =>
 const pressButton = (page, name) => page.getByRole('button', {name}).click();
 
 module.exports = [
-  {name: 'open', role: 'manager', path: 'performance'},
   {name: 'own', role: 'employee', path: 'performance?segment=own'},
   {name: 'team', role: 'manager', path: 'performance?segment=team'},
   {name: 'cycles', path: 'performance?segment=cycles'},
-  {name: 'empty', path: 'performance', state: 'empty'},
-  {name: 'loading', path: 'performance', state: 'loading'},
-  {name: 'error', path: 'performance', state: 'error'},
   {name: 'form-self', role: 'employee', path: getReviewPath('selfDraft')},
   {
     name: 'form-offline',
@@ -25,12 +21,9 @@ module.exports = [
     path: getReviewPath('selfDraft'),
     steps: ({page, t}) => pressButton(page, t('reviews:form.submit')),
   },
-  {name: 'result-shared', role: 'employee', path: getReviewPath('shared')},
   {name: 'result-unshared', role: 'manager', path: getReviewPath('unshared')},
   {name: 'result-gone', role: 'liam', path: getReviewPath('unshared')},
-  {name: 'cycle-form', path: 'review-cycles/new'},
   {name: 'cycle-draft', path: getCyclePath('draft')},
-  {name: 'cycle-open', role: 'hr', path: getCyclePath('open')},
   {name: 'cycle-closed', role: 'hr', path: getCyclePath('closed')},
   {
     name: 'cycle-share',

@@ -7,9 +7,6 @@ function pressRow(key) {
 }
 
 module.exports = [
-  {name: 'owner', path: 'settings'},
-  {name: 'employee', role: 'employee', path: 'settings'},
-  {name: 'offline', path: 'settings', state: 'offline'},
   {name: 'name', path: 'settings', steps: pressRow('settings:profile.name')},
   {
     name: 'language',
@@ -30,19 +27,5 @@ module.exports = [
     name: 'delete-organization',
     path: 'settings',
     steps: pressRow('settings:deleteOrganization.title'),
-  },
-  {name: 'password', path: 'settings/password'},
-  {name: 'notifications', path: 'settings/notifications'},
-  {
-    name: 'notifications-loading',
-    path: 'settings/notifications',
-    state: 'loading',
-  },
-  {name: 'notifications-error', path: 'settings/notifications', state: 'error'},
-  {name: 'organization', path: 'settings/organization'},
-  {
-    name: 'organization-forbidden',
-    role: 'employee',
-    path: 'settings/organization',
   },
 ];

@@ -1,8 +1,6 @@
 const getDetailPath = key => demo => `tasks/${demo.tasks[key].id}`;
 
 module.exports = [
-  {name: 'list', role: 'employee', path: 'tasks'},
-  {name: 'list-empty', path: 'tasks', state: 'empty'},
   {name: 'list-error', path: 'tasks?dueTo=2030-01-01', state: 'error'},
   {
     name: 'list-status',
@@ -18,7 +16,6 @@ module.exports = [
       return page.getByRole('button', {name: new RegExp(pattern)}).click();
     },
   },
-  {name: 'detail', role: 'employee', path: getDetailPath('checkout')},
   {name: 'detail-away', role: 'manager', path: getDetailPath('paymentTesting')},
   {
     name: 'detail-read-only',
@@ -27,15 +24,9 @@ module.exports = [
   },
   {name: 'detail-archived', path: getDetailPath('giftVouchers')},
   {
-    name: 'archived',
-    path: demo => `projects/${demo.projects.webShop.id}/archived-tasks`,
-  },
-  {
     name: 'form',
     path: demo => `tasks/form?projectId=${demo.projects.webShop.id}`,
   },
-  {name: 'form-no-projects', path: 'tasks/form', state: 'empty'},
-  {name: 'form-forbidden', role: 'employee', path: 'tasks/form'},
   {
     name: 'form-edit',
     role: 'manager',

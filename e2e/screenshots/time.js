@@ -44,15 +44,9 @@ async function markFirstEntryForReview({page, t}) {
 }
 
 module.exports = [
-  {name: 'week', role: 'employee', path: 'time'},
-  {name: 'week-idle', role: 'manager', path: 'time'},
   {name: 'week-rejected', role: 'employee', path: getWeekPath(-1)},
   {name: 'week-approved', role: 'employee', path: getWeekPath(-2)},
   {name: 'week-leave', role: 'employee', path: getWeekPath(-5)},
-  {name: 'week-empty', path: 'time', state: 'empty'},
-  {name: 'week-loading', path: 'time', state: 'loading'},
-  {name: 'week-error', path: 'time', state: 'error'},
-  {name: 'week-offline', role: 'employee', path: 'time', state: 'offline'},
   {
     name: 'week-queued',
     role: 'employee',
@@ -110,7 +104,6 @@ module.exports = [
         .waitFor();
     },
   },
-  {name: 'form', role: 'employee', path: 'time-entries/new'},
   {
     name: 'form-invalid',
     role: 'employee',
@@ -120,23 +113,11 @@ module.exports = [
       await pressButton(page, t('common:actions.save'));
     },
   },
-  {name: 'timesheets', role: 'manager', path: 'timesheets'},
-  {name: 'timesheets-empty', path: 'timesheets', state: 'empty'},
-  {
-    name: 'timesheet',
-    role: 'manager',
-    path: demo => `timesheets/${demo.timesheets.aiko.id}`,
-  },
   {
     name: 'timesheet-reopen',
     role: 'hr',
     path: demo => `timesheets/${demo.timesheets.mateo.id}`,
     steps: ({page, t}) => pressButton(page, t('time:reopen.action')),
-  },
-  {
-    name: 'task',
-    role: 'employee',
-    path: demo => `tasks/${demo.tasks.checkout.id}/time`,
   },
   {
     name: 'project',

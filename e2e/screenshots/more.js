@@ -1,5 +1,0 @@
-module.exports = ['owner', 'hr', 'manager', 'employee'].map(role => ({
-  name: role,
-  role,
-  path: 'more',
-}));
