@@ -1,9 +1,6 @@
-const INBOX_PATH = 'requests?segment=approvals';
+const {pressButtons} = require('../support/shotSteps');
 
-function pressButton(key) {
-  return ({page, t}) =>
-    page.getByRole('button', {name: t(key), exact: true}).click();
-}
+const INBOX_PATH = 'requests?segment=approvals';
 
 const getRequestPath = demo => `leave/${demo.leaveRequests.jonasPending.id}`;
 
@@ -21,6 +18,6 @@ module.exports = [
     name: 'reject',
     role: 'manager',
     path: getRequestPath,
-    steps: pressButton('common:actions.reject'),
+    steps: pressButtons('common:actions.reject'),
   },
 ];

@@ -1,4 +1,5 @@
 const {fillField, pressButton} = require('../support/app');
+const {pressButtons} = require('../support/shotSteps');
 
 async function submitSignIn({page, t}) {
   await fillField(page, t('auth:fields.email'), 'nobody@example.com');
@@ -6,11 +7,9 @@ async function submitSignIn({page, t}) {
   await pressButton(page, t('auth:signIn.submit'));
 }
 
-const openSignUp = ({page, t}) => pressButton(page, t('auth:signUp.title'));
-const openForgotPassword = ({page, t}) =>
-  pressButton(page, t('auth:signIn.forgotPassword'));
-const openCreateOrganization = ({page, t}) =>
-  pressButton(page, t('auth:createOrganization.title'));
+const openSignUp = pressButtons('auth:signUp.title');
+const openForgotPassword = pressButtons('auth:signIn.forgotPassword');
+const openCreateOrganization = pressButtons('auth:createOrganization.title');
 
 const signedOutShots = [
   {name: 'sign-in'},
@@ -36,7 +35,7 @@ const signedOutShots = [
   },
   {
     name: 'server',
-    steps: ({page, t}) => pressButton(page, t('auth:server.change')),
+    steps: pressButtons('auth:server.change'),
   },
 ];
 
@@ -63,7 +62,7 @@ const withoutOrganizationShots = [
   {
     name: 'join-refused',
     path: 'join/ABCD2345',
-    steps: ({page, t}) => pressButton(page, t('auth:join.submit')),
+    steps: pressButtons('auth:join.submit'),
   },
 ];
 

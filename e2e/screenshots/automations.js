@@ -1,3 +1,5 @@
+const {pressButtons} = require('../support/shotSteps');
+
 const getRulePath = demo => `workflows/rule/${demo.checklistRule.id}`;
 
 module.exports = [
@@ -10,7 +12,6 @@ module.exports = [
   {
     name: 'rule-delete',
     path: getRulePath,
-    steps: ({page, t}) =>
-      page.getByRole('button', {name: t('automations:delete')}).click(),
+    steps: pressButtons('automations:delete'),
   },
 ];

@@ -1,3 +1,5 @@
+const {pressButton} = require('../support/app');
+
 const getCalendarPath = demo => `holiday-calendars/${demo.calendars.lisbon.id}`;
 
 module.exports = [
@@ -11,9 +13,7 @@ module.exports = [
       });
       await nextYearButton.click();
       await nextYearButton.click();
-      await page
-        .getByRole('button', {name: t('calendar:holidays.addPublic')})
-        .click();
+      await pressButton(page, t('calendar:holidays.addPublic'));
     },
   },
   {

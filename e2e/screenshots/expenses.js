@@ -1,21 +1,18 @@
 const path = require('node:path');
 
-const {goOffline, goOnline} = require('../support/app');
+const {
+  chooseOption,
+  goOffline,
+  goOnline,
+  pressButton,
+} = require('../support/app');
+const {pressButtons, selectSegment} = require('../support/shotSteps');
 
 const LIST_PATH = 'requests?segment=expenses';
 const FORM_PATH = 'expenses/new';
 const RECEIPT_PATH = path.join(__dirname, '../../dev/demo/receipts/lunch.jpg');
 
 const getDetailPath = key => demo => `expenses/${demo.expenses[key].id}`;
-
-const clickButton = (page, name) =>
-  page.getByRole('button', {name}).first().click();
-
-async function chooseOption(page, label, option) {
-  await clickButton(page, label);
-  await page.getByRole('radio', {name: option}).click();
-  await page.getByTestId('sheet').waitFor({state: 'hidden'});
-}
 
 async function fillForm({page, t, demo}) {
   await page.getByLabel(t('expenses:fields.amount')).fill('64,4');
@@ -24,22 +21,22 @@ async function fillForm({page, t, demo}) {
     t('expenses:fields.project'),
     demo.projects.webShop.name,
   );
-  await clickButton(page, t('expenses:fields.category'));
+  await pressButton(page, t('expenses:fields.category'));
   await page.getByTestId('option-picker').selectOption({index: 1});
-  await clickButton(page, t('common:actions.done'));
+  await pressButton(page, t('common:actions.done'));
   await page.getByTestId('sheet').waitFor({state: 'hidden'});
   await page.getByLabel(t('expenses:fields.description')).fill('Team lunch');
   const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, t('expenses:receipt.sources.library'));
+  await pressButton(page, t('expenses:receipt.sources.library'));
   await (await fileChooser).setFiles(RECEIPT_PATH);
   await page.getByText(t('expenses:receipt.view')).waitFor();
 }
 
 async function queueClaim({page, t, demo}) {
   await goOffline(page);
-  await clickButton(page, t('requests:create.expenses'));
+  await pressButton(page, t('requests:create.expenses'));
   await fillForm({page, t, demo});
-  await clickButton(page, t('common:actions.submit'));
+  await pressButton(page, t('common:actions.submit'));
   await page.getByText(t('expenses:unsent.title')).waitFor();
 }
 
@@ -78,7 +75,7 @@ module.exports = [
     name: 'form-invalid',
     role: 'employee',
     path: FORM_PATH,
-    steps: ({page, t}) => clickButton(page, t('common:actions.submit')),
+    steps: pressButtons('common:actions.submit'),
   },
   {
     name: 'form-denied',
@@ -88,7 +85,7 @@ module.exports = [
       await page.evaluate(() =>
         window.crewlineFakes.imagePicker.setPermission('denied'),
       );
-      await clickButton(page, t('expenses:receipt.sources.camera'));
+      await pressButton(page, t('expenses:receipt.sources.camera'));
       await page
         .getByText(t('expenses:receipt.openSettings'))
         .scrollIntoViewIfNeeded();
@@ -101,16 +98,15 @@ module.exports = [
     name: 'project',
     role: 'manager',
     path: demo => `projects/${demo.projects.webShop.id}`,
-    steps: ({page, t}) =>
-      page.getByRole('tab', {name: t('projects:tabs.expenses')}).click(),
+    steps: selectSegment('projects:tabs.expenses'),
   },
   {
     name: 'reimbursements-confirm',
     role: 'hr',
     path: 'reimbursements',
     async steps({page, t}) {
-      await clickButton(page, t('expenses:owed.selectAll'));
-      await clickButton(page, t('expenses:reimburse.action'));
+      await pressButton(page, t('expenses:owed.selectAll'));
+      await pressButton(page, t('expenses:reimburse.action'));
     },
   },
 ];

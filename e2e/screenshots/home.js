@@ -1,9 +1,9 @@
-const clickButton = (page, name) =>
-  page.getByRole('button', {name}).last().click();
+const {pressButton} = require('../support/app');
+const {pressButtons} = require('../support/shotSteps');
 
 async function filterByProject({page, t}) {
-  await clickButton(page, t('home:filters.title'));
-  await clickButton(page, t('home:filters.allProjects'));
+  await pressButton(page, t('home:filters.title'));
+  await pressButton(page, t('home:filters.allProjects'));
   await page.getByRole('radio').nth(2).click();
 }
 
@@ -12,7 +12,7 @@ module.exports = [
   {
     name: 'create-menu',
     path: 'home',
-    steps: ({page, t}) => clickButton(page, t('home:create.title')),
+    steps: pressButtons('home:create.title'),
   },
   {name: 'filter-sheet', role: 'manager', path: 'home', steps: filterByProject},
 ];

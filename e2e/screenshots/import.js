@@ -1,3 +1,4 @@
+const {pressButton} = require('../support/app');
 const {chooseCsvFile} = require('../support/importFile');
 
 const HEADER =
@@ -32,9 +33,7 @@ module.exports = [
     path,
     async steps({page, t}) {
       await chooseFile(VALID_LINES)({page, t});
-      await page
-        .getByRole('button', {name: t('import:preview.action', {count: 3})})
-        .click();
+      await pressButton(page, t('import:preview.action', {count: 3}));
     },
   },
 ];

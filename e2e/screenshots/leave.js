@@ -1,17 +1,11 @@
-const {goOffline} = require('../support/app');
+const {goOffline, pressButton} = require('../support/app');
+const {pressButtons, setDateTime} = require('../support/shotSteps');
 
 const OVERVIEW_PATH = 'requests?segment=leave';
 
-const clickButton = (page, name) =>
-  page.getByRole('button', {name}).first().click();
-
-async function chooseDates({page, t}, dates) {
-  for (const [index, field] of ['startDate', 'endDate'].entries()) {
-    await clickButton(page, t(`leave:form.${field}`));
-    await page.getByTestId('date-time-picker').fill(dates[index]);
-    await clickButton(page, t('common:actions.done'));
-    await page.getByTestId('sheet').waitFor({state: 'hidden'});
-  }
+async function chooseDates(context, [startDate, endDate]) {
+  await setDateTime(context, 'leave:form.startDate', startDate);
+  await setDateTime(context, 'leave:form.endDate', endDate);
 }
 
 const getYear = demo => Number(demo.dates.today.slice(0, 4));
@@ -26,12 +20,12 @@ module.exports = [
     path: OVERVIEW_PATH,
     async steps({page, t, demo}) {
       await goOffline(page);
-      await clickButton(page, t('requests:create.leave'));
+      await pressButton(page, t('requests:create.leave'));
       await chooseDates({page, t}, [
         demo.dates.getWeekday(16, 0),
         demo.dates.getWeekday(16, 2),
       ]);
-      await clickButton(page, t('leave:form.submit'));
+      await pressButton(page, t('leave:form.submit'));
       await page.getByText(t('leave:unsent.title')).waitFor();
     },
   },
@@ -59,18 +53,18 @@ module.exports = [
     name: 'form-invalid',
     role: 'employee',
     path: 'leave/new',
-    steps: ({page, t}) => clickButton(page, t('leave:form.submit')),
+    steps: pressButtons('leave:form.submit'),
   },
   {
     name: 'detail-cancel',
     role: 'employee',
     path: getDetailPath,
-    steps: ({page, t}) => clickButton(page, t('leave:cancel.action')),
+    steps: pressButtons('leave:cancel.action'),
   },
   {
     name: 'history-adjust',
     role: 'hr',
     path: getHistoryPath,
-    steps: ({page, t}) => clickButton(page, t('leave:adjust.action')),
+    steps: pressButtons('leave:adjust.action'),
   },
 ];

@@ -1,10 +1,8 @@
+const {pressButtons} = require('../support/shotSteps');
+
 const getChecklistPath = demo => `onboarding/checklist/${demo.people.noor.id}`;
 const getTemplatePath = demo =>
   `onboarding/template/${demo.onboardingTemplate.id}`;
-const pressButton =
-  key =>
-  ({page, t}) =>
-    page.getByRole('button', {name: t(key), exact: true}).click();
 
 module.exports = [
   {name: 'home-new-hire', role: 'noor', path: 'home'},
@@ -12,7 +10,7 @@ module.exports = [
   {
     name: 'assign',
     path: 'onboarding',
-    steps: pressButton('onboarding:assign.title'),
+    steps: pressButtons('onboarding:assign.title'),
   },
   {name: 'checklist', role: 'noor', path: getChecklistPath},
   {name: 'templates', path: 'onboarding?segment=templates'},
@@ -24,7 +22,7 @@ module.exports = [
   {
     name: 'template-invalid',
     path: 'onboarding/template',
-    steps: pressButton('common:actions.save'),
+    steps: pressButtons('common:actions.save'),
   },
   {
     name: 'template-step',

@@ -1,12 +1,7 @@
+const {pressButtons} = require('../support/shotSteps');
+
 const getProfilePath = key => demo => `people/${demo.people[key].id}`;
 const getInvitePath = demo => `people/${demo.pendingInvite.id}`;
-const pressButtons =
-  (...keys) =>
-  async ({page, t}) => {
-    for (const key of keys) {
-      await page.getByRole('button', {name: t(key), exact: true}).click();
-    }
-  };
 const openDeactivation = pressButtons(
   'common:actions.more',
   'people:deactivation.action',

@@ -1,3 +1,5 @@
+const {selectSegment} = require('../support/shotSteps');
+
 const getRequestPath = demo => `leave/${demo.leaveRequests.jonasPending.id}`;
 
 module.exports = [
@@ -20,7 +22,6 @@ module.exports = [
     name: 'workload-weeks',
     role: 'manager',
     path: 'workload',
-    steps: ({page, t}) =>
-      page.getByRole('tab', {name: t('planning:workload.fourWeeks')}).click(),
+    steps: selectSegment('planning:workload.fourWeeks'),
   },
 ];

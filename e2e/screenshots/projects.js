@@ -1,39 +1,34 @@
+const {pressButtons, selectSegment} = require('../support/shotSteps');
+
 const getDetailPath = key => demo => `projects/${demo.projects[key].id}`;
-const pressButton =
-  key =>
-  ({page, t}) =>
-    page.getByRole('button', {name: t(key)}).click();
-const openTab =
-  name =>
-  ({page, t}) =>
-    page
-      .getByRole('tab', {name: t(`projects:tabs.${name}`)})
-      .first()
-      .click();
 
 module.exports = [
   {
     name: 'grid-owner-filter',
     path: 'projects',
-    steps: pressButton('projects:filters.anyOwner'),
+    steps: pressButtons('projects:filters.anyOwner'),
   },
   {name: 'detail-employee', role: 'employee', path: getDetailPath('payroll')},
   {name: 'detail-no-tasks', path: getDetailPath('portal')},
   {name: 'detail-archived', path: getDetailPath('oldSite')},
-  {name: 'detail-time', path: getDetailPath('webShop'), steps: openTab('time')},
+  {
+    name: 'detail-time',
+    path: getDetailPath('webShop'),
+    steps: selectSegment('projects:tabs.time'),
+  },
   {
     name: 'detail-members',
     path: getDetailPath('webShop'),
-    steps: openTab('members'),
+    steps: selectSegment('projects:tabs.members'),
   },
   {
     name: 'detail-menu',
     path: getDetailPath('webShop'),
-    steps: pressButton('common:actions.more'),
+    steps: pressButtons('common:actions.more'),
   },
   {
     name: 'form-invalid',
     path: 'projects/form',
-    steps: pressButton('projects:create'),
+    steps: pressButtons('projects:create'),
   },
 ];

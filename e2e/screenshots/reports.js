@@ -1,3 +1,5 @@
+const {pressButtons} = require('../support/shotSteps');
+
 module.exports = [
   ...['hours', 'leave', 'expenses', 'headcount'].map(report => ({
     name: report,
@@ -6,9 +8,6 @@ module.exports = [
   {
     name: 'date-range',
     path: 'reports',
-    steps: ({page, t}) =>
-      page
-        .getByRole('button', {name: t('common:dateRange.presets.last30Days')})
-        .click(),
+    steps: pressButtons('common:dateRange.presets.last30Days'),
   },
 ];

@@ -1,7 +1,9 @@
+const {pressButton} = require('../support/app');
+const {pressButtons} = require('../support/shotSteps');
+
 const getReviewPath = key => demo => `reviews/${demo.reviews[key].id}`;
 const getCyclePath = key => demo =>
   `review-cycles/${demo.reviewCycles[key].id}`;
-const pressButton = (page, name) => page.getByRole('button', {name}).click();
 
 module.exports = [
   {name: 'own', role: 'employee', path: 'performance?segment=own'},
@@ -19,7 +21,7 @@ module.exports = [
     name: 'form-invalid',
     role: 'employee',
     path: getReviewPath('selfDraft'),
-    steps: ({page, t}) => pressButton(page, t('reviews:form.submit')),
+    steps: pressButtons('reviews:form.submit'),
   },
   {name: 'result-unshared', role: 'manager', path: getReviewPath('unshared')},
   {name: 'result-gone', role: 'liam', path: getReviewPath('unshared')},
@@ -29,8 +31,7 @@ module.exports = [
     name: 'cycle-share',
     role: 'hr',
     path: getCyclePath('open'),
-    steps: ({page, t}) =>
-      pressButton(page, t('reviews:cycleActions.share.label')),
+    steps: pressButtons('reviews:cycleActions.share.label'),
   },
   {
     name: 'cycle-reassign',

@@ -1,31 +1,29 @@
-function pressRow(key) {
-  return ({page, t}) =>
-    page
-      .getByRole('button', {name: t(key)})
-      .first()
-      .click();
-}
+const {pressButtons} = require('../support/shotSteps');
 
 module.exports = [
-  {name: 'name', path: 'settings', steps: pressRow('settings:profile.name')},
+  {
+    name: 'name',
+    path: 'settings',
+    steps: pressButtons('settings:profile.name'),
+  },
   {
     name: 'language',
     path: 'settings',
-    steps: pressRow('settings:profile.language'),
+    steps: pressButtons('settings:profile.language'),
   },
   {
     name: 'sign-out',
     path: 'settings',
-    steps: pressRow('settings:signOut.title'),
+    steps: pressButtons('settings:signOut.title'),
   },
   {
     name: 'delete-account',
     path: 'settings',
-    steps: pressRow('settings:deleteAccount.title'),
+    steps: pressButtons('settings:deleteAccount.title'),
   },
   {
     name: 'delete-organization',
     path: 'settings',
-    steps: pressRow('settings:deleteOrganization.title'),
+    steps: pressButtons('settings:deleteOrganization.title'),
   },
 ];

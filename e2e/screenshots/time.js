@@ -1,21 +1,16 @@
 const {goOffline, goOnline, pressButton} = require('../support/app');
+const {
+  pressButtons,
+  selectSegment,
+  setDateTime,
+} = require('../support/shotSteps');
 
 const getWeekPath = weekOffset => demo =>
   `time?date=${demo.dates.getWeekday(weekOffset, 0)}`;
 
-async function setTime({page, t}, label, time) {
-  await page.getByRole('button', {name: new RegExp(`^${label},`)}).click();
-  await page.getByTestId('date-time-picker').fill(time);
-  await pressButton(page, t('common:actions.done'));
-  await page.getByTestId('sheet').waitFor({state: 'hidden'});
-}
-
 async function queueEntry({page, t}) {
   await goOffline(page);
-  await page
-    .getByRole('button', {name: t('time:logTime')})
-    .first()
-    .click();
+  await pressButton(page, t('time:logTime'));
   await pressButton(page, t('common:actions.save'));
 }
 
@@ -78,7 +73,7 @@ module.exports = [
     name: 'start-timer',
     role: 'manager',
     path: 'time',
-    steps: ({page, t}) => pressButton(page, t('time:timer.chooseWork')),
+    steps: pressButtons('time:timer.chooseWork'),
   },
   {
     name: 'entry-menu',
@@ -90,7 +85,7 @@ module.exports = [
     name: 'submit',
     role: 'employee',
     path: getWeekPath(-1),
-    steps: ({page, t}) => pressButton(page, t('time:submit.action')),
+    steps: pressButtons('time:submit.action'),
   },
   {
     name: 'form-edit',
@@ -109,7 +104,7 @@ module.exports = [
     role: 'employee',
     path: 'time-entries/new',
     async steps({page, t}) {
-      await setTime({page, t}, t('time:form.end'), '02:00');
+      await setDateTime({page, t}, 'time:form.end', '02:00');
       await pressButton(page, t('common:actions.save'));
     },
   },
@@ -117,13 +112,12 @@ module.exports = [
     name: 'timesheet-reopen',
     role: 'hr',
     path: demo => `timesheets/${demo.timesheets.mateo.id}`,
-    steps: ({page, t}) => pressButton(page, t('time:reopen.action')),
+    steps: pressButtons('time:reopen.action'),
   },
   {
     name: 'project',
     role: 'manager',
     path: demo => `projects/${demo.projects.webShop.id}`,
-    steps: ({page, t}) =>
-      page.getByRole('tab', {name: t('projects:tabs.time')}).click(),
+    steps: selectSegment('projects:tabs.time'),
   },
 ];
