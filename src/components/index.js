@@ -10,6 +10,7 @@ export {DateRangeChip} from './DateRangeChip';
 export {DetailRow} from './DetailRow';
 export {EmptyPlaceholder} from './EmptyPlaceholder';
 export {ErrorAlert} from './ErrorAlert';
+export {RevealFieldContext} from './FieldScrollView';
 export {FilterBar} from './FilterBar';
 export {FilterChip} from './FilterChip';
 export {ChooserField} from './form/ChooserField';

@@ -21,28 +21,28 @@ const DATE_PRESETS = [
 // People who left still appear in the log.
 const includeEveryone = () => true;
 
-function PersonChip({name, filters, onChange}) {
+function MemberChip({filterName, filters, onChange}) {
   const {t} = useTranslation('audit');
   const sheet = useSheet();
-  const person = filters[name];
+  const member = filters[filterName];
   return (
     <>
       <FilterChip
         label={
-          person
-            ? t(`filters.${name}.selected`, {name: person.displayName})
-            : t(`filters.${name}.title`)
+          member
+            ? t(`filters.${filterName}.selected`, {name: member.displayName})
+            : t(`filters.${filterName}.title`)
         }
-        active={person !== null}
+        active={member !== null}
         onPress={sheet.open}
       />
       <MemberChooser
         {...sheet.props}
-        title={t(`filters.${name}.title`)}
+        title={t(`filters.${filterName}.title`)}
         noneLabel={t('common:words.everyone')}
         isEligible={includeEveryone}
-        selectedId={person?.id}
-        onSelect={selected => onChange({...filters, [name]: selected})}
+        selectedId={member?.id}
+        onSelect={selected => onChange({...filters, [filterName]: selected})}
       />
     </>
   );
@@ -63,8 +63,8 @@ export function AuditFilters({filters, onChange}) {
         value={filters.kind}
         onChange={kind => onChange({...filters, kind})}
       />
-      <PersonChip name="member" filters={filters} onChange={onChange} />
-      <PersonChip name="actor" filters={filters} onChange={onChange} />
+      <MemberChip filterName="member" filters={filters} onChange={onChange} />
+      <MemberChip filterName="actor" filters={filters} onChange={onChange} />
       <DateRangeChip
         allLabel={t('filters.allDates')}
         presets={DATE_PRESETS}

@@ -11,7 +11,9 @@ const NO_FILTERS = {kind: null, member: null, actor: null, range: null};
 export function AuditLogScreen({route}) {
   const {t} = useTranslation('audit');
   const {formatDate, getLocalDate} = useFormatters();
-  const {memberId, memberName = ''} = route.params ?? {};
+  // A link may give the id without the name.
+  const {memberId, memberName = t('filters.unnamedMember')} =
+    route.params ?? {};
   const [filters, setFilters] = useState({
     ...NO_FILTERS,
     member: memberId ? {id: memberId, displayName: memberName} : null,

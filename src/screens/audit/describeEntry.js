@@ -1,14 +1,4 @@
-const describeStep = ({requestType, step, isSelfApproved}) => ({
-  context: isSelfApproved ? `${requestType}Own` : requestType,
-  step,
-});
-
-function describeManagerChange({fromMemberName: from, toMemberName: to}) {
-  if (from && to) {
-    return {from, to};
-  }
-  return {context: to ? 'added' : 'removed', from, to};
-}
+import {listBalanceTotals} from '../import/listBalanceTotals';
 
 // Each returns the values of the action's sentence. `context` selects a variant of that sentence.
 const VALUE_BUILDERS = {
@@ -16,7 +6,12 @@ const VALUE_BUILDERS = {
     from: getEnumLabel('role', from),
     to: getEnumLabel('role', to),
   }),
-  managerChanged: describeManagerChange,
+  managerChanged({fromMemberName: from, toMemberName: to}) {
+    if (from && to) {
+      return {from, to};
+    }
+    return {context: to ? 'added' : 'removed', from, to};
+  },
   memberDeactivated: () => ({}),
   memberReactivated: () => ({}),
   memberAnonymized: () => ({}),
@@ -26,19 +21,10 @@ const VALUE_BUILDERS = {
     year,
     days: formatDays(Math.abs(days)),
   }),
-  balanceImported: (
-    {leaveTypeName, year, entitled, used},
-    {t, formatList, formatNumber},
-  ) => ({
-    leaveTypeName,
-    year,
-    totals: formatList(
-      [
-        entitled !== null &&
-          t('import:balance.entitled', {days: formatNumber(entitled)}),
-        used !== null && t('import:balance.used', {days: formatNumber(used)}),
-      ].filter(Boolean),
-    ),
+  balanceImported: (balance, formatters) => ({
+    leaveTypeName: balance.leaveTypeName,
+    year: balance.year,
+    totals: formatters.formatList(listBalanceTotals(balance, formatters)),
   }),
   allowanceChanged({leaveTypeName, from, to}, {t, formatDays}) {
     const formatAllowance = days =>
@@ -72,7 +58,10 @@ const VALUE_BUILDERS = {
       to: formatSteps(to),
     };
   },
-  stepApproved: describeStep,
+  stepApproved: ({requestType, step, isSelfApproved}) => ({
+    context: isSelfApproved ? `${requestType}Own` : requestType,
+    step,
+  }),
   stepRejected: ({requestType, step}) => ({context: requestType, step}),
   stepReassigned: ({requestType, step, toMemberName}, {t}) => ({
     context: requestType,
@@ -90,9 +79,9 @@ const VALUE_BUILDERS = {
   }),
 };
 
-/** Words an audit entry as a sentence. `wording` holds `t`, `getEnumLabel` and the formatters. */
-export function describeEntry(entry, wording) {
-  const {t} = wording;
+/** Returns the sentence for an audit entry. `formatters` also holds `t` and `getEnumLabel`. */
+export function describeEntry(entry, formatters) {
+  const {t} = formatters;
   const names = {
     actor: entry.actorName ?? t('audit:system'),
     member: entry.memberName ?? t('audit:removedPerson'),
@@ -104,6 +93,6 @@ export function describeEntry(entry, wording) {
   }
   return t(`audit:actions.${entry.action}`, {
     ...names,
-    ...buildValues(entry.params, wording),
+    ...buildValues(entry.params, formatters),
   });
 }

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {FormLayout, Text, useSubmitForm} from '../../components';
 import {schemaLimits, useCreateOrganizationMutation} from '../../services/api';
 import {useServices} from '../../services/device/ServicesContext';
-import {useSessionActions} from '../../store';
 import {OrganizationFields} from '../settings/OrganizationFields';
 import {OrganizationOptionsBoundary} from '../settings/OrganizationOptionsBoundary';
+import {useEnterOrganization} from './useEnterOrganization';
 
 export function CreateOrganizationScreen() {
   const {t} = useTranslation('auth');
@@ -24,7 +24,7 @@ function findOptionValue(options, deviceValue) {
 function CreateOrganizationForm({options}) {
   const {t} = useTranslation('auth');
   const {locale} = useServices();
-  const {refreshSession} = useSessionActions();
+  const enterOrganization = useEnterOrganization();
   const [createOrganization] = useCreateOrganizationMutation();
   const form = useSubmitForm({
     defaultValues: {
@@ -33,10 +33,7 @@ function CreateOrganizationForm({options}) {
       currency: findOptionValue(options.currencies, locale.getCurrency()),
     },
     limits: schemaLimits.OrganizationInput,
-    onSubmit: async body => {
-      await createOrganization({body}).unwrap();
-      await refreshSession();
-    },
+    onSubmit: body => enterOrganization(createOrganization({body})),
   });
 
   return (

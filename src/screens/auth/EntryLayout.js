@@ -1,22 +1,10 @@
-import {useEffect, useState} from 'react';
-import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {Logo, ScreenLayout, Text} from '../../components';
 import {spacing} from '../../theme';
+import {useIsKeyboardOpen} from './useIsKeyboardOpen';
 
 const TALL_SCREEN_HEIGHT = 740;
-
-function useIsKeyboardOpen() {
-  const [isOpen, setIsOpen] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsOpen(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsOpen(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-  return isOpen;
-}
 
 /**
  * The frame of the first screen of a stack outside the tabs: logo and heading, and no header bar.

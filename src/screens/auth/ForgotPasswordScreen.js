@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
-import {FormLayout, Text, TextField, useSubmitForm} from '../../components';
+import {FormLayout, Text, useSubmitForm} from '../../components';
 import {
   schemaLimits,
   useRequestPasswordResetMutation,
 } from '../../services/api';
+import {LoginEmailField} from './LoginEmailField';
 
 export function ForgotPasswordScreen({navigation, route}) {
   const {t} = useTranslation('auth');
@@ -13,7 +14,7 @@ export function ForgotPasswordScreen({navigation, route}) {
     defaultValues: {email: route.params.email},
     limits: schemaLimits.PasswordResetRequestInput,
     onSubmit: body => requestPasswordReset({body}).unwrap(),
-    onSuccess: (result, {email}) =>
+    onSuccess: (_result, {email}) =>
       navigation.navigate('ResetPassword', {email}),
   });
 
@@ -25,7 +26,7 @@ export function ForgotPasswordScreen({navigation, route}) {
       onlineOnly={false}
       confirmDiscard={false}>
       <Text color="textSecondary">{t('forgotPassword.introduction')}</Text>
-      <TextField name="email" type="email" label={t('fields.email')} />
+      <LoginEmailField />
     </FormLayout>
   );
 }

@@ -2,19 +2,16 @@ import {useTranslation} from 'react-i18next';
 
 import {FormLayout, Text, TextField, useSubmitForm} from '../../components';
 import {schemaLimits, useAcceptInviteMutation} from '../../services/api';
-import {useSessionActions} from '../../store';
+import {useEnterOrganization} from './useEnterOrganization';
 
 export function JoinOrganizationScreen({route}) {
   const {t} = useTranslation('auth');
-  const {refreshSession} = useSessionActions();
+  const enterOrganization = useEnterOrganization();
   const [acceptInvite] = useAcceptInviteMutation();
   const form = useSubmitForm({
     defaultValues: {code: route.params?.code ?? ''},
     limits: schemaLimits.InviteCodeInput,
-    onSubmit: async body => {
-      await acceptInvite({body}).unwrap();
-      await refreshSession();
-    },
+    onSubmit: body => enterOrganization(acceptInvite({body})),
   });
 
   return (

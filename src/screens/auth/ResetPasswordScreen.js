@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {
   FormLayout,
   InlineAlert,
-  PasswordField,
   Row,
   TextButton,
   TextField,
@@ -16,6 +15,7 @@ import {
   useResetPasswordMutation,
 } from '../../services/api';
 import {useSessionActions} from '../../store';
+import {NewPasswordField} from './NewPasswordField';
 
 export function ResetPasswordScreen({route}) {
   const {email} = route.params;
@@ -25,9 +25,7 @@ export function ResetPasswordScreen({route}) {
   const [requestPasswordReset] = useRequestPasswordResetMutation();
   const [resendCode, isResending] = useAction(
     () => requestPasswordReset({body: {email}}).unwrap(),
-    {
-      successMessage: t('resetPassword.resent'),
-    },
+    {successMessage: t('resetPassword.resent')},
   );
   const form = useSubmitForm({
     defaultValues: {code: '', password: ''},
@@ -52,14 +50,7 @@ export function ResetPasswordScreen({route}) {
         message={t('resetPassword.sentTo', {email})}
       />
       <TextField name="code" type="code" label={t('resetPassword.code')} />
-      <PasswordField
-        name="password"
-        isNew
-        label={t('fields.newPassword')}
-        hint={t('fields.passwordHint', {
-          minimum: schemaLimits.PasswordResetInput.password.minLength,
-        })}
-      />
+      <NewPasswordField name="password" />
       <Row>
         <TextButton
           label={t('resetPassword.resend')}

@@ -7,12 +7,12 @@ import {
   PasswordField,
   SubmitButton,
   TextButton,
-  TextField,
   useSubmitForm,
 } from '../../components';
 import {schemaLimits, useSignInMutation} from '../../services/api';
 import {useSessionActions} from '../../store';
 import {spacing} from '../../theme';
+import {LoginEmailField} from './LoginEmailField';
 
 export function SignInForm({onForgotPassword}) {
   const {t} = useTranslation('auth');
@@ -29,12 +29,7 @@ export function SignInForm({onForgotPassword}) {
 
   return (
     <Form form={form}>
-      <TextField
-        name="email"
-        type="email"
-        label={t('fields.email')}
-        textContentType="username"
-      />
+      <LoginEmailField />
       <PasswordField name="password" label={t('fields.password')} />
       <View style={styles.forgotPassword}>
         <TextButton

@@ -1,14 +1,10 @@
 import {useTranslation} from 'react-i18next';
 
-import {
-  FormLayout,
-  PasswordField,
-  Text,
-  TextField,
-  useSubmitForm,
-} from '../../components';
+import {FormLayout, Text, TextField, useSubmitForm} from '../../components';
 import {schemaLimits, useSignUpMutation} from '../../services/api';
 import {useSessionActions} from '../../store';
+import {LoginEmailField} from './LoginEmailField';
+import {NewPasswordField} from './NewPasswordField';
 
 export function SignUpScreen() {
   const {t, i18n} = useTranslation('auth');
@@ -31,16 +27,14 @@ export function SignUpScreen() {
       submitLabel={t('signUp.submit')}
       onlineOnly={false}>
       <Text color="textSecondary">{t('signUp.introduction')}</Text>
-      <TextField name="displayName" type="name" label={t('fields.name')} />
-      <TextField name="email" type="email" label={t('fields.email')} />
-      <PasswordField
-        name="password"
-        isNew
-        label={t('fields.password')}
-        hint={t('fields.passwordHint', {
-          minimum: schemaLimits.SignUpInput.password.minLength,
-        })}
+      <TextField
+        name="displayName"
+        type="name"
+        autoComplete="name"
+        label={t('fields.name')}
       />
+      <LoginEmailField />
+      <NewPasswordField name="password" label={t('fields.password')} />
     </FormLayout>
   );
 }

@@ -6,44 +6,8 @@ import {ImportConfirmationSheet} from './ImportConfirmationSheet';
 import {ImportGuide} from './ImportGuide';
 import {ImportPreview} from './ImportPreview';
 import {ImportResult} from './ImportResult';
-import {countChanges, isAmbiguousDate} from './importRules';
+import {PreviewButton} from './PreviewButton';
 import {usePeopleImport} from './usePeopleImport';
-
-function PreviewButton({peopleImport, onImport}) {
-  const {t} = useTranslation('import');
-  const {draft, isChecking, chooseFile} = peopleImport;
-  const {errors} = draft.preview;
-  const changeCount = countChanges(draft.preview);
-
-  if (errors.length > 0 && errors.every(isAmbiguousDate)) {
-    return (
-      <Button
-        label={t('confirmation.action')}
-        busy={isChecking}
-        disabled
-        disabledReason={t('dateOrder.required')}
-      />
-    );
-  }
-  if (errors.length > 0 || changeCount === 0) {
-    return (
-      <Button
-        label={t('preview.chooseAgain')}
-        busy={isChecking}
-        onlineOnly
-        onPress={chooseFile}
-      />
-    );
-  }
-  return (
-    <Button
-      label={t('preview.action', {count: changeCount})}
-      busy={isChecking}
-      onlineOnly
-      onPress={onImport}
-    />
-  );
-}
 
 export function PeopleImportScreen() {
   const {t} = useTranslation('import');

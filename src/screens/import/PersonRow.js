@@ -7,6 +7,7 @@ import {
   useFormatters,
 } from '../../components';
 import {joinDetails} from '../../utils/joinDetails';
+import {listBalanceTotals} from './listBalanceTotals';
 
 const NEW_PERSON_FIELDS = [
   'role',
@@ -27,13 +28,9 @@ export function PersonRow({row}) {
     hireDate: row.hireDate && formatDate(row.hireDate, 'full'),
   };
 
-  function describeBalance({leaveTypeName, entitled, used}) {
-    const totals = joinDetails(
-      entitled !== null &&
-        t('balance.entitled', {days: formatNumber(entitled)}),
-      used !== null && t('balance.used', {days: formatNumber(used)}),
-    );
-    return `${leaveTypeName}: ${totals}`;
+  function describeBalance(balance) {
+    const totals = listBalanceTotals(balance, {t, formatNumber});
+    return `${balance.leaveTypeName}: ${joinDetails(...totals)}`;
   }
 
   function describeField(name) {

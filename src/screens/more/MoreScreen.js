@@ -25,7 +25,9 @@ export function MoreScreen({navigation}) {
             getEnumLabel('role', member.role),
             organization.name,
           )}
-          leading={<MemberAvatar name={member.displayName} size="large" />}
+          leading={
+            <MemberAvatar name={member.displayName} size="large" decorative />
+          }
           onPress={() =>
             navigation.navigate('MemberProfile', {memberId: member.id})
           }

@@ -2,75 +2,19 @@ import {useTranslation} from 'react-i18next';
 
 import {
   ActionMenuSheet,
-  ConfirmationSheet,
   hasUsableData,
-  ListItem,
-  ListSection,
-  MemberAvatar,
-  MetricRow,
   PagedList,
   ScreenLayout,
-  useFormatters,
   useSheet,
 } from '../../components';
-import {
-  useDeleteOnboardingChecklistMutation,
-  useGetOnboardingProgressQuery,
-} from '../../services/api';
+import {useGetOnboardingProgressQuery} from '../../services/api';
 import {usePagedQuery, useSession} from '../../store';
-import {joinDetails} from '../../utils/joinDetails';
 import {AssignSheet} from './AssignSheet';
-import {useHireDateText} from './ProgressRow';
+import {ChecklistHeader} from './ChecklistHeader';
+import {RemoveChecklistSheet} from './RemoveChecklistSheet';
 import {StepRow} from './StepRow';
 
-function ChecklistHeader({progress, onOpenProfile}) {
-  const {t} = useTranslation('onboarding');
-  const {formatNumber} = useFormatters();
-  const {member, itemCount, doneCount, overdueCount} = progress;
-  const hireDateText = useHireDateText(progress.hireDate);
-  const metrics = [
-    {label: t('checklist.done'), value: formatNumber(doneCount)},
-    {label: t('checklist.open'), value: formatNumber(itemCount - doneCount)},
-    {
-      label: t('common:words.overdue'),
-      value: formatNumber(overdueCount),
-      color: overdueCount > 0 ? 'danger' : undefined,
-    },
-  ];
-
-  return (
-    <>
-      <ListSection>
-        <ListItem
-          title={member.displayName}
-          subtitle={joinDetails(member.team, hireDateText)}
-          leading={
-            <MemberAvatar name={member.displayName} size="large" decorative />
-          }
-          onPress={onOpenProfile}
-        />
-      </ListSection>
-      {itemCount > 0 ? <MetricRow metrics={metrics} /> : null}
-    </>
-  );
-}
-
-function RemoveChecklistSheet({member, ...sheetProps}) {
-  const {t} = useTranslation('onboarding');
-  const [deleteChecklist] = useDeleteOnboardingChecklistMutation();
-  return (
-    <ConfirmationSheet
-      {...sheetProps}
-      title={t('checklist.removeTitle', {name: member.displayName})}
-      message={t('checklist.removeMessage')}
-      confirmLabel={t('checklist.remove')}
-      onConfirm={() => deleteChecklist({id: member.id}).unwrap()}
-      successMessage={t('checklist.removed')}
-    />
-  );
-}
-
-export function ChecklistScreen({route, navigation}) {
+export function ChecklistScreen({route}) {
   const {t} = useTranslation('onboarding');
   const {member: ownMember, isHr} = useSession();
   const memberId = route.params?.memberId ?? ownMember.id;
@@ -81,7 +25,7 @@ export function ChecklistScreen({route, navigation}) {
     ? progressQuery.currentData
     : undefined;
   const canManage = isHr && progress !== undefined;
-  const menu = useSheet();
+  const menuSheet = useSheet();
   const assignSheet = useSheet();
   const removeSheet = useSheet();
   const assignAction = {
@@ -97,26 +41,18 @@ export function ChecklistScreen({route, navigation}) {
     <ScreenLayout
       title={isOwn ? t('checklist.ownTitle') : t('checklist.title')}
       scroll={false}
+      query={query}
       actions={[
         canManage &&
           progress.itemCount > 0 && {
             icon: 'more-horizontal',
             label: t('common:actions.more'),
-            onPress: menu.open,
+            onPress: menuSheet.open,
           },
       ]}>
       <PagedList
         query={{...query, refetch}}
-        header={
-          progress && (
-            <ChecklistHeader
-              progress={progress}
-              onOpenProfile={() =>
-                navigation.navigate('MemberProfile', {memberId})
-              }
-            />
-          )
-        }
+        header={progress && <ChecklistHeader progress={progress} />}
         renderItem={item => (
           <StepRow item={item} detail={describeOwner(item)} />
         )}
@@ -130,7 +66,8 @@ export function ChecklistScreen({route, navigation}) {
       {canManage ? (
         <>
           <ActionMenuSheet
-            {...menu.props}
+            {...menuSheet.props}
+            title={progress.member.displayName}
             actions={[
               {icon: 'plus', ...assignAction},
               {

@@ -1,23 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {
-  ListItem,
-  MemberAvatar,
-  ProgressBar,
-  TagBadge,
-  useFormatters,
-} from '../../components';
+import {ListItem, MemberAvatar, ProgressBar, TagBadge} from '../../components';
 import {joinDetails} from '../../utils/joinDetails';
-
-export function useHireDateText(hireDate) {
-  const {t} = useTranslation('onboarding');
-  const {formatDate, today} = useFormatters();
-  const date = formatDate(hireDate);
-  return hireDate > today
-    ? t('progress.starts', {date})
-    : t('progress.started', {date});
-}
+import {useHireDateText} from './useHireDateText';
 
 /** One person's progress, which opens their checklist. `isOwn` words it for the new hire. */
 export function ProgressRow({progress, isOwn = false}) {

@@ -15,7 +15,7 @@ import {joinDetails} from '../../utils/joinDetails';
 
 const CHECKBOX_SIZE = 22;
 
-function useDueText(item) {
+function useDueLabel(item) {
   const {t} = useTranslation();
   const {formatRelativeDay, getLocalDate, today} = useFormatters();
   if (item.done) {
@@ -50,15 +50,15 @@ export function StepRow({item, detail}) {
         done ? t('step.completed') : t('step.reopened'),
     },
   );
-  const due = useDueText(item);
-  const subtitle = joinDetails(due.text, detail);
+  const dueLabel = useDueLabel(item);
+  const subtitle = joinDetails(dueLabel.text, detail);
 
   if (item.canComplete) {
     return (
       <CheckboxRow
         label={item.title}
         hint={subtitle}
-        hintColor={due.color}
+        hintColor={dueLabel.color}
         value={isDone}
         // `onlineOnly` would replace the due date with the offline reason.
         onValueChange={
@@ -72,7 +72,7 @@ export function StepRow({item, detail}) {
       title={item.title}
       titleLines={0}
       subtitle={subtitle}
-      subtitleColor={due.color}
+      subtitleColor={dueLabel.color}
       leading={
         <Icon
           name={item.done ? 'check' : 'clock'}

@@ -12,12 +12,9 @@ import {joinDueOffset, splitDueOffset, TIMINGS} from './dueOffset';
 
 const NEW_STEP = {title: '', ownerRole: 'employee', dueOffsetDays: 0};
 
-function StepFields({control}) {
+function StepFields() {
   const {t} = useTranslation('onboarding');
-  const [ownerRole, timing] = useWatch({
-    control,
-    name: ['ownerRole', 'timing'],
-  });
+  const [ownerRole, timing] = useWatch({name: ['ownerRole', 'timing']});
 
   return (
     <>
@@ -63,7 +60,7 @@ export function StepSheet({step, onSave, ...sheetProps}) {
   return (
     <FormSheet
       {...sheetProps}
-      title={t('stepForm.sheetTitle')}
+      title={step ? t('stepForm.editTitle') : t('stepForm.newTitle')}
       submitLabel={t('stepForm.submit')}
       onlineOnly={false}
       limits={schemaLimits.OnboardingStep}
@@ -75,7 +72,7 @@ export function StepSheet({step, onSave, ...sheetProps}) {
           dueOffsetDays: joinDueOffset(values),
         })
       }>
-      {form => <StepFields control={form.control} />}
+      <StepFields />
     </FormSheet>
   );
 }

@@ -9,9 +9,9 @@ import {
   QueryFallback,
   ScreenLayout,
   TextField,
+  useEditForm,
   useGoBack,
   useSheet,
-  useEditForm,
 } from '../../components';
 import {
   schemaLimits,
@@ -63,7 +63,7 @@ function TemplateForm({template, onDelete}) {
         label={t('form.name')}
         placeholder={t('form.namePlaceholder')}
       />
-      <StepListField name="steps" />
+      <StepListField name="steps" label={t('form.steps')} />
       <InlineAlert
         tone="info"
         message={template ? t('form.editNote') : t('form.newNote')}

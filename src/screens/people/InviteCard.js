@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {
   Button,
@@ -23,7 +23,7 @@ function InviteCode({member}) {
   const {serverAddress} = useServerAddress();
   const {share} = useServices();
   const code = member.inviteCode;
-  const date = formatDate(getLocalDate(member.inviteExpiresAt), 'long');
+  const expiryDate = formatDate(getLocalDate(member.inviteExpiresAt), 'long');
   const [shareCode] = useAction(
     () =>
       share.shareText({
@@ -31,7 +31,7 @@ function InviteCode({member}) {
         message: t('invite.shareMessage', {
           organization: organization.name,
           code,
-          date,
+          date: expiryDate,
           serverAddress,
         }),
       }),
@@ -45,17 +45,20 @@ function InviteCode({member}) {
           <Text variant="label" color="accent" align="center">
             {t('invite.code')}
           </Text>
-          <Text
-            variant="figureLarge"
-            align="center"
-            selectable
-            maxFontSizeMultiplier={1.3}
-            testID="invite-code"
-            style={styles.code}>
-            {code}
-          </Text>
+          {/* The spaces make a screen reader spell the code. */}
+          <View accessible role="group" aria-label={[...code].join(' ')}>
+            <Text
+              variant="figureLarge"
+              align="center"
+              selectable
+              maxFontSizeMultiplier={1.3}
+              testID="invite-code"
+              style={styles.code}>
+              {code}
+            </Text>
+          </View>
           <Text variant="secondary" align="center">
-            {t('invite.validUntil', {date})}
+            {t('invite.validUntil', {date: expiryDate})}
           </Text>
         </Stack>
         <Button icon="share" label={t('invite.share')} onPress={shareCode} />
@@ -68,9 +71,12 @@ function InviteCode({member}) {
 export function InviteCard({member}) {
   const {t} = useTranslation('people');
   const [resendInvite] = useResendInviteMutation();
-  const [sendCode] = useAction(() => resendInvite({id: member.id}).unwrap(), {
-    successMessage: t('invite.created'),
-  });
+  const [sendCode, isSending] = useAction(
+    () => resendInvite({id: member.id}).unwrap(),
+    {
+      successMessage: t('invite.created'),
+    },
+  );
   const state = getInviteState(member, Date.now());
 
   if (state === 'valid') {
@@ -84,6 +90,7 @@ export function InviteCard({member}) {
       action={{
         label: t(`invite.states.${state}.action`),
         onlineOnly: true,
+        disabled: isSending,
         onPress: sendCode,
       }}
     />

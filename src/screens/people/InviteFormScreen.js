@@ -34,7 +34,7 @@ export function InviteFormScreen({navigation}) {
       form={form}
       title={t('invite.title')}
       submitLabel={t('invite.submit')}>
-      {/* Autofill would offer the inviter's own address. */}
+      {/* Autofill would offer the inviter's own email and name. */}
       <TextField
         name="email"
         label={t('fields.email')}
@@ -46,6 +46,7 @@ export function InviteFormScreen({navigation}) {
         label={t('fields.name')}
         hint={t('invite.nameHint')}
         type="name"
+        autoComplete="off"
         optional
       />
       <EmploymentFields />

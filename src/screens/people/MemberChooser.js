@@ -1,8 +1,8 @@
 import {
   ChooserSheet,
   MemberAvatar,
-  useEnums,
   useChooserQuery,
+  useEnums,
 } from '../../components';
 import {joinDetails} from '../../utils/joinDetails';
 
@@ -32,7 +32,9 @@ export function MemberChooser({
             getEnumLabel('memberStatus', member.status),
         )
       }
-      renderLeading={member => <MemberAvatar name={member.displayName} />}
+      renderLeading={member => (
+        <MemberAvatar name={member.displayName} decorative />
+      )}
     />
   );
 }

@@ -1,51 +1,12 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import {
-  Card,
   DetailRow,
-  ListItem,
   ListSection,
-  MemberAvatar,
-  Row,
-  Stack,
-  StatusLabel,
-  Text,
   useEnums,
   useFormatters,
 } from '../../components';
-
-export function MemberHeader({member}) {
-  return (
-    <Card>
-      <Row gap="lg">
-        <MemberAvatar name={member.displayName} size="xlarge" decorative />
-        <Stack gap="xs" style={styles.texts}>
-          <Text variant="tabTitle">{member.displayName}</Text>
-          {member.email ? (
-            <Text variant="secondary" selectable>
-              {member.email}
-            </Text>
-          ) : null}
-          <StatusLabel kind="memberStatus" value={member.status} />
-        </Stack>
-      </Row>
-    </Card>
-  );
-}
-
-function ColleagueRow({memberId, name, relation}) {
-  const navigation = useNavigation();
-  return (
-    <ListItem
-      title={name}
-      subtitle={relation}
-      leading={<MemberAvatar name={name} decorative />}
-      onPress={() => navigation.push('MemberProfile', {memberId})}
-    />
-  );
-}
+import {ColleagueRow} from './ColleagueRow';
 
 /** The server omits the dates that the reader may not see. */
 export function MemberDetails({member}) {
@@ -76,7 +37,7 @@ export function MemberDetails({member}) {
         <ColleagueRow
           memberId={member.managerId}
           name={member.managerName}
-          relation={t('profile.manager')}
+          subtitle={t('profile.manager')}
         />
       ) : (
         <DetailRow label={t('fields.manager')} value={null} />
@@ -85,11 +46,9 @@ export function MemberDetails({member}) {
         <ColleagueRow
           memberId={member.delegateId}
           name={member.delegateName}
-          relation={t('profile.delegate')}
+          subtitle={t('profile.delegate')}
         />
       ) : null}
     </ListSection>
   );
 }
-
-const styles = StyleSheet.create({texts: {flex: 1}});

@@ -21,6 +21,7 @@ function toFormValues(member) {
     displayName: member.displayName,
     role: member.role,
     managerId: member.managerId,
+    // Not a field: it is a form value so that it changes together with `managerId`.
     managerName: member.managerName ?? '',
     team: member.team ?? '',
     hireDate: member.hireDate,
@@ -45,7 +46,12 @@ function MemberForm({member, navigation}) {
       form={form}
       title={t('form.title')}
       submitLabel={t('common:actions.save')}>
-      <TextField name="displayName" label={t('fields.name')} type="name" />
+      <TextField
+        name="displayName"
+        label={t('fields.name')}
+        type="name"
+        autoComplete="off"
+      />
       <EmploymentFields member={member} />
     </FormLayout>
   );

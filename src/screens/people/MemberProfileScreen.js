@@ -1,55 +1,46 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {
   hasUsableData,
   InlineAlert,
-  ListItem,
-  MemberAvatar,
   PagedList,
   QueryBoundary,
   ScreenLayout,
-  StatusLabel,
   useSheet,
 } from '../../components';
 import {useGetMemberQuery} from '../../services/api';
 import {usePagedQuery, useSession} from '../../store';
+import {ColleagueRow} from './ColleagueRow';
 import {InviteCard} from './InviteCard';
-import {MemberDetails, MemberHeader} from './MemberDetails';
+import {MemberDetails} from './MemberDetails';
+import {MemberHeader} from './MemberHeader';
 import {MemberMenu} from './MemberMenu';
 import {MemberRecordLinks} from './MemberRecordLinks';
 import {canAdministerMember, canEditMember} from './memberRules';
 
-function DirectReportRow({member}) {
-  const navigation = useNavigation();
-  return (
-    <ListItem
-      title={member.displayName}
-      subtitle={member.team}
-      leading={<MemberAvatar name={member.displayName} decorative />}
-      badge={
-        member.status === 'active' ? null : (
-          <StatusLabel kind="memberStatus" value={member.status} />
-        )
-      }
-      onPress={() => navigation.push('MemberProfile', {memberId: member.id})}
-    />
-  );
-}
-
 function Profile({member, refetchMember}) {
   const {t} = useTranslation('people');
   const session = useSession();
-  const reportsQuery = usePagedQuery('listMembers', {managerId: member.id});
-  const refetch = () => Promise.all([refetchMember(), reportsQuery.refetch()]);
+  const directReportsQuery = usePagedQuery('listMembers', {
+    managerId: member.id,
+  });
+  const refetch = () =>
+    Promise.all([refetchMember(), directReportsQuery.refetch()]);
   const showsInvite =
     member.status === 'invited' && canAdministerMember(session, member);
 
   return (
     <PagedList
-      query={{...reportsQuery, refetch}}
+      query={{...directReportsQuery, refetch}}
       getSection={() => t('profile.directReports')}
-      renderItem={report => <DirectReportRow member={report} />}
+      renderItem={({id, displayName, team, status}) => (
+        <ColleagueRow
+          memberId={id}
+          name={displayName}
+          subtitle={team}
+          status={status}
+        />
+      )}
       header={
         <>
           <MemberHeader member={member} />
@@ -73,20 +64,18 @@ export function MemberProfileScreen({route, navigation}) {
   const {memberId} = route.params;
   const session = useSession();
   const menuSheet = useSheet();
-  const result = useGetMemberQuery({id: memberId});
-  // A link can change `memberId`, and the previous member's data must not show meanwhile.
-  const query = {...result, data: result.currentData};
+  const query = useGetMemberQuery({id: memberId});
   const member = query.data;
-  const isShown = hasUsableData(query);
+  const hasMember = hasUsableData(query);
   const actions = [
-    isShown &&
+    hasMember &&
       canEditMember(session, member) && {
         icon: 'edit-2',
         label: t('form.title'),
         onlineOnly: true,
         onPress: () => navigation.navigate('MemberForm', {memberId}),
       },
-    isShown &&
+    hasMember &&
       canAdministerMember(session, member) && {
         icon: 'more-horizontal',
         label: t('common:actions.more'),
@@ -98,7 +87,7 @@ export function MemberProfileScreen({route, navigation}) {
     <>
       <ScreenLayout
         title={t('profile.title')}
-        scroll={!isShown}
+        scroll={!hasMember}
         query={query}
         actions={actions}>
         <QueryBoundary query={query}>

@@ -51,9 +51,6 @@ export function MemberRecordLinks({member}) {
     },
   ].filter(link => link.isAllowed);
 
-  if (links.length === 0) {
-    return null;
-  }
   return (
     <ListSection title={t('profile.records')}>
       {links.map(({routeName, icon, params}) => (

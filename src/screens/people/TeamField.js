@@ -1,36 +1,64 @@
-import {useTranslation} from 'react-i18next';
 import {useFormContext, useWatch} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
-import {matchesSearch, Row, TextButton, TextField} from '../../components';
+import {matchesSearch, Row, Text, TextField, Touchable} from '../../components';
 import {useListTeamsQuery} from '../../services/api';
+import {createStyles, MIN_TOUCH_SIZE, radii, spacing} from '../../theme';
 
 const MAX_SUGGESTION_COUNT = 4;
+
+function listSuggestions(teamNames, text) {
+  if (teamNames.includes(text)) {
+    return [];
+  }
+  return teamNames
+    .filter(name => matchesSearch(name, text))
+    .slice(0, MAX_SUGGESTION_COUNT);
+}
+
+function SuggestionChip({name, onPress}) {
+  const {t} = useTranslation('people');
+  const styles = useStyles();
+  return (
+    <Touchable
+      feedback="opacity"
+      aria-label={t('form.useTeam', {name})}
+      onPress={onPress}
+      style={styles.touchArea}>
+      <View style={styles.chip}>
+        <Text variant="secondaryStrong">{name}</Text>
+      </View>
+    </Touchable>
+  );
+}
 
 /** A team is free text, so the names in use are offered to keep one spelling of each. */
 export function TeamField() {
   const {t} = useTranslation('people');
+  const styles = useStyles();
   const {setValue} = useFormContext();
   const text = useWatch({name: 'team'});
-  const names = useListTeamsQuery().data?.items.map(team => team.name) ?? [];
-  const suggestions = names.includes(text)
-    ? []
-    : names
-        .filter(name => matchesSearch(name, text))
-        .slice(0, MAX_SUGGESTION_COUNT);
+  const teamNames =
+    useListTeamsQuery().data?.items.map(team => team.name) ?? [];
+  const selectTeam = name =>
+    setValue('team', name, {shouldDirty: true, shouldValidate: true});
 
   return (
     <View>
-      <TextField name="team" label={t('fields.team')} type="name" optional />
-      <Row gap="lg" wrap style={styles.suggestions}>
-        {suggestions.map(name => (
-          <TextButton
+      <TextField
+        name="team"
+        label={t('fields.team')}
+        type="name"
+        autoComplete="off"
+        optional
+      />
+      <Row wrap style={styles.suggestions}>
+        {listSuggestions(teamNames, text).map(name => (
+          <SuggestionChip
             key={name}
-            label={name}
-            accessibilityLabel={t('form.useTeam', {name})}
-            onPress={() =>
-              setValue('team', name, {shouldDirty: true, shouldValidate: true})
-            }
+            name={name}
+            onPress={() => selectTeam(name)}
           />
         ))}
       </Row>
@@ -38,4 +66,20 @@ export function TeamField() {
   );
 }
 
-const styles = StyleSheet.create({suggestions: {rowGap: 0}});
+const useStyles = createStyles(({colors}) => ({
+  // The touch areas already keep the lines of chips apart.
+  suggestions: {rowGap: 0},
+  touchArea: {
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingTop: spacing.sm,
+  },
+  chip: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -11,15 +11,10 @@ import {
   useSheet,
 } from '../../components';
 import {schemaLimits} from '../../services/api';
+import {moveItem, removeItem, setItem} from '../../utils/listEdits';
 
 const {maxItems, items: criterionLimits} =
   schemaLimits.ReviewCycleInput.criteria;
-
-function moveItem(items, fromIndex, toIndex) {
-  const moved = items.filter((_, index) => index !== fromIndex);
-  moved.splice(toIndex, 0, items[fromIndex]);
-  return moved;
-}
 
 /** The value is the ordered list of a cycle's criteria. */
 export function CriteriaField(fieldProps) {
@@ -31,8 +26,8 @@ export function CriteriaField(fieldProps) {
   } = useField(fieldProps, value =>
     value.length === 0 ? t('criteria.required') : undefined,
   );
-  const sheet = useSheet();
-  const editedIndex = sheet.payload?.index ?? criteria.length;
+  const criterionSheet = useSheet();
+  const editedIndex = criterionSheet.payload;
 
   function findDuplicateError(text) {
     const isDuplicate = criteria.some(
@@ -43,46 +38,38 @@ export function CriteriaField(fieldProps) {
     return isDuplicate ? t('criteria.duplicate') : undefined;
   }
 
-  function saveCriterion({criterion}) {
-    const changed = [...criteria];
-    changed[editedIndex] = criterion.trim();
-    onChange(changed);
-  }
-
   return (
     <FieldFrame {...frameProps}>
       <Stack gap="sm">
-        {criteria.length > 0 ? (
-          <ReorderableList
-            items={criteria}
-            getKey={criterion => criterion}
-            getTitle={criterion => criterion}
-            onPressItem={index => sheet.open({index})}
-            onMove={(fromIndex, toIndex) =>
-              onChange(moveItem(criteria, fromIndex, toIndex))
-            }
-            onRemove={removedIndex =>
-              onChange(criteria.filter((_, index) => index !== removedIndex))
-            }
-          />
-        ) : null}
+        <ReorderableList
+          items={criteria}
+          getKey={criterion => criterion}
+          getTitle={criterion => criterion}
+          onPressItem={criterionSheet.open}
+          onMove={(fromIndex, toIndex) =>
+            onChange(moveItem(criteria, fromIndex, toIndex))
+          }
+          onRemove={index => onChange(removeItem(criteria, index))}
+        />
         <Button
           variant="secondary"
           icon="plus"
           label={t('criteria.add')}
           disabled={criteria.length >= maxItems}
           disabledReason={t('criteria.limit', {max: maxItems})}
-          onPress={() => sheet.open({index: criteria.length})}
+          onPress={() => criterionSheet.open(criteria.length)}
         />
       </Stack>
       <FormSheet
-        {...sheet.props}
+        {...criterionSheet.props}
         title={t('criteria.criterion')}
         submitLabel={t('common:actions.done')}
         onlineOnly={false}
         defaultValues={{criterion: criteria[editedIndex] ?? ''}}
         limits={{criterion: criterionLimits}}
-        onSubmit={saveCriterion}>
+        onSubmit={({criterion}) =>
+          onChange(setItem(criteria, editedIndex, criterion.trim()))
+        }>
         <TextField
           name="criterion"
           label={t('criteria.label')}

@@ -32,9 +32,6 @@ export function CycleActionSheet({cycle, action, ...sheetProps}) {
     cycle.status === 'open' &&
     done < total;
 
-  if (!action) {
-    return null;
-  }
   return (
     <ConfirmationSheet
       {...sheetProps}

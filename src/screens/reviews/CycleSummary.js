@@ -10,7 +10,7 @@ import {
   useFormatters,
 } from '../../components';
 
-function Completion({label, done, total}) {
+function CompletionBar({label, done, total}) {
   const {t} = useTranslation();
   return (
     <Stack gap="sm">
@@ -41,12 +41,12 @@ export function CycleSummary({cycle}) {
         </Stack>
         {cycle.status === 'draft' ? null : (
           <>
-            <Completion
+            <CompletionBar
               label={t('cycle.selfReviews')}
               done={cycle.selfSubmittedCount}
               total={cycle.participantCount}
             />
-            <Completion
+            <CompletionBar
               label={t('cycle.managerReviews')}
               done={cycle.managerSubmittedCount}
               total={cycle.managerReviewCount}

@@ -3,21 +3,22 @@ import {useTranslation} from 'react-i18next';
 
 import {ListItem, MemberAvatar, TagBadge} from '../../components';
 import {useReviewDraft} from '../../store';
+import {hasContent} from './reviewRules';
 
 export function OpenReviewRow({review}) {
   const {t} = useTranslation('reviews');
   const navigation = useNavigation();
   const {draft} = useReviewDraft(review.id);
-  const {scores, comments} = draft?.content ?? review;
-  const done = Object.keys(scores).length;
-  const isStarted = done > 0 || comments !== '';
+  const content = draft?.content ?? review;
+  const progress = {
+    done: Object.keys(content.scores).length,
+    total: review.criteria.length,
+  };
   return (
     <ListItem
       title={review.kind === 'self' ? t('ownSelfReview') : review.memberName}
       subtitle={
-        isStarted
-          ? t('scoredCount', {done, total: review.criteria.length})
-          : t('notStarted')
+        hasContent(content) ? t('scoredCount', progress) : t('notStarted')
       }
       leading={<MemberAvatar name={review.memberName} decorative />}
       badge={

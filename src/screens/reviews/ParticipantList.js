@@ -28,7 +28,7 @@ function findSubmittedReviewId({
   return isSubmitted(selfStatus) ? selfReviewId : null;
 }
 
-export function ParticipantList({cycle, searchToggle}) {
+export function ParticipantList({cycle, refetchCycle, searchToggle}) {
   const {t} = useTranslation('reviews');
   const navigation = useNavigation();
   const {member} = useSession();
@@ -40,6 +40,7 @@ export function ParticipantList({cycle, searchToggle}) {
     search: searchToggle.search,
     incomplete: filter === 'incomplete' || undefined,
   });
+  const refetch = () => Promise.all([refetchCycle(), query.refetch()]);
 
   function listActions(participant) {
     const reviewId = findSubmittedReviewId(participant);
@@ -63,15 +64,13 @@ export function ParticipantList({cycle, searchToggle}) {
   }
 
   function renderParticipant(participant) {
-    const actions = listActions(participant);
-    const openMenu = () =>
-      menuSheet.open({title: participant.member.displayName, actions});
+    const hasActions = listActions(participant).length > 0;
     return (
       <ParticipantRow
         participant={participant}
         isOwn={participant.member.id === member.id}
         isCycleShared={Boolean(cycle.sharedAt)}
-        onPress={actions.length > 0 ? openMenu : undefined}
+        onPress={hasActions ? () => menuSheet.open(participant) : undefined}
       />
     );
   }
@@ -79,7 +78,7 @@ export function ParticipantList({cycle, searchToggle}) {
   return (
     <>
       <PagedList
-        query={query}
+        query={{...query, refetch}}
         getKey={participant => participant.member.id}
         renderItem={renderParticipant}
         header={
@@ -99,11 +98,13 @@ export function ParticipantList({cycle, searchToggle}) {
         onClearFilters={searchToggle.clear}
         empty={{icon: 'check-circle', title: t('participants.complete')}}
       />
-      <ActionMenuSheet
-        {...menuSheet.props}
-        actions={[]}
-        {...menuSheet.payload}
-      />
+      {menuSheet.payload ? (
+        <ActionMenuSheet
+          {...menuSheet.props}
+          title={menuSheet.payload.member.displayName}
+          actions={listActions(menuSheet.payload)}
+        />
+      ) : null}
       <ReassignSheet
         {...reassignSheet.props}
         participant={reassignSheet.payload}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ListItem, MemberAvatar, Row, StatusLabel} from '../../components';
 import {isSubmitted} from './reviewRules';
 
-function Completion({kind, status}) {
+function SubmissionStatus({kind, status}) {
   const {t} = useTranslation('reviews');
   return isSubmitted(status) ? (
     <StatusLabel label={t(`participants.submitted.${kind}`)} tone="success" />
@@ -37,9 +37,9 @@ export function ParticipantRow({participant, isOwn, isCycleShared, onPress}) {
       chevron={Boolean(onPress)}
       onPress={onPress}>
       <Row wrap>
-        <Completion kind="self" status={selfStatus} />
+        <SubmissionStatus kind="self" status={selfStatus} />
         {managerStatus ? (
-          <Completion kind="manager" status={managerStatus} />
+          <SubmissionStatus kind="manager" status={managerStatus} />
         ) : null}
       </Row>
     </ListItem>

@@ -5,7 +5,7 @@ import {usePagedQuery, useSession} from '../../store';
 import {CycleRow} from './CycleRow';
 import {OpenReviewRow} from './OpenReviewRow';
 import {OwnResultRow, TeamResultRow} from './ResultRows';
-import {getLeadingReview, pairReviews} from './reviewRules';
+import {getPrimaryReview, pairReviews} from './reviewRules';
 
 const EMPTY_ICONS = {
   open: 'check-circle',
@@ -21,7 +21,7 @@ const LIST_PROPS = {
   },
   own: {renderItem: pair => <OwnResultRow pair={pair} />},
   team: {
-    getSection: pair => getLeadingReview(pair).cycleName,
+    getSection: pair => getPrimaryReview(pair).cycleName,
     renderItem: pair => <TeamResultRow pair={pair} />,
   },
   cycles: {renderItem: cycle => <CycleRow cycle={cycle} />},

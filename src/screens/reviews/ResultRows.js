@@ -8,13 +8,13 @@ import {
   useFormatters,
 } from '../../components';
 import {joinDetails} from '../../utils/joinDetails';
-import {getAverageScore, getLeadingReview, isSubmitted} from './reviewRules';
+import {getAverageScore, getPrimaryReview, isSubmitted} from './reviewRules';
 
 function ResultRow({pair, ...itemProps}) {
   const {t} = useTranslation('reviews');
   const navigation = useNavigation();
   const {formatNumber} = useFormatters();
-  const review = getLeadingReview(pair);
+  const review = getPrimaryReview(pair);
   const describeAverage = kind =>
     isSubmitted(pair[kind]?.status) &&
     t(`averages.${kind}`, {
@@ -37,14 +37,14 @@ export function OwnResultRow({pair}) {
   return (
     <ResultRow
       pair={pair}
-      title={getLeadingReview(pair).cycleName}
+      title={getPrimaryReview(pair).cycleName}
       icon="award"
     />
   );
 }
 
 export function TeamResultRow({pair}) {
-  const {memberName} = getLeadingReview(pair);
+  const {memberName} = getPrimaryReview(pair);
   return (
     <ResultRow
       pair={pair}

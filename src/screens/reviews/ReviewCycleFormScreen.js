@@ -60,7 +60,11 @@ function CycleForm({cycle, navigation}) {
       title={cycle ? t('cycleForm.editTitle') : t('cycleForm.newTitle')}
       submitLabel={t('cycleForm.save')}>
       <TextField name="name" label={t('cycleForm.name')} />
-      <DateField name="periodStart" label={t('cycleForm.periodStart')} />
+      <DateField
+        name="periodStart"
+        label={t('cycleForm.periodStart')}
+        rules={{deps: ['periodEnd']}}
+      />
       <DateField
         name="periodEnd"
         label={t('cycleForm.periodEnd')}

@@ -1,13 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo} from 'react-native';
 
 import {
   Button,
   ConfirmationSheet,
   FieldFrame,
-  ScorePicker,
   ScreenLayout,
-  showErrorToast,
   Text,
   TextBox,
   useEnums,
@@ -17,8 +16,9 @@ import {schemaLimits, useSubmitReviewMutation} from '../../services/api';
 import {useReviewDraft} from '../../store';
 import {CommentsCard} from './CommentsCard';
 import {ReviewHeader} from './ReviewHeader';
-import {getScore, isSubmitted} from './reviewRules';
+import {hasContent, isSubmitted, listUnscoredCriteria} from './reviewRules';
 import {SaveStatus} from './SaveStatus';
+import {ScoreFields} from './ScoreFields';
 
 function getSubmitMessageKey({kind, isCycleShared}) {
   return kind === 'manager' && isCycleShared ? 'managerShared' : kind;
@@ -32,14 +32,14 @@ export function ReviewForm({review, counterpart}) {
   const {draft, editDraft, saveDraft} = useReviewDraft(review.id);
   // Once edited, the form ignores the server's copy: a slow refetch could be older than the last save.
   const [editedContent, setEditedContent] = useState(null);
-  const [showsErrors, setShowsErrors] = useState(false);
+  const [refusalCount, setRefusalCount] = useState(0);
   const {scores, comments} = editedContent ?? draft?.content ?? review;
-  const isMissing = criterion => getScore(scores, criterion) === undefined;
   const selfReview =
     counterpart?.kind === 'self' && isSubmitted(counterpart.status)
       ? counterpart
       : null;
   const name = review.memberName;
+  const privacyHint = t(`form.privacy.${review.kind}`, {name});
 
   function changeContent(changes) {
     const content = {scores, comments, ...changes};
@@ -48,9 +48,9 @@ export function ReviewForm({review, counterpart}) {
   }
 
   function requestSubmission() {
-    if (review.criteria.some(isMissing)) {
-      setShowsErrors(true);
-      showErrorToast(t('errors.review_incomplete'));
+    if (listUnscoredCriteria(review.criteria, scores).length > 0) {
+      setRefusalCount(refusalCount + 1);
+      AccessibilityInfo.announceForAccessibility(t('errors.review_incomplete'));
     } else {
       submitSheet.open();
     }
@@ -65,7 +65,7 @@ export function ReviewForm({review, counterpart}) {
     <>
       <SaveStatus
         reviewId={review.id}
-        isStarted={Object.keys(scores).length > 0 || comments !== ''}
+        isStarted={hasContent({scores, comments})}
       />
       <Button label={t('form.submit')} onlineOnly onPress={requestSubmission} />
     </>
@@ -81,40 +81,24 @@ export function ReviewForm({review, counterpart}) {
       footer={footer}>
       <ReviewHeader review={review} />
       <Text variant="secondary">{t('form.scale')}</Text>
-      {review.criteria.map(criterion => {
-        const isInvalid = showsErrors && isMissing(criterion);
-        return (
-          <FieldFrame
-            key={criterion}
-            label={criterion}
-            hint={
-              selfReview &&
-              t('form.selfScore', {score: selfReview.scores[criterion]})
-            }
-            error={isInvalid && t('form.scoreRequired')}>
-            <ScorePicker
-              label={criterion}
-              value={getScore(scores, criterion)}
-              isInvalid={isInvalid}
-              onChange={score =>
-                changeContent({scores: {...scores, [criterion]: score}})
-              }
-            />
-          </FieldFrame>
-        );
-      })}
+      <ScoreFields
+        criteria={review.criteria}
+        scores={scores}
+        selfScores={selfReview?.scores}
+        refusalCount={refusalCount}
+        onChange={changedScores => changeContent({scores: changedScores})}
+      />
       {selfReview ? (
         <CommentsCard
           title={t('result.comments.self', {name})}
           comments={selfReview.comments}
         />
       ) : null}
-      <FieldFrame
-        label={t('form.comments')}
-        hint={t(`form.privacy.${review.kind}`, {name})}>
+      <FieldFrame label={t('form.comments')} hint={privacyHint}>
         <TextBox
           multiline
           aria-label={t('form.comments')}
+          accessibilityHint={privacyHint}
           placeholder={t('form.commentsPlaceholder')}
           maxLength={schemaLimits.ReviewInput.comments.maxLength}
           value={comments}

@@ -10,14 +10,14 @@ import {isSubmitted} from './reviewRules';
 import {ScoreTable} from './ScoreTable';
 
 /** Returns the key of the note that explains what is missing or hidden, or null. */
-function findNoteKey({review, manager, isOwn, isPairLoaded}) {
+function findNoteKey({review, managerReview, isOwn, isPairLoaded}) {
   if (!isSubmitted(review.status)) {
     return review.cycleStatus === 'closed' ? 'closedDraft' : 'deactivatedDraft';
   }
-  if (manager?.status === 'submitted') {
+  if (managerReview?.status === 'submitted') {
     return 'notShared';
   }
-  if (isOwn && !manager && isPairLoaded) {
+  if (isOwn && !managerReview && isPairLoaded) {
     return review.isCycleShared ? 'noManagerReview' : 'awaitingSharing';
   }
   return null;
@@ -27,17 +27,17 @@ export function ReviewResult({review, counterpart, pairQuery}) {
   const {t} = useTranslation('reviews');
   const navigation = useNavigation();
   const {member} = useSession();
-  const shown = isSubmitted(counterpart?.status)
+  const visibleReviews = isSubmitted(counterpart?.status)
     ? [review, counterpart]
     : [review];
-  const [self, manager] = ['self', 'manager'].map(kind =>
-    shown.find(item => item.kind === kind),
+  const [selfReview, managerReview] = ['self', 'manager'].map(kind =>
+    visibleReviews.find(item => item.kind === kind),
   );
-  const reviews = [self, manager].filter(Boolean);
+  const reviews = [selfReview, managerReview].filter(Boolean);
   const isPairLoaded = pairQuery.data !== undefined;
   const noteKey = findNoteKey({
     review,
-    manager,
+    managerReview,
     isOwn: review.memberId === member.id,
     isPairLoaded,
   });

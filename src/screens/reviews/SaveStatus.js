@@ -23,14 +23,19 @@ export function SaveStatus({reviewId, isStarted}) {
   const {t} = useTranslation('reviews');
   const {isOffline} = useConnectivity();
   const {draft, saveDraft} = useReviewDraft(reviewId);
-  const [retry] = useAction(saveDraft);
+  // The draft records a failure, which the alert below shows.
+  const [retrySave, isRetrying] = useAction(saveDraft, {onError: () => {}});
 
   if (draft?.error && !isOffline) {
     return (
       <InlineAlert
         title={t('saveState.failed')}
         message={getErrorText(draft.error)}
-        action={{label: t('common:actions.retry'), onPress: retry}}
+        action={{
+          label: t('common:actions.retry'),
+          disabled: isRetrying,
+          onPress: retrySave,
+        }}
       />
     );
   }

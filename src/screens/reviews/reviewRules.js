@@ -3,12 +3,22 @@ export function getScore(scores, criterion) {
   return Number.isInteger(scores[criterion]) ? scores[criterion] : undefined;
 }
 
+export function listUnscoredCriteria(criteria, scores) {
+  return criteria.filter(
+    criterion => getScore(scores, criterion) === undefined,
+  );
+}
+
 /** Returns undefined when nothing is scored. */
 export function getAverageScore(scores) {
   const values = Object.values(scores);
   return values.length > 0
     ? values.reduce((sum, score) => sum + score, 0) / values.length
     : undefined;
+}
+
+export function hasContent({scores, comments}) {
+  return Object.keys(scores).length > 0 || comments !== '';
 }
 
 export function isSubmitted(status) {
@@ -25,8 +35,8 @@ export function pairReviews(reviews) {
   return [...pairsById.values()];
 }
 
-/** Returns the review that stands for `pair` in a list: a submitted one if there is any. */
-export function getLeadingReview({self, manager}) {
+/** Returns the review that represents `pair` in a list: a submitted one if there is any. */
+export function getPrimaryReview({self, manager}) {
   return (
     [manager, self].find(review => isSubmitted(review?.status)) ??
     manager ??
@@ -39,4 +49,18 @@ export function getCompletion(cycle) {
     done: cycle.selfSubmittedCount + cycle.managerSubmittedCount,
     total: cycle.participantCount + cycle.managerReviewCount,
   };
+}
+
+/** Lists what HR can do with `cycle`. The first is the next step. */
+export function listCycleActions({status, sharedAt, managerSubmittedCount}) {
+  if (status === 'draft') {
+    return ['open', 'delete'];
+  }
+  const shareActions = sharedAt ? [] : ['share'];
+  if (status === 'closed') {
+    return shareActions;
+  }
+  return managerSubmittedCount === 0
+    ? ['remind', ...shareActions, 'close']
+    : [...shareActions, 'close', 'remind'];
 }

@@ -68,6 +68,8 @@ export function ProfileSection({onChangePassword}) {
         <TextField
           name="displayName"
           type="name"
+          autoComplete="name"
+          autoFocus
           label={t('auth:fields.name')}
         />
       </FormSheet>

@@ -1,4 +1,4 @@
-function padNumber(value) {
+function padToTwoDigits(value) {
   return String(value).padStart(2, '0');
 }
 
@@ -11,5 +11,5 @@ export function getTimeZoneCity(name) {
 export function formatUtcOffset(offsetMinutes) {
   const sign = offsetMinutes < 0 ? '−' : '+';
   const minutes = Math.abs(offsetMinutes);
-  return `UTC${sign}${padNumber(Math.floor(minutes / 60))}:${padNumber(minutes % 60)}`;
+  return `UTC${sign}${padToTwoDigits(Math.floor(minutes / 60))}:${padToTwoDigits(minutes % 60)}`;
 }

@@ -7,20 +7,20 @@ import {useServices} from '../../services/device/ServicesContext';
 export function useAlertPermission() {
   const {alerts} = useServices();
   const [permission, setPermission] = useState(null);
-  const readPermission = useCallback(
+  const refreshPermission = useCallback(
     async () => setPermission(await alerts.getPermission()),
     [alerts],
   );
 
   useEffect(() => {
-    readPermission();
-    const subscription = AppState.addEventListener('change', readPermission);
+    refreshPermission();
+    const subscription = AppState.addEventListener('change', refreshPermission);
     return () => subscription.remove();
-  }, [readPermission]);
+  }, [refreshPermission]);
 
   async function requestPermission() {
     await alerts.requestPermission();
-    await readPermission();
+    await refreshPermission();
   }
 
   return {permission, requestPermission, openSettings: alerts.openSettings};

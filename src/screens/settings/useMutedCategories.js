@@ -8,7 +8,7 @@ import {getErrorText} from '../../utils/errors';
 export function useMutedCategories(savedMutedCategories) {
   const [updateSettings] = useUpdateNotificationSettingsMutation();
   const [editedCategories, setEditedCategories] = useState(null);
-  const lastSave = useRef(Promise.resolve());
+  const lastSaveRef = useRef(Promise.resolve());
   const mutedCategories = editedCategories ?? savedMutedCategories;
 
   async function saveCategories(categories) {
@@ -24,7 +24,9 @@ export function useMutedCategories(savedMutedCategories) {
     const categories = isEnabled ? others : [...others, category];
     setEditedCategories(categories);
     // Each request carries the whole list, so they must reach the server in order.
-    lastSave.current = lastSave.current.then(() => saveCategories(categories));
+    lastSaveRef.current = lastSaveRef.current.then(() =>
+      saveCategories(categories),
+    );
   }
 
   return {mutedCategories, setCategoryEnabled};
