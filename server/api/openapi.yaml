@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Crewline API
-  version: 1.0.0
+  version: 1.1.0
   description: "Projects and HR for one organization per account. The tags of an operation are the cache tags of the app: a query
     lists the data that it is built from, and a mutation the data that it changes. An operation needs a member of an organization
     unless it is public or marked x-organization-optional. x-rate-limited marks those that count against AUTH_RATE_LIMIT.
@@ -478,6 +478,22 @@ paths:
           description: Archived projects are left out unless asked for
           schema: {$ref: '#/components/schemas/ProjectStatus'}
         - {name: ownerId, in: query, schema: {type: string, format: uuid}}
+        - name: includeArchived
+          in: query
+          description: Without a status, lists archived projects too
+          schema: {type: boolean}
+        - name: memberId
+          in: query
+          description: Projects that this member has joined
+          schema: {type: string, format: uuid}
+        - name: from
+          in: query
+          description: Projects with no deadline, or one on or after this date
+          schema: {type: string, format: date}
+        - name: to
+          in: query
+          description: Projects that start on or before this date
+          schema: {type: string, format: date}
         - {$ref: '#/components/parameters/Limit'}
         - {$ref: '#/components/parameters/Cursor'}
       responses:
@@ -497,6 +513,11 @@ paths:
           application/json:
             schema: {$ref: '#/components/schemas/ProjectInput'}
       responses:
+        '200':
+          description: The record stored by an earlier send of this id
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Project'}
         '201':
           description: Created
           content:
@@ -650,6 +671,11 @@ paths:
           application/json:
             schema: {$ref: '#/components/schemas/TaskInput'}
       responses:
+        '200':
+          description: The record stored by an earlier send of this id
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Task'}
         '201':
           description: Created
           content:
@@ -792,6 +818,11 @@ paths:
           application/json:
             schema: {$ref: '#/components/schemas/CommentInput'}
       responses:
+        '200':
+          description: The record stored by an earlier send of this id
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Comment'}
         '201':
           description: Created
           content:
@@ -1602,6 +1633,14 @@ paths:
         - {name: subjectType, in: query, schema: {$ref: '#/components/schemas/RequestType'}}
         - {name: requesterId, in: query, schema: {type: string, format: uuid}}
         - {name: projectId, in: query, schema: {type: string, format: uuid}}
+        - name: from
+          in: query
+          description: Requests whose summary.endDate is on or after this date
+          schema: {type: string, format: date}
+        - name: to
+          in: query
+          description: Requests whose summary.startDate is on or before this date
+          schema: {type: string, format: date}
         - name: organizationWide
           in: query
           description: Every pending step, for HR to reassign
@@ -1889,6 +1928,11 @@ paths:
           application/json:
             schema: {$ref: '#/components/schemas/OnboardingTemplateInput'}
       responses:
+        '200':
+          description: The record stored by an earlier send of this id
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/OnboardingTemplate'}
         '201':
           description: Created
           content:
@@ -2059,6 +2103,11 @@ paths:
           application/json:
             schema: {$ref: '#/components/schemas/ReviewCycleInput'}
       responses:
+        '200':
+          description: The record stored by an earlier send of this id
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ReviewCycle'}
         '201':
           description: Created
           content:
@@ -3087,6 +3136,10 @@ components:
       type: object
       required: [name, startDate]
       properties:
+        id:
+          type: string
+          format: uuid
+          description: Made by the client. A repeated create with the same id changes nothing. An edit ignores it
         name: {type: string, minLength: 1, maxLength: 80}
         description: {type: string, maxLength: 10000}
         ownerId: {type: string, format: uuid}
@@ -3184,6 +3237,11 @@ components:
       type: object
       required: [projectId, title]
       properties:
+        id:
+          type: string
+          format: uuid
+          description: Made by the client. A repeated create with the same id changes nothing. An edit ignores it.
+            Tasks with the same due date are listed by id, so a version 7 UUID keeps them in order of creation
         projectId: {type: string, format: uuid}
         title: {type: string, minLength: 1, maxLength: 120}
         description: {type: string, maxLength: 10000}
@@ -3215,6 +3273,10 @@ components:
       type: object
       required: [body]
       properties:
+        id:
+          type: string
+          format: uuid
+          description: Made by the client. A repeated create with the same id changes nothing
         body: {type: string, minLength: 1, maxLength: 5000}
     ProjectList:
       type: object
@@ -3725,7 +3787,10 @@ components:
         memberName: {type: string}
         currency: {type: string}
         amount: {type: string, format: decimal, maxLength: 24}
-        expenseIds: {type: array, items: {type: string, format: uuid}}
+        expenseIds:
+          type: array
+          items: {type: string, format: uuid}
+          description: Every claim of the total. reimburseExpenses takes at most 1,000 of them per call
     ReimbursementInput:
       type: object
       required: [expenseIds]
@@ -3766,6 +3831,7 @@ components:
           status,
           approverId,
           approverName,
+          delegatorName,
           approverRole,
           comment,
           isSelfApproved,
@@ -3782,6 +3848,7 @@ components:
         status: {$ref: '#/components/schemas/StepStatus'}
         approverId: {type: string, format: uuid, nullable: true}
         approverName: {type: string, nullable: true}
+        delegatorName: {type: string, nullable: true, description: The absent approver for whom approverName decides as a delegate}
         approverRole:
           allOf:
             - {$ref: '#/components/schemas/Role'}
@@ -3815,6 +3882,7 @@ components:
           step,
           approverId,
           approverName,
+          delegatorName,
           approverRole,
           decision,
           comment,
@@ -3830,6 +3898,7 @@ components:
         step: {type: integer}
         approverId: {type: string, format: uuid, nullable: true}
         approverName: {type: string, nullable: true}
+        delegatorName: {type: string, nullable: true, description: The absent approver for whom approverName decides as a delegate}
         approverRole:
           allOf:
             - {$ref: '#/components/schemas/Role'}
@@ -3849,18 +3918,21 @@ components:
         approverId: {type: string, format: uuid}
     ApproverPreview:
       type: object
-      required: [role, approverName, approverRole]
+      required: [role, approverName, delegatorName, approverRole]
       properties:
         role: {$ref: '#/components/schemas/WorkflowStep'}
         approverName: {type: string, nullable: true}
+        delegatorName: {type: string, nullable: true, description: The absent approver for whom approverName decides as a delegate}
         approverRole:
           allOf:
             - {$ref: '#/components/schemas/Role'}
           nullable: true
     Workflow:
       type: object
-      required: [subjectType, steps]
+      required: [id, orgId, subjectType, steps]
       properties:
+        id: {type: string, format: uuid}
+        orgId: {type: string, format: uuid}
         subjectType: {$ref: '#/components/schemas/RequestType'}
         steps: {type: array, items: {$ref: '#/components/schemas/WorkflowStep'}}
     WorkflowInput:
@@ -3964,6 +4036,10 @@ components:
       type: object
       required: [name, steps]
       properties:
+        id:
+          type: string
+          format: uuid
+          description: Made by the client. A repeated create with the same id changes nothing. An edit ignores it
         name: {type: string, minLength: 1, maxLength: 80}
         steps: {type: array, items: {$ref: '#/components/schemas/OnboardingStep'}, minItems: 1, maxItems: 100}
         updatedAt: {type: string, format: date-time}
@@ -4072,6 +4148,10 @@ components:
       type: object
       required: [name, criteria, periodStart, periodEnd]
       properties:
+        id:
+          type: string
+          format: uuid
+          description: Made by the client. A repeated create with the same id changes nothing. An edit ignores it
         name: {type: string, minLength: 1, maxLength: 80}
         criteria: {type: array, items: {type: string, minLength: 1, maxLength: 120}, minItems: 1, maxItems: 20}
         periodStart: {type: string, format: date}
@@ -4266,12 +4346,27 @@ components:
         unestimatedTaskCount: {type: integer}
     Workload:
       type: object
-      required: [memberId, displayName, team, availableHours, assignedHours, taskCount, unestimatedTaskCount, overdueTaskCount, weeks]
+      required:
+        [
+          memberId,
+          displayName,
+          team,
+          availableHours,
+          isAvailabilityEstimated,
+          assignedHours,
+          taskCount,
+          unestimatedTaskCount,
+          overdueTaskCount,
+          weeks
+        ]
       properties:
         memberId: {type: string, format: uuid}
         displayName: {type: string}
         team: {type: string, nullable: true}
         availableHours: {type: number, format: double}
+        isAvailabilityEstimated:
+          type: boolean
+          description: The caller may not read this member's schedule, so availableHours follows the organization's
         assignedHours: {type: number, format: double}
         taskCount: {type: integer}
         unestimatedTaskCount: {type: integer}

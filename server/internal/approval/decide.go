@@ -72,11 +72,17 @@ func selectApproval(tx *gorm.DB, actor auth.Actor, approvalID uuid.UUID) *gorm.D
 }
 
 func storeDecision(tx *gorm.DB, actor auth.Actor, pending model.Approval, decision model.Decision, comment string) error {
+	// A holder of the step's role decides in their own right, even when a delegate could decide too.
+	var delegatorID *uuid.UUID
+	if getRoute(pending).approverID == actor.MemberID {
+		delegatorID = pending.DelegatorID
+	}
 	err := tx.Model(&model.Approval{ID: pending.ID}).Updates(map[string]any{
-		"decision":    decision,
-		"approver_id": actor.MemberID,
-		"comment":     gorm.Expr("nullif(?, '')", comment),
-		"decided_at":  actor.Now,
+		"decision":     decision,
+		"approver_id":  actor.MemberID,
+		"delegator_id": delegatorID,
+		"comment":      gorm.Expr("nullif(?, '')", comment),
+		"decided_at":   actor.Now,
 	}).Error
 	if err != nil {
 		return err

@@ -37,11 +37,14 @@ type Approver struct {
 	ApproverID   *uuid.UUID
 	ApproverName *string
 	ApproverRole *model.Role
+	// DelegatorName is the absent approver whose delegate is ApproverID.
+	DelegatorName *string
 }
 
 type namedApproval struct {
 	model.Approval
-	ApproverName *string
+	ApproverName  *string
+	DelegatorName *string
 }
 
 // ListSteps returns every round of a request, oldest first, followed by the steps that have not started.
@@ -49,7 +52,7 @@ type namedApproval struct {
 func ListSteps(db *gorm.DB, actor auth.Actor, subjectID uuid.UUID) ([]Step, error) {
 	var approvals []namedApproval
 	err := db.Table("approvals").
-		Select("approvals.*, (SELECT display_name FROM members WHERE id = approvals.approver_id) AS approver_name").
+		Select("approvals.*, "+approverNameColumns).
 		Where("org_id = ? AND subject_id = ?", actor.OrgID, subjectID).Order("round, step").Find(&approvals).Error
 	if err != nil || len(approvals) == 0 {
 		return nil, err
@@ -66,10 +69,11 @@ func newStep(approval namedApproval, actor auth.Actor) Step {
 	isPending := approval.Decision == model.DecisionPending
 	return Step{
 		Approver: Approver{
-			WorkflowStep: getWorkflowStep(approval.Approval),
-			ApproverID:   approval.ApproverID,
-			ApproverName: approval.ApproverName,
-			ApproverRole: approval.ApproverRole,
+			WorkflowStep:  getWorkflowStep(approval.Approval),
+			ApproverID:    approval.ApproverID,
+			ApproverName:  approval.ApproverName,
+			ApproverRole:  approval.ApproverRole,
+			DelegatorName: approval.DelegatorName,
 		},
 		ApprovalID:     &approval.ID,
 		Round:          approval.Round,
@@ -108,6 +112,9 @@ func (d directory) previewApprovers(steps []model.WorkflowStep, requesterID uuid
 		approvers[index].WorkflowStep = step
 		if member, isNamed := d.byID[stepRoute.approverID]; isNamed {
 			approvers[index].ApproverID, approvers[index].ApproverName = &member.ID, &member.DisplayName
+		}
+		if delegator, isDelegated := d.byID[stepRoute.delegatorID]; isDelegated {
+			approvers[index].DelegatorName = &delegator.DisplayName
 		}
 		if stepRoute.role != "" {
 			approvers[index].ApproverRole = &stepRoute.role

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"crewline/internal/auth"
+	"crewline/internal/civil"
 	"crewline/internal/database"
 	"crewline/internal/model"
 )
@@ -17,6 +18,9 @@ type Filter struct {
 	SubjectType *model.SubjectType
 	RequesterID *uuid.UUID
 	ProjectID   *uuid.UUID
+	// From and To keep the requests whose Summary has a date in the inclusive range.
+	From *civil.Date
+	To   *civil.Date
 }
 
 // InboxSummary counts pending steps. OldestAt is nil when there are none.
@@ -72,6 +76,15 @@ func applyFilter(query *gorm.DB, filter Filter) *gorm.DB {
 					AND time_entries.work_date BETWEEN timesheets.week_start AND timesheets.week_start + 6
 				WHERE timesheets.id = approvals.subject_id AND time_entries.project_id = ?)`,
 			*filter.ProjectID, *filter.ProjectID)
+	}
+	if filter.From != nil || filter.To != nil {
+		query = query.Scopes(joinSummary)
+	}
+	if filter.From != nil {
+		query = query.Where("summary.end_date >= ?", *filter.From)
+	}
+	if filter.To != nil {
+		query = query.Where("summary.start_date <= ?", *filter.To)
 	}
 	return query
 }

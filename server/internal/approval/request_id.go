@@ -3,13 +3,15 @@ package approval
 import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"crewline/internal/database"
 )
 
 // ReserveRequestID reports whether a client-generated id is free, and keeps it so until tx ends.
 // Steps refer to their request by id alone, so a request that shared an id with one of
 // another type would read, withdraw and delete that one's steps.
 func ReserveRequestID(tx *gorm.DB, requestID uuid.UUID) (bool, error) {
-	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", "request:"+requestID.String()).Error; err != nil {
+	if err := database.LockClientID(tx, requestID); err != nil {
 		return false, err
 	}
 	var isFree bool

@@ -146,7 +146,7 @@ func storeRouteChanges(tx *gorm.DB, actor auth.Actor, changes ...routeChange) er
 	}
 	updateRoute := clause.OnConflict{
 		Columns:   []clause.Column{{Name: "id"}},
-		DoUpdates: clause.AssignmentColumns([]string{"approver_id", "approver_role", "assignee_id", "is_unattended"}),
+		DoUpdates: clause.AssignmentColumns([]string{"approver_id", "approver_role", "delegator_id", "assignee_id", "is_unattended"}),
 	}
 	if err := tx.Clauses(updateRoute).CreateInBatches(rows, updateBatchSize).Error; err != nil {
 		return err

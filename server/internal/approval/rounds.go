@@ -43,7 +43,7 @@ func Start(tx *gorm.DB, actor auth.Actor, request Request) error {
 	if lastRound >= maxRoundCount {
 		return errTooManyRounds
 	}
-	return openStep(tx, actor, request, lastRound+1, workflows[request.SubjectType], FirstStep)
+	return openStep(tx, actor, request, lastRound+1, workflows[request.SubjectType].Steps, FirstStep)
 }
 
 // Withdraw ends the pending step, if any, of each request. The caller has locked the requests' rows.

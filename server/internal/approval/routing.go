@@ -12,6 +12,8 @@ import (
 type route struct {
 	approverID uuid.UUID
 	role       model.Role
+	// delegatorID is the absent approver whose delegate is approverID.
+	delegatorID uuid.UUID
 	// isUnattended means that every approver is on leave and no delegate can take over.
 	isUnattended bool
 }
@@ -20,12 +22,14 @@ func getRoute(approval model.Approval) route {
 	return route{
 		approverID:   valueOrZero(approval.ApproverID),
 		role:         valueOrZero(approval.ApproverRole),
+		delegatorID:  valueOrZero(approval.DelegatorID),
 		isUnattended: approval.IsUnattended,
 	}
 }
 
 func setRoute(approval *model.Approval, newRoute route) {
 	approval.ApproverID = model.OptionalID(newRoute.approverID)
+	approval.DelegatorID = model.OptionalID(newRoute.delegatorID)
 	approval.ApproverRole = nil
 	if newRoute.role != "" {
 		approval.ApproverRole = &newRoute.role
@@ -72,7 +76,7 @@ func (d directory) routeToMember(memberID, requesterID uuid.UUID) route {
 	case !member.IsAway:
 		return route{approverID: member.ID}
 	case d.byID[member.DelegateID].isAvailable(requesterID):
-		return route{approverID: member.DelegateID}
+		return route{approverID: member.DelegateID, delegatorID: member.ID}
 	default:
 		return route{approverID: member.ID, isUnattended: true}
 	}
@@ -90,7 +94,7 @@ func (d directory) routeToRole(role model.Role, requesterID uuid.UUID) route {
 			continue
 		}
 		if d.byID[holder.DelegateID].isAvailable(requesterID) {
-			return route{role: role, approverID: holder.DelegateID}
+			return route{role: role, approverID: holder.DelegateID, delegatorID: holder.ID}
 		}
 		hasEligibleHolder = true
 	}

@@ -20,12 +20,6 @@ var (
 	defaultSteps = []model.WorkflowStep{model.WorkflowStepDirectManager}
 )
 
-// Workflow is the steps that new requests of SubjectType go through.
-type Workflow struct {
-	SubjectType model.SubjectType
-	Steps       []model.WorkflowStep
-}
-
 // RoutePreview is who would decide a member's next request of SubjectType, in order.
 type RoutePreview struct {
 	SubjectType model.SubjectType
@@ -33,55 +27,58 @@ type RoutePreview struct {
 }
 
 // ListWorkflows returns the workflow of each request type.
-func (s *Service) ListWorkflows(ctx context.Context, actor auth.Actor) ([]Workflow, error) {
+func (s *Service) ListWorkflows(ctx context.Context, actor auth.Actor) ([]model.Workflow, error) {
 	if err := actor.RequireHR(); err != nil {
 		return nil, err
 	}
-	stepsByType, err := loadWorkflows(s.db.WithContext(ctx), actor.OrgID)
-	workflows := make([]Workflow, len(requestTypes))
+	workflowsByType, err := loadWorkflows(s.db.WithContext(ctx), actor.OrgID)
+	workflows := make([]model.Workflow, len(requestTypes))
 	for index, subjectType := range requestTypes {
-		workflows[index] = Workflow{SubjectType: subjectType, Steps: stepsByType[subjectType]}
+		workflows[index] = workflowsByType[subjectType]
 	}
 	return workflows, err
 }
 
 // UpdateWorkflow sets the steps for new requests. Requests in progress keep the steps that they started with.
-func (s *Service) UpdateWorkflow(ctx context.Context, actor auth.Actor, workflow Workflow) error {
+func (s *Service) UpdateWorkflow(ctx context.Context, actor auth.Actor, subjectType model.SubjectType, steps []model.WorkflowStep) (model.Workflow, error) {
 	if err := actor.RequireHR(); err != nil {
-		return err
+		return model.Workflow{}, err
 	}
-	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
-		stored, err := lockWorkflow(tx, actor.OrgID, workflow.SubjectType)
-		if err != nil || slices.Equal(stored.Steps, workflow.Steps) {
-			return err
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (model.Workflow, error) {
+		previous, err := lockWorkflow(tx, actor.OrgID, subjectType)
+		if err != nil || slices.Equal(previous.Steps, steps) {
+			return previous, err
 		}
-		if err := tx.Updates(&model.Workflow{ID: stored.ID, Steps: workflow.Steps}).Error; err != nil {
-			return err
+		workflow := previous
+		workflow.Steps = steps
+		if err := tx.Select("steps").Updates(&workflow).Error; err != nil {
+			return workflow, err
 		}
 		err = audit.Record(tx, actor, audit.Entry{
 			Action:      audit.ActionWorkflowChanged,
 			SubjectType: model.SubjectTypeWorkflow,
-			SubjectID:   stored.ID,
-			Params:      audit.Params{"requestType": workflow.SubjectType, "from": stored.Steps, "to": workflow.Steps},
+			SubjectID:   workflow.ID,
+			Params:      audit.Params{"requestType": subjectType, "from": previous.Steps, "to": steps},
 		})
 		if err != nil {
-			return err
+			return workflow, err
 		}
 		// Every member's request form shows the route that follows from the workflow.
-		return live.Publish(tx, live.Event{OrgID: actor.OrgID, SubjectType: model.SubjectTypeWorkflow, SubjectID: stored.ID, Audience: live.Everyone()})
+		event := live.Event{OrgID: actor.OrgID, SubjectType: model.SubjectTypeWorkflow, SubjectID: workflow.ID, Audience: live.Everyone()}
+		return workflow, live.Publish(tx, event)
 	})
 }
 
 // PreviewRoutes returns who would decide each type of request of the actor today.
 func (s *Service) PreviewRoutes(ctx context.Context, actor auth.Actor) ([]RoutePreview, error) {
 	db := s.db.WithContext(ctx)
-	stepsByType, err := loadWorkflows(db, actor.OrgID)
+	workflowsByType, err := loadWorkflows(db, actor.OrgID)
 	if err != nil {
 		return nil, err
 	}
 	var allSteps []model.WorkflowStep
-	for _, steps := range stepsByType {
-		allSteps = append(allSteps, steps...)
+	for _, workflow := range workflowsByType {
+		allSteps = append(allSteps, workflow.Steps...)
 	}
 	members, err := loadDirectory(db, actor, []uuid.UUID{actor.MemberID}, allSteps)
 	if err != nil {
@@ -89,30 +86,34 @@ func (s *Service) PreviewRoutes(ctx context.Context, actor auth.Actor) ([]RouteP
 	}
 	previews := make([]RoutePreview, len(requestTypes))
 	for index, subjectType := range requestTypes {
-		previews[index] = RoutePreview{SubjectType: subjectType, Approvers: members.previewApprovers(stepsByType[subjectType], actor.MemberID)}
+		previews[index] = RoutePreview{SubjectType: subjectType, Approvers: members.previewApprovers(workflowsByType[subjectType].Steps, actor.MemberID)}
 	}
 	return previews, nil
 }
 
-// loadWorkflows returns the steps of every request type. A type without a row has defaultSteps.
-func loadWorkflows(db *gorm.DB, orgID uuid.UUID) (map[model.SubjectType][]model.WorkflowStep, error) {
+// loadWorkflows returns the workflow of every request type. A type without a row has the default one.
+func loadWorkflows(db *gorm.DB, orgID uuid.UUID) (map[model.SubjectType]model.Workflow, error) {
 	var stored []model.Workflow
 	err := db.Where("org_id = ?", orgID).Find(&stored).Error
-	stepsByType := map[model.SubjectType][]model.WorkflowStep{}
+	workflowsByType := map[model.SubjectType]model.Workflow{}
 	for _, subjectType := range requestTypes {
-		stepsByType[subjectType] = defaultSteps
+		workflowsByType[subjectType] = newDefaultWorkflow(orgID, subjectType)
 	}
 	for _, workflow := range stored {
-		stepsByType[workflow.SubjectType] = workflow.Steps
+		workflowsByType[workflow.SubjectType] = workflow
 	}
-	return stepsByType, err
+	return workflowsByType, err
+}
+
+// newDefaultWorkflow derives the id from orgID and subjectType, so that it is the same before and after the row is stored.
+func newDefaultWorkflow(orgID uuid.UUID, subjectType model.SubjectType) model.Workflow {
+	return model.Workflow{ID: uuid.NewSHA1(orgID, []byte(subjectType)), OrgID: orgID, SubjectType: subjectType, Steps: defaultSteps}
 }
 
 // lockWorkflow stores the default workflow if there is no row yet, so that there is one to lock.
 func lockWorkflow(tx *gorm.DB, orgID uuid.UUID, subjectType model.SubjectType) (model.Workflow, error) {
-	workflow := model.Workflow{ID: model.NewID(), OrgID: orgID, SubjectType: subjectType, Steps: defaultSteps}
-	keepExisting := clause.OnConflict{Columns: []clause.Column{{Name: "org_id"}, {Name: "subject_type"}}, DoNothing: true}
-	if err := tx.Clauses(keepExisting).Create(&workflow).Error; err != nil {
+	workflow := newDefaultWorkflow(orgID, subjectType)
+	if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&workflow).Error; err != nil {
 		return workflow, err
 	}
 	query := tx.Scopes(database.ForUpdate).Where("org_id = ? AND subject_type = ?", orgID, subjectType)

@@ -65,7 +65,8 @@ func (l cardLoader) summarizeTasks() (TaskSummary, error) {
 }
 
 func (l cardLoader) summarizeInbox() (approval.InboxSummary, error) {
-	return approval.SummarizeInbox(l.db, l.actor, approval.Filter{ProjectID: l.filter.ProjectID, RequesterID: l.filter.MemberID})
+	filter := approval.Filter{ProjectID: l.filter.ProjectID, RequesterID: l.filter.MemberID, From: l.filter.From, To: l.filter.To}
+	return approval.SummarizeInbox(l.db, l.actor, filter)
 }
 
 // findLeaveBalance prefers the first leave type that has a cap, which is usually annual leave.
@@ -104,18 +105,10 @@ func (l cardLoader) keepMatchingEntry(entry *timesheet.Entry) *timesheet.Entry {
 func (l cardLoader) listProjects() ([]Project, error) {
 	const isJoined = "projects.id IN (SELECT project_id FROM project_members WHERE member_id = ?)"
 	const order = "is_completed, is_joined DESC, deadline, name, id"
-	query := l.db.Table("projects").Scopes(projectaccess.ReadableProjects(l.actor)).Where("status <> 'archived'")
+	filter := project.Filter{MemberID: l.filter.MemberID, From: l.filter.From, To: l.filter.To}
+	query := l.db.Table("projects").Scopes(projectaccess.ReadableProjects(l.actor), filter.Apply)
 	if l.filter.ProjectID != nil {
 		query = query.Where("projects.id = ?", *l.filter.ProjectID)
-	}
-	if l.filter.MemberID != nil {
-		query = query.Where(isJoined, l.memberID)
-	}
-	if l.filter.From != nil {
-		query = query.Where("(deadline IS NULL OR deadline >= ?)", *l.filter.From)
-	}
-	if l.filter.To != nil {
-		query = query.Where("start_date <= ?", *l.filter.To)
 	}
 	shown := query.Select("id, name, deadline, status = 'completed' AS is_completed, "+isJoined+" AS is_joined", l.memberID).
 		Order(order).Limit(maxProjectCount)

@@ -38,7 +38,7 @@ var tableExports = []tableExport{
 		status, reimbursed_at, created_at, receipt_path IS NOT NULL AS has_receipt`, ofOrganization},
 	{"workflows", "subject_type, steps", ofOrganization},
 	{"approvals", `id, subject_type, subject_id, requester_id, round, step, approver_id, approver_role, decision, comment,
-		decided_at, created_at`, ofOrganization},
+		decided_at, created_at, delegator_id`, ofOrganization},
 	{"automation_rules", "id, trigger, action, target, enabled", ofOrganization},
 	{"onboarding_templates", "id, name, steps", ofOrganization},
 	{"onboarding_items", "id, member_id, template_id, title, owner_role, due_date, done_at, done_by_id", ofOrganization},

@@ -17,7 +17,13 @@ func (s *Server) ListApprovals(ctx context.Context, request openapi.ListApproval
 	if valueOrZero(params.OrganizationWide) {
 		listSteps = s.approvals.ListAllPending
 	}
-	filter := approval.Filter{SubjectType: convertEnum[model.SubjectType](params.SubjectType), RequesterID: params.RequesterID, ProjectID: params.ProjectID}
+	filter := approval.Filter{
+		SubjectType: convertEnum[model.SubjectType](params.SubjectType),
+		RequesterID: params.RequesterID,
+		ProjectID:   params.ProjectID,
+		From:        params.From,
+		To:          params.To,
+	}
 	page, err := listSteps(ctx, getActor(ctx), filter, toPageRequest(params.Limit, params.Cursor))
 	if err != nil {
 		return nil, err
@@ -73,14 +79,15 @@ func toApprovalResponse(step approval.Approval) openapi.Approval {
 			Amount:    money.FormatOptional(summary.Amount, valueOrZero(summary.Currency)),
 			Currency:  summary.Currency,
 		},
-		Step:         step.Step,
-		ApproverID:   step.ApproverID,
-		ApproverName: step.ApproverName,
-		ApproverRole: convertEnum[openapi.Role](step.ApproverRole),
-		Decision:     openapi.Decision(step.Decision),
-		Comment:      step.Comment,
-		DecidedAt:    step.DecidedAt,
-		CreatedAt:    step.CreatedAt,
+		Step:          step.Step,
+		ApproverID:    step.ApproverID,
+		ApproverName:  step.ApproverName,
+		DelegatorName: step.DelegatorName,
+		ApproverRole:  convertEnum[openapi.Role](step.ApproverRole),
+		Decision:      openapi.Decision(step.Decision),
+		Comment:       step.Comment,
+		DecidedAt:     step.DecidedAt,
+		CreatedAt:     step.CreatedAt,
 	}
 }
 
@@ -93,6 +100,7 @@ func toApprovalStepResponse(step approval.Step) openapi.ApprovalStep {
 		Status:         openapi.StepStatus(step.Status),
 		ApproverID:     step.ApproverID,
 		ApproverName:   step.ApproverName,
+		DelegatorName:  step.DelegatorName,
 		ApproverRole:   convertEnum[openapi.Role](step.ApproverRole),
 		Comment:        step.Comment,
 		IsSelfApproved: step.IsSelfApproved,

@@ -18,11 +18,15 @@ func (s *Server) ListOnboardingTemplates(ctx context.Context, request openapi.Li
 }
 
 func (s *Server) CreateOnboardingTemplate(ctx context.Context, request openapi.CreateOnboardingTemplateRequestObject) (openapi.CreateOnboardingTemplateResponseObject, error) {
-	template, err := s.onboarding.CreateTemplate(ctx, getActor(ctx), toOnboardingTemplateInput(*request.Body))
+	created, err := s.onboarding.CreateTemplate(ctx, getActor(ctx), request.Body.ID, toOnboardingTemplateInput(*request.Body))
 	if err != nil {
 		return nil, err
 	}
-	return openapi.CreateOnboardingTemplate201JSONResponse(toOnboardingTemplateResponse(template)), nil
+	response := toOnboardingTemplateResponse(created.Record)
+	if created.IsReplay {
+		return openapi.CreateOnboardingTemplate200JSONResponse(response), nil
+	}
+	return openapi.CreateOnboardingTemplate201JSONResponse(response), nil
 }
 
 func (s *Server) GetOnboardingTemplate(ctx context.Context, request openapi.GetOnboardingTemplateRequestObject) (openapi.GetOnboardingTemplateResponseObject, error) {

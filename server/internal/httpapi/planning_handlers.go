@@ -105,15 +105,16 @@ func toDueTaskResponse(task planning.DueTask) openapi.DueTask {
 
 func toWorkloadResponse(workload planning.Workload) openapi.Workload {
 	return openapi.Workload{
-		MemberID:             workload.Member.ID,
-		DisplayName:          workload.Member.DisplayName,
-		Team:                 workload.Member.Team,
-		AvailableHours:       workload.AvailableHours.InexactFloat64(),
-		AssignedHours:        workload.AssignedHours.InexactFloat64(),
-		TaskCount:            workload.TaskCount,
-		UnestimatedTaskCount: workload.UnestimatedTaskCount,
-		OverdueTaskCount:     workload.OverdueTaskCount,
-		Weeks:                mapSlice(workload.Weeks, toWorkloadWeekResponse),
+		MemberID:                workload.Member.ID,
+		DisplayName:             workload.Member.DisplayName,
+		Team:                    workload.Member.Team,
+		AvailableHours:          workload.AvailableHours.InexactFloat64(),
+		IsAvailabilityEstimated: workload.IsAvailabilityEstimated,
+		AssignedHours:           workload.AssignedHours.InexactFloat64(),
+		TaskCount:               workload.TaskCount,
+		UnestimatedTaskCount:    workload.UnestimatedTaskCount,
+		OverdueTaskCount:        workload.OverdueTaskCount,
+		Weeks:                   mapSlice(workload.Weeks, toWorkloadWeekResponse),
 	}
 }
 

@@ -14,9 +14,13 @@ import (
 func (s *Server) ListProjects(ctx context.Context, request openapi.ListProjectsRequestObject) (openapi.ListProjectsResponseObject, error) {
 	actor, params := getActor(ctx), request.Params
 	filter := project.Filter{
-		Search:  valueOrZero(params.Search),
-		Status:  convertEnum[model.ProjectStatus](params.Status),
-		OwnerID: params.OwnerID,
+		Search:           valueOrZero(params.Search),
+		Status:           convertEnum[model.ProjectStatus](params.Status),
+		IncludesArchived: valueOrZero(params.IncludeArchived),
+		OwnerID:          params.OwnerID,
+		MemberID:         params.MemberID,
+		From:             params.From,
+		To:               params.To,
 	}
 	page, err := s.projects.ListProjects(ctx, actor, filter, toPageRequest(params.Limit, params.Cursor))
 	if err != nil {
@@ -28,11 +32,15 @@ func (s *Server) ListProjects(ctx context.Context, request openapi.ListProjectsR
 
 func (s *Server) CreateProject(ctx context.Context, request openapi.CreateProjectRequestObject) (openapi.CreateProjectResponseObject, error) {
 	actor := getActor(ctx)
-	created, err := s.projects.CreateProject(ctx, actor, toProjectInput(*request.Body))
+	created, err := s.projects.CreateProject(ctx, actor, request.Body.ID, toProjectInput(*request.Body))
 	if err != nil {
 		return nil, err
 	}
-	return openapi.CreateProject201JSONResponse(toProjectResponse(actor, created)), nil
+	response := toProjectResponse(actor, created.Record)
+	if created.IsReplay {
+		return openapi.CreateProject200JSONResponse(response), nil
+	}
+	return openapi.CreateProject201JSONResponse(response), nil
 }
 
 func (s *Server) GetProject(ctx context.Context, request openapi.GetProjectRequestObject) (openapi.GetProjectResponseObject, error) {

@@ -16,11 +16,15 @@ func (s *Server) ListReviewCycles(ctx context.Context, request openapi.ListRevie
 }
 
 func (s *Server) CreateReviewCycle(ctx context.Context, request openapi.CreateReviewCycleRequestObject) (openapi.CreateReviewCycleResponseObject, error) {
-	cycle, err := s.reviews.CreateCycle(ctx, getActor(ctx), toCycleInput(*request.Body))
+	created, err := s.reviews.CreateCycle(ctx, getActor(ctx), request.Body.ID, toCycleInput(*request.Body))
 	if err != nil {
 		return nil, err
 	}
-	return openapi.CreateReviewCycle201JSONResponse(toReviewCycleResponse(cycle)), nil
+	response := toReviewCycleResponse(created.Record)
+	if created.IsReplay {
+		return openapi.CreateReviewCycle200JSONResponse(response), nil
+	}
+	return openapi.CreateReviewCycle201JSONResponse(response), nil
 }
 
 func (s *Server) GetReviewCycle(ctx context.Context, request openapi.GetReviewCycleRequestObject) (openapi.GetReviewCycleResponseObject, error) {

@@ -34,11 +34,15 @@ func (s *Server) ListTasks(ctx context.Context, request openapi.ListTasksRequest
 
 func (s *Server) CreateTask(ctx context.Context, request openapi.CreateTaskRequestObject) (openapi.CreateTaskResponseObject, error) {
 	actor := getActor(ctx)
-	task, err := s.projects.CreateTask(ctx, actor, toTaskInput(*request.Body))
+	created, err := s.projects.CreateTask(ctx, actor, request.Body.ID, toTaskInput(*request.Body))
 	if err != nil {
 		return nil, err
 	}
-	return openapi.CreateTask201JSONResponse(toTaskResponse(actor, task)), nil
+	response := toTaskResponse(actor, created.Record)
+	if created.IsReplay {
+		return openapi.CreateTask200JSONResponse(response), nil
+	}
+	return openapi.CreateTask201JSONResponse(response), nil
 }
 
 func (s *Server) GetTask(ctx context.Context, request openapi.GetTaskRequestObject) (openapi.GetTaskResponseObject, error) {
@@ -104,11 +108,15 @@ func (s *Server) ListComments(ctx context.Context, request openapi.ListCommentsR
 }
 
 func (s *Server) CreateComment(ctx context.Context, request openapi.CreateCommentRequestObject) (openapi.CreateCommentResponseObject, error) {
-	comment, err := s.projects.CreateComment(ctx, getActor(ctx), request.ID, request.Body.Body)
+	created, err := s.projects.CreateComment(ctx, getActor(ctx), request.Body.ID, request.ID, request.Body.Body)
 	if err != nil {
 		return nil, err
 	}
-	return openapi.CreateComment201JSONResponse(toCommentResponse(comment)), nil
+	response := toCommentResponse(created.Record)
+	if created.IsReplay {
+		return openapi.CreateComment200JSONResponse(response), nil
+	}
+	return openapi.CreateComment201JSONResponse(response), nil
 }
 
 func toTaskInput(body openapi.TaskInput) project.TaskInput {

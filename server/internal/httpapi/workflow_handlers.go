@@ -21,8 +21,9 @@ func (s *Server) ListWorkflows(ctx context.Context, request openapi.ListWorkflow
 }
 
 func (s *Server) UpdateWorkflow(ctx context.Context, request openapi.UpdateWorkflowRequestObject) (openapi.UpdateWorkflowResponseObject, error) {
-	workflow := approval.Workflow{SubjectType: model.SubjectType(request.SubjectType), Steps: convertEnums[model.WorkflowStep](request.Body.Steps)}
-	if err := s.approvals.UpdateWorkflow(ctx, getActor(ctx), workflow); err != nil {
+	steps := convertEnums[model.WorkflowStep](request.Body.Steps)
+	workflow, err := s.approvals.UpdateWorkflow(ctx, getActor(ctx), model.SubjectType(request.SubjectType), steps)
+	if err != nil {
 		return nil, err
 	}
 	return openapi.UpdateWorkflow200JSONResponse(toWorkflowResponse(workflow)), nil
@@ -36,8 +37,13 @@ func (s *Server) ListApprovalRoutes(ctx context.Context, _ openapi.ListApprovalR
 	return openapi.ListApprovalRoutes200JSONResponse{Items: mapSlice(previews, toApprovalRouteResponse)}, nil
 }
 
-func toWorkflowResponse(workflow approval.Workflow) openapi.Workflow {
-	return openapi.Workflow{SubjectType: openapi.RequestType(workflow.SubjectType), Steps: convertEnums[openapi.WorkflowStep](workflow.Steps)}
+func toWorkflowResponse(workflow model.Workflow) openapi.Workflow {
+	return openapi.Workflow{
+		ID:          workflow.ID,
+		OrgID:       workflow.OrgID,
+		SubjectType: openapi.RequestType(workflow.SubjectType),
+		Steps:       convertEnums[openapi.WorkflowStep](workflow.Steps),
+	}
 }
 
 func toApprovalRouteResponse(preview approval.RoutePreview) openapi.ApprovalRoute {
@@ -46,8 +52,9 @@ func toApprovalRouteResponse(preview approval.RoutePreview) openapi.ApprovalRout
 
 func toApproverPreviewResponse(approver approval.Approver) openapi.ApproverPreview {
 	return openapi.ApproverPreview{
-		Role:         openapi.WorkflowStep(approver.WorkflowStep),
-		ApproverName: approver.ApproverName,
-		ApproverRole: convertEnum[openapi.Role](approver.ApproverRole),
+		Role:          openapi.WorkflowStep(approver.WorkflowStep),
+		ApproverName:  approver.ApproverName,
+		DelegatorName: approver.DelegatorName,
+		ApproverRole:  convertEnum[openapi.Role](approver.ApproverRole),
 	}
 }

@@ -48,6 +48,7 @@ type Approval struct {
 	Step         int
 	ApproverID   *uuid.UUID
 	ApproverRole *Role
+	DelegatorID  *uuid.UUID
 	AssigneeID   *uuid.UUID
 	IsUnattended bool
 	Decision     Decision

@@ -37,19 +37,30 @@ func (s *Service) GetTemplate(ctx context.Context, actor auth.Actor, templateID 
 	return fetchTemplate(s.db.WithContext(ctx), actor, templateID)
 }
 
-// CreateTemplate stores a new template.
-func (s *Service) CreateTemplate(ctx context.Context, actor auth.Actor, input TemplateInput) (model.OnboardingTemplate, error) {
+// CreateTemplate stores a new template. A repeated clientID has no second effect.
+func (s *Service) CreateTemplate(
+	ctx context.Context, actor auth.Actor, clientID *uuid.UUID, input TemplateInput,
+) (database.Created[model.OnboardingTemplate], error) {
 	if err := actor.RequireHR(); err != nil {
-		return model.OnboardingTemplate{}, err
+		return database.Created[model.OnboardingTemplate]{}, err
 	}
-	template := model.OnboardingTemplate{ID: model.NewID(), OrgID: actor.OrgID, CreatedAt: actor.Now}
-	input.applyTo(&template, actor.Now)
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (model.OnboardingTemplate, error) {
-		if err := tx.Create(&template).Error; err != nil {
-			return template, err
-		}
-		return template, publishTemplate(tx, template)
+	return database.CreateOnce(ctx, s.db, database.Creation[model.OnboardingTemplate]{
+		Table:    "onboarding_templates",
+		ClientID: clientID,
+		Insert: func(tx *gorm.DB, id uuid.UUID) (model.OnboardingTemplate, error) {
+			return insertTemplate(tx, actor, id, input)
+		},
+		Fetch: func(tx *gorm.DB, id uuid.UUID) (model.OnboardingTemplate, error) { return fetchTemplate(tx, actor, id) },
 	})
+}
+
+func insertTemplate(tx *gorm.DB, actor auth.Actor, templateID uuid.UUID, input TemplateInput) (model.OnboardingTemplate, error) {
+	template := model.OnboardingTemplate{ID: templateID, OrgID: actor.OrgID, CreatedAt: actor.Now}
+	input.applyTo(&template, actor.Now)
+	if err := tx.Create(&template).Error; err != nil {
+		return template, err
+	}
+	return template, publishTemplate(tx, template)
 }
 
 // UpdateTemplate replaces a template's name and steps. Assigned checklists are copies and do not change.

@@ -22,9 +22,11 @@ type dailyLoads struct {
 	calendars map[uuid.UUID]calendar.WorkCalendar
 	leaveDays map[memberDate]decimal.Decimal
 	taskLoads map[memberDate]Load
+	// estimate is empty for HR, who may read every member's records.
+	estimate availabilityEstimate
 }
 
-// fetchDailyLoads runs five queries, whatever the number of members and dates.
+// fetchDailyLoads runs the same queries, whatever the number of members and dates.
 func fetchDailyLoads(db *gorm.DB, actor auth.Actor, memberIDs []uuid.UUID, dates DateRange) (loads dailyLoads, err error) {
 	if loads.calendars, err = calendar.LoadWorkCalendars(db, actor.OrgID, memberIDs, dates.From, dates.To); err != nil {
 		return dailyLoads{}, err
@@ -32,13 +34,22 @@ func fetchDailyLoads(db *gorm.DB, actor auth.Actor, memberIDs []uuid.UUID, dates
 	if loads.leaveDays, err = fetchApprovedLeaveDays(db, actor, memberIDs, dates); err != nil {
 		return dailyLoads{}, err
 	}
+	if !actor.IsHR() {
+		if loads.estimate, err = fetchAvailabilityEstimate(db, actor, memberIDs, dates); err != nil {
+			return dailyLoads{}, err
+		}
+	}
 	loads.taskLoads, err = fetchTaskLoads(db, actor, memberIDs, dates)
 	return loads, err
 }
 
-func (d dailyLoads) getLoad(member model.Member, date civil.Date) Load {
+func (d dailyLoads) getLoad(member model.Member, date civil.Date, isAvailabilityEstimated bool) Load {
 	key := memberDate{MemberID: member.ID, Date: date}
 	load := d.taskLoads[key]
+	if isAvailabilityEstimated {
+		load.AvailableHours = d.estimate.getAvailableHours(key)
+		return load
+	}
 	employment := calendar.Employment{HireDate: member.HireDate, EndDate: member.EndDate}
 	load.AvailableHours = d.calendars[member.ID].GetAvailableHours(date, employment, d.leaveDays[key])
 	return load
@@ -50,16 +61,19 @@ func fetchApprovedLeaveDays(db *gorm.DB, actor auth.Actor, memberIDs []uuid.UUID
 		Key  memberDate `gorm:"embedded"`
 		Days decimal.Decimal
 	}
-	err := db.Table("leave_requests").Select("leave_requests.member_id, leave_days.date, leave_days.days").
-		Joins("JOIN leave_days ON leave_days.request_id = leave_requests.id").
-		Where("leave_requests.org_id = ? AND leave_requests.member_id = ANY(?)", actor.OrgID, database.UUIDArray(memberIDs)).
-		Where("leave_requests.status = 'approved' AND leave_requests.end_date >= ? AND leave_requests.start_date <= ?", dates.From, dates.To).
-		Scan(&rows).Error
+	err := selectApprovedLeave(db, actor, memberIDs, dates).Select("leave_requests.member_id, leave_days.date, leave_days.days").
+		Joins("JOIN leave_days ON leave_days.request_id = leave_requests.id").Scan(&rows).Error
 	leaveDays := make(map[memberDate]decimal.Decimal, len(rows))
 	for _, row := range rows {
 		leaveDays[row.Key] = row.Days
 	}
 	return leaveDays, err
+}
+
+func selectApprovedLeave(db *gorm.DB, actor auth.Actor, memberIDs []uuid.UUID, dates DateRange) *gorm.DB {
+	return db.Table("leave_requests").
+		Where("leave_requests.org_id = ? AND leave_requests.member_id = ANY(?)", actor.OrgID, database.UUIDArray(memberIDs)).
+		Where("leave_requests.status = 'approved' AND leave_requests.end_date >= ? AND leave_requests.start_date <= ?", dates.From, dates.To)
 }
 
 func fetchTaskLoads(db *gorm.DB, actor auth.Actor, memberIDs []uuid.UUID, dates DateRange) (map[memberDate]Load, error) {

@@ -50,6 +50,8 @@ type Workload struct {
 	Weeks  []WeekLoad
 	// OverdueTaskCount counts the open tasks that were due before both today and the range. They add no hours.
 	OverdueTaskCount int
+	// IsAvailabilityEstimated is true when the actor may not read Member's schedule. See availabilityEstimate.
+	IsAvailabilityEstimated bool
 }
 
 // WorkloadFilter selects members. It never narrows their tasks, since hours are shared by all projects.
@@ -89,7 +91,7 @@ func (s *Service) ListWorkloads(ctx context.Context, actor auth.Actor, filter Wo
 	}
 	workloads := make([]Workload, len(members.Items))
 	for index, member := range members.Items {
-		workloads[index] = buildWorkload(member, filter.DateRange, loads)
+		workloads[index] = buildWorkload(actor, member, filter.DateRange, loads)
 		workloads[index].OverdueTaskCount = overdueCounts[member.ID]
 	}
 	return database.Page[Workload]{Items: workloads, NextCursor: members.NextCursor}, nil
@@ -109,8 +111,8 @@ func validateWorkloadFilter(db *gorm.DB, actor auth.Actor, filter WorkloadFilter
 	return filter.validate()
 }
 
-// selectWorkloadMembers includes invited members, since tasks can be assigned to them. Available hours reveal
-// a schedule and a hire date, so a manager gets only themselves, their reports and the members of their own projects.
+// selectWorkloadMembers includes invited members, since tasks can be assigned to them. A manager gets themselves,
+// their reports and the members of their own projects, and of these only reports after a deactivation, whose date is private.
 func selectWorkloadMembers(db *gorm.DB, actor auth.Actor, filter WorkloadFilter) *gorm.DB {
 	query := db.Model(&model.Member{}).Where("members.org_id = ? AND members.anonymized_at IS NULL", actor.OrgID).
 		Where("(members.status <> 'deactivated' OR members.end_date >= ?)", filter.From)
@@ -119,7 +121,7 @@ func selectWorkloadMembers(db *gorm.DB, actor auth.Actor, filter WorkloadFilter)
 			SELECT id FROM members WHERE id = @actor OR manager_id = @actor
 			UNION SELECT member_id FROM project_members JOIN projects ON projects.id = project_members.project_id
 			WHERE projects.owner_id = @actor AND projects.status <> 'archived'
-		))`, map[string]any{"actor": actor.MemberID})
+		)) AND (members.status <> 'deactivated' OR members.manager_id = @actor)`, map[string]any{"actor": actor.MemberID})
 	}
 	if filter.Team != nil {
 		query = query.Where("members.team = ?", *filter.Team)
@@ -134,13 +136,13 @@ func selectWorkloadMembers(db *gorm.DB, actor auth.Actor, filter WorkloadFilter)
 }
 
 // buildWorkload sums exact hours and rounds each result once.
-func buildWorkload(member model.Member, dates DateRange, loads dailyLoads) Workload {
-	workload := Workload{Member: member}
+func buildWorkload(actor auth.Actor, member model.Member, dates DateRange, loads dailyLoads) Workload {
+	workload := Workload{Member: member, IsAvailabilityEstimated: !actor.CanReadRecordsOf(member)}
 	for weekStart := dates.From.WeekStart(); !weekStart.After(dates.To); weekStart = weekStart.AddDays(daysPerWeek) {
 		week := DateRange{From: civil.Latest(weekStart, dates.From), To: civil.Earliest(weekStart.AddDays(daysPerWeek-1), dates.To)}
 		var weekLoad Load
 		for date := range week.iterateDates() {
-			weekLoad = weekLoad.add(loads.getLoad(member, date))
+			weekLoad = weekLoad.add(loads.getLoad(member, date, workload.IsAvailabilityEstimated))
 		}
 		workload.Weeks = append(workload.Weeks, WeekLoad{Load: weekLoad.round(), WeekStart: weekStart})
 		workload.Load = workload.add(weekLoad)

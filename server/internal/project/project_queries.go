@@ -31,27 +31,9 @@ func (p Project) IsOverdue(today civil.Date) bool {
 	return isUnfinished && p.Deadline != nil && p.Deadline.Before(today)
 }
 
-// Filter narrows ListProjects. Without a Status, archived projects are left out.
-type Filter struct {
-	Search  string
-	Status  *model.ProjectStatus
-	OwnerID *uuid.UUID
-}
-
 // ListProjects returns the readable projects by name, with completed ones last.
 func (s *Service) ListProjects(ctx context.Context, actor auth.Actor, filter Filter, request database.PageRequest) (database.Page[Project], error) {
-	query := selectProjects(s.db.WithContext(ctx), actor)
-	if filter.Status == nil {
-		query = query.Where("projects.status <> 'archived'")
-	} else {
-		query = query.Where("projects.status = ?", *filter.Status)
-	}
-	if filter.OwnerID != nil {
-		query = query.Where("projects.owner_id = ?", *filter.OwnerID)
-	}
-	if filter.Search != "" {
-		query = query.Where("fold_text(projects.name) LIKE (SELECT fold_text(?))", database.ContainsPattern(filter.Search))
-	}
+	query := selectProjects(s.db.WithContext(ctx), actor).Scopes(filter.Apply)
 	page, err := database.FetchPage(query, request,
 		database.Ascending(isCompleted, func(project Project) bool { return project.Status == model.ProjectStatusCompleted }),
 		database.Ascending("projects.name", func(project Project) string { return project.Name }),

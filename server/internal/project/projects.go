@@ -13,35 +13,42 @@ import (
 	"crewline/internal/model"
 )
 
-// CreateProject creates a project with the actor and its owner as members.
-func (s *Service) CreateProject(ctx context.Context, actor auth.Actor, input Input) (Project, error) {
+// CreateProject creates a project with the actor and its owner as members. A repeated clientID has no second effect.
+func (s *Service) CreateProject(ctx context.Context, actor auth.Actor, clientID *uuid.UUID, input Input) (database.Created[Project], error) {
 	if err := actor.RequireManagerOrAbove(); err != nil {
+		return database.Created[Project]{}, err
+	}
+	return database.CreateOnce(ctx, s.db, database.Creation[Project]{
+		Table:    "projects",
+		ClientID: clientID,
+		Insert:   func(tx *gorm.DB, id uuid.UUID) (Project, error) { return insertProject(tx, actor, id, input) },
+		Fetch:    func(tx *gorm.DB, id uuid.UUID) (Project, error) { return fetchProject(tx, actor, id) },
+	})
+}
+
+func insertProject(tx *gorm.DB, actor auth.Actor, id uuid.UUID, input Input) (Project, error) {
+	project := model.Project{
+		ID: id, OrgID: actor.OrgID, OwnerID: actor.MemberID, Status: model.ProjectStatusActive,
+		CreatedAt: actor.Now, UpdatedAt: actor.Now,
+	}
+	if err := applyInput(tx, actor, &project, input); err != nil {
 		return Project{}, err
 	}
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Project, error) {
-		project := model.Project{
-			ID: model.NewID(), OrgID: actor.OrgID, OwnerID: actor.MemberID, Status: model.ProjectStatusActive,
-			CreatedAt: actor.Now, UpdatedAt: actor.Now,
-		}
-		if err := applyInput(tx, actor, &project, input); err != nil {
+	if err := tx.Create(&project).Error; err != nil {
+		return Project{}, err
+	}
+	if _, err := insertMembership(tx, id, actor.MemberID); err != nil {
+		return Project{}, err
+	}
+	if project.OwnerID != actor.MemberID {
+		if err := addOwner(tx, actor, project); err != nil {
 			return Project{}, err
 		}
-		if err := tx.Create(&project).Error; err != nil {
-			return Project{}, err
-		}
-		if _, err := insertMembership(tx, project.ID, actor.MemberID); err != nil {
-			return Project{}, err
-		}
-		if project.OwnerID != actor.MemberID {
-			if err := addOwner(tx, actor, project); err != nil {
-				return Project{}, err
-			}
-		}
-		if err := live.Publish(tx, newProjectEvent(actor, project.ID, live.TypeCreated)); err != nil {
-			return Project{}, err
-		}
-		return fetchProject(tx, actor, project.ID)
-	})
+	}
+	if err := live.Publish(tx, newProjectEvent(actor, id, live.TypeCreated)); err != nil {
+		return Project{}, err
+	}
+	return fetchProject(tx, actor, id)
 }
 
 // UpdateProject saves the project form.

@@ -100,7 +100,7 @@ func (f TaskFilter) apply(query *gorm.DB) *gorm.DB {
 		query = query.Where("tasks.due_date <= ?", *f.DueTo)
 	}
 	if f.Search != "" {
-		query = query.Where("tasks.title ILIKE ?", database.ContainsPattern(f.Search))
+		query = query.Where("fold_text(tasks.title) LIKE (SELECT fold_text(?))", database.ContainsPattern(f.Search))
 	}
 	return query
 }

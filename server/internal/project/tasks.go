@@ -43,38 +43,45 @@ func (i TaskInput) copyTo(task *model.Task) {
 	}
 }
 
-// CreateTask creates a task with the status todo.
-func (s *Service) CreateTask(ctx context.Context, actor auth.Actor, input TaskInput) (Task, error) {
+// CreateTask creates a task with the status todo. A repeated clientID has no second effect.
+func (s *Service) CreateTask(ctx context.Context, actor auth.Actor, clientID *uuid.UUID, input TaskInput) (database.Created[Task], error) {
 	if err := actor.RequireManagerOrAbove(); err != nil {
+		return database.Created[Task]{}, err
+	}
+	return database.CreateOnce(ctx, s.db, database.Creation[Task]{
+		Table:    "tasks",
+		ClientID: clientID,
+		Insert:   func(tx *gorm.DB, id uuid.UUID) (Task, error) { return insertTask(tx, actor, id, input) },
+		Fetch:    func(tx *gorm.DB, id uuid.UUID) (Task, error) { return fetchTask(tx, actor, id) },
+	})
+}
+
+func insertTask(tx *gorm.DB, actor auth.Actor, id uuid.UUID, input TaskInput) (Task, error) {
+	project, err := projectaccess.FetchProject(tx, actor, input.ProjectID)
+	if err != nil {
 		return Task{}, err
 	}
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Task, error) {
-		project, err := projectaccess.FetchProject(tx, actor, input.ProjectID)
-		if err != nil {
+	if project.Status == model.ProjectStatusArchived {
+		return Task{}, errProjectArchived
+	}
+	row := model.Task{
+		ID: id, OrgID: actor.OrgID, ProjectID: project.ID, CreatorID: actor.MemberID,
+		Status: model.TaskStatusTodo, CreatedAt: actor.Now, UpdatedAt: actor.Now,
+	}
+	input.copyTo(&row)
+	if row.AssigneeID != nil {
+		if err := addAssignee(tx, actor, project.ID, *row.AssigneeID); err != nil {
 			return Task{}, err
 		}
-		if project.Status == model.ProjectStatusArchived {
-			return Task{}, errProjectArchived
-		}
-		row := model.Task{
-			ID: model.NewID(), OrgID: actor.OrgID, ProjectID: project.ID, CreatorID: actor.MemberID,
-			Status: model.TaskStatusTodo, CreatedAt: actor.Now, UpdatedAt: actor.Now,
-		}
-		input.copyTo(&row)
-		if row.AssigneeID != nil {
-			if err := addAssignee(tx, actor, project.ID, *row.AssigneeID); err != nil {
-				return Task{}, err
-			}
-		}
-		if err := tx.Create(&row).Error; err != nil {
-			return Task{}, err
-		}
-		task, err := fetchTask(tx, actor, row.ID)
-		if err != nil {
-			return Task{}, err
-		}
-		return task, announceNewTask(tx, actor, task)
-	})
+	}
+	if err := tx.Create(&row).Error; err != nil {
+		return Task{}, err
+	}
+	task, err := fetchTask(tx, actor, id)
+	if err != nil {
+		return Task{}, err
+	}
+	return task, announceNewTask(tx, actor, task)
 }
 
 // UpdateTask saves the task form.

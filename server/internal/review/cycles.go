@@ -28,21 +28,28 @@ type CycleInput struct {
 	UpdatedAt *time.Time
 }
 
-// CreateCycle creates a draft cycle.
-func (s *Service) CreateCycle(ctx context.Context, actor auth.Actor, input CycleInput) (Cycle, error) {
+// CreateCycle creates a draft cycle. A repeated clientID has no second effect.
+func (s *Service) CreateCycle(ctx context.Context, actor auth.Actor, clientID *uuid.UUID, input CycleInput) (database.Created[Cycle], error) {
 	if err := actor.RequireHR(); err != nil {
-		return Cycle{}, err
+		return database.Created[Cycle]{}, err
 	}
-	cycle := model.ReviewCycle{ID: model.NewID(), OrgID: actor.OrgID, Status: model.CycleStatusDraft, CreatedAt: actor.Now, UpdatedAt: actor.Now}
+	return database.CreateOnce(ctx, s.db, database.Creation[Cycle]{
+		Table:    "review_cycles",
+		ClientID: clientID,
+		Insert:   func(tx *gorm.DB, id uuid.UUID) (Cycle, error) { return insertCycle(tx, actor, id, input) },
+		Fetch:    func(tx *gorm.DB, id uuid.UUID) (Cycle, error) { return loadCycle(tx, actor, id) },
+	})
+}
+
+func insertCycle(tx *gorm.DB, actor auth.Actor, cycleID uuid.UUID, input CycleInput) (Cycle, error) {
+	cycle := model.ReviewCycle{ID: cycleID, OrgID: actor.OrgID, Status: model.CycleStatusDraft, CreatedAt: actor.Now, UpdatedAt: actor.Now}
 	if err := input.applyTo(&cycle); err != nil {
 		return Cycle{}, err
 	}
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Cycle, error) {
-		if err := tx.Create(&cycle).Error; err != nil {
-			return Cycle{}, err
-		}
-		return Cycle{ReviewCycle: cycle}, publishCycle(tx, live.TypeCreated, cycle)
-	})
+	if err := tx.Create(&cycle).Error; err != nil {
+		return Cycle{}, err
+	}
+	return Cycle{ReviewCycle: cycle}, publishCycle(tx, live.TypeCreated, cycle)
 }
 
 // UpdateCycle changes a draft cycle.
