@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"crewline/internal/apitest"
+	"crewline/internal/openapi"
 )
 
 func newFixtureWithDelegate(t *testing.T) (*fixture, *apitest.Client) {
@@ -148,4 +149,55 @@ func TestRoleStepIsDelegatedOnlyWhenEveryHolderIsAway(t *testing.T) {
 	f.addApprovedLeave(f.Owner, today, today)
 
 	require.Equal(t, listNames(hr, f.Owner, delegate), listApprovers(requestID, hr, f.Owner, delegate))
+}
+
+func TestDelegateSeesForWhomTheyDecide(t *testing.T) {
+	f, delegate := newFixtureWithDelegate(t)
+	requestID := f.submitRequest(f.employee)
+
+	f.addApprovedLeave(f.manager, today, today)
+
+	require.Equal(t, &f.manager.Name, delegate.FindApproval(requestID).DelegatorName)
+}
+
+func TestHistoryKeepsTheDelegatorAfterTheirLeave(t *testing.T) {
+	f, delegate := newFixtureWithDelegate(t)
+	f.addApprovedLeave(f.manager, today, today)
+	requestID := f.submitRequest(f.employee)
+	delegate.Approve(requestID)
+
+	f.Clock.SetDate("2027-03-11")
+	f.RunDueJobs()
+
+	require.Equal(t, &f.manager.Name, f.GetLeaveRequest(requestID).Approvals[0].DelegatorName)
+}
+
+func TestStepThatReturnsToItsApproverHasNoDelegator(t *testing.T) {
+	f, _ := newFixtureWithDelegate(t)
+	f.addApprovedLeave(f.manager, today, today)
+	requestID := f.submitRequest(f.employee)
+
+	f.Clock.SetDate("2027-03-11")
+	f.RunDueJobs()
+
+	require.Nil(t, f.manager.FindApproval(requestID).DelegatorName)
+}
+
+func TestRoleHolderWhoDecidesADelegatedStepHasNoDelegator(t *testing.T) {
+	f, delegate := newFixtureWithDelegate(t)
+	f.SetWorkflow("leave", "manager")
+	f.addApprovedLeave(f.manager, today, today)
+	requestID := f.submitRequest(f.employee)
+	require.Equal(t, &f.manager.Name, delegate.FindApproval(requestID).DelegatorName)
+
+	require.Nil(t, f.manager.Approve(requestID).DelegatorName)
+}
+
+func TestRoutePreviewNamesTheDelegator(t *testing.T) {
+	f, delegate := newFixtureWithDelegate(t)
+	f.addApprovedLeave(f.manager, today, today)
+
+	actual := apitest.Get[openapi.ApprovalRouteList](f.employee, "/approval-routes").Items[0].Approvers
+
+	require.Equal(t, []openapi.ApproverPreview{{Role: "directManager", ApproverName: &delegate.Name, DelegatorName: &f.manager.Name}}, actual)
 }

@@ -89,6 +89,21 @@ func TestFiltersNarrowInbox(t *testing.T) {
 	}
 }
 
+func TestDateRangeKeepsRequestsWithADateInIt(t *testing.T) {
+	f := newFixture(t)
+	requests := f.submitMixedRequests()
+
+	expectedByQuery := map[string][]uuid.UUID{
+		"from=2027-04-05":               {requests.leaveID},
+		"from=2027-03-07&to=2027-04-04": {requests.timesheetID},
+		"from=2027-03-02&to=2027-03-02": {requests.expenseID, requests.timesheetID},
+		"to=2027-02-28":                 nil,
+	}
+	for query, expected := range expectedByQuery {
+		assert.Equal(t, expected, listSubjectIDs(f.manager, query), "query %q", query)
+	}
+}
+
 func TestResubmissionStartsNewRoundAndKeepsHistory(t *testing.T) {
 	f := newFixture(t)
 	expenseID := f.submitMixedRequests().expenseID

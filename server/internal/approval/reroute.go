@@ -46,13 +46,14 @@ func Reroute(tx *gorm.DB, actor auth.Actor, memberIDs ...uuid.UUID) error {
 // RerouteOrganization is the scheduled job that follows leave as it starts and ends.
 func RerouteOrganization(tx *gorm.DB, actor auth.Actor) error { return Reroute(tx, actor) }
 
-// Reassign gives a pending step to assigneeID, where it stays when the requester's manager changes.
+// Reassign gives a pending step to assigneeID, where it stays when the requester's manager changes. A repeat changes nothing.
 func (s *Service) Reassign(ctx context.Context, actor auth.Actor, approvalID, assigneeID uuid.UUID) (Approval, error) {
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Approval, error) {
 		approval, err := lockForReassignment(tx, actor, approvalID)
 		if err != nil {
 			return Approval{}, err
 		}
+		isRepeat := model.IsSameValue(approval.AssigneeID, &assigneeID)
 		approval.AssigneeID = &assigneeID
 		members, err := loadDirectoryFor(tx, actor, approval)
 		if err != nil {
@@ -60,6 +61,9 @@ func (s *Service) Reassign(ctx context.Context, actor auth.Actor, approvalID, as
 		}
 		if err := validateAssignee(members.byID[assigneeID], approval.RequesterID); err != nil {
 			return Approval{}, err
+		}
+		if isRepeat {
+			return fetchApproval(tx, approvalID)
 		}
 		previous := getRoute(approval)
 		setRoute(&approval, members.resolveRoute(approval))

@@ -10,17 +10,30 @@ import (
 	"crewline/internal/openapi"
 )
 
+func listWorkflows(client *apitest.Client) []openapi.Workflow {
+	return apitest.Get[openapi.WorkflowList](client, "/workflows").Items
+}
+
 func TestChangedWorkflowLeavesOtherTypesAtDefault(t *testing.T) {
 	org := apitest.NewOrganization(t)
-
 	org.SetWorkflow("expense", "hr", "owner")
 
-	expected := []openapi.Workflow{
-		{SubjectType: "leave", Steps: []openapi.WorkflowStep{"directManager"}},
-		{SubjectType: "expense", Steps: []openapi.WorkflowStep{"hr", "owner"}},
-		{SubjectType: "timesheet", Steps: []openapi.WorkflowStep{"directManager"}},
+	actual := map[openapi.RequestType][]openapi.WorkflowStep{}
+	for _, workflow := range listWorkflows(org.Owner) {
+		actual[workflow.SubjectType] = workflow.Steps
 	}
-	require.Equal(t, expected, apitest.Get[openapi.WorkflowList](org.Owner, "/workflows").Items)
+
+	expected := map[openapi.RequestType][]openapi.WorkflowStep{"leave": {"directManager"}, "expense": {"hr", "owner"}, "timesheet": {"directManager"}}
+	require.Equal(t, expected, actual)
+}
+
+func TestDefaultWorkflowKeepsItsIDWhenItIsChanged(t *testing.T) {
+	org := apitest.NewOrganization(t)
+	expected := openapi.Workflow{ID: listWorkflows(org.Owner)[0].ID, OrgID: org.ID, SubjectType: "leave", Steps: []openapi.WorkflowStep{"hr"}}
+
+	org.SetWorkflow("leave", "hr")
+
+	require.Equal(t, expected, listWorkflows(org.Owner)[0])
 }
 
 func TestRequestKeepsStepsThatItStartedWith(t *testing.T) {

@@ -118,7 +118,7 @@ func TestBodyPastItsLimitIsRefused(t *testing.T) {
 
 // A range may be of any width only where it filters stored rows, and the server does no work per date.
 func TestDateRangeIsBoundedUnlessItIsOnlyAFilter(t *testing.T) {
-	filterOperations := []string{"listTasks", "listTimeEntries", "listAuditEntries", "getDashboard", "createProject", "updateProject"}
+	filterOperations := []string{"listProjects", "listTasks", "listTimeEntries", "listApprovals", "listAuditEntries", "getDashboard"}
 	endsByStart := map[string]string{"from": "to", "dueFrom": "dueTo", "startDate": "endDate", "periodStart": "periodEnd"}
 	f := newFixture(t)
 	for _, r := range f.listFirstRows() {

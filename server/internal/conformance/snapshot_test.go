@@ -26,7 +26,8 @@ const buildStatementsQuery = `
 		string_agg(format('ALTER TABLE %I DISABLE TRIGGER USER', name), ';') FILTER (WHERE has_triggers) AS disable_triggers,
 		string_agg(format('ALTER TABLE %I ENABLE TRIGGER USER', name), ';') FILTER (WHERE has_triggers) AS enable_triggers,
 		string_agg(format('SELECT %L WHERE ARRAY(SELECT t::text FROM public.%1$I t ORDER BY 1) <> ARRAY(SELECT t::text FROM snapshot.%1$I t ORDER BY 1)', name), ' UNION ALL ')
-			FILTER (WHERE name <> 'rate_limits') AS compare
+			FILTER (WHERE name <> 'rate_limits') AS compare,
+		string_agg(format('SELECT %L || '': '' || count(*) FROM public.%1$I', name), ' UNION ALL ') FILTER (WHERE name <> 'rate_limits') AS count
 	FROM tables`
 
 // snapshot is a copy of a server's tables and files, so that every request starts from the same state.
@@ -34,7 +35,7 @@ type snapshot struct {
 	t          *testing.T
 	server     *apitest.Server
 	directory  string
-	statements struct{ Save, Empty, Fill, DisableTriggers, EnableTriggers, Compare string }
+	statements struct{ Save, Empty, Fill, DisableTriggers, EnableTriggers, Compare, Count string }
 }
 
 func takeSnapshot(t *testing.T, server *apitest.Server) *snapshot {
@@ -63,4 +64,11 @@ func (s *snapshot) listChangedTables() []string {
 	var names []string
 	require.NoError(s.t, s.server.DB.Raw(s.statements.Compare).Scan(&names).Error)
 	return names
+}
+
+// countRows returns a line for each table with its current number of rows, the rate limit counts aside.
+func (s *snapshot) countRows() []string {
+	var rowCounts []string
+	require.NoError(s.t, s.server.DB.Raw(s.statements.Count+" ORDER BY 1").Scan(&rowCounts).Error)
+	return rowCounts
 }

@@ -31,7 +31,7 @@ var stableFields = []struct {
 	{manager, "/workload?$year", "memberId availableHours assignedHours"},
 	{member, "/expenses", "id memberId projectId amount currency date category description receiptUrl status currentStep"},
 	{manager, "/approvals", "id subjectType subjectId step approverId decision comment decidedAt"},
-	{hr, "/workflows", "subjectType steps"},
+	{hr, "/workflows", "id orgId subjectType steps"},
 	{hr, "/automation-rules", "id orgId trigger action target enabled"},
 	{hr, "/onboarding-templates", "id orgId name steps"},
 	{hr, "/onboarding-items?memberId=$member", "id memberId title dueDate done doneAt"},

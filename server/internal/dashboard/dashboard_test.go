@@ -97,6 +97,14 @@ func TestDateRangeKeepsTheTasksDueInIt(t *testing.T) {
 	assert.Equal(t, 2, getDashboard(w.Owner, "?from=2027-03-17&to=2027-03-31").OpenTaskCount)
 }
 
+func TestDateRangeKeepsTheApprovalsOfRequestsInIt(t *testing.T) {
+	w := newWorkplace(t)
+	w.AddEmployee().Post("/timesheets/2027-03-01/submit", nil).RequireSuccess()
+
+	assert.Equal(t, 1, getDashboard(w.Owner, "?from=2027-03-07&to=2027-03-31").PendingApprovalCount)
+	assert.Zero(t, getDashboard(w.Owner, "?from=2027-03-08&to=2027-03-31").PendingApprovalCount)
+}
+
 func TestArchivedProjectLeavesHome(t *testing.T) {
 	w := newWorkplace(t)
 	w.Owner.Post("/projects/"+w.shopID+"/archive", nil).RequireSuccess()

@@ -100,6 +100,8 @@ func TestMemberIsNotifiedOfMembershipStatusAndDeadline(t *testing.T) {
 func TestTaskEventReachesOnlyReadersOfTheProject(t *testing.T) {
 	f := newFixture(t)
 	assigneeEvents, outsiderEvents := f.employee.OpenEvents(), f.AddEmployee().OpenEvents()
+	// The event of the outsider's own joining can arrive after their socket has opened.
+	outsiderEvents.Drain()
 
 	task := f.createAssignedTask()
 

@@ -1,6 +1,7 @@
 package project_test
 
 import (
+	"net/url"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -33,6 +34,16 @@ func TestTaskListFiltersAndOrder(t *testing.T) {
 		"assigneeId=" + f.employee.MemberID.String(): {"mine"},
 	} {
 		require.Equal(t, expected, listTaskTitles(f.manager, query), query)
+	}
+}
+
+func TestTaskSearchIgnoresAccents(t *testing.T) {
+	f := newFixture(t)
+	f.createTask(apitest.JSON{"title": "Revisión"})
+	f.createTask(apitest.JSON{"title": "Revision"})
+
+	for _, search := range []string{"revision", "REVISIÓN"} {
+		require.Equal(t, []string{"Revisión", "Revision"}, listTaskTitles(f.manager, "search="+url.QueryEscape(search)), search)
 	}
 }
 
