@@ -101,3 +101,13 @@ func TestPreviewCountsABalanceThatWasAdjustedSinceTheImportAsUnchanged(t *testin
 
 	assert.Equal(t, 1, previewFile(org.Owner, balanceFile).UnchangedCount)
 }
+
+func TestBalanceColumnBelongsToTheTypeWithTheLongestMatchingName(t *testing.T) {
+	org := newOrganizationWithLeaveTypes(t)
+	org.Owner.Post("/leave-types", apitest.JSON{"name": "Study"}).RequireSuccess()
+	expected := apitest.Post[openapi.LeaveType](org.Owner, "/leave-types", apitest.JSON{"name": "Study days"})
+
+	result := previewFile(org.Owner, joinLines("Email,Study days used", "zoe@example.com,3"))
+
+	assert.Equal(t, expected.ID, result.Rows[0].Balances[0].LeaveTypeID)
+}

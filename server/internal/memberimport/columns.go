@@ -63,18 +63,21 @@ func buildLayout(header []string, leaveTypes []model.LeaveType) (layout, error) 
 }
 
 // identifyColumn accepts a balance column as a leave type's name with "entitled" or "used" before or after it.
-func identifyColumn(title string, leaveTypes []model.LeaveType) (columnKey, bool) {
+// The longest name wins, since "Study days used" also reads as the type "Study" with "days used".
+func identifyColumn(title string, leaveTypes []model.LeaveType) (key columnKey, isKnown bool) {
 	titleKey := toLookupKey(title)
 	if knownField, ok := fieldsByTitle[titleKey]; ok {
 		return columnKey{field: knownField}, true
 	}
+	matchedNameLength := -1
 	for _, leaveType := range leaveTypes {
-		before, after, hasName := strings.Cut(titleKey, toLookupKey(leaveType.Name))
-		if balanceField, ok := balanceFieldsByWord[before+after]; hasName && ok {
-			return columnKey{field: balanceField, leaveTypeID: leaveType.ID}, true
+		nameKey := toLookupKey(leaveType.Name)
+		before, after, hasName := strings.Cut(titleKey, nameKey)
+		if balanceField, ok := balanceFieldsByWord[before+after]; hasName && ok && len(nameKey) > matchedNameLength {
+			key, isKnown, matchedNameLength = columnKey{field: balanceField, leaveTypeID: leaveType.ID}, true, len(nameKey)
 		}
 	}
-	return columnKey{}, false
+	return key, isKnown
 }
 
 // getCell returns the zero cell when the file has no column for key.
