@@ -148,3 +148,17 @@ func TestAnotherOrganizationCannotUseCalendarsOrSchedules(t *testing.T) {
 	outsider.Delete("/work-schedules/" + schedule.ID.String()).RequireStatus(404)
 	outsider.Put("/members/"+outsider.MemberID.String()+"/holiday-calendar", apitest.JSON{"calendarId": created.ID}).RequireStatus(404)
 }
+
+func TestMexicanHolidaysAreThoseOfTheFederalLabourLaw(t *testing.T) {
+	org := apitest.NewOrganization(t)
+
+	actual := addPublicHolidays(org, createCalendar(org, "Monterrey"), "MX", 2027)
+
+	assert.Equal(t, []string{"2027-01-01", "2027-02-01", "2027-03-15", "2027-05-01", "2027-09-16", "2027-11-15", "2027-12-25"}, actual)
+}
+
+func TestMecklenburgVorpommernHasWomensDay(t *testing.T) {
+	org := apitest.NewOrganization(t)
+
+	assert.Contains(t, addPublicHolidays(org, createCalendar(org, "Rostock"), "DE-MV", 2027), "2027-03-08")
+}
