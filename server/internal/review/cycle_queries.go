@@ -87,7 +87,7 @@ func (s *Service) ListParticipants(
 		Joins("LEFT JOIN members AS reviewers ON reviewers.id = reviews.reviewer_id").
 		Where("members.org_id = ?", actor.OrgID)
 	if filter.Search != "" {
-		query = query.Where("members.display_name ILIKE ?", database.ContainsPattern(filter.Search))
+		query = query.Where("fold_text(members.display_name) LIKE (SELECT fold_text(?))", database.ContainsPattern(filter.Search))
 	}
 	if filter.IsIncomplete {
 		query = query.Where("members.status = 'active' AND 'draft' IN (self_reviews.status, reviews.status)")

@@ -1,8 +1,11 @@
 package review_test
 
 import (
+	"maps"
+	"slices"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"crewline/internal/apitest"
@@ -114,6 +117,15 @@ func TestParticipantSearchTakesWildcardsLiterally(t *testing.T) {
 	f := newFixture(t)
 
 	assert.Empty(t, f.listParticipants(f.Owner, "search=%25"))
+}
+
+func TestParticipantSearchIgnoresCaseAndAccents(t *testing.T) {
+	f := newFixture(t)
+	f.UpdateMember(f.employee, apitest.JSON{"displayName": "Renée Núñez"})
+
+	actual := f.listParticipants(f.Owner, "search=NUNEZ")
+
+	assert.Equal(t, []uuid.UUID{f.employee.MemberID}, slices.Collect(maps.Keys(actual)))
 }
 
 func TestReminderReachesOnlyThoseWithOpenReviews(t *testing.T) {
