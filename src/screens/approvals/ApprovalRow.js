@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
 
 import {
   ListItem,
@@ -10,25 +11,30 @@ import {
 import {joinDetails} from '../../utils/joinDetails';
 import {getSubjectRoute} from '../../utils/subjectRoutes';
 
-function formatQuantity({subjectType, summary}, formatters) {
-  switch (subjectType) {
-    case 'leave':
-      return formatters.formatDays(summary.days);
-    case 'expense':
-      return formatters.formatMoney(summary.amount, summary.currency);
-    default:
-      return formatters.formatHours(summary.minutes / 60);
-  }
-}
-
 /** A pending request, which opens its own screen. */
 export function ApprovalRow({approval, note, control}) {
+  const {t} = useTranslation('approvals');
   const navigation = useNavigation();
   const {getEnumLabel} = useEnums();
-  const formatters = useFormatters();
+  const {formatDateRange, formatDays, formatDuration, formatMoney} =
+    useFormatters();
   const isNarrow = useIsNarrow();
   const {requester, subjectType, summary} = approval;
-  const quantity = formatQuantity(approval, formatters);
+
+  function formatQuantity() {
+    switch (subjectType) {
+      case 'leave':
+        return formatDays(summary.days);
+      case 'expense':
+        return formatMoney(summary.amount, summary.currency);
+      default:
+        return t('common:units.hours', {
+          value: formatDuration(summary.minutes),
+        });
+    }
+  }
+
+  const quantity = formatQuantity();
   const hasValueColumn = !control && !isNarrow;
   const lines = [
     joinDetails(
@@ -37,7 +43,7 @@ export function ApprovalRow({approval, note, control}) {
       summary.title,
       !hasValueColumn && quantity,
     ),
-    formatters.formatDateRange(summary.startDate, summary.endDate, 'short'),
+    formatDateRange(summary.startDate, summary.endDate, 'short'),
     note,
   ];
 

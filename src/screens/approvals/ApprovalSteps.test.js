@@ -1,9 +1,14 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {buildMember, buildPage, renderScreen} from '../../../dev/testing';
+import {
+  buildMember,
+  buildPage,
+  pressButton,
+  pressElement,
+  renderScreen,
+} from '../../../dev/testing';
 import {buildApprovalStep} from '../../../dev/testing/approvalBuilders';
 import {ApprovalSteps} from './ApprovalSteps';
-import {ApproverPreview} from './ApproverPreview';
 
 const decidedAt = '2026-03-10T09:00:00Z';
 
@@ -58,27 +63,11 @@ test('HR reassigns the pending step', async () => {
     },
   });
 
-  await userEvent.press(screen.getByRole('button', {name: /^Reassign/}));
-  await userEvent.press(await screen.findByRole('radio', {name: /Elena/}));
+  await pressButton(/^Reassign/);
+  await pressElement(await screen.findByRole('radio', {name: /Elena/}));
 
   await screen.findByText('Now waiting for Elena Rossi');
   expect(server.getRequests('reassignApproval')).toMatchObject([
     {params: {id: step.approvalId}, body: {approverId: member.id}},
   ]);
-});
-
-test('the preview lists the approvers of its request type in order', async () => {
-  const manager = {approverName: 'Maya Okafor', approverRole: null};
-  const hr = {approverName: null, approverRole: 'hr'};
-  await renderScreen(ApproverPreview, {
-    props: {subjectType: 'expense'},
-    handlers: {
-      listApprovalRoutes: buildPage([
-        {subjectType: 'leave', approvers: [manager]},
-        {subjectType: 'expense', approvers: [manager, hr]},
-      ]),
-    },
-  });
-
-  expect(screen.getByText('Goes to Maya Okafor, then HR.')).toBeOnTheScreen();
 });

@@ -1,11 +1,12 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  within,
-} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {buildProblem, renderScreen} from '../../../dev/testing';
+import {
+  buildProblem,
+  fillField,
+  pressButton,
+  pressSheetButton,
+  renderScreen,
+} from '../../../dev/testing';
 import {buildApprovalStep} from '../../../dev/testing/approvalBuilders';
 import {DecisionBar} from './DecisionBar';
 
@@ -19,13 +20,10 @@ function renderBar({approvals = [step], handlers, ...options} = {}) {
   });
 }
 
-const getApproveButton = () => screen.getByRole('button', {name: 'Approve'});
-
 async function submitRejection(comment) {
-  await userEvent.press(screen.getByRole('button', {name: 'Reject'}));
-  const sheet = within(await screen.findByTestId('sheet'));
-  fireEvent.changeText(sheet.getByLabelText('Comment'), comment);
-  await userEvent.press(sheet.getByRole('button', {name: 'Reject'}));
+  await pressButton('Reject');
+  await fillField('Comment', comment);
+  await pressSheetButton('Reject');
 }
 
 test('a reader who may not decide gets no buttons', async () => {
@@ -37,9 +35,9 @@ test('a reader who may not decide gets no buttons', async () => {
 test('a second tap after approving sends nothing', async () => {
   const {server} = await renderBar();
 
-  await userEvent.press(getApproveButton());
+  await pressButton('Approve');
   await screen.findByText('Request approved');
-  await userEvent.press(getApproveButton());
+  await pressButton('Approve');
 
   expect(server.getRequests('approveRequest')).toHaveLength(1);
 });
@@ -49,7 +47,7 @@ test('approving an earlier step says that the request moves on', async () => {
     approvals: [step, buildApprovalStep({step: 2, status: 'waiting'})],
   });
 
-  await userEvent.press(getApproveButton());
+  await pressButton('Approve');
 
   expect(await screen.findByText(/sent to the next step/)).toBeOnTheScreen();
 });
@@ -80,7 +78,7 @@ test('a conflict names who decided first', async () => {
     handlers: {approveRequest: buildProblem(409, 'already_decided', {params})},
   });
 
-  await userEvent.press(getApproveButton());
+  await pressButton('Approve');
 
   expect(
     await screen.findByText('Priya Nair has already decided this request.'),
@@ -90,7 +88,7 @@ test('a conflict names who decided first', async () => {
 test('deciding is disabled offline, with the reason', async () => {
   await renderBar({isOffline: true});
 
-  expect(getApproveButton()).toBeDisabled();
+  expect(screen.getByRole('button', {name: 'Approve'})).toBeDisabled();
   expect(screen.getByRole('button', {name: 'Reject'})).toBeDisabled();
   expect(screen.getByText('You need a connection for this.')).toBeOnTheScreen();
 });

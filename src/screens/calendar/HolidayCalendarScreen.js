@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {
   ActionMenuSheet,
   ConfirmationSheet,
-  QueryBoundary,
+  ScreenFallback,
   ScreenLayout,
   useSheet,
 } from '../../components';
@@ -42,9 +42,7 @@ export function HolidayCalendarScreen({navigation, route}) {
           <HolidayList calendarId={calendarId} />
         </ScreenLayout>
       ) : (
-        <ScreenLayout title={t('calendars.single')}>
-          <QueryBoundary query={query} />
-        </ScreenLayout>
+        <ScreenFallback title={t('calendars.single')} query={query} />
       )}
       <ActionMenuSheet
         {...menu.props}

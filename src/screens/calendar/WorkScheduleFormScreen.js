@@ -4,8 +4,7 @@ import {
   DateField,
   DecimalField,
   FormLayout,
-  QueryBoundary,
-  ScreenLayout,
+  ScreenFallback,
   useSubmitForm,
 } from '../../components';
 import {schemaLimits, useSetWorkScheduleMutation} from '../../services/api';
@@ -58,11 +57,7 @@ export function WorkScheduleFormScreen({navigation, route}) {
   const query = useSchedulesQuery(memberId);
 
   if (!query.data) {
-    return (
-      <ScreenLayout title={t('schedule.change')}>
-        <QueryBoundary query={query} />
-      </ScreenLayout>
-    );
+    return <ScreenFallback title={t('schedule.change')} query={query} />;
   }
   return (
     <WorkScheduleForm

@@ -1,6 +1,13 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {buildId, PREVIOUS_ROUTE_NAME, renderScreen} from '../../../dev/testing';
+import {
+  buildId,
+  pressButton,
+  pressSheetButton,
+  PREVIOUS_ROUTE_NAME,
+  renderScreen,
+  waitForRequest,
+} from '../../../dev/testing';
 import {buildExpense} from '../../../dev/testing/expenseBuilders';
 import {ExpenseDetailScreen} from './ExpenseDetailScreen';
 
@@ -20,10 +27,6 @@ function renderDetail(overrides, {role, memberId = claimantId} = {}) {
       reimburseExpenses: {reimbursedCount: 1},
     },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 test('withdraws a submitted claim after a confirmation', async () => {
@@ -79,4 +82,19 @@ test('shows a yen amount without decimals, beside its cost', async () => {
 
   expect(screen.getByText(/¥1,500$/)).toBeOnTheScreen();
   expect(screen.getByText('€9.25')).toBeOnTheScreen();
+});
+
+test('lets HR reimburse an approved claim', async () => {
+  const {navigation, server} = await renderDetail(
+    {status: 'approved'},
+    {role: 'hr', memberId: buildId()},
+  );
+
+  await pressButton('Mark reimbursed');
+  await pressSheetButton('Mark reimbursed');
+
+  const {body} = await waitForRequest(server, 'reimburseExpenses');
+  expect(body.expenseIds).toEqual([
+    navigation.getCurrentRoute().params.expenseId,
+  ]);
 });

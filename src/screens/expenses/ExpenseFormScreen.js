@@ -7,6 +7,7 @@ import {
   ErrorAlert,
   hasUsableData,
   QueryBoundary,
+  ScreenFallback,
   ScreenLayout,
   useFormatters,
 } from '../../components';
@@ -92,9 +93,7 @@ function StoredExpenseForm({expenseId}) {
       alert={<RejectionAlert expense={query.data} />}
     />
   ) : (
-    <ScreenLayout title={title}>
-      <QueryBoundary query={query} />
-    </ScreenLayout>
+    <ScreenFallback title={title} query={query} />
   );
 }
 

@@ -1,11 +1,19 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {
+  buildId,
   buildPage,
   buildProblem,
   confirmPicker,
+  fillField,
+  flushUpdates,
   NO_ANSWER,
+  PENDING,
+  pressButton,
+  pressElement,
   renderScreen,
+  waitForRequest,
+  waitForSheetsToClose,
 } from '../../../dev/testing';
 import {buildExpense} from '../../../dev/testing/expenseBuilders';
 import {buildProject} from '../../../dev/testing/projectBuilders';
@@ -28,20 +36,12 @@ function renderForm(options) {
   });
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
-
-async function waitForSheetToClose() {
-  await waitFor(() => expect(screen.queryAllByTestId('sheet').length).toBe(0));
-}
-
 async function fillForm(amount) {
-  fireEvent.changeText(await screen.findByLabelText('Amount'), amount);
+  await fillField('Amount', amount);
   await pressButton(/^Category/);
-  fireEvent.press(await screen.findByRole('radio', {name: 'Meals'}));
+  await pressElement(await screen.findByRole('radio', {name: 'Meals'}));
   await confirmPicker();
-  await waitForSheetToClose();
+  await waitForSheetsToClose();
 }
 
 async function addReceipt() {
@@ -49,25 +49,27 @@ async function addReceipt() {
   await screen.findByText('View receipt');
 }
 
-async function waitForBody(server, operation) {
-  await waitFor(() => expect(server.getRequests(operation)).toHaveLength(1));
-  return server.getRequests(operation)[0].body;
-}
-
 test.each(['14,50', '14.50'])('sends %s as 14.50', async amount => {
   const {server} = await renderForm();
   await fillForm(amount);
-  expect(screen.getByText('€14.50')).toBeOnTheScreen();
 
   await pressButton('Submit');
 
-  expect(await waitForBody(server, 'createExpense')).toMatchObject({
+  const {body} = await waitForRequest(server, 'createExpense');
+  expect(body).toMatchObject({
     amount: '14.50',
     currency: 'EUR',
     projectId: project.id,
     draft: false,
   });
-  await screen.findByText('Claim submitted');
+});
+
+test('shows the typed amount formatted', async () => {
+  await renderForm();
+
+  await fillField('Amount', '14,5');
+
+  expect(screen.getByText('€14.50')).toBeOnTheScreen();
 });
 
 test.each(['0', '100000.01'])('does not send an amount of %s', async amount => {
@@ -88,29 +90,81 @@ test('uploads the receipt of a draft under the id of the claim', async () => {
   await pressButton('Save draft');
 
   await screen.findByText('Draft saved');
-  await waitForBody(server, 'uploadReceipt');
-  const {id} = server.getRequests('uploadReceipt')[0].params;
-  expect(await waitForBody(server, 'createExpense')).toMatchObject({
-    id,
+  const {params} = await waitForRequest(server, 'uploadReceipt');
+  const {body} = await waitForRequest(server, 'createExpense');
+  expect(body).toMatchObject({
+    id: params.id,
     draft: true,
   });
 });
 
-test('leads to the settings and saves without a receipt when the camera is denied', async () => {
-  const {server, fakes} = await renderForm();
-  fakes.imagePicker.setPermission('denied');
+test('sends nothing on the return key of the description', async () => {
+  const {server} = await renderForm();
   await fillForm('9');
-  await pressButton('Take a photo');
 
-  fireEvent.press(await screen.findByText('Open settings'));
-  await pressButton('Submit');
+  await act(async () =>
+    fireEvent(screen.getByLabelText('Description (optional)'), 'submitEditing'),
+  );
 
-  await screen.findByText('Claim submitted');
-  expect(fakes.linking.openSettingsCount).toBe(1);
-  expect(server.getRequests('uploadReceipt')).toEqual([]);
+  expect(server.getRequests('createExpense')).toEqual([]);
 });
 
-test('refuses a file that is no image', async () => {
+test('marks only the pressed button as busy', async () => {
+  await renderForm({handlers: {createExpense: PENDING}});
+  await fillForm('9');
+
+  // pressButton would wait for the save to end.
+  fireEvent.press(screen.getByRole('button', {name: 'Save draft'}));
+  await flushUpdates();
+
+  expect(screen.getByRole('button', {busy: true})).toHaveTextContent(
+    'Save draft',
+  );
+});
+
+test('requires a project when the link names an unknown one', async () => {
+  await renderForm({
+    params: {projectId: buildId()},
+    handlers: {
+      listProjects: buildPage([project, buildProject()]),
+      getProject: buildProblem(404, 'not_found'),
+    },
+  });
+  await fillForm('9');
+
+  await pressButton('Submit');
+
+  expect(await screen.findByText('This field is required.')).toBeOnTheScreen();
+});
+
+describe('with the camera denied', () => {
+  async function renderWithDeniedCamera() {
+    const app = await renderForm();
+    app.fakes.imagePicker.setPermission('denied');
+    await pressButton('Take a photo');
+    return app;
+  }
+
+  test("leads to the phone's settings", async () => {
+    const {fakes} = await renderWithDeniedCamera();
+
+    await pressButton('Open settings');
+
+    expect(fakes.linking.openSettingsCount).toBe(1);
+  });
+
+  test('saves the claim without a receipt', async () => {
+    const {server} = await renderWithDeniedCamera();
+    await fillForm('9');
+
+    await pressButton('Submit');
+
+    await screen.findByText('Claim submitted');
+    expect(server.getRequests('uploadReceipt')).toEqual([]);
+  });
+});
+
+test('refuses a file that is not an image', async () => {
   const {fakes} = await renderForm();
   fakes.imagePicker.setNextImage({isImage: false});
 
@@ -131,7 +185,7 @@ test("shows the server's refusal at its field and keeps what was typed", async (
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('14,50');
 });
 
-test('drops the converted amount when a claim changes to the own currency', async () => {
+test('drops the converted amount when a claim changes to the default currency', async () => {
   const expense = buildExpense({
     status: 'draft',
     currency: 'USD',
@@ -142,13 +196,14 @@ test('drops the converted amount when a claim changes to the own currency', asyn
     handlers: {getExpense: expense},
   });
   await pressButton(/^Currency/);
-  fireEvent.press(await screen.findByRole('radio', {name: 'EUR'}));
-  await waitForSheetToClose();
+  await pressElement(await screen.findByRole('radio', {name: 'EUR'}));
+  await waitForSheetsToClose();
 
   await pressButton('Submit');
 
   await screen.findByText('Claim submitted');
-  expect(await waitForBody(server, 'updateExpense')).toMatchObject({
+  const {body} = await waitForRequest(server, 'updateExpense');
+  expect(body).toMatchObject({
     currency: 'EUR',
     convertedAmount: null,
     editId: expect.any(String),
@@ -187,14 +242,15 @@ describe('a claim made offline', () => {
     const {server, setOffline} = await queueClaim();
     await pressButton(/Queued/);
     await pressButton('Edit');
-    fireEvent.changeText(await screen.findByLabelText('Amount'), '20');
+    await fillField('Amount', '20');
     await pressButton('Submit');
     await screen.findByRole('button', {name: '€20.00'});
 
     await setOffline(false);
 
-    await waitForBody(server, 'uploadReceipt');
-    expect(await waitForBody(server, 'createExpense')).toMatchObject({
+    await waitForRequest(server, 'uploadReceipt');
+    const {body} = await waitForRequest(server, 'createExpense');
+    expect(body).toMatchObject({
       amount: '20',
     });
   });

@@ -1,12 +1,11 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {
   EmptyPlaceholder,
   hasUsableData,
-  ListSkeleton,
-  QueryFallback,
+  ScreenFallback,
   ScreenLayout,
-  useGoBack,
 } from '../../components';
 import {useImageSource} from '../../store';
 import {useExpenseQuery} from './useExpenseQuery';
@@ -23,31 +22,33 @@ function ReceiptViewer({source}) {
 
 function StoredReceipt({expenseId}) {
   const {t} = useTranslation('expenses');
-  const goBack = useGoBack();
+  const navigation = useNavigation();
   const query = useExpenseQuery(expenseId);
   const expense = hasUsableData(query) ? query.data : undefined;
   const image = useImageSource(expense?.receiptUrl);
 
-  if (expense?.receiptUrl && image.source) {
-    return <ReceiptViewer source={image.source} />;
-  }
-  return (
-    <ScreenLayout title={t('receipt.title')}>
-      {expense?.receiptUrl === null ? (
+  if (expense?.receiptUrl === null) {
+    return (
+      <ScreenLayout title={t('receipt.title')}>
         <EmptyPlaceholder
           icon="slash"
           title={t('receipt.none')}
-          action={
-            goBack && {label: t('common:states.gone.goBack'), onPress: goBack}
-          }
+          action={{
+            label: t('common:states.gone.goBack'),
+            variant: 'secondary',
+            onPress: navigation.goBack,
+          }}
         />
-      ) : (
-        <QueryFallback
-          query={expense ? image : query}
-          skeleton={<ListSkeleton variant="detail" />}
-        />
-      )}
-    </ScreenLayout>
+      </ScreenLayout>
+    );
+  }
+  return expense && image.source ? (
+    <ReceiptViewer source={image.source} />
+  ) : (
+    <ScreenFallback
+      title={t('receipt.title')}
+      query={expense ? image : query}
+    />
   );
 }
 

@@ -1,6 +1,13 @@
-import {fireEvent, screen, within} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {buildId, buildPage, renderScreen} from '../../../dev/testing';
+import {
+  buildId,
+  buildPage,
+  pressButton,
+  pressElement,
+  pressSheetButton,
+  renderScreen,
+} from '../../../dev/testing';
 import {ReimbursementsScreen} from './ReimbursementsScreen';
 
 function buildOwedTotal(memberName, claimCount) {
@@ -26,11 +33,9 @@ function renderOwedTotals(owedTotals, reimburseExpenses) {
 }
 
 async function reimburseMember(name) {
-  const button = {name: 'Mark reimbursed'};
-  fireEvent.press(screen.getByRole('checkbox', {name}));
-  fireEvent.press(screen.getByRole('button', button));
-  const sheet = within(await screen.findByTestId('sheet'));
-  fireEvent.press(sheet.getByRole('button', button));
+  await pressElement(screen.getByRole('checkbox', {name}));
+  await pressButton('Mark reimbursed');
+  await pressSheetButton('Mark reimbursed');
 }
 
 test('reimburses only the claims of the selected person', async () => {

@@ -12,8 +12,11 @@ import {
   buildPage,
   buildProblem,
   confirmPicker,
+  fillField,
   flushUpdates,
+  pressButton,
   renderScreen,
+  waitForRequest,
 } from '../../../dev/testing';
 import {
   annualLeave,
@@ -35,20 +38,15 @@ afterEach(() => jest.useRealTimers());
 
 function renderForm({handlers, ...options} = {}) {
   return renderScreen(LeaveRequestFormScreen, {
-    role: 'employee',
     handlers: {...leaveHandlers, ...handlers},
     ...options,
   });
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-  await flushUpdates();
-}
-
 async function chooseDate(label, date) {
   await pressButton(new RegExp(`^${label}`));
-  fireEvent.changeText(await screen.findByTestId('date-time-picker'), date);
+  const picker = await screen.findByTestId('date-time-picker');
+  await act(async () => fireEvent.changeText(picker, date));
   await confirmPicker();
   await waitFor(() =>
     expect(screen.queryByTestId('date-time-picker')).not.toBeOnTheScreen(),
@@ -71,8 +69,7 @@ function expectMetric(label, value, index = 0) {
 
 /** Queues a request for 22 to 26 March from the overview while offline. */
 async function queueRequest(handlers) {
-  const rendered = await renderScreen(LeaveOverview, {
-    role: 'employee',
+  const app = await renderScreen(LeaveOverview, {
     isOffline: true,
     handlers: {...leaveHandlers, ...handlers},
     screens: {LeaveRequestForm: LeaveRequestFormScreen},
@@ -81,7 +78,7 @@ async function queueRequest(handlers) {
   await chooseDates('2027-03-22', '2027-03-26');
   await pressButton('Send request');
   await screen.findByText('Queued');
-  return rendered;
+  return app;
 }
 
 describe('preview', () => {
@@ -104,6 +101,14 @@ describe('preview', () => {
     expectMetric('Left after', '22', 1);
   });
 
+  test('says in words when the balance is too low', async () => {
+    await renderForm();
+
+    await chooseDates('2027-04-05', '2027-04-21');
+
+    expect(screen.getByText(/Not enough days are left/)).toBeOnTheScreen();
+  });
+
   test('says when the dates hold no working day', async () => {
     await renderForm();
 
@@ -118,7 +123,9 @@ test('clears the half day when the range grows', async () => {
     handlers: {createLeaveRequest: buildRequest()},
   });
   await chooseDate('First day', '2027-03-15');
-  fireEvent(screen.getByLabelText('Half day'), 'valueChange', true);
+  await act(async () =>
+    fireEvent(screen.getByLabelText('Half day'), 'valueChange', true),
+  );
 
   await chooseDate('Last day', '2027-03-16');
   await pressButton('Send request');
@@ -137,10 +144,7 @@ test('clears the half day when the range grows', async () => {
 test('shows a refusal and keeps the reason', async () => {
   await renderForm({handlers: {createLeaveRequest: insufficientBalance}});
   await chooseDate('First day', '2027-03-15');
-  fireEvent.changeText(
-    screen.getByLabelText('Reason (optional)'),
-    'Family visit',
-  );
+  await fillField('Reason (optional)', 'Family visit');
 
   await pressButton('Send request');
 
@@ -149,7 +153,7 @@ test('shows a refusal and keeps the reason', async () => {
 });
 
 test('lets HR enter leave for another member', async () => {
-  const member = buildMember({id: buildId(), displayName: 'Aiko Sato'});
+  const member = buildMember({displayName: 'Aiko Sato'});
   const {server} = await renderForm({
     role: 'hr',
     params: {memberId: member.id},
@@ -163,6 +167,30 @@ test('lets HR enter leave for another member', async () => {
   expect(server.getRequests('createLeaveRequest')[0].body.onBehalfOfId).toBe(
     member.id,
   );
+});
+
+test("ignores a link's memberId for a role other than HR", async () => {
+  const {server} = await renderForm({
+    params: {memberId: buildId()},
+    handlers: {createLeaveRequest: buildRequest()},
+  });
+  await chooseDate('First day', '2027-03-15');
+
+  await pressButton('Send request');
+
+  const {body} = await waitForRequest(server, 'createLeaveRequest');
+  expect(body).not.toHaveProperty('onBehalfOfId');
+});
+
+test('sends nothing on the return key of the reason', async () => {
+  const {server} = await renderForm();
+  await chooseDate('First day', '2027-03-15');
+
+  await act(async () =>
+    fireEvent(screen.getByLabelText('Reason (optional)'), 'submitEditing'),
+  );
+
+  expect(server.getRequests('createLeaveRequest')).toEqual([]);
 });
 
 test('offers no form when every type is archived', async () => {

@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {
   DecimalField,
   FormLayout,
-  QueryBoundary,
-  ScreenLayout,
+  ScreenFallback,
   SwitchField,
   TextField,
   useSubmitForm,
@@ -121,11 +120,7 @@ export function LeaveTypeFormScreen({navigation, route}) {
   const query = selectListItem(useListLeaveTypesQuery(), leaveTypeId);
 
   if (leaveTypeId && !query.data) {
-    return (
-      <ScreenLayout title={t('types.edit')}>
-        <QueryBoundary query={query} />
-      </ScreenLayout>
-    );
+    return <ScreenFallback title={t('types.edit')} query={query} />;
   }
   return (
     <LeaveTypeForm leaveType={query.data} onSaved={() => navigation.goBack()} />

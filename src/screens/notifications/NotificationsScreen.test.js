@@ -1,9 +1,10 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {
   buildId,
   buildPage,
   NO_ANSWER,
+  pressButton,
   renderScreen,
 } from '../../../dev/testing';
 import {NotificationsScreen} from './NotificationsScreen';
@@ -37,12 +38,10 @@ function renderList(handlers) {
   });
 }
 
-const getUnreadRow = () => screen.getByRole('button', {name: /^Unread/});
-
 test('a tap marks the notification read', async () => {
   const {server} = await renderList();
 
-  await userEvent.press(getUnreadRow());
+  await pressButton(/^Unread/);
 
   expect(server.getRequests('markNotificationRead')).toMatchObject([
     {params: {id: notification.id}},
@@ -52,7 +51,7 @@ test('a tap marks the notification read', async () => {
 test('a tap opens the record even when the server does not answer', async () => {
   const {navigation} = await renderList({markNotificationRead: NO_ANSWER});
 
-  await userEvent.press(getUnreadRow());
+  await pressButton(/^Unread/);
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'TaskDetail',
@@ -63,7 +62,7 @@ test('a tap opens the record even when the server does not answer', async () => 
 test('marking all as read removes the unread mark', async () => {
   await renderList();
 
-  await userEvent.press(screen.getByRole('button', {name: 'Mark all as read'}));
+  await pressButton('Mark all as read');
 
   expect(
     await screen.findByRole('button', {name: /^New task/}),

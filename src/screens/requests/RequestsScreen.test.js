@@ -1,6 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {flushUpdates, renderScreen} from '../../../dev/testing';
+import {pressButton, pressElement, renderScreen} from '../../../dev/testing';
 import {RequestsScreen} from './RequestsScreen';
 
 function renderRequests({count = 0, ...options} = {}) {
@@ -10,28 +10,31 @@ function renderRequests({count = 0, ...options} = {}) {
   });
 }
 
-describe('RequestsScreen', () => {
-  it('hides the inbox from an employee with nothing to decide', async () => {
-    await renderRequests();
+test('hides the inbox from an employee with nothing to decide', async () => {
+  await renderRequests();
 
-    expect(screen.queryByRole('tab', {name: /To approve/})).toBeNull();
-  });
+  expect(screen.queryByRole('tab', {name: /To approve/})).toBeNull();
+});
 
-  it('shows the inbox to an employee who has a request to decide', async () => {
-    await renderRequests({count: 2});
+test('shows the inbox to an employee who has a request to decide', async () => {
+  await renderRequests({count: 2});
 
-    expect(
-      await screen.findByRole('tab', {name: /To approve.*2/}),
-    ).toBeOnTheScreen();
-  });
+  expect(
+    await screen.findByRole('tab', {name: /To approve.*2/}),
+  ).toBeOnTheScreen();
+});
 
-  it('opens the form of the selected segment', async () => {
-    const {navigation} = await renderRequests();
+test('opens the form of the selected segment', async () => {
+  const {navigation} = await renderRequests();
 
-    fireEvent.press(screen.getByRole('tab', {name: 'Expenses'}));
-    fireEvent.press(screen.getByRole('button', {name: 'New expense'}));
-    await flushUpdates();
+  await pressElement(screen.getByRole('tab', {name: 'Expenses'}));
+  await pressButton('New expense');
 
-    expect(navigation.getCurrentRoute().name).toBe('ExpenseForm');
-  });
+  expect(navigation.getCurrentRoute().name).toBe('ExpenseForm');
+});
+
+test('shows the first segment for a link to an unknown one', async () => {
+  await renderRequests({params: {segment: 'invoices'}});
+
+  expect(screen.getByRole('tab', {selected: true})).toHaveTextContent('Leave');
 });

@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {
   ConfirmationSheet,
   FormLayout,
-  ListSkeleton,
-  QueryFallback,
+  ScreenFallback,
   ScreenLayout,
   SelectField,
   useEditForm,
@@ -111,26 +110,26 @@ export function AutomationRuleFormScreen({navigation, route}) {
     useDeleteAutomationRuleMutation();
   // The payload is the rule's sentence, which is still shown while the sheet closes after the deletion.
   const deleteSheet = useSheet();
-  const showsForm = !ruleId || (rule && !isDeleted);
+
+  function renderScreen() {
+    if (isDeleted) {
+      return <ScreenLayout title={t('editTitle')} />;
+    }
+    if (ruleId && !rule) {
+      return <ScreenFallback title={t('editTitle')} query={query} />;
+    }
+    return (
+      <RuleForm
+        rule={rule}
+        onSaved={() => navigation.goBack()}
+        onDelete={() => deleteSheet.open(describeRule(rule, t))}
+      />
+    );
+  }
 
   return (
     <>
-      {showsForm ? (
-        <RuleForm
-          rule={rule}
-          onSaved={() => navigation.goBack()}
-          onDelete={() => deleteSheet.open(describeRule(rule, t))}
-        />
-      ) : (
-        <ScreenLayout title={t('editTitle')}>
-          {isDeleted ? null : (
-            <QueryFallback
-              query={query}
-              skeleton={<ListSkeleton count={2} />}
-            />
-          )}
-        </ScreenLayout>
-      )}
+      {renderScreen()}
       <ConfirmationSheet
         {...deleteSheet.props}
         title={t('deleteTitle')}

@@ -5,11 +5,9 @@ import {
   Button,
   FormLayout,
   InlineAlert,
-  ListSkeleton,
   OptionSheet,
-  QueryFallback,
   ReorderableList,
-  ScreenLayout,
+  ScreenFallback,
   useEnums,
   useSheet,
   useSubmitForm,
@@ -102,11 +100,7 @@ export function WorkflowFormScreen({navigation, route}) {
   );
 
   if (!query.data) {
-    return (
-      <ScreenLayout title={t('title')}>
-        <QueryFallback query={query} skeleton={<ListSkeleton count={2} />} />
-      </ScreenLayout>
-    );
+    return <ScreenFallback title={t('title')} query={query} />;
   }
   return (
     <WorkflowForm workflow={query.data} onSaved={() => navigation.goBack()} />

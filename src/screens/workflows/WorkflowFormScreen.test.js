@@ -1,6 +1,11 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {buildPage, renderScreen} from '../../../dev/testing';
+import {
+  buildPage,
+  pressButton,
+  pressElement,
+  renderScreen,
+} from '../../../dev/testing';
 import {WorkflowFormScreen} from './WorkflowFormScreen';
 
 function renderForm(steps, subjectType = 'expense') {
@@ -17,7 +22,7 @@ function renderForm(steps, subjectType = 'expense') {
 const getButton = name => screen.getByRole('button', {name});
 
 async function saveSteps(server) {
-  await userEvent.press(getButton('Save'));
+  await pressButton('Save');
   await screen.findByText('Workflow saved');
   return server.getRequests('updateWorkflow')[0].body.steps;
 }
@@ -25,8 +30,8 @@ async function saveSteps(server) {
 test('an added step goes last', async () => {
   const {server} = await renderForm(['directManager']);
 
-  await userEvent.press(getButton('Add a step'));
-  await userEvent.press(await screen.findByRole('radio', {name: /^HR/}));
+  await pressButton('Add a step');
+  await pressElement(await screen.findByRole('radio', {name: /^HR/}));
 
   expect(await saveSteps(server)).toEqual(['directManager', 'hr']);
 });
@@ -34,7 +39,7 @@ test('an added step goes last', async () => {
 test('steps are saved in their new order', async () => {
   const {server} = await renderForm(['directManager', 'hr']);
 
-  await userEvent.press(getButton('Move HR up'));
+  await pressButton('Move HR up');
 
   expect(await saveSteps(server)).toEqual(['hr', 'directManager']);
 });
