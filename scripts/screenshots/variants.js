@@ -9,11 +9,16 @@ const DEVICES = {
 };
 
 const DEFAULT_VARIANT_NAMES = [
-  ...['390-en', '320-de', '320-en', '390-de'].flatMap(name =>
-    COLOR_SCHEMES.map(colorScheme => `${colorScheme}-${name}`),
-  ),
+  'light-390-en',
+  'dark-390-en',
+  'light-320-de',
+  'dark-320-de',
   'light-320-de-long',
   'light-390-de-large',
+  'light-320-en',
+  'dark-320-en',
+  'light-390-de',
+  'dark-390-de',
 ];
 
 /** Parses `<light|dark>-<390|320>-<en|es|de>[-long|-large]`. */
