@@ -3,20 +3,32 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import {createStyles, radii, spacing} from '../theme';
+import {useFooterHeight} from './footerHeight';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
-// Clears the tab bar and a pinned footer, so that a toast covers no button.
+// Clears the tab bar and a footer with one row of buttons, so that a toast covers no button.
 const BOTTOM_OFFSET = 84;
 
 function ToastMessage({type, text1: message, isVisible}) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const footerHeight = useFooterHeight();
   if (!isVisible) {
     return null;
   }
+  // The library fixes its offset when a toast is shown, and the footer can change after that.
+  const marginBottom = Math.max(
+    0,
+    footerHeight + spacing.sm - insets.bottom - BOTTOM_OFFSET,
+  );
   return (
     <View
-      style={[styles.toast, type === 'error' && styles.errorToast]}
+      style={[
+        styles.toast,
+        type === 'error' && styles.errorToast,
+        {marginBottom},
+      ]}
       testID="toast">
       <Icon
         name={type === 'error' ? 'alert-circle' : 'check-circle'}
