@@ -1,6 +1,12 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {useWatch} from 'react-hook-form';
 
-import {confirmPicker, renderScreen} from '../../../dev/testing';
+import {
+  confirmPicker,
+  fillField,
+  pressButton,
+  renderScreen,
+} from '../../../dev/testing';
 import {getFieldErrorText} from '../../utils/errors';
 import {
   DateField,
@@ -26,6 +32,16 @@ function FormScreen({navigation, field, defaultValue, limits, onSubmit}) {
   );
 }
 
+function FieldsWithReason(fieldProps) {
+  const value = useWatch({name: 'value'});
+  return (
+    <>
+      {value ? <TextField name="reason" label="Reason" /> : null}
+      <TextField {...fieldProps} />
+    </>
+  );
+}
+
 async function renderForm(
   Field,
   {fieldProps, defaultValue = null, limits, onSubmit = jest.fn()} = {},
@@ -37,18 +53,8 @@ async function renderForm(
   return {navigation, onSubmit};
 }
 
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', {name})));
-}
-
-function enterText(text) {
-  return act(async () =>
-    fireEvent.changeText(screen.getByLabelText('Value'), text),
-  );
-}
-
 async function submitText(text) {
-  await enterText(text);
+  await fillField('Value', text);
   await pressButton('Save');
 }
 
@@ -109,7 +115,7 @@ describe('a form', () => {
 
   test('asks before it discards edits', async () => {
     const {navigation} = await renderForm(TextField);
-    await enterText('Web shop');
+    await fillField('Value', 'Web shop');
     await pressButton('Back');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
     expect(navigation.getCurrentRoute().name).toBe('Current');
@@ -117,7 +123,7 @@ describe('a form', () => {
 
   test('leaves once the user discards the edits', async () => {
     const {navigation} = await renderForm(TextField);
-    await enterText('Web shop');
+    await fillField('Value', 'Web shop');
     await pressButton('Back');
     await pressButton('Discard');
     await waitFor(() =>
@@ -131,6 +137,13 @@ describe('a form', () => {
       fireEvent(screen.getByLabelText('Value'), 'submitEditing'),
     );
     expect(onSubmit).toHaveBeenCalledWith('Web shop');
+  });
+
+  test('ends at its last field after another appeared above it', async () => {
+    await renderForm(FieldsWithReason);
+    await fillField('Value', 'Other');
+    expect(screen.getByLabelText('Reason')).toHaveProp('returnKeyType', 'next');
+    expect(screen.getByLabelText('Value')).toHaveProp('returnKeyType', 'done');
   });
 });
 
@@ -188,7 +201,7 @@ describe('DecimalField', () => {
 
   test('echoes the amount that it read', async () => {
     await renderForm(DecimalField, {fieldProps: {currency: 'EUR'}});
-    await enterText('14,5');
+    await fillField('Value', '14,5');
     expect(screen.getByText('€14.50')).toBeOnTheScreen();
   });
 });

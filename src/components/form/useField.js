@@ -52,13 +52,15 @@ export function useField(
     },
   });
 
+  // All fields register again when one appears. Effects run in tree order, which keeps the list in it.
+  const fieldCount = fields.length;
   useEffect(() => {
     setFields(mountedFields => [...mountedFields, inputRef]);
     return () =>
       setFields(mountedFields =>
         mountedFields.filter(fieldRef => fieldRef !== inputRef),
       );
-  }, [setFields]);
+  }, [setFields, fieldCount]);
 
   // react-hook-form focuses the first invalid field. One without a text input is scrolled to instead.
   const registerElement = field.ref;
