@@ -4,8 +4,8 @@ import {TextBox} from './form/TextBox';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 
-// The API's limit for a search parameter.
-const MAX_SEARCH_LENGTH = 100;
+/** The API's limit on a `search` parameter. */
+export const MAX_SEARCH_LENGTH = 100;
 
 export function SearchField({value, onChangeText, placeholder, ...inputProps}) {
   const {t} = useTranslation();

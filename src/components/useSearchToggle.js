@@ -1,11 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {SearchField} from './SearchField';
+import {MAX_SEARCH_LENGTH, SearchField} from './SearchField';
 import {useDebouncedValue} from './useDebouncedValue';
-
-/** The API's limit on a `search` parameter. */
-export const MAX_SEARCH_LENGTH = 100;
 
 /**
  * A search that a header button opens and closes. `action` goes to ScreenLayout's `actions`, `field`

@@ -3,13 +3,13 @@ import {useState} from 'react';
 import {BottomSheet} from './BottomSheet';
 import {ChooserSheet} from './ChooserSheet';
 import {OptionRow} from './OptionRow';
+import {matchesSearch} from './useChooserQuery';
 
 function SearchableOptionSheet({options, value, onSelect, ...sheetProps}) {
   const [search, setSearch] = useState('');
-  const searchText = search.trim().toLowerCase();
   const items = options
     .filter(({label, description = ''}) =>
-      `${label} ${description}`.toLowerCase().includes(searchText),
+      matchesSearch(`${label} ${description}`, search),
     )
     .map(option => ({...option, id: option.value}));
   return (

@@ -1,7 +1,11 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Modal} from 'react-native';
 
-import {renderScreen} from '../../../dev/testing';
+import {
+  pressButton,
+  renderScreen,
+  waitForSheetsToClose,
+} from '../../../dev/testing';
 import {
   ActionMenuSheet,
   BottomSheet,
@@ -23,17 +27,9 @@ function SheetScreen({Sheet, sheetProps}) {
   );
 }
 
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', {name})));
-}
-
 async function openSheet(Sheet, sheetProps) {
   await renderScreen(SheetScreen, {props: {Sheet, sheetProps}});
   await pressButton('Open');
-}
-
-function waitUntilClosed() {
-  return waitFor(() => expect(screen.queryAllByTestId('sheet').length).toBe(0));
 }
 
 function pressAndroidBack() {
@@ -49,7 +45,7 @@ const PROMPT_PROPS = {label: 'Comment', submitLabel: 'Reject'};
 test('the Android back button closes a sheet', async () => {
   await openSheet(OptionSheet, {options: OPTIONS});
   await pressAndroidBack();
-  await waitUntilClosed();
+  await waitForSheetsToClose();
   expect(screen.queryByText('Berlin')).toBeNull();
 });
 
@@ -78,7 +74,7 @@ test('an option sheet reports the chosen value', async () => {
   const onSelect = jest.fn();
   await openSheet(OptionSheet, {options: OPTIONS, onSelect});
   fireEvent.press(screen.getByRole('radio', {name: 'Lisbon'}));
-  await waitUntilClosed();
+  await waitForSheetsToClose();
   expect(onSelect).toHaveBeenCalledWith('lisbon');
 });
 
@@ -86,6 +82,13 @@ test('a searchable option sheet lists only the matches', async () => {
   await openSheet(OptionSheet, {options: OPTIONS, searchable: true});
   fireEvent.changeText(screen.getByLabelText('Search'), 'LIS');
   expect(screen.getByRole('radio')).toHaveTextContent('Lisbon');
+});
+
+test('a searchable option sheet ignores accents', async () => {
+  const options = [...OPTIONS, {value: 'curacao', label: 'Curaçao'}];
+  await openSheet(OptionSheet, {options, searchable: true});
+  fireEvent.changeText(screen.getByLabelText('Search'), 'curacao');
+  expect(screen.getByRole('radio')).toHaveTextContent('Curaçao');
 });
 
 test('a menu action runs only after the sheet is gone', async () => {
@@ -143,7 +146,7 @@ test('a text prompt is empty when it opens again', async () => {
   await openSheet(TextPromptSheet, {...PROMPT_PROPS, onSubmit: jest.fn()});
   fireEvent.changeText(screen.getByLabelText('Comment'), 'No receipt');
   await pressButton('Reject');
-  await waitUntilClosed();
+  await waitForSheetsToClose();
   await pressButton('Open');
   expect(screen.getByLabelText('Comment')).toHaveDisplayValue('');
 });

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 
 import {useConnectivity, usePagedQuery} from '../../store';
+import {MAX_SEARCH_LENGTH} from '../SearchField';
 import {useDebouncedValue} from '../useDebouncedValue';
-import {MAX_SEARCH_LENGTH} from '../useSearchToggle';
 
 // Equals the limit of the prefetched lists, so that a chooser finds them in the cache.
 const PAGE_LIMIT = 200;
