@@ -1,13 +1,7 @@
-import {ListSkeleton} from './ListSkeleton';
 import {hasUsableData, QueryFallback} from './QueryFallback';
 
 /** Calls `children(data)` when `query` has data, and draws its loading or failure state otherwise. */
-export function QueryBoundary({
-  query,
-  skeleton = <ListSkeleton variant="detail" />,
-  goneMessage,
-  children,
-}) {
+export function QueryBoundary({query, skeleton, goneMessage, children}) {
   if (hasUsableData(query)) {
     return children(query.data);
   }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useConnectivity} from '../store';
 import {getErrorText, isConnectionError, isGoneError} from '../utils/errors';
 import {EmptyPlaceholder} from './EmptyPlaceholder';
+import {ListSkeleton} from './ListSkeleton';
 import {useGoBack} from './useGoBack';
 
 const HTTP_FORBIDDEN = 403;
@@ -17,7 +18,12 @@ export function getQueryItems(query) {
 }
 
 /** What a query without usable data shows: its skeleton, or why it failed and what to do next. */
-export function QueryFallback({query, skeleton, goneMessage, plain}) {
+export function QueryFallback({
+  query,
+  skeleton = <ListSkeleton variant="detail" />,
+  goneMessage,
+  plain,
+}) {
   const {t} = useTranslation();
   const {isOffline} = useConnectivity();
   const goBack = useGoBack();

@@ -1,4 +1,3 @@
-import {ListSkeleton} from './ListSkeleton';
 import {QueryFallback} from './QueryFallback';
 import {ScreenLayout} from './ScreenLayout';
 
@@ -6,10 +5,7 @@ import {ScreenLayout} from './ScreenLayout';
 export function ScreenFallback({title, query}) {
   return (
     <ScreenLayout title={title}>
-      <QueryFallback
-        query={query}
-        skeleton={<ListSkeleton variant="detail" />}
-      />
+      <QueryFallback query={query} />
     </ScreenLayout>
   );
 }
