@@ -24,18 +24,15 @@ function sumCodePoints(name) {
   );
 }
 
-/** Initials on a color derived from `name`. `decorative` hides it from screen readers. */
-export function MemberAvatar({name, size = 'medium', decorative = false}) {
+/** Initials on a color derived from `name`. Screen readers skip it, so the text beside it must give the name. */
+export function MemberAvatar({name, size = 'medium'}) {
   const {avatarTones} = useTheme();
   const {color, tint} = avatarTones[sumCodePoints(name) % avatarTones.length];
   const diameter = DIAMETERS[size];
   const fontSize = Math.round(diameter * FONT_SIZE_RATIO);
-  const accessibilityProps = decorative
-    ? {'aria-hidden': true}
-    : {role: 'img', 'aria-label': name};
   return (
     <View
-      {...accessibilityProps}
+      aria-hidden
       style={[
         styles.avatar,
         {width: diameter, height: diameter, backgroundColor: tint},

@@ -27,6 +27,8 @@ export function MetricRow({metrics}) {
         <View
           key={label}
           accessible
+          role="group"
+          aria-label={`${label}, ${value}`}
           style={[
             styles.metric,
             isGrid ? styles.gridCell : styles.rowCell,

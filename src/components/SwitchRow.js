@@ -21,6 +21,7 @@ export function SwitchRow({
       {/* The label enlarges the touch area; the switch alone takes the focus. */}
       <Pressable
         accessible={false}
+        aria-hidden
         tabIndex={-1}
         disabled={isDisabled}
         onPress={() => onValueChange(!value)}
@@ -32,6 +33,7 @@ export function SwitchRow({
       </Pressable>
       <Toggle
         label={label}
+        accessibilityHint={caption}
         value={value}
         onValueChange={onValueChange}
         disabled={isDisabled}

@@ -39,7 +39,7 @@ export function WidgetCard({
       </View>
       {progress === undefined ? null : (
         <View style={styles.progress}>
-          <ProgressBar value={progress} label={label} />
+          <ProgressBar value={progress} />
         </View>
       )}
       {caption ? (

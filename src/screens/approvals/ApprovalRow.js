@@ -54,7 +54,7 @@ export function ApprovalRow({approval, note, control}) {
 
   return (
     <ListItem
-      leading={<MemberAvatar name={requester.displayName} decorative />}
+      leading={<MemberAvatar name={requester.displayName} />}
       title={requester.displayName}
       subtitle={lines.filter(Boolean).join('\n')}
       value={hasValueColumn ? quantity : null}

@@ -14,7 +14,7 @@ export function RequesterHeader({request, statusKind}) {
   const status = <StatusLabel kind={statusKind} value={request.status} />;
   return (
     <Row gap="md">
-      <MemberAvatar name={request.memberName} size="large" decorative />
+      <MemberAvatar name={request.memberName} size="large" />
       <View style={styles.member}>
         <Text variant="title">{request.memberName}</Text>
         {request.memberTeam ? (

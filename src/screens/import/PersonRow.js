@@ -46,7 +46,7 @@ export function PersonRow({row}) {
     <ListItem
       title={row.displayName}
       subtitle={[row.email, ...fieldNames.flatMap(describeField)].join('\n')}
-      leading={<MemberAvatar name={row.displayName} decorative />}
+      leading={<MemberAvatar name={row.displayName} />}
     />
   );
 }

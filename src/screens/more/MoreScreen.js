@@ -25,9 +25,7 @@ export function MoreScreen({navigation}) {
             getEnumLabel('role', member.role),
             organization.name,
           )}
-          leading={
-            <MemberAvatar name={member.displayName} size="large" decorative />
-          }
+          leading={<MemberAvatar name={member.displayName} size="large" />}
           onPress={() =>
             navigation.navigate('MemberProfile', {memberId: member.id})
           }

@@ -33,9 +33,7 @@ export function ChecklistHeader({progress}) {
         <ListItem
           title={member.displayName}
           subtitle={joinDetails(member.team, hireDateText)}
-          leading={
-            <MemberAvatar name={member.displayName} size="large" decorative />
-          }
+          leading={<MemberAvatar name={member.displayName} size="large" />}
           onPress={() =>
             navigation.navigate('MemberProfile', {memberId: member.id})
           }

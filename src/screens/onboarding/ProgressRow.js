@@ -22,9 +22,7 @@ export function ProgressRow({progress, isOwn = false}) {
       title={title}
       subtitle={subtitle}
       accessibilityLabel={joinDetails(title, subtitle, overdueText)}
-      leading={
-        isOwn ? null : <MemberAvatar name={member.displayName} decorative />
-      }
+      leading={isOwn ? null : <MemberAvatar name={member.displayName} />}
       badge={
         overdueText && !isOwn ? (
           <TagBadge tone="danger" label={overdueText} />

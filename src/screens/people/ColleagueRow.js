@@ -9,7 +9,7 @@ export function ColleagueRow({memberId, name, subtitle, status = 'active'}) {
     <ListItem
       title={name}
       subtitle={subtitle}
-      leading={<MemberAvatar name={name} decorative />}
+      leading={<MemberAvatar name={name} />}
       badge={
         status === 'active' ? null : (
           <StatusLabel kind="memberStatus" value={status} />

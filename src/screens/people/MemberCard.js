@@ -20,7 +20,7 @@ export function MemberCard({member}) {
       onPress={() =>
         navigation.navigate('MemberProfile', {memberId: member.id})
       }>
-      <MemberAvatar name={member.displayName} size="large" decorative />
+      <MemberAvatar name={member.displayName} size="large" />
       <View style={styles.texts}>
         <Text variant="title" numberOfLines={2}>
           {member.displayName}

@@ -32,9 +32,7 @@ export function MemberChooser({
             getEnumLabel('memberStatus', member.status),
         )
       }
-      renderLeading={member => (
-        <MemberAvatar name={member.displayName} decorative />
-      )}
+      renderLeading={member => <MemberAvatar name={member.displayName} />}
     />
   );
 }

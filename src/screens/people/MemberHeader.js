@@ -13,7 +13,7 @@ export function MemberHeader({member}) {
   return (
     <Card>
       <Row gap="lg">
-        <MemberAvatar name={member.displayName} size="xlarge" decorative />
+        <MemberAvatar name={member.displayName} size="xlarge" />
         <Stack gap="xs" style={styles.texts}>
           <Text variant="tabTitle">{member.displayName}</Text>
           {member.email ? (

@@ -23,7 +23,7 @@ export function AbsenceRow({absence}) {
 
   return (
     <ListItem
-      leading={<MemberAvatar name={displayName} decorative />}
+      leading={<MemberAvatar name={displayName} />}
       title={displayName}
       subtitle={joinDetails(
         absence.leaveTypeName ?? t('away'),

@@ -54,7 +54,7 @@ export function MultiWeekLoadRow({workload, onOpenWeek}) {
   return (
     <View>
       <ListItem
-        leading={<MemberAvatar name={displayName} decorative />}
+        leading={<MemberAvatar name={displayName} />}
         title={displayName}
         subtitle={tasks}
       />

@@ -18,7 +18,7 @@ export function WeekLoadRow({workload, onOpenWeek}) {
   const isNarrow = useIsNarrow();
   return (
     <ListItem
-      leading={<MemberAvatar name={displayName} decorative />}
+      leading={<MemberAvatar name={displayName} />}
       title={displayName}
       subtitle={isNarrow ? joinDetails(hours, tasks) : tasks}
       value={isNarrow ? null : hours}

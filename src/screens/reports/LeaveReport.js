@@ -27,7 +27,7 @@ export function LeaveReport({header, filters}) {
       getSection={() => t('leave.section')}
       renderItem={row => (
         <ListItem
-          leading={<MemberAvatar name={row.memberName} decorative />}
+          leading={<MemberAvatar name={row.memberName} />}
           title={row.memberName}
           subtitle={row.leaveTypeName}
           value={formatDays(row.days)}

@@ -20,7 +20,7 @@ export function OpenReviewRow({review}) {
       subtitle={
         hasContent(content) ? t('scoredCount', progress) : t('notStarted')
       }
-      leading={<MemberAvatar name={review.memberName} decorative />}
+      leading={<MemberAvatar name={review.memberName} />}
       badge={
         draft ? <TagBadge label={t('saveState.unsent')} tone="warning" /> : null
       }

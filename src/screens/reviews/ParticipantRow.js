@@ -28,7 +28,7 @@ export function ParticipantRow({participant, isOwn, isCycleShared, onPress}) {
           ? t('participants.reviewer', {name: reviewerName})
           : noReviewerText
       }
-      leading={<MemberAvatar name={member.displayName} decorative />}
+      leading={<MemberAvatar name={member.displayName} />}
       badge={
         isDeactivated ? (
           <StatusLabel kind="memberStatus" value="deactivated" />

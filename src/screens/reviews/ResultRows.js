@@ -49,7 +49,7 @@ export function TeamResultRow({pair}) {
     <ResultRow
       pair={pair}
       title={memberName}
-      leading={<MemberAvatar name={memberName} decorative />}
+      leading={<MemberAvatar name={memberName} />}
     />
   );
 }

@@ -16,7 +16,7 @@ export function ReviewHeader({review}) {
     <Card>
       <Stack gap="md">
         <Row gap="md">
-          <MemberAvatar name={review.memberName} size="large" decorative />
+          <MemberAvatar name={review.memberName} size="large" />
           <View style={styles.name}>
             <Text variant="header">{review.memberName}</Text>
             <Text variant="secondary">{review.cycleName}</Text>

@@ -82,11 +82,7 @@ export function EntryRow({entry, scope = 'member', onPress}) {
       testID="time-entry"
       title={title}
       subtitle={joinDetails(context, times)}
-      leading={
-        scope === 'member' ? null : (
-          <MemberAvatar name={memberName} decorative />
-        )
-      }
+      leading={scope === 'member' ? null : <MemberAvatar name={memberName} />}
       value={
         isRunning(entry) ? t('entry.running') : formatDuration(entry.minutes)
       }

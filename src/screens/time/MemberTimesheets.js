@@ -93,9 +93,7 @@ export function MemberTimesheets({route, navigation}) {
               total: formatDuration(timesheet.totalMinutes),
             })}
             leading={
-              listsPeople ? (
-                <MemberAvatar name={timesheet.memberName} decorative />
-              ) : null
+              listsPeople ? <MemberAvatar name={timesheet.memberName} /> : null
             }
             badge={
               <StatusLabel kind="timesheetStatus" value={timesheet.status} />
