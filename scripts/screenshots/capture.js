@@ -9,7 +9,8 @@ const {findClippedTexts} = require('./clippedText');
 const {isHoldingRequests} = require('./network');
 const {createTranslator} = require('./translator');
 
-const RUNNING_TIMER_PATTERN = /\d+:\d\d:\d\d/g;
+// A running timer, and the time in the offline banner.
+const CLOCK_PATTERN = /\d+:\d\d:\d\d|(?<=status: .*)\d+:\d\d/g;
 
 async function showShot({phone, shot, setup, accounts, demo, previewUrl}) {
   const {page} = phone;
@@ -35,7 +36,7 @@ async function showShot({phone, shot, setup, accounts, demo, previewUrl}) {
 /** Returns what the screen says and offers, for telling whether two shots show the same. */
 async function readContent(page) {
   const snapshot = await page.locator('body').ariaSnapshot();
-  return snapshot.replace(RUNNING_TIMER_PATTERN, '');
+  return snapshot.replace(CLOCK_PATTERN, '');
 }
 
 async function saveColorSchemes({phone, setup, getFilePath, runsAxe}) {
