@@ -67,3 +67,49 @@ test('a filter from the route params can be cleared when nothing matches', async
 
   expect(await screen.findByText(/5 days/)).toBeOnTheScreen();
 });
+
+describe('a date range from the route params', () => {
+  const range = {from: '2026-03-01', to: '2026-03-31'};
+
+  test('narrows the request for the list', async () => {
+    const {server} = await renderInbox(range);
+
+    expect(server.getRequests('listApprovals').at(-1).query).toMatchObject(
+      range,
+    );
+  });
+
+  test('is removed with its chip', async () => {
+    const {server} = await renderInbox(range);
+
+    await pressButton(/^Clear 1 – 31 Mar/);
+
+    expect(server.getRequests('listApprovals').at(-1).query).not.toHaveProperty(
+      'from',
+    );
+  });
+});
+
+describe('a step with a delegate', () => {
+  const delegated = buildApproval({delegatorName: 'Samuel Reyes'});
+
+  const renderInboxOf = memberId =>
+    renderScreen(ApprovalInbox, {
+      session: {member: {id: memberId}},
+      handlers: {listApprovals: buildPage([delegated])},
+    });
+
+  test('tells the delegate whom they stand in for', async () => {
+    await renderInboxOf(delegated.approverId);
+
+    expect(screen.getByText(/Standing in for Samuel Reyes/)).toBeOnTheScreen();
+  });
+
+  test("does not tell a holder of the step's role that they stand in", async () => {
+    await renderInboxOf(buildId());
+
+    expect(screen.getByText(/Annual leave/)).not.toHaveTextContent(
+      /Standing in/,
+    );
+  });
+});

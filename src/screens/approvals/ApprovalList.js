@@ -9,6 +9,8 @@ const NO_FILTERS = {
   subjectType: undefined,
   requesterId: undefined,
   projectId: undefined,
+  from: undefined,
+  to: undefined,
 };
 
 /** Pending steps, oldest first. The filters are route params, so that Home and links can set them. */
@@ -16,8 +18,9 @@ export function ApprovalList({organizationWide, header, renderItem, empty}) {
   const {t} = useTranslation('approvals');
   const navigation = useNavigation();
   const {formatRelativeDay, getLocalDate} = useFormatters();
-  const {subjectType, requesterId, projectId} = useRoute().params ?? {};
-  const filters = {subjectType, requesterId, projectId};
+  const {subjectType, requesterId, projectId, from, to} =
+    useRoute().params ?? {};
+  const filters = {subjectType, requesterId, projectId, from, to};
   const query = usePagedQuery('listApprovals', {...filters, organizationWide});
   const isFiltered = Object.values(filters).some(Boolean);
   const filterBar = (isFiltered || query.items.length > 0) && (

@@ -73,6 +73,7 @@ function StepRow({step, isNext, requesterId}) {
     <ListItem
       {...STATUS_ICONS[step.status]}
       title={getApproverLabel(approver)}
+      titleLines={0}
       subtitle={describeStatus()}
       control={
         step.canReassign ? (

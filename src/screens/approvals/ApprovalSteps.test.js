@@ -44,6 +44,12 @@ test('a decided step names the member and not the role', async () => {
   expect(screen.getByText('Tomás Keller')).toBeOnTheScreen();
 });
 
+test("a delegate's step names the absent approver", async () => {
+  await renderSteps([buildApprovalStep({delegatorName: 'Samuel Reyes'})]);
+
+  expect(screen.getByText('Tomás Keller (for Samuel Reyes)')).toBeOnTheScreen();
+});
+
 test('a decision by the requester is shown as self-approved', async () => {
   await renderSteps([
     buildApprovalStep({status: 'approved', isSelfApproved: true, decidedAt}),

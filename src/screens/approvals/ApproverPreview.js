@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Text} from '../../components';
 import {useListApprovalRoutesQuery} from '../../services/api';
+import {formatApprover} from './formatApprover';
 
 /** Says who would decide the signed-in member's request: "Goes to Maya Okafor, then HR." */
 export function ApproverPreview({subjectType}) {
@@ -12,9 +13,9 @@ export function ApproverPreview({subjectType}) {
     return null;
   }
 
-  function describeApprover({approverName: name, approverRole}) {
+  function describeApprover({approverName: name, delegatorName, approverRole}) {
     const role = approverRole && t(`approvers.${approverRole}`);
-    return name && role ? t('approvers.either', {name, role}) : (name ?? role);
+    return formatApprover({name, delegatorName, role}, t);
   }
 
   const approvers = route.approvers

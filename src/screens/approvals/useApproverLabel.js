@@ -2,20 +2,23 @@ import {useTranslation} from 'react-i18next';
 
 import {useEnums} from '../../components';
 import {useSession} from '../../store';
+import {formatApprover} from './formatApprover';
 
-/**
- * Returns a function that names who decides a step: a member, any holder of a role, or either,
- * as when a delegate stands in for the role's holders.
- */
+/** Returns a function that names the approver of a step or of an inbox row, as "You" where that applies. */
 export function useApproverLabel() {
   const {t} = useTranslation('approvals');
   const {getEnumLabel} = useEnums();
   const {member} = useSession();
 
-  return function getApproverLabel({approverId, approverName, approverRole}) {
+  return function getApproverLabel({
+    approverId,
+    approverName,
+    approverRole,
+    delegatorName,
+  }) {
     const name =
       approverId === member.id ? t('common:words.you') : approverName;
     const role = approverRole && getEnumLabel('approverRole', approverRole);
-    return name && role ? t('approvers.either', {name, role}) : (name ?? role);
+    return formatApprover({name, delegatorName, role}, t);
   };
 }
