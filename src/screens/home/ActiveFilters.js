@@ -1,5 +1,4 @@
-import {FilterBar, FilterChip} from '../../components';
-import {useDateRangeLabel} from '../../components/useDateRangeLabel';
+import {FilterBar, FilterChip, useDateRangeLabel} from '../../components';
 
 export function ActiveFilters({filters, onPress}) {
   const getRangeLabel = useDateRangeLabel();

@@ -5,9 +5,9 @@ import {
   Button,
   DateRangeSheet,
   FieldButton,
+  useDateRangeLabel,
   useSheet,
 } from '../../components';
-import {useDateRangeLabel} from '../../components/useDateRangeLabel';
 import {useSession} from '../../store';
 import {MemberChooser} from '../people/MemberChooser';
 import {ProjectChooser} from '../projects/ProjectChooser';
@@ -19,12 +19,12 @@ function ProjectFilter({project, onChange}) {
   const sheet = useSheet();
   return (
     <FieldButton
-      label={t('filters.project')}
-      text={project?.name ?? t('filters.allProjects')}
+      label={t('projects:project')}
+      text={project?.name ?? t('projects:filters.allProjects')}
       onPress={sheet.open}>
       <ProjectChooser
         {...sheet.props}
-        noneLabel={t('filters.allProjects')}
+        noneLabel={t('projects:filters.allProjects')}
         selectedId={project?.id}
         onSelect={chosen =>
           onChange(chosen && {id: chosen.id, name: chosen.name})

@@ -2,11 +2,11 @@ import {useTranslation} from 'react-i18next';
 
 import {
   ListSkeleton,
+  NoMatchesPlaceholder,
   QueryBoundary,
   ScreenLayout,
   useSheet,
 } from '../../components';
-import {NoMatchesPlaceholder} from '../../components/NoMatchesPlaceholder';
 import {useGetDashboardQuery} from '../../services/api';
 import {isGoneError} from '../../utils/errors';
 import {OnboardingCard} from '../onboarding/OnboardingCard';
@@ -70,6 +70,7 @@ export function HomeScreen({navigation}) {
   // Figures of the previous filters must not show under the new ones.
   const query = {...latestQuery, data: latestQuery.currentData};
   const setup = latestQuery.data?.setup;
+  const unreadCount = latestQuery.data?.unreadNotificationCount;
 
   const actions = [
     {icon: 'plus', label: t('create.title'), onPress: createMenu.open},
@@ -81,8 +82,11 @@ export function HomeScreen({navigation}) {
     },
     {
       icon: 'bell',
-      label: t('notifications'),
-      badgeCount: latestQuery.data?.unreadNotificationCount,
+      label:
+        unreadCount > 0
+          ? t('unreadNotifications', {count: unreadCount})
+          : t('notifications'),
+      badgeCount: unreadCount,
       onPress: () => navigation.navigate('Notifications'),
     },
   ];

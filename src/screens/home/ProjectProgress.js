@@ -11,59 +11,37 @@ import {
   Text,
   useFormatters,
 } from '../../components';
-import {useSession} from '../../store';
 import {joinDetails} from '../../utils/joinDetails';
+import {useNoProjectsPlaceholder} from '../projects/useNoProjectsPlaceholder';
+import {useTaskProgressText} from '../projects/useTaskProgressText';
 
 function ProjectRow({project}) {
-  const {t} = useTranslation('home');
   const navigation = useNavigation();
   const {formatPercent} = useFormatters();
-  const counts =
-    project.taskCount === 0
-      ? t('projects.noTasks')
-      : t('common:progress', {
-          done: project.doneTaskCount,
-          total: project.taskCount,
-        });
+  const progressText = useTaskProgressText(project);
   return (
     <ListItem
       title={project.name}
       trailing={
         <Text variant="secondary">
-          {joinDetails(counts, formatPercent(project.progressPercent))}
+          {joinDetails(progressText, formatPercent(project.progressPercent))}
         </Text>
       }
       onPress={() =>
         navigation.navigate('ProjectDetail', {projectId: project.id})
       }>
-      <ProgressBar value={project.progressPercent / 100} label={project.name} />
+      <ProgressBar value={project.progressPercent / 100} />
     </ListItem>
   );
 }
 
 function NoProjects() {
   const {t} = useTranslation('home');
-  const navigation = useNavigation();
-  const {isManagerOrAbove} = useSession();
+  const placeholder = useNoProjectsPlaceholder();
   return (
     <Stack gap="sm">
       <SectionHeader title={t('projects.title')} />
-      <EmptyPlaceholder
-        icon="folder"
-        title={t('projects.emptyTitle')}
-        message={
-          isManagerOrAbove
-            ? t('projects.managerMessage')
-            : t('projects.employeeMessage')
-        }
-        action={
-          isManagerOrAbove && {
-            label: t('projects.create'),
-            onlineOnly: true,
-            onPress: () => navigation.navigate('ProjectForm'),
-          }
-        }
-      />
+      <EmptyPlaceholder {...placeholder} />
     </Stack>
   );
 }
@@ -75,9 +53,10 @@ export function ProjectProgress({projects, filters}) {
   if (projects.length === 0) {
     return filters.activeCount === 0 ? <NoProjects /> : null;
   }
+  const {memberId, from, to} = filters.args;
   const viewAllAction = {
     label: t('common:actions.viewAll'),
-    onPress: () => navigation.navigate('Projects'),
+    onPress: () => navigation.navigate('Projects', {memberId, from, to}),
   };
   return (
     <ListSection

@@ -25,9 +25,9 @@ export function LeaveImpactPreview({startDate, endDate, memberId}) {
 
   function joinLines(lines, totalCount) {
     const shownLines = lines.slice(0, MAX_LINE_COUNT);
-    const amount = totalCount - shownLines.length;
-    if (amount > 0) {
-      shownLines.push(t('preview.more', {amount}));
+    const hiddenCount = totalCount - shownLines.length;
+    if (hiddenCount > 0) {
+      shownLines.push(t('preview.more', {amount: hiddenCount}));
     }
     return shownLines.join('\n');
   }

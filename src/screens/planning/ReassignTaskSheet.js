@@ -6,9 +6,9 @@ import {useAssignTaskMutation} from '../../services/api';
 import {MemberField} from '../people/MemberField';
 import {AssigneeAwayWarning} from './AssigneeAwayWarning';
 
-function AssigneeFields({control, dueDate, absentMemberId}) {
+function AssigneeFields({dueDate, absentMemberId}) {
   const {t} = useTranslation('planning');
-  const assigneeId = useWatch({control, name: 'assigneeId'});
+  const assigneeId = useWatch({name: 'assigneeId'});
   return (
     <>
       <MemberField
@@ -39,13 +39,7 @@ export function ReassignTaskSheet({task, absentMemberId, ...sheetProps}) {
       successMessage={({assigneeName}) =>
         t('reassign.done', {name: assigneeName})
       }>
-      {form => (
-        <AssigneeFields
-          control={form.control}
-          dueDate={task.dueDate}
-          absentMemberId={absentMemberId}
-        />
-      )}
+      <AssigneeFields dueDate={task?.dueDate} absentMemberId={absentMemberId} />
     </FormSheet>
   );
 }

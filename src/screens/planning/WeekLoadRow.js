@@ -27,7 +27,6 @@ export function WeekLoadRow({workload, onOpenWeek}) {
       <Stack gap="sm">
         <ProgressBar
           value={assignedHours / availableHours}
-          label={hours}
           tone={overload ? 'danger' : undefined}
         />
         {overload ? (

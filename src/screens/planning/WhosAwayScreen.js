@@ -1,4 +1,3 @@
-import {isValid, parseISO} from 'date-fns';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -11,7 +10,7 @@ import {
 } from '../../components';
 import {useListAbsenceDaysQuery} from '../../services/api';
 import {usePagedQuery} from '../../store';
-import {toCalendarDate} from '../../utils/calendarDates';
+import {isCalendarDate} from '../../utils/calendarDates';
 import {AbsenceRow, getAbsenceKey} from './AbsenceRow';
 import {MonthCalendar} from './MonthCalendar';
 import {getMonthRange} from './monthGrid';
@@ -37,10 +36,9 @@ function useAbsences({month, selectedDate, team}) {
 export function WhosAwayScreen({route}) {
   const {t} = useTranslation('planning');
   const {formatDate, today} = useFormatters();
-  // A link can carry any text as its date.
-  const linkedDate = parseISO(route.params?.date ?? '');
+  const dateParam = route.params?.date;
   const [month, setMonth] = useState(() =>
-    getMonthRange(isValid(linkedDate) ? toCalendarDate(linkedDate) : today),
+    getMonthRange(isCalendarDate(dateParam) ? dateParam : today),
   );
   const [selectedDate, setSelectedDate] = useState(null);
   const [team, setTeam] = useState(null);
@@ -54,7 +52,7 @@ export function WhosAwayScreen({route}) {
     setSelectedDate(null);
   }
 
-  const refetch = () => Promise.all([query.refetch(), daysQuery.refetch()]);
+  const refetchAll = () => Promise.all([query.refetch(), daysQuery.refetch()]);
   const section = selectedDate
     ? {
         title: formatDate(selectedDate, 'weekdayLong'),
@@ -68,7 +66,7 @@ export function WhosAwayScreen({route}) {
   return (
     <ScreenLayout title={t('calendar.title')} scroll={false} query={query}>
       <PagedList
-        query={{...query, refetch}}
+        query={{...query, refetch: refetchAll}}
         items={absences}
         header={
           <>

@@ -12,13 +12,17 @@ import {
   useFormatters,
 } from '../../components';
 import {usePagedQuery, useSession} from '../../store';
-import {addCalendarDays, getWeekStart} from '../../utils/calendarDates';
+import {
+  addCalendarDays,
+  DAYS_PER_WEEK,
+  getWeekEnd,
+  getWeekStart,
+} from '../../utils/calendarDates';
 import {ProjectChip} from '../projects/ProjectChip';
 import {MultiWeekLoadRow} from './MultiWeekLoadRow';
 import {TeamChip} from './TeamChip';
 import {WeekLoadRow} from './WeekLoadRow';
 
-const DAYS_PER_WEEK = 7;
 const WEEKEND_DAY_COUNT = 2;
 const NO_FILTERS = {managerId: null, team: null, projectId: null};
 
@@ -67,7 +71,7 @@ export function WorkloadScreen({navigation}) {
     navigation.navigate('TaskList', {
       assigneeId: memberId,
       dueFrom: weekStart,
-      dueTo: addCalendarDays(weekStart, DAYS_PER_WEEK - 1),
+      dueTo: getWeekEnd(weekStart),
       title: displayName,
     });
   }

@@ -2,12 +2,11 @@ import {addMonths, eachWeekOfInterval} from 'date-fns';
 
 import {
   addCalendarDays,
+  DAYS_PER_WEEK,
   parseCalendarDate,
   toCalendarDate,
 } from '../../utils/calendarDates';
 import {getPresetRange} from '../../utils/dateRanges';
-
-const DAYS_PER_WEEK = 7;
 
 /** Returns `{from, to}` of the month that lies `monthOffset` months after the month of `date`. */
 export function getMonthRange(date, monthOffset = 0) {

@@ -11,17 +11,7 @@ import {
   Text,
   useFormatters,
 } from '../../components';
-
-// The shares at which the server alerts the project's owner.
-const WARNING_PERCENT = 80;
-const SPENT_PERCENT = 100;
-
-export function getBudgetTone(usedPercent) {
-  if (usedPercent >= SPENT_PERCENT) {
-    return 'danger';
-  }
-  return usedPercent >= WARNING_PERCENT ? 'warning' : undefined;
-}
+import {getBudgetTone} from './projectRules';
 
 function BudgetCard({budget}) {
   const {t} = useTranslation('projects');
@@ -42,7 +32,7 @@ function BudgetCard({budget}) {
           </Text>
         </Row>
         <ProgressBar
-          value={Math.min(budget.usedPercent / 100, 1)}
+          value={budget.usedPercent / 100}
           tone={tone}
           label={t('metrics.budgetUsed')}
         />

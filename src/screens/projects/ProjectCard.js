@@ -14,15 +14,13 @@ import {
   useFormatters,
 } from '../../components';
 import {spacing} from '../../theme';
+import {useTaskProgressText} from './useTaskProgressText';
 
 export function ProjectCard({project}) {
   const {t} = useTranslation('projects');
-  const {formatDate, formatNumber, formatPercent} = useFormatters();
+  const {formatDate, formatPercent} = useFormatters();
   const navigation = useNavigation();
-  const counts = {
-    done: formatNumber(project.doneTaskCount),
-    total: formatNumber(project.taskCount),
-  };
+  const progressText = useTaskProgressText(project);
 
   return (
     <Card
@@ -44,16 +42,9 @@ export function ProjectCard({project}) {
       <Stack gap="sm">
         <Row gap="xs" align="baseline" justify="space-between" wrap>
           <Text variant="metric">{formatPercent(project.progressPercent)}</Text>
-          <Text variant="caption">
-            {project.taskCount === 0
-              ? t('noTasks')
-              : t('common:progress', counts)}
-          </Text>
+          <Text variant="caption">{progressText}</Text>
         </Row>
-        <ProgressBar
-          value={project.progressPercent / 100}
-          label={t('progress')}
-        />
+        <ProgressBar value={project.progressPercent / 100} />
         <Row gap="xs">
           <Icon name="calendar" size={13} color="textTertiary" />
           <Text variant="caption" style={styles.deadline}>

@@ -4,12 +4,12 @@ import {ChooserSheet, useEnums} from '../../components';
 import {useSession} from '../../store';
 import {useProjectOptions} from './useProjectOptions';
 
-/** A searchable sheet of projects. It works offline. */
-export function ProjectChooser(sheetProps) {
+/** A searchable sheet of projects. Without `includeArchived`, it works offline. */
+export function ProjectChooser({includeArchived, ...sheetProps}) {
   const {t} = useTranslation('projects');
   const {getEnumLabel} = useEnums();
   const {isManagerOrAbove} = useSession();
-  const {chooser} = useProjectOptions();
+  const {chooser} = useProjectOptions({includeArchived});
   return (
     <ChooserSheet
       title={t('project')}

@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {
   hasUsableData,
-  ListSkeleton,
-  QueryFallback,
+  ScreenFallback,
   ScreenLayout,
   SegmentedControl,
   useSheet,
@@ -38,14 +37,7 @@ export function ProjectDetailScreen({route}) {
     query.currentData ?? projects.find(({id}) => id === projectId);
 
   if (!hasUsableData({...query, data: project})) {
-    return (
-      <ScreenLayout title={t('project')}>
-        <QueryFallback
-          query={query}
-          skeleton={<ListSkeleton variant="detail" />}
-        />
-      </ScreenLayout>
-    );
+    return <ScreenFallback title={t('project')} query={query} />;
   }
 
   const header = (

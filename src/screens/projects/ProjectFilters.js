@@ -1,46 +1,48 @@
 import {useTranslation} from 'react-i18next';
 
-import {
-  FilterBar,
-  FilterChip,
-  OptionChip,
-  useEnums,
-  useSheet,
-} from '../../components';
+import {DateRangeChip, FilterBar, OptionChip, useEnums} from '../../components';
 import {hasManagerRole} from '../../utils/roles';
-import {MemberChooser} from '../people/MemberChooser';
+import {MemberChip} from '../people/MemberChip';
 
-/** `filters` is `{status, owner}`, where each is null when unset and `owner` is a member. */
+/**
+ * `filters` are arguments of listProjects, and `onChange` receives those that changed.
+ * Only Home sets a member or a date range, so their chips show while they are set.
+ */
 export function ProjectFilters({filters, onChange}) {
   const {t} = useTranslation('projects');
   const {getEnumOptions} = useEnums();
-  const ownerSheet = useSheet();
-  const setOwner = owner => onChange({...filters, owner});
+  const {status, ownerId, memberId, from, to} = filters;
 
   return (
-    <>
-      <FilterBar>
-        <OptionChip
-          title={t('fields.status')}
-          allLabel={t('filters.allStatuses')}
-          options={getEnumOptions('projectStatus')}
-          value={filters.status}
-          onChange={status => onChange({...filters, status})}
+    <FilterBar>
+      {memberId ? (
+        <MemberChip
+          title={t('filters.member')}
+          memberId={memberId}
+          onChange={id => onChange({memberId: id})}
         />
-        <FilterChip
-          label={filters.owner?.displayName ?? t('filters.anyOwner')}
-          active={filters.owner !== null}
-          onPress={ownerSheet.open}
+      ) : null}
+      {from && to ? (
+        <DateRangeChip
+          allLabel={t('home:filters.anyDate')}
+          value={{from, to}}
+          onChange={range => onChange({from: range?.from, to: range?.to})}
         />
-      </FilterBar>
-      <MemberChooser
-        {...ownerSheet.props}
-        title={t('fields.owner')}
-        noneLabel={t('filters.anyOwner')}
-        isEligible={member => hasManagerRole(member.role)}
-        selectedId={filters.owner?.id}
-        onSelect={setOwner}
+      ) : null}
+      <OptionChip
+        title={t('fields.status')}
+        allLabel={t('filters.allStatuses')}
+        options={getEnumOptions('projectStatus')}
+        value={status}
+        onChange={value => onChange({status: value ?? undefined})}
       />
-    </>
+      <MemberChip
+        title={t('fields.owner')}
+        allLabel={t('filters.anyOwner')}
+        isEligible={member => hasManagerRole(member.role)}
+        memberId={ownerId}
+        onChange={id => onChange({ownerId: id})}
+      />
+    </FilterBar>
   );
 }

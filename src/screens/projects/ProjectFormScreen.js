@@ -5,10 +5,8 @@ import {
   DecimalField,
   FormLayout,
   hasUsableData,
-  QueryFallback,
-  ListSkeleton,
-  ScreenLayout,
   PickerField,
+  ScreenFallback,
   TextField,
   useEnums,
   useFormatters,
@@ -109,7 +107,11 @@ function ProjectForm({project, navigation}) {
         multiline
         optional
       />
-      <DateField name="startDate" label={t('fields.startDate')} />
+      <DateField
+        name="startDate"
+        label={t('fields.startDate')}
+        rules={{deps: ['deadline']}}
+      />
       <DateField
         name="deadline"
         label={t('fields.deadline')}
@@ -136,14 +138,7 @@ export function ProjectFormScreen({route, navigation}) {
   const query = useGetProjectQuery({id: projectId}, {skip: !projectId});
 
   if (projectId && !hasUsableData(query)) {
-    return (
-      <ScreenLayout title={t('edit')}>
-        <QueryFallback
-          query={query}
-          skeleton={<ListSkeleton variant="detail" />}
-        />
-      </ScreenLayout>
-    );
+    return <ScreenFallback title={t('edit')} query={query} />;
   }
   return <ProjectForm project={query.data} navigation={navigation} />;
 }

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {minutesInHour} from 'date-fns/constants';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -10,15 +11,13 @@ import {
   useFormatters,
 } from '../../components';
 import {useSession} from '../../store';
-import {getBudgetTone} from './BudgetSection';
-import {isArchivedProject} from './projectRules';
+import {getBudgetTone, isArchivedProject} from './projectRules';
 
-const MINUTES_PER_HOUR = 60;
 const WHOLE_HOURS_THRESHOLD = 100;
 const UNKNOWN_VALUE = '–';
 
 function toRoundedHours(minutes) {
-  const hours = minutes / MINUTES_PER_HOUR;
+  const hours = minutes / minutesInHour;
   return Number(hours.toFixed(hours < WHOLE_HOURS_THRESHOLD ? 1 : 0));
 }
 

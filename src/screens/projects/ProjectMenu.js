@@ -20,12 +20,12 @@ export function ProjectMenu({project, ...sheetProps}) {
   const [archiveProject] = useArchiveProjectMutation();
   const [restoreProject] = useRestoreProjectMutation();
   const request = {id: project.id, body: {}};
-  const [restore] = useAction(() => restoreProject(request).unwrap(), {
+  const [requestRestore] = useAction(() => restoreProject(request).unwrap(), {
     successMessage: t('restored'),
   });
   const openScreen = name => navigation.navigate(name, {projectId: project.id});
   const archiveAction = isArchivedProject(project)
-    ? {icon: 'rotate-ccw', label: t('restore'), onPress: restore}
+    ? {icon: 'rotate-ccw', label: t('restore'), onPress: requestRestore}
     : {
         icon: 'archive',
         label: t('archive.action'),

@@ -8,8 +8,8 @@ import {
   PageHeading,
   QueryBoundary,
   ScreenLayout,
+  StatusLabel,
   Text,
-  useEnums,
   useFormatters,
 } from '../../components';
 import {
@@ -30,7 +30,6 @@ function ProjectBudget({projectId}) {
 export function ProjectOverviewScreen({route, navigation}) {
   const {t} = useTranslation('projects');
   const {formatDate} = useFormatters();
-  const {getEnumLabel} = useEnums();
   const {projectId} = route.params;
   const query = useGetProjectQuery({id: projectId});
   const editAction = query.data?.canEdit && {
@@ -57,7 +56,9 @@ export function ProjectOverviewScreen({route, navigation}) {
             <ListSection>
               <DetailRow
                 label={t('fields.status')}
-                value={getEnumLabel('projectStatus', project.status)}
+                value={
+                  <StatusLabel kind="projectStatus" value={project.status} />
+                }
               />
               <DetailRow label={t('fields.owner')} value={project.ownerName} />
               <DetailRow

@@ -1,34 +1,32 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {PagedList, ScreenLayout, useSearchToggle} from '../../components';
-import {usePagedQuery, useSession} from '../../store';
+import {usePagedQuery} from '../../store';
 import {ProjectCard} from './ProjectCard';
 import {ProjectFilters} from './ProjectFilters';
+import {useNoProjectsPlaceholder} from './useNoProjectsPlaceholder';
 
-const NO_FILTERS = {status: null, owner: null};
+const NO_FILTERS = {
+  status: undefined,
+  ownerId: undefined,
+  memberId: undefined,
+  from: undefined,
+  to: undefined,
+};
 
-export function ProjectsScreen({navigation}) {
+/** The Projects tab. Its filters are route params, so that Home can set them. */
+export function ProjectsScreen({route, navigation}) {
   const {t} = useTranslation('projects');
-  const {isManagerOrAbove} = useSession();
-  const [filters, setFilters] = useState(NO_FILTERS);
   const searchToggle = useSearchToggle(t('searchPlaceholder'));
-  const args = {
-    search: searchToggle.search,
-    status: filters.status ?? undefined,
-    ownerId: filters.owner?.id,
-  };
+  const placeholder = useNoProjectsPlaceholder();
+  const {status, ownerId, memberId, from, to} = route.params ?? {};
+  const filters = {status, ownerId, memberId, from, to};
+  const args = {...filters, search: searchToggle.search};
   // Without filters, this is the list that stays cached for offline use.
   const query = usePagedQuery('listProjects', {...args, limit: 200});
-  const createAction = isManagerOrAbove && {
-    icon: 'plus',
-    label: t('create'),
-    onlineOnly: true,
-    onPress: () => navigation.navigate('ProjectForm'),
-  };
 
   function clearFilters() {
-    setFilters(NO_FILTERS);
+    navigation.setParams(NO_FILTERS);
     searchToggle.clear();
   }
 
@@ -38,7 +36,7 @@ export function ProjectsScreen({navigation}) {
       title={t('title')}
       scroll={false}
       query={query}
-      actions={[searchToggle.action, createAction]}>
+      actions={[searchToggle.action, placeholder.action]}>
       <PagedList
         query={query}
         layout="grid"
@@ -46,19 +44,15 @@ export function ProjectsScreen({navigation}) {
         header={
           <>
             {searchToggle.field}
-            <ProjectFilters filters={filters} onChange={setFilters} />
+            <ProjectFilters
+              filters={filters}
+              onChange={changes => navigation.setParams(changes)}
+            />
           </>
         }
         isFiltered={Object.values(args).some(Boolean)}
         onClearFilters={clearFilters}
-        empty={{
-          icon: 'folder',
-          title: t('empty.title'),
-          message: isManagerOrAbove
-            ? t('empty.managerMessage')
-            : t('empty.employeeMessage'),
-          action: createAction,
-        }}
+        empty={placeholder}
       />
     </ScreenLayout>
   );

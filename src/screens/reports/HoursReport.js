@@ -1,3 +1,4 @@
+import {minutesInHour} from 'date-fns/constants';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -7,7 +8,7 @@ import {ReportTable} from './ReportTable';
 import {SummaryCard} from './SummaryCard';
 import {useChartPoints} from './useChartPoints';
 
-const MINUTES_PER_HOUR = 60;
+const ID_FIELDS = {project: 'projectId', member: 'memberId'};
 
 export function HoursReport({header, filters}) {
   const {t} = useTranslation('reports');
@@ -15,34 +16,32 @@ export function HoursReport({header, filters}) {
   const getChartPoints = useChartPoints();
   const [grouping, setGrouping] = useState('project');
   const otherGrouping = grouping === 'project' ? 'member' : 'project';
+  const idField = ID_FIELDS[grouping];
+  const canOpenRows = !filters.args[ID_FIELDS[otherGrouping]];
   const query = usePagedQuery('getHoursReport', {
     ...filters.args,
     groupBy: grouping,
   });
 
   // A project's row opens its people, and a person's row their projects.
-  function drillDown(record) {
-    filters.update({[grouping]: record});
+  function openRow(row) {
+    filters.update({[idField]: row[idField]});
     setGrouping(otherGrouping);
   }
 
   function renderRow(row) {
     const isProject = grouping === 'project';
-    const id = isProject ? row.projectId : row.memberId;
-    const name = isProject ? row.projectName : row.memberName;
     const count = row.pairCount;
     return (
       <ListItem
-        title={name}
+        title={isProject ? row.projectName : row.memberName}
         subtitle={
           isProject
             ? t('common:counts.people', {count})
             : t('hours.projects', {count})
         }
         value={formatNumber(row.hours, 2, 2)}
-        onPress={
-          filters[otherGrouping] ? undefined : () => drillDown({id, name})
-        }
+        onPress={canOpenRows ? () => openRow(row) : undefined}
       />
     );
   }
@@ -61,13 +60,13 @@ export function HoursReport({header, filters}) {
       filters={filters}
       query={query}
       rows={query.items}
-      getKey={row => row.projectId ?? row.memberId}
+      getKey={row => row[idField]}
       getSection={() => section}
       renderItem={renderRow}
       renderSummary={({totalMinutes, chart}) => (
         <SummaryCard
           label={t('hours.total')}
-          value={formatNumber(totalMinutes / MINUTES_PER_HOUR)}>
+          value={formatNumber(totalMinutes / minutesInHour)}>
           <BarChart label={t('hours.total')} points={getChartPoints(chart)} />
         </SummaryCard>
       )}

@@ -1,16 +1,10 @@
 import {useTranslation} from 'react-i18next';
 
-import {
-  DateRangeChip,
-  FilterBar,
-  FilterChip,
-  OptionChip,
-  useSheet,
-} from '../../components';
-import {useListTeamsQuery} from '../../services/api';
+import {DateRangeChip, FilterBar} from '../../components';
 import {useSession} from '../../store';
-import {MemberChooser} from '../people/MemberChooser';
-import {ProjectChooser} from '../projects/ProjectChooser';
+import {MemberChip} from '../people/MemberChip';
+import {TeamChip} from '../planning/TeamChip';
+import {ProjectChip} from '../projects/ProjectChip';
 
 const RANGE_PRESETS = [
   'thisWeek',
@@ -24,69 +18,34 @@ const RANGE_PRESETS = [
 ];
 const MAX_RANGE_DAYS = 20 * 366;
 
-function PeopleChips({filters}) {
-  const {t} = useTranslation('reports');
-  const sheet = useSheet();
-  const teams = useListTeamsQuery().data?.items ?? [];
-  return (
-    <>
-      <FilterChip
-        label={filters.member?.name ?? t('common:words.everyone')}
-        active={filters.member !== null}
-        onPress={sheet.open}
-      />
-      <MemberChooser
-        {...sheet.props}
-        title={t('filters.member')}
-        noneLabel={t('common:words.everyone')}
-        filter={{workReadable: true}}
-        isEligible={member => member.status !== 'invited'}
-        selectedId={filters.member?.id}
-        onSelect={chosen =>
-          filters.update({
-            member: chosen && {id: chosen.id, name: chosen.displayName},
-          })
-        }
-      />
-      {teams.length > 0 ? (
-        <OptionChip
-          title={t('filters.team')}
-          allLabel={t('filters.allTeams')}
-          options={teams.map(({name}) => ({value: name, label: name}))}
-          value={filters.team}
-          onChange={team => filters.update({team})}
-        />
-      ) : null}
-    </>
-  );
-}
-
 export function ReportFilters({filters}) {
   const {t} = useTranslation('reports');
   const {isManagerOrAbove, hasDirectReports} = useSession();
-  const projectSheet = useSheet();
+  const {range, args, update} = filters;
   return (
     <FilterBar>
       <DateRangeChip
-        value={filters.range}
+        value={range}
         presets={RANGE_PRESETS}
         maxDayCount={MAX_RANGE_DAYS}
-        onChange={range => filters.update({range})}
+        onChange={nextRange => update({range: nextRange})}
       />
-      <FilterChip
-        label={filters.project?.name ?? t('filters.allProjects')}
-        active={filters.project !== null}
-        onPress={projectSheet.open}
-      />
-      <ProjectChooser
-        {...projectSheet.props}
-        title={t('filters.project')}
-        noneLabel={t('filters.allProjects')}
-        selectedId={filters.project?.id}
-        onSelect={project => filters.update({project})}
+      <ProjectChip
+        includeArchived
+        projectId={args.projectId}
+        onChange={projectId => update({projectId})}
       />
       {isManagerOrAbove || hasDirectReports ? (
-        <PeopleChips filters={filters} />
+        <>
+          <MemberChip
+            title={t('person')}
+            filter={{workReadable: true}}
+            isEligible={member => member.status !== 'invited'}
+            memberId={args.memberId}
+            onChange={memberId => update({memberId})}
+          />
+          <TeamChip value={args.team} onChange={team => update({team})} />
+        </>
       ) : null}
     </FilterBar>
   );

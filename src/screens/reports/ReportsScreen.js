@@ -25,7 +25,7 @@ export function ReportsScreen({route, navigation}) {
   const {isHr, hasDirectReports} = useSession();
   const {share} = useServices();
   const downloadFile = useFileDownload();
-  // Without reports, a person's headcount would always be 1.
+  // Without direct reports, a person's headcount would always be 1.
   const names = Object.keys(REPORTS).filter(
     name => name !== 'headcount' || isHr || hasDirectReports,
   );

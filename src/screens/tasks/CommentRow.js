@@ -1,24 +1,20 @@
 import {StyleSheet, View} from 'react-native';
 
-import {MemberAvatar, Row, Text, useFormatters} from '../../components';
+import {MemberAvatar, Text, useFormatters} from '../../components';
 import {spacing} from '../../theme';
 
 export function CommentRow({comment}) {
   const {formatTimeAgo} = useFormatters();
   return (
     <View accessible style={styles.row}>
-      <MemberAvatar name={comment.authorName} size="small" />
+      <MemberAvatar name={comment.authorName} size="small" decorative />
       <View style={styles.content}>
-        <Row align="baseline" justify="space-between">
-          <Text
-            variant="label"
-            color="text"
-            numberOfLines={1}
-            style={styles.content}>
+        <View style={styles.heading}>
+          <Text variant="label" color="text" style={styles.author}>
             {comment.authorName}
           </Text>
           <Text variant="caption">{formatTimeAgo(comment.createdAt)}</Text>
-        </Row>
+        </View>
         <Text selectable>{comment.body}</Text>
       </View>
     </View>
@@ -33,4 +29,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   content: {flex: 1, gap: 2},
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  author: {maxWidth: '100%'},
 });

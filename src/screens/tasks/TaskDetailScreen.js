@@ -3,10 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {
   hasUsableData,
   InlineAlert,
-  ListSkeleton,
   PagedList,
   PageHeading,
-  QueryFallback,
+  ScreenFallback,
   ScreenLayout,
   useSheet,
 } from '../../components';
@@ -16,10 +15,10 @@ import {StartTimerButton} from '../time/StartTimerButton';
 import {TaskTimeSection} from '../time/TaskTimeSection';
 import {CommentComposer} from './CommentComposer';
 import {CommentRow} from './CommentRow';
-import {TaskDetails} from './TaskDetails';
 import {TaskMenu} from './TaskMenu';
 import {isArchivedTask} from './taskRules';
 import {TaskStatusControl} from './TaskStatusControl';
+import {TaskSummary} from './TaskSummary';
 import {useMyOpenTasks} from './useMyOpenTasks';
 
 function TaskHeader({task}) {
@@ -40,7 +39,7 @@ function TaskHeader({task}) {
       ) : null}
       <TaskStatusControl task={task} />
       {isArchivedTask(task) ? null : <StartTimerButton task={task} />}
-      <TaskDetails task={task} />
+      <TaskSummary task={task} />
       <TaskTimeSection task={task} canLog={!isArchivedTask(task)} />
     </>
   );
@@ -57,14 +56,7 @@ export function TaskDetailScreen({route}) {
   const task = query.currentData ?? myTasks.find(({id}) => id === taskId);
 
   if (!hasUsableData({...query, data: task})) {
-    return (
-      <ScreenLayout title={t('task')}>
-        <QueryFallback
-          query={query}
-          skeleton={<ListSkeleton variant="detail" />}
-        />
-      </ScreenLayout>
-    );
+    return <ScreenFallback title={t('task')} query={query} />;
   }
 
   const menuAction = task.canEdit &&

@@ -8,10 +8,9 @@ import {
   EmptyPlaceholder,
   FormLayout,
   hasUsableData,
-  ListSkeleton,
-  QueryFallback,
-  ScreenLayout,
   PickerField,
+  ScreenFallback,
+  ScreenLayout,
   TextField,
   useEnums,
   useEditForm,
@@ -19,13 +18,14 @@ import {
 import {
   schemaLimits,
   useCreateTaskMutation,
-  useGetProjectQuery,
   useGetTaskQuery,
   useUpdateTaskMutation,
 } from '../../services/api';
 import {MemberField} from '../people/MemberField';
 import {AssigneeAwayWarning} from '../planning/AssigneeAwayWarning';
 import {ProjectField} from '../projects/ProjectField';
+import {useNoProjectsPlaceholder} from '../projects/useNoProjectsPlaceholder';
+import {useProjectName} from '../projects/useProjectName';
 import {useProjectOptions} from '../projects/useProjectOptions';
 
 function toFormValues(task, projectId) {
@@ -44,10 +44,7 @@ function toFormValues(task, projectId) {
 function TaskForm({task, projectId, navigation}) {
   const {t} = useTranslation('tasks');
   const {getEnumOptions} = useEnums();
-  const {data: project} = useGetProjectQuery(
-    {id: projectId},
-    {skip: !projectId},
-  );
+  const projectName = useProjectName(projectId);
   const [createTask] = useCreateTaskMutation();
   const [updateTask] = useUpdateTaskMutation();
   const form = useEditForm({
@@ -74,7 +71,7 @@ function TaskForm({task, projectId, navigation}) {
         <ProjectField
           name="projectId"
           label={t('projects:project')}
-          initialName={project?.name}
+          initialName={projectName}
         />
       )}
       <MemberField
@@ -109,20 +106,12 @@ function TaskForm({task, projectId, navigation}) {
   );
 }
 
-function NoProjectsScreen({navigation}) {
+function NoProjectsScreen() {
   const {t} = useTranslation('tasks');
+  const placeholder = useNoProjectsPlaceholder();
   return (
     <ScreenLayout title={t('new')}>
-      <EmptyPlaceholder
-        icon="folder"
-        title={t('projects:empty.title')}
-        message={t('projects:empty.managerMessage')}
-        action={{
-          label: t('projects:create'),
-          onlineOnly: true,
-          onPress: () => navigation.replace('ProjectForm'),
-        }}
-      />
+      <EmptyPlaceholder {...placeholder} />
     </ScreenLayout>
   );
 }
@@ -135,17 +124,10 @@ export function TaskFormScreen({route, navigation}) {
   const hasNoProjects = hasUsableData(chooser.query) && projects.length === 0;
 
   if (!taskId && !projectId && hasNoProjects) {
-    return <NoProjectsScreen navigation={navigation} />;
+    return <NoProjectsScreen />;
   }
   if (taskId && !hasUsableData(query)) {
-    return (
-      <ScreenLayout title={t('edit')}>
-        <QueryFallback
-          query={query}
-          skeleton={<ListSkeleton variant="detail" />}
-        />
-      </ScreenLayout>
-    );
+    return <ScreenFallback title={t('edit')} query={query} />;
   }
   return (
     <TaskForm task={query.data} projectId={projectId} navigation={navigation} />

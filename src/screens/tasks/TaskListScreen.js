@@ -3,12 +3,29 @@ import {useTranslation} from 'react-i18next';
 import {
   PagedList,
   ScreenLayout,
+  Text,
   useFormatters,
   useSearchToggle,
 } from '../../components';
 import {usePagedQuery, useSession} from '../../store';
+import {joinDetails} from '../../utils/joinDetails';
+import {useProjectName} from '../projects/useProjectName';
 import {TaskRow} from './TaskRow';
 import {getDueGroup} from './taskRules';
+
+/** Names the project and the due dates to which another screen narrowed the list. */
+function useScopeText({projectId, dueFrom, dueTo}) {
+  const {t} = useTranslation('tasks');
+  const {formatDateRange} = useFormatters();
+  const projectName = useProjectName(projectId);
+  return joinDetails(
+    projectName,
+    dueFrom &&
+      dueTo &&
+      dueFrom <= dueTo &&
+      t('due.on', {date: formatDateRange(dueFrom, dueTo)}),
+  );
+}
 
 /** One person's open tasks by due date. Without `assigneeId`, they are the member's own. */
 export function TaskListScreen({route, navigation}) {
@@ -33,6 +50,7 @@ export function TaskListScreen({route, navigation}) {
     open: true,
     limit: 200,
   });
+  const scopeText = useScopeText({projectId, dueFrom, dueTo});
   const defaultTitle = assigneeId === member.id ? t('myTasks') : t('openTasks');
   const createAction = isManagerOrAbove && {
     icon: 'plus',
@@ -49,7 +67,14 @@ export function TaskListScreen({route, navigation}) {
       actions={[searchToggle.action, createAction]}>
       <PagedList
         query={query}
-        header={searchToggle.field}
+        header={
+          searchToggle.field ??
+          (scopeText ? (
+            <Text variant="secondary" align="center">
+              {scopeText}
+            </Text>
+          ) : null)
+        }
         getSection={task => t(`groups.${getDueGroup(task, today)}`)}
         renderItem={task => <TaskRow task={task} showProject />}
         isFiltered={Boolean(search)}

@@ -19,11 +19,11 @@ export function TaskMenu({task, ...sheetProps}) {
   const [archiveTask] = useArchiveTaskMutation();
   const [restoreTask] = useRestoreTaskMutation();
   const request = {id: task.id, body: {}};
-  const [restore] = useAction(() => restoreTask(request).unwrap(), {
+  const [requestRestore] = useAction(() => restoreTask(request).unwrap(), {
     successMessage: t('restored'),
   });
   const actions = task.archivedAt
-    ? [{icon: 'rotate-ccw', label: t('restore'), onPress: restore}]
+    ? [{icon: 'rotate-ccw', label: t('restore'), onPress: requestRestore}]
     : [
         {
           icon: 'edit-2',

@@ -1,11 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 
 import {
   ListItem,
   MemberAvatar,
-  Row,
   TagBadge,
   useEnums,
   useFormatters,
@@ -13,9 +11,6 @@ import {
 import {joinDetails} from '../../utils/joinDetails';
 import {countOverdueDays} from './taskRules';
 import {TaskStatusButton} from './TaskStatusButton';
-
-// Below this width, a badge beside the avatar would squeeze the title.
-const MIN_INLINE_BADGE_WIDTH = 370;
 
 function useDueText(task) {
   const {t} = useTranslation('tasks');
@@ -42,19 +37,14 @@ function useDueText(task) {
 export function TaskRow({task, showProject = false}) {
   const {t} = useTranslation('tasks');
   const {getEnumLabel} = useEnums();
-  const {width, fontScale} = useWindowDimensions();
   const navigation = useNavigation();
   const due = useDueText(task);
-  const isUrgent = task.priority === 'high' && task.status !== 'done';
+  const showsPriority = task.priority === 'high' && task.status !== 'done';
   const subtitle = joinDetails(
     due.text,
-    isUrgent && getEnumLabel('priority', task.priority),
+    showsPriority && getEnumLabel('priority', task.priority),
     showProject && task.projectName,
   );
-  const awayBadge = task.assigneeAway ? (
-    <TagBadge tone="warning" label={t('awayBadge')} />
-  ) : null;
-  const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
 
   return (
     <ListItem
@@ -69,16 +59,18 @@ export function TaskRow({task, showProject = false}) {
         task.assigneeAway && t('awayBadge'),
       )}
       leadingControl={<TaskStatusButton task={task} />}
-      trailing={
-        <>
-          {isBadgeInline ? awayBadge : null}
-          {task.assigneeName && !showProject ? (
-            <MemberAvatar name={task.assigneeName} size="small" />
-          ) : null}
-        </>
+      badge={
+        task.assigneeAway ? (
+          <TagBadge tone="warning" label={t('awayBadge')} />
+        ) : null
       }
-      onPress={() => navigation.navigate('TaskDetail', {taskId: task.id})}>
-      {awayBadge && !isBadgeInline ? <Row>{awayBadge}</Row> : null}
-    </ListItem>
+      trailing={
+        task.assigneeName && !showProject ? (
+          <MemberAvatar name={task.assigneeName} size="small" decorative />
+        ) : null
+      }
+      chevron={false}
+      onPress={() => navigation.navigate('TaskDetail', {taskId: task.id})}
+    />
   );
 }

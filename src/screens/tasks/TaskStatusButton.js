@@ -9,21 +9,28 @@ import {
   useSheet,
 } from '../../components';
 import {MIN_TOUCH_SIZE} from '../../theme';
-import {isArchivedTask, STATUS_ICONS} from './taskRules';
-import {useStatusChange} from './useStatusChange';
+import {canChangeStatus} from './taskRules';
+import {useTaskStatus} from './useTaskStatus';
 
 const ICON_SIZE = 20;
+
+const STATUS_ICONS = {
+  todo: {icon: 'circle', color: 'textTertiary'},
+  inProgress: {icon: 'play-circle', color: 'info'},
+  review: {icon: 'eye', color: 'purple'},
+  done: {icon: 'check-circle', color: 'success'},
+};
 
 /** A task's status icon. For a member who may change the status, it opens the other statuses. */
 export function TaskStatusButton({task}) {
   const {t} = useTranslation('tasks');
   const {getEnumLabel, getEnumOptions} = useEnums();
   const sheet = useSheet();
-  const {status, changeStatus} = useStatusChange(task);
+  const [status, changeStatus] = useTaskStatus(task);
   const {icon, color} = STATUS_ICONS[status];
   const statusLabel = getEnumLabel('taskStatus', status);
 
-  if (!task.canChangeStatus || isArchivedTask(task)) {
+  if (!canChangeStatus(task)) {
     return (
       <View accessible role="img" aria-label={statusLabel} style={styles.icon}>
         <Icon name={icon} size={ICON_SIZE} color={color} />
@@ -34,6 +41,7 @@ export function TaskStatusButton({task}) {
     .filter(({value}) => value !== status)
     .map(({value, label}) => ({
       icon: STATUS_ICONS[value].icon,
+      iconColor: STATUS_ICONS[value].color,
       label,
       onPress: () => changeStatus(value),
     }));

@@ -6,14 +6,14 @@ import {
   useEnums,
   useOfflineReason,
 } from '../../components';
-import {isArchivedTask} from './taskRules';
-import {useStatusChange} from './useStatusChange';
+import {canChangeStatus} from './taskRules';
+import {useTaskStatus} from './useTaskStatus';
 
 /** The four statuses, one tap each, or only the current one for a member who may not change it. */
 export function TaskStatusControl({task}) {
   const {getEnumOptions} = useEnums();
   const offlineReason = useOfflineReason(true);
-  const {status, changeStatus} = useStatusChange(task);
+  const [status, changeStatus] = useTaskStatus(task);
 
   function selectStatus(nextStatus) {
     if (offlineReason) {
@@ -23,7 +23,7 @@ export function TaskStatusControl({task}) {
     }
   }
 
-  if (!task.canChangeStatus || isArchivedTask(task)) {
+  if (!canChangeStatus(task)) {
     return (
       <Row>
         <StatusLabel kind="taskStatus" value={status} />

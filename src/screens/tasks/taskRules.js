@@ -2,16 +2,13 @@ import {countDaysBetween} from '../../utils/calendarDates';
 
 export const DUE_SOON_DAYS = 7;
 
-export const STATUS_ICONS = {
-  todo: {icon: 'circle', color: 'textTertiary'},
-  inProgress: {icon: 'play-circle', color: 'info'},
-  review: {icon: 'eye', color: 'purple'},
-  done: {icon: 'check-circle', color: 'success'},
-};
-
 /** An archived task, and any task of an archived project, takes no change. */
 export function isArchivedTask(task) {
   return task.archivedAt !== null || task.projectArchived;
+}
+
+export function canChangeStatus(task) {
+  return task.canChangeStatus && !isArchivedTask(task);
 }
 
 /** Counted from `today` and not read from `task.overdue`, so that a cached task stays right offline. */

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {ConfirmationSheet, useFormatters} from '../../components';
-import {getEntryName, isRunning} from './queuedEntries';
+import {getEntryName, isRunning} from './entryRules';
 import {useEntryWrites} from './useEntryWrites';
 
 export function DeleteEntrySheet({entry, ...sheetProps}) {

@@ -5,10 +5,10 @@ import {useOrganizationTime} from '../../store';
 import {getErrorText} from '../../utils/errors';
 import {DeleteEntrySheet} from './DeleteEntrySheet';
 import {EntryForm} from './EntryForm';
-import {pickWork} from './entryRequests';
 import {getTimeValues} from './entryTimes';
-import {isRunning} from './queuedEntries';
+import {isRunning} from './entryRules';
 import {useEntryWrites} from './useEntryWrites';
+import {pickWork} from './work';
 
 /** Takes the whole `entry` as its param, because a queued one cannot be fetched. */
 export function EditEntryScreen({route, navigation}) {

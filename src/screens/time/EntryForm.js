@@ -6,7 +6,8 @@ import {schemaLimits} from '../../services/api';
 import {useOrganizationTime} from '../../store';
 import {EntryTimeFields} from './EntryTimeFields';
 import {buildInterval} from './entryTimes';
-import {readWork, WorkFields} from './WorkFields';
+import {pickWork} from './work';
+import {WorkFields} from './WorkFields';
 
 const ERROR_FIELDS = {
   start: 'date',
@@ -32,7 +33,7 @@ export function EntryForm({
     errorFields: ERROR_FIELDS,
     onSubmit: values =>
       onSave({
-        ...readWork(values),
+        ...pickWork(values),
         ...buildInterval(values, storedEntry, clock),
       }),
     successMessage: ({outcome}) =>

@@ -8,7 +8,7 @@ import {
   useSheet,
 } from '../../components';
 import {DeleteEntrySheet} from './DeleteEntrySheet';
-import {getEntryName, isRunning} from './queuedEntries';
+import {getEntryName, isRunning} from './entryRules';
 import {useEntryWrites} from './useEntryWrites';
 import {useTimer} from './useTimer';
 

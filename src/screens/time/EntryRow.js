@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {
   ListItem,
@@ -11,18 +12,21 @@ import {
   useFormatters,
 } from '../../components';
 import {useSession} from '../../store';
+import {spacing} from '../../theme';
 import {getErrorText} from '../../utils/errors';
 import {joinDetails} from '../../utils/joinDetails';
-import {getEntryName, isRunning, isUnsent} from './queuedEntries';
+import {getEntryName, isRunning, isUnsent} from './entryRules';
+
+const AVATAR_WIDTH = 32;
 
 function hasBadges(entry) {
   return isUnsent(entry) || entry.needsReview || entry.overlaps;
 }
 
-function EntryDetails({entry, note}) {
+function EntryDetails({entry, note, style}) {
   const {t} = useTranslation('time');
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={style}>
       {note ? <Text variant="secondary">{note}</Text> : null}
       {hasBadges(entry) ? (
         <Row wrap>
@@ -75,6 +79,7 @@ export function EntryRow({entry, scope = 'member', onPress}) {
     project: {title: workName, context: memberName},
     task: {title: memberName, context: formatDate(entry.date, 'weekdayShort')},
   }[scope];
+  const hasAvatar = scope !== 'member';
   const extraNote = note === title ? '' : note;
 
   return (
@@ -82,7 +87,7 @@ export function EntryRow({entry, scope = 'member', onPress}) {
       testID="time-entry"
       title={title}
       subtitle={joinDetails(context, times)}
-      leading={scope === 'member' ? null : <MemberAvatar name={memberName} />}
+      leading={hasAvatar ? <MemberAvatar name={memberName} decorative /> : null}
       value={
         isRunning(entry) ? t('entry.running') : formatDuration(entry.minutes)
       }
@@ -93,8 +98,16 @@ export function EntryRow({entry, scope = 'member', onPress}) {
           : undefined
       }>
       {extraNote || hasBadges(entry) ? (
-        <EntryDetails entry={entry} note={extraNote} />
+        <EntryDetails
+          entry={entry}
+          note={extraNote}
+          style={hasAvatar && styles.underTitle}
+        />
       ) : null}
     </ListItem>
   );
 }
+
+const styles = StyleSheet.create({
+  underTitle: {marginLeft: AVATAR_WIDTH + spacing.md},
+});

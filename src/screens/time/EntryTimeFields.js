@@ -11,7 +11,7 @@ import {
 import {useOrganizationTime} from '../../store';
 import {getErrorText} from '../../utils/errors';
 import {buildInterval, canEndNextDay, findIntervalError} from './entryTimes';
-import {countMinutes} from './queuedEntries';
+import {countMinutes} from './entryRules';
 
 const END_DEPENDENCY = {deps: ['endTime']};
 
@@ -47,6 +47,7 @@ export function EntryTimeFields({storedEntry}) {
           label={t('form.date')}
           required
           maximumDate={clock.today}
+          rules={{deps: ['startTime']}}
         />
         <TimeField
           name="startTime"
@@ -63,7 +64,12 @@ export function EntryTimeFields({storedEntry}) {
       : undefined;
   return (
     <>
-      <DateField name="date" label={t('form.date')} required />
+      <DateField
+        name="date"
+        label={t('form.date')}
+        required
+        rules={END_DEPENDENCY}
+      />
       <Columns>
         <TimeField
           name="startTime"

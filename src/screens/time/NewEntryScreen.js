@@ -3,13 +3,12 @@ import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../../services/device/ServicesContext';
 import {useOrganizationTime} from '../../store';
+import {isCalendarDate} from '../../utils/calendarDates';
 import {EntryForm} from './EntryForm';
-import {pickWork} from './entryRequests';
 import {getTimeValues} from './entryTimes';
 import {useEntryWrites} from './useEntryWrites';
 import {useTimer} from './useTimer';
-import {readDateParam} from './weekDays';
-import {EMPTY_WORK} from './WorkFields';
+import {EMPTY_WORK, pickWork} from './work';
 
 const DEFAULT_TIMES = {
   startTime: '09:00',
@@ -30,7 +29,7 @@ export function NewEntryScreen({route}) {
   const defaultValues = {
     ...(template?.projectId ? pickWork(template) : lastWork),
     ...(template?.end ? getTimeValues(template, clock) : DEFAULT_TIMES),
-    date: readDateParam(date) ?? clock.today,
+    date: isCalendarDate(date) ? date : clock.today,
   };
   return (
     <EntryForm

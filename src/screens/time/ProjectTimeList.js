@@ -5,13 +5,13 @@ import {PagedList, useSheet} from '../../components';
 import {useProjectOptions} from '../projects/useProjectOptions';
 import {EntryMenu} from './EntryMenu';
 import {EntryRow} from './EntryRow';
-import {useBookedEntries} from './useBookedEntries';
+import {useLoggedEntries} from './useLoggedEntries';
 import {useDayTitle} from './useDayTitle';
 
 export function ProjectTimeList({projectId, header}) {
   const {t} = useTranslation('time');
   const navigation = useNavigation();
-  const {query, entries} = useBookedEntries('projectId', projectId);
+  const {query, entries} = useLoggedEntries('projectId', projectId);
   const getDayTitle = useDayTitle();
   const entrySheet = useSheet();
   // An archived project is not among the options, and takes no time.
@@ -39,8 +39,8 @@ export function ProjectTimeList({projectId, header}) {
         )}
         empty={{
           icon: 'clock',
-          title: t('booked.emptyTitle'),
-          message: t('booked.emptyMessage'),
+          title: t('logged.emptyTitle'),
+          message: t('logged.emptyMessage'),
           action: logAction,
         }}
       />

@@ -20,10 +20,7 @@ export function ProjectTotals({week}) {
           key={projectId}
           title={projectName}
           value={formatDuration(minutes)}>
-          <ProgressBar
-            value={minutes / week.totalMinutes}
-            label={projectName}
-          />
+          <ProgressBar value={minutes / week.totalMinutes} />
         </ListItem>
       ))}
     </ListSection>

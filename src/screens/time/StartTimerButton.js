@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
 import {Button, useAction} from '../../components';
-import {getTaskWork} from './entryRequests';
-import {RunningTimer} from './TimerCard';
+import {RunningTimer} from './RunningTimer';
 import {useTimer} from './useTimer';
+import {getTaskWork} from './work';
 
 /** Starts the timer on `task`, and shows that timer while it runs. */
 export function StartTimerButton({task}) {

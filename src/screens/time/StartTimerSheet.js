@@ -2,7 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import {FormSheet, TextField} from '../../components';
 import {schemaLimits} from '../../services/api';
-import {EMPTY_WORK, readWork, WorkFields} from './WorkFields';
+import {EMPTY_WORK} from './work';
+import {WorkFields} from './WorkFields';
 
 export function StartTimerSheet({onStart, ...sheetProps}) {
   const {t} = useTranslation('time');
@@ -14,7 +15,7 @@ export function StartTimerSheet({onStart, ...sheetProps}) {
       onlineOnly={false}
       defaultValues={EMPTY_WORK}
       limits={schemaLimits.TimeEntryInput}
-      onSubmit={values => onStart(readWork(values))}>
+      onSubmit={onStart}>
       <WorkFields />
       <TextField name="note" label={t('form.note')} optional />
     </FormSheet>

@@ -7,9 +7,10 @@ import {
   useSheet,
 } from '../../components';
 import {useSubmitTimesheetMutation} from '../../services/api';
+import {getWeekEnd} from '../../utils/calendarDates';
 import {ApproverPreview} from '../approvals/ApproverPreview';
-import {isRunning} from './queuedEntries';
-import {getWeekEnd, isLockedStatus} from './weekDays';
+import {isRunning} from './entryRules';
+import {isLockedStatus} from './timesheetRules';
 
 const BLOCKERS = [
   {name: 'refused', isBlocking: entry => entry.queueStatus === 'refused'},

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {PagedList, ScreenLayout, useSheet} from '../../components';
 import {EntryMenu} from './EntryMenu';
 import {EntryRow} from './EntryRow';
-import {useBookedEntries} from './useBookedEntries';
+import {useLoggedEntries} from './useLoggedEntries';
 
 export function TaskTimeScreen({route}) {
   const {t} = useTranslation('time');
-  const {query, entries} = useBookedEntries('taskId', route.params.taskId);
+  const {query, entries} = useLoggedEntries('taskId', route.params.taskId);
   const entrySheet = useSheet();
   return (
     <ScreenLayout title={t('title')} scroll={false} query={query}>
@@ -18,7 +18,7 @@ export function TaskTimeScreen({route}) {
         renderItem={entry => (
           <EntryRow entry={entry} scope="task" onPress={entrySheet.open} />
         )}
-        empty={{icon: 'clock', title: t('booked.emptyTitle')}}
+        empty={{icon: 'clock', title: t('logged.emptyTitle')}}
       />
       <EntryMenu sheet={entrySheet} />
     </ScreenLayout>

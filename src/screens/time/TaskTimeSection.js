@@ -4,16 +4,16 @@ import {useTranslation} from 'react-i18next';
 import {hasUsableData, ListItem, ListSection, useSheet} from '../../components';
 import {getErrorText} from '../../utils/errors';
 import {EntryMenu} from './EntryMenu';
-import {getTaskWork} from './entryRequests';
 import {EntryRow} from './EntryRow';
-import {useBookedEntries} from './useBookedEntries';
+import {useLoggedEntries} from './useLoggedEntries';
+import {getTaskWork} from './work';
 
 const PREVIEW_COUNT = 3;
 
 function NoEntriesRow({query}) {
   const {t} = useTranslation('time');
   if (hasUsableData(query)) {
-    return <ListItem icon="clock" title={t('booked.emptyTitle')} />;
+    return <ListItem icon="clock" title={t('logged.emptyTitle')} />;
   }
   return query.error ? (
     <ListItem
@@ -24,7 +24,7 @@ function NoEntriesRow({query}) {
       onPress={query.refetch}
     />
   ) : (
-    <ListItem icon="clock" title={t('booked.loading')} disabled />
+    <ListItem icon="clock" title={t('logged.loading')} disabled />
   );
 }
 
@@ -32,7 +32,7 @@ function NoEntriesRow({query}) {
 export function TaskTimeSection({task, canLog}) {
   const {t} = useTranslation('time');
   const navigation = useNavigation();
-  const {query, entries} = useBookedEntries('taskId', task.id);
+  const {query, entries} = useLoggedEntries('taskId', task.id);
   const entrySheet = useSheet();
   const logAction = {
     label: t('logTime'),

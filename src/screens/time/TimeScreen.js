@@ -2,23 +2,23 @@ import {useTranslation} from 'react-i18next';
 
 import {InlineAlert, PagedList, ScreenLayout, useSheet} from '../../components';
 import {useToday} from '../../store';
-import {addCalendarDays, getWeekStart} from '../../utils/calendarDates';
+import {
+  addCalendarDays,
+  DAYS_PER_WEEK,
+  getWeekStart,
+  isCalendarDate,
+} from '../../utils/calendarDates';
 import {EntryMenu} from './EntryMenu';
 import {EntryRow} from './EntryRow';
+import {isRunning} from './entryRules';
 import {ProjectTotals} from './ProjectTotals';
-import {isRunning} from './queuedEntries';
 import {SubmitWeekButton} from './SubmitWeekButton';
 import {TimerCard} from './TimerCard';
+import {isInWeek, isLockedStatus} from './timesheetRules';
 import {useDayTitle} from './useDayTitle';
 import {useOwnWeek} from './useOwnWeek';
 import {useQueuedEntries} from './useQueuedEntries';
 import {WeekCard} from './WeekCard';
-import {
-  DAYS_PER_WEEK,
-  isInWeek,
-  isLockedStatus,
-  readDateParam,
-} from './weekDays';
 import {WeekStatusAlert} from './WeekStatusAlert';
 
 // TimerCard shows the running timer. A refused one also gets a row, which has the reason and the actions.
@@ -45,7 +45,8 @@ function RefusedElsewhereAlert({weekStart, onShowDate}) {
 export function TimeScreen({route, navigation}) {
   const {t} = useTranslation('time');
   const today = useToday();
-  const weekStart = getWeekStart(readDateParam(route.params?.date) ?? today);
+  const dateParam = route.params?.date;
+  const weekStart = getWeekStart(isCalendarDate(dateParam) ? dateParam : today);
   const {week, entries, query} = useOwnWeek(weekStart);
   const getDayTitle = useDayTitle(week.days);
   const entrySheet = useSheet();

@@ -1,64 +1,21 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {
   Card,
   IconButton,
   Row,
-  StatusLabel,
   Text,
-  Touchable,
   useAction,
   useSheet,
 } from '../../components';
-import {createStyles, MIN_TOUCH_SIZE} from '../../theme';
-import {joinDetails} from '../../utils/joinDetails';
-import {isUnsent} from './queuedEntries';
+import {RunningTimer, TIMER_CONTENT_HEIGHT} from './RunningTimer';
 import {StartTimerSheet} from './StartTimerSheet';
-import {TimerClock} from './TimerClock';
 import {useTimer} from './useTimer';
-
-function describeWork({taskTitle, note, projectName}) {
-  return joinDetails(taskTitle ?? note, projectName);
-}
-
-export function RunningTimer({entry, onStop}) {
-  const {t} = useTranslation('time');
-  const styles = useStyles();
-  const navigation = useNavigation();
-  return (
-    <Card tone="accent" testID="running-timer">
-      <Row gap="md">
-        <Touchable
-          feedback="opacity"
-          accessibilityHint={t('timer.edit')}
-          onPress={() => navigation.navigate('TimeEntryEdit', {entry})}
-          style={styles.texts}>
-          <Row gap="md" wrap>
-            <TimerClock start={entry.start} />
-            {isUnsent(entry) ? (
-              <StatusLabel kind="queueStatus" value={entry.queueStatus} />
-            ) : null}
-          </Row>
-          <Text variant="secondary" numberOfLines={2}>
-            {describeWork(entry)}
-          </Text>
-        </Touchable>
-        <IconButton
-          filled
-          icon={<View style={styles.stopIcon} />}
-          label={t('timer.stop')}
-          onPress={onStop}
-        />
-      </Row>
-    </Card>
-  );
-}
+import {describeWork} from './work';
 
 function IdleTimer({lastEntry, onResume, onChoose}) {
   const {t} = useTranslation('time');
-  const styles = useStyles();
   return (
     <Card>
       <Row gap="xs">
@@ -115,12 +72,6 @@ export function TimerCard({projectId}) {
   );
 }
 
-const useStyles = createStyles(({colors}) => ({
-  texts: {flex: 1, minHeight: MIN_TOUCH_SIZE + 8, justifyContent: 'center'},
-  stopIcon: {
-    width: 14,
-    height: 14,
-    borderRadius: 3,
-    backgroundColor: colors.onPrimary,
-  },
-}));
+const styles = StyleSheet.create({
+  texts: {flex: 1, minHeight: TIMER_CONTENT_HEIGHT, justifyContent: 'center'},
+});

@@ -4,51 +4,23 @@ import {
   Button,
   Card,
   hasUsableData,
-  ListSkeleton,
   PagedList,
-  QueryFallback,
+  ScreenFallback,
   ScreenLayout,
-  TextPromptSheet,
-  useFormatters,
   useSheet,
 } from '../../components';
-import {
-  getFieldLimits,
-  useGetSubmittedTimesheetQuery,
-  useReopenTimesheetMutation,
-} from '../../services/api';
+import {useGetSubmittedTimesheetQuery} from '../../services/api';
 import {usePagedQuery, useSession} from '../../store';
+import {getTabRoute} from '../../utils/subjectRoutes';
 import {ApprovalSteps} from '../approvals/ApprovalSteps';
 import {canDecide, DecisionBar} from '../approvals/DecisionBar';
 import {RequesterHeader} from '../approvals/RequesterHeader';
 import {EntryRow} from './EntryRow';
 import {ProjectTotals} from './ProjectTotals';
+import {ReopenWeekSheet} from './ReopenWeekSheet';
+import {isLockedStatus} from './timesheetRules';
 import {useDayTitle} from './useDayTitle';
 import {WeekCard} from './WeekCard';
-import {getWeekEnd, isLockedStatus} from './weekDays';
-
-function ReopenSheet({week, ...sheetProps}) {
-  const {t} = useTranslation('time');
-  const {formatDateRange} = useFormatters();
-  const [reopenTimesheet] = useReopenTimesheetMutation();
-  const range = formatDateRange(week.weekStart, getWeekEnd(week.weekStart));
-  return (
-    <TextPromptSheet
-      {...sheetProps}
-      title={t('reopen.title')}
-      message={t('reopen.message', {name: week.memberName, range})}
-      name="comment"
-      label={t('reopen.comment')}
-      required={false}
-      maxLength={getFieldLimits('TimesheetReopenInput', 'comment').maxLength}
-      submitLabel={t('reopen.action')}
-      onSubmit={comment =>
-        reopenTimesheet({id: week.id, body: {comment}}).unwrap()
-      }
-      successMessage={t('reopen.done')}
-    />
-  );
-}
 
 function TimesheetHeader({week, onEdit, onReopen}) {
   const {t} = useTranslation('time');
@@ -89,24 +61,16 @@ export function TimesheetDetailScreen({route, navigation}) {
   const getDayTitle = useDayTitle(week?.days);
 
   if (!hasUsableData({...query, data: week})) {
-    return (
-      <ScreenLayout title={t('timesheets.detailTitle')}>
-        <QueryFallback
-          query={query}
-          skeleton={<ListSkeleton variant="detail" />}
-        />
-      </ScreenLayout>
-    );
+    return <ScreenFallback title={t('timesheets.detailTitle')} query={query} />;
   }
 
   const refetchAll = () =>
     Promise.all([query.refetch(), entriesQuery.refetch()]);
-  const openWeek = () =>
-    navigation.navigate(
-      'Tabs',
-      {screen: 'Time', params: {date: week.weekStart}},
-      {pop: true},
-    );
+  function openWeek() {
+    const {name, params, pop} = getTabRoute('Time', {date: week.weekStart});
+    navigation.navigate(name, params, {pop});
+  }
+
   return (
     <ScreenLayout
       title={t('timesheets.detailTitle')}
@@ -130,7 +94,7 @@ export function TimesheetDetailScreen({route, navigation}) {
         renderItem={entry => <EntryRow entry={entry} />}
         empty={{icon: 'clock', title: t('week.emptyTitle')}}
       />
-      <ReopenSheet {...reopenSheet.props} week={week} />
+      <ReopenWeekSheet {...reopenSheet.props} week={week} />
     </ScreenLayout>
   );
 }

@@ -10,8 +10,8 @@ import {
   useFormatters,
   useIsNarrow,
 } from '../../components';
+import {getWeekEnd} from '../../utils/calendarDates';
 import {joinDetails} from '../../utils/joinDetails';
-import {getWeekEnd} from './weekDays';
 
 function describeAbsence({holidayName, leaveDays}, t) {
   if (holidayName) {

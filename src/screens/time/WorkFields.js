@@ -4,26 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ProjectField} from '../projects/ProjectField';
 import {TaskField} from '../tasks/TaskField';
 
-export const EMPTY_WORK = {
-  projectId: null,
-  projectName: null,
-  taskId: null,
-  taskTitle: null,
-  note: '',
-};
-
-/** Returns the work that the values of a form with WorkFields describe. */
-export function readWork({projectId, projectName, taskId, taskTitle, note}) {
-  return {
-    projectId,
-    projectName,
-    taskId,
-    taskTitle: taskId ? taskTitle : null,
-    note: note.trim(),
-  };
-}
-
-/** The project and task fields. Their names are form values too, because a queued row shows them. */
+/** The project and task fields of a form whose values include an entry's work. */
 export function WorkFields() {
   const {t} = useTranslation('time');
   const {setValue} = useFormContext();

@@ -23,21 +23,6 @@ function buildEntryArgs({id, isMultiDay}) {
   return isMultiDay ? {id, allDays: true} : {id};
 }
 
-/** Returns the fields that say what was worked on, for a new timer or a repeated entry. */
-export function pickWork({
-  projectId,
-  projectName,
-  taskId = null,
-  taskTitle = null,
-  note = '',
-}) {
-  return {projectId, projectName, taskId, taskTitle, note};
-}
-
-export function getTaskWork({id, title, projectId, projectName}) {
-  return pickWork({projectId, projectName, taskId: id, taskTitle: title});
-}
-
 export function buildCreateRequest(entry) {
   return buildRequest('createTimeEntry', entry, {
     body: {id: entry.id, ...buildBody(entry)},

@@ -1,5 +1,5 @@
 import {addCalendarDays} from '../../utils/calendarDates';
-import {countMinutes, MAX_ENTRY_MINUTES} from './queuedEntries';
+import {countMinutes, MAX_ENTRY_MINUTES} from './entryRules';
 
 // `clock` is the result of useOrganizationTime: a form's dates and times are the organization's.
 

@@ -2,9 +2,10 @@ import {useEffect} from 'react';
 
 import {useGetTimesheetQuery} from '../../services/api';
 import {usePagedQuery} from '../../store';
+import {getWeekEnd} from '../../utils/calendarDates';
 import {mergeEntries} from './queuedEntries';
+import {applyEntryTotals, isInWeek} from './timesheetRules';
 import {useQueuedRows} from './useQueuedEntries';
-import {applyEntryTotals, getWeekEnd, isInWeek} from './weekDays';
 
 // The same arguments as in prefetchedQueries.js, so that this week is cached for offline use.
 const PAGE_SIZE = 200;

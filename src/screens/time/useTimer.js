@@ -4,9 +4,10 @@ import {useAction} from '../../components';
 import {useGetTimerQuery} from '../../services/api';
 import {useServices} from '../../services/device/ServicesContext';
 import {useQueuedMutation, useToday} from '../../store';
-import {buildCreateRequest, buildStopRequest, pickWork} from './entryRequests';
+import {buildCreateRequest, buildStopRequest} from './entryRequests';
 import {deriveTimer} from './queuedEntries';
 import {useQueuedEntries} from './useQueuedEntries';
+import {pickWork} from './work';
 
 /**
  * The member's timer. It has no state of its own: the cached server timer and

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 
 import {
   FilterBar,
-  FilterChip,
   ListItem,
   MemberAvatar,
   OptionChip,
@@ -12,49 +11,22 @@ import {
   StatusLabel,
   useEnums,
   useFormatters,
-  useSheet,
 } from '../../components';
 import {usePagedQuery, useSession} from '../../store';
-import {MemberChooser} from '../people/MemberChooser';
-import {getWeekEnd} from './weekDays';
-
-function PersonChip({person, onChange}) {
-  const {t} = useTranslation('time');
-  const {member, isHr} = useSession();
-  const chooserSheet = useSheet();
-  return (
-    <>
-      <FilterChip
-        label={person?.displayName ?? t('common:words.everyone')}
-        active={person !== null}
-        onPress={chooserSheet.open}
-      />
-      <MemberChooser
-        {...chooserSheet.props}
-        title={t('timesheets.person')}
-        noneLabel={t('common:words.everyone')}
-        selectedId={person?.id}
-        filter={{workReadable: true}}
-        isEligible={({id, managerId}) =>
-          isHr || id === member.id || managerId === member.id
-        }
-        onSelect={onChange}
-      />
-    </>
-  );
-}
+import {getWeekEnd} from '../../utils/calendarDates';
+import {MemberChip} from '../people/MemberChip';
 
 /** Submitted weeks: those of the `memberId` param, or all that the member may read. */
-export function MemberTimesheets({route, navigation}) {
+export function TimesheetListScreen({route, navigation}) {
   const {t} = useTranslation('time');
   const {getEnumOptions} = useEnums();
   const {formatDateRange, formatDuration} = useFormatters();
-  const {isHr, hasDirectReports} = useSession();
+  const {member, isHr, hasDirectReports} = useSession();
   const [status, setStatus] = useState(null);
-  const [person, setPerson] = useState(null);
+  const [chosenMemberId, setChosenMemberId] = useState();
   const {memberId, memberName} = route.params ?? {};
   const query = usePagedQuery('listSubmittedTimesheets', {
-    memberId: memberId ?? person?.id,
+    memberId: memberId ?? chosenMemberId,
     status,
   });
 
@@ -64,12 +36,22 @@ export function MemberTimesheets({route, navigation}) {
 
   function clearFilters() {
     setStatus(null);
-    setPerson(null);
+    setChosenMemberId(undefined);
   }
 
   const filterBar = (
     <FilterBar>
-      {listsPeople ? <PersonChip person={person} onChange={setPerson} /> : null}
+      {listsPeople ? (
+        <MemberChip
+          title={t('timesheets.person')}
+          filter={{workReadable: true}}
+          isEligible={({id, managerId}) =>
+            isHr || id === member.id || managerId === member.id
+          }
+          memberId={chosenMemberId}
+          onChange={setChosenMemberId}
+        />
+      ) : null}
       <OptionChip
         title={t('timesheets.status')}
         allLabel={t('timesheets.allStatuses')}
@@ -105,7 +87,7 @@ export function MemberTimesheets({route, navigation}) {
             }
           />
         )}
-        isFiltered={status !== null || person !== null}
+        isFiltered={Boolean(status || chosenMemberId)}
         onClearFilters={clearFilters}
         empty={{
           icon: 'file-text',

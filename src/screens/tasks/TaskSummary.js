@@ -46,7 +46,7 @@ function useMetrics(task) {
   ];
 }
 
-export function TaskDetails({task}) {
+export function TaskSummary({task}) {
   const {t} = useTranslation('tasks');
   const {formatDateTime} = useFormatters();
   const navigation = useNavigation();
@@ -66,7 +66,9 @@ export function TaskDetails({task}) {
       <ListSection>
         {task.assigneeId ? (
           <ListItem
-            leading={<MemberAvatar name={task.assigneeName} size="small" />}
+            leading={
+              <MemberAvatar name={task.assigneeName} size="small" decorative />
+            }
             title={task.assigneeName}
             subtitle={t('fields.assignee')}
             onPress={() =>

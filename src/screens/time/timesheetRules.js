@@ -1,22 +1,11 @@
-import {isMatch} from 'date-fns';
-
-import {addCalendarDays} from '../../utils/calendarDates';
-
-export const DAYS_PER_WEEK = 7;
-
-export function getWeekEnd(weekStart) {
-  return addCalendarDays(weekStart, DAYS_PER_WEEK - 1);
-}
+import {
+  addCalendarDays,
+  DAYS_PER_WEEK,
+  getWeekEnd,
+} from '../../utils/calendarDates';
 
 export function isInWeek(date, weekStart) {
   return date >= weekStart && date <= getWeekEnd(weekStart);
-}
-
-/** Returns a route's date param, or null when it is absent or a link made it invalid. */
-export function readDateParam(param) {
-  return /^\d{4}-\d\d-\d\d$/.test(param) && isMatch(param, 'yyyy-MM-dd')
-    ? param
-    : null;
 }
 
 export function isLockedStatus(status) {
