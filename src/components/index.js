@@ -90,6 +90,7 @@ export {useDebouncedValue} from './useDebouncedValue';
 export {getEnumTone, useEnums} from './useEnums';
 export {useFormatters} from './useFormatters';
 export {useGoBack} from './useGoBack';
+export {useIdempotentCreate} from './useIdempotentCreate';
 export {useIsNarrow} from './useIsNarrow';
 export {useOfflineReason} from './useOfflineReason';
 export {useOptimisticValue} from './useOptimisticValue';

@@ -22,11 +22,11 @@ import {useHomeFilters} from './useHomeFilters';
 import {WidgetGrid} from './WidgetGrid';
 
 /** Considers only the figures that the active filters can narrow. */
-function hasMatches(dashboard, {project, member}) {
+function hasMatches(dashboard, {member}) {
   return Boolean(
     dashboard.openTaskCount > 0 ||
     dashboard.projects.length > 0 ||
-    ((project || member) && dashboard.pendingApprovalCount > 0) ||
+    dashboard.pendingApprovalCount > 0 ||
     (member && dashboard.leaveBalance),
   );
 }

@@ -72,7 +72,7 @@ function DueSoonCard({dashboard, filters}) {
   );
 }
 
-function ApprovalsCard({dashboard, filters: {project, member}}) {
+function ApprovalsCard({dashboard, filters: {args}}) {
   const {t} = useTranslation('home');
   const navigation = useNavigation();
   const {formatNumber, formatRelativeDay, getLocalDate} = useFormatters();
@@ -92,8 +92,10 @@ function ApprovalsCard({dashboard, filters: {project, member}}) {
       onPress={() =>
         navigation.navigate('Requests', {
           segment: 'approvals',
-          projectId: project?.id,
-          requesterId: member?.id,
+          projectId: args.projectId,
+          requesterId: args.memberId,
+          from: args.from,
+          to: args.to,
         })
       }
     />

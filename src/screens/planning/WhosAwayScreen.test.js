@@ -1,6 +1,11 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {buildId, buildPage, renderScreen} from '../../../dev/testing';
+import {
+  buildId,
+  buildPage,
+  pressButton,
+  renderScreen,
+} from '../../../dev/testing';
 import {buildAbsence} from '../../../dev/testing/planningBuilders';
 import {WhosAwayScreen} from './WhosAwayScreen';
 
@@ -32,12 +37,15 @@ function renderCalendar({params, listAbsences} = {}) {
   });
 }
 
-const pressButton = name => userEvent.press(screen.getByRole('button', {name}));
-
-test("a colleague's leave reads Away and opens nothing", async () => {
+test("a colleague's leave reads Away", async () => {
   await renderCalendar();
 
   expect(screen.getByText('Away · 24 – 31 March')).toBeOnTheScreen();
+});
+
+test("a colleague's leave opens nothing", async () => {
+  await renderCalendar();
+
   expect(screen.queryByRole('button', {name: /Aiko/})).toBeNull();
 });
 

@@ -1,6 +1,12 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {buildId, buildPage, renderScreen} from '../../../dev/testing';
+import {
+  buildId,
+  buildPage,
+  pressButton,
+  pressElement,
+  renderScreen,
+} from '../../../dev/testing';
 import {WorkloadScreen} from './WorkloadScreen';
 
 const memberId = buildId();
@@ -74,10 +80,8 @@ test('tasks with no estimate are counted apart', async () => {
 test('a tap on one of four weeks opens the tasks of that week', async () => {
   const {navigation} = await renderWorkload();
 
-  await userEvent.press(screen.getByRole('tab', {name: '4 weeks'}));
-  await userEvent.press(
-    await screen.findByRole('button', {name: /^Aiko Sato · 22 Mar/}),
-  );
+  await pressElement(screen.getByRole('tab', {name: '4 weeks'}));
+  await pressButton(/^Aiko Sato · 22 Mar/);
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'TaskList',

@@ -1,10 +1,14 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {
   buildMember,
   buildPage,
   buildProblem,
+  pressButton,
+  pressElement,
+  pressSheetButton,
   renderScreen,
+  waitForRequest,
 } from '../../../dev/testing';
 import {
   buildProject,
@@ -68,22 +72,31 @@ test('a project that is no longer readable is not drawn from the cached list', a
   expect(screen.getByText('This is no longer available')).toBeOnTheScreen();
 });
 
-test('archiving asks first and names the project', async () => {
+async function openArchiveConfirmation() {
   const project = buildProject({canEdit: true});
-  const {server} = await renderDetail({
+  const app = await renderDetail({
     project,
     handlers: {archiveProject: project},
   });
-  await userEvent.press(screen.getByRole('button', {name: 'More actions'}));
-  await userEvent.press(
-    await screen.findByRole('button', {name: 'Archive project'}),
-  );
+  await pressButton('More actions');
+  await pressButton('Archive project');
   await screen.findByText('Archive Web shop?');
-  expect(server.getRequests('archiveProject')).toHaveLength(0);
+  return {...app, project};
+}
 
-  await userEvent.press(screen.getByRole('button', {name: 'Archive project'}));
+test('nothing is archived before the confirmation', async () => {
+  const {server} = await openArchiveConfirmation();
 
-  expect(server.getRequests('archiveProject')).toHaveLength(1);
+  expect(server.getRequests('archiveProject')).toEqual([]);
+});
+
+test('confirming archives the project', async () => {
+  const {server, project} = await openArchiveConfirmation();
+
+  await pressSheetButton('Archive project');
+
+  const {params} = await waitForRequest(server, 'archiveProject');
+  expect(params).toEqual({id: project.id});
 });
 
 test('every member but the owner can be removed', async () => {
@@ -94,7 +107,7 @@ test('every member but the owner can be removed', async () => {
   ];
   await renderDetail({project, handlers: {listMembers: buildPage(members)}});
 
-  await userEvent.press(screen.getByRole('tab', {name: 'Members'}));
+  await pressElement(screen.getByRole('tab', {name: 'Members'}));
 
   expect(
     await screen.findByRole('button', {name: 'Remove Jonas'}),

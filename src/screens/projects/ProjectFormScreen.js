@@ -8,9 +8,10 @@ import {
   PickerField,
   ScreenFallback,
   TextField,
+  useEditForm,
   useEnums,
   useFormatters,
-  useEditForm,
+  useIdempotentCreate,
 } from '../../components';
 import {
   schemaLimits,
@@ -75,15 +76,15 @@ function ProjectForm({project, navigation}) {
   const {member} = useSession();
   const [createProject] = useCreateProjectMutation();
   const [updateProject] = useUpdateProjectMutation();
+  const createProjectOnce = useIdempotentCreate(createProject, updateProject);
   const form = useEditForm({
     record: project,
     toValues: record => toFormValues(record, {member, today}),
     limits: schemaLimits.ProjectInput,
     onSubmit: body =>
-      (project
-        ? updateProject({id: project.id, body})
-        : createProject({body})
-      ).unwrap(),
+      project
+        ? updateProject({id: project.id, body}).unwrap()
+        : createProjectOnce(body),
     successMessage: project ? t('form.saved') : t('form.created'),
     onSuccess: ({id}) =>
       project

@@ -1,7 +1,13 @@
-import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {api} from '../../services/api';
-import {buildPage, renderScreen} from '../../../dev/testing';
+import {
+  buildPage,
+  fillField,
+  pressButton,
+  renderScreen,
+  TIMEOUT,
+} from '../../../dev/testing';
 import {buildProject} from '../../../dev/testing/projectBuilders';
 import {ProjectFormScreen} from './ProjectFormScreen';
 
@@ -19,12 +25,25 @@ function renderForm(project) {
 
 test('a budget typed with a comma is sent as a decimal string', async () => {
   const {server} = await renderForm();
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Web shop');
-  fireEvent.changeText(screen.getByLabelText('Budget (optional)'), '14,50');
+  await fillField('Name', 'Web shop');
+  await fillField('Budget (optional)', '14,50');
 
-  await userEvent.press(screen.getByRole('button', {name: 'Create project'}));
+  await pressButton('Create project');
 
   expect(server.getRequests('createProject')[0].body.budget).toBe('14.50');
+});
+
+test('a retry after a timeout repeats the id', async () => {
+  const {server} = await renderForm();
+  server.setHandlers({createProject: TIMEOUT});
+  await fillField('Name', 'Web shop');
+  await pressButton('Create project');
+
+  await pressButton('Create project');
+
+  const [first, retry] = server.getRequests('createProject');
+  expect(first.body.id).toEqual(expect.any(String));
+  expect(retry.body.id).toBe(first.body.id);
 });
 
 test('a deadline before the start is refused at its field', async () => {
@@ -32,7 +51,7 @@ test('a deadline before the start is refused at its field', async () => {
     buildProject({startDate: '2027-02-01', deadline: '2027-01-31'}),
   );
 
-  await userEvent.press(screen.getByRole('button', {name: 'Save'}));
+  await pressButton('Save');
 
   expect(
     await screen.findByText('The deadline cannot be before the start.'),
@@ -56,7 +75,7 @@ test.each([
 test('a budget that becomes visible while the form is open is not erased', async () => {
   const project = buildProject({canEdit: true});
   const {server, store} = await renderForm(project);
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Online shop');
+  await fillField('Name', 'Online shop');
   server.setHandlers({
     getProject: {...project, hasOwnerRights: true, budget: '1000.00'},
     updateProject: project,
@@ -64,7 +83,7 @@ test('a budget that becomes visible while the form is open is not erased', async
   await act(async () => store.dispatch(api.util.invalidateTags(['Projects'])));
   await screen.findByLabelText('Budget (optional)');
 
-  await userEvent.press(screen.getByRole('button', {name: 'Save'}));
+  await pressButton('Save');
 
   expect(server.getRequests('updateProject')[0].body).toMatchObject({
     name: 'Online shop',

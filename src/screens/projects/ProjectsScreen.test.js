@@ -1,6 +1,12 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {buildPage, renderScreen} from '../../../dev/testing';
+import {
+  buildId,
+  buildPage,
+  pressButton,
+  pressElement,
+  renderScreen,
+} from '../../../dev/testing';
 import {buildProject} from '../../../dev/testing/projectBuilders';
 import {ProjectsScreen} from './ProjectsScreen';
 
@@ -39,27 +45,37 @@ test('an overdue project carries a badge', async () => {
   expect(screen.getByText('Overdue')).toBeOnTheScreen();
 });
 
-test.each([
-  ['employee', 0],
-  ['manager', 2],
-])(
-  'the empty grid offers the role %s %i create buttons',
-  async (role, expectedCount) => {
-    await renderProjects([], {role});
+test('an employee is not offered to create a project', async () => {
+  await renderProjects([], {role: 'employee'});
 
-    expect(
-      screen.queryAllByRole('button', {name: 'Create project'}),
-    ).toHaveLength(expectedCount);
-  },
-);
+  expect(screen.queryByRole('button', {name: 'Create project'})).toBeNull();
+});
+
+test('a manager is offered to create a project in the header and in the empty grid', async () => {
+  await renderProjects([], {role: 'manager'});
+
+  expect(screen.getAllByRole('button', {name: 'Create project'})).toHaveLength(
+    2,
+  );
+});
+
+test("the list is narrowed by Home's member and dates", async () => {
+  const params = {memberId: buildId(), from: '2027-03-01', to: '2027-03-31'};
+
+  const {server} = await renderProjects([], {params});
+
+  expect(
+    server.getRequests('listProjects').map(({query}) => query),
+  ).toContainEqual(expect.objectContaining(params));
+});
 
 test('clearing a filter that matches nothing brings the projects back', async () => {
   await renderProjects([buildProject()]);
-  await userEvent.press(screen.getByRole('button', {name: /All statuses/}));
-  await userEvent.press(await screen.findByText('On hold'));
+  await pressButton(/All statuses/);
+  await pressElement(await screen.findByText('On hold'));
   await screen.findByText('Nothing matches these filters');
 
-  await userEvent.press(screen.getByRole('button', {name: 'Clear'}));
+  await pressButton('Clear');
 
   expect(await screen.findByText('Web shop')).toBeOnTheScreen();
 });

@@ -1,7 +1,13 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {format} from 'date-fns';
 
-import {flushUpdates, renderScreen} from '../../../dev/testing';
+import {
+  buildPage,
+  pressButton,
+  pressElement,
+  renderScreen,
+} from '../../../dev/testing';
+import {buildProject} from '../../../dev/testing/projectBuilders';
 import {ReportsScreen} from './ReportsScreen';
 
 const HOURS_REPORT = {
@@ -38,55 +44,79 @@ function renderReports(options) {
   });
 }
 
-describe('ReportsScreen', () => {
-  it("opens a project's hours by person", async () => {
-    const {server} = await renderReports();
+test("opens a project's hours by person", async () => {
+  const {server} = await renderReports();
 
-    fireEvent.press(screen.getByText('Web shop'));
-    await flushUpdates();
+  await pressElement(screen.getByText('Web shop'));
 
-    expect(server.getRequests('getHoursReport').at(-1).query).toMatchObject({
-      projectId: 'project-1',
-      groupBy: 'member',
-    });
+  expect(server.getRequests('getHoursReport').at(-1).query).toMatchObject({
+    projectId: 'project-1',
+    groupBy: 'member',
   });
+});
 
-  it('names the year of each month when the chart spans more than twelve', async () => {
-    const points = Array.from({length: 13}, (_value, monthIndex) => ({
-      startDate: format(new Date(2026, monthIndex), 'yyyy-MM-dd'),
-      value: 1,
-    }));
-    const chart = {interval: 'month', points};
+test('names the year of each month when the chart spans more than twelve', async () => {
+  const points = Array.from({length: 13}, (_value, monthIndex) => ({
+    startDate: format(new Date(2026, monthIndex), 'yyyy-MM-dd'),
+    value: 1,
+  }));
+  const chart = {interval: 'month', points};
 
-    await renderReports({handlers: {getHoursReport: {...HOURS_REPORT, chart}}});
+  await renderReports({handlers: {getHoursReport: {...HOURS_REPORT, chart}}});
 
-    expect(
-      screen.getByLabelText(/Jan 2026: 1, .*Jan 2027: 1$/),
-    ).toBeOnTheScreen();
-  });
+  expect(
+    screen.getByLabelText(/Jan 2026: 1, .*Jan 2027: 1$/),
+  ).toBeOnTheScreen();
+});
 
-  it('charts the expenses of one currency at a time', async () => {
-    await renderReports({params: {report: 'expenses'}});
+test('charts the expenses of one currency at a time', async () => {
+  await renderReports({params: {report: 'expenses'}});
 
-    fireEvent.press(screen.getByRole('tab', {name: 'USD'}));
+  await pressElement(screen.getByRole('tab', {name: 'USD'}));
 
-    expect(
-      screen.getByLabelText('Approved in USD. Travel: 50'),
-    ).toBeOnTheScreen();
-  });
+  expect(
+    screen.getByLabelText('Approved in USD. Travel: 50'),
+  ).toBeOnTheScreen();
+});
 
-  it('offers no headcount to an employee without reports', async () => {
-    await renderReports({role: 'employee'});
+test('offers no headcount to an employee without direct reports', async () => {
+  await renderReports({role: 'employee'});
 
-    expect(screen.queryByRole('tab', {name: 'Headcount'})).toBeNull();
-  });
+  expect(screen.queryByRole('tab', {name: 'Headcount'})).toBeNull();
+});
 
-  it('shares nothing while offline', async () => {
-    const {fakes} = await renderReports({isOffline: true});
+test('the project chooser offers archived projects', async () => {
+  const archivedProject = buildProject({name: 'Old site', status: 'archived'});
+  const listProjects = ({query}) =>
+    buildPage(query.includeArchived ? [archivedProject] : []);
+  await renderReports({handlers: {getHoursReport: HOURS_REPORT, listProjects}});
 
-    fireEvent.press(screen.getByRole('button', {name: 'Share as CSV'}));
-    await flushUpdates();
+  await pressButton('All projects');
 
-    expect(fakes.share.shared).toEqual([]);
-  });
+  expect(
+    await screen.findByRole('radio', {name: /Old site/}),
+  ).toBeOnTheScreen();
+});
+
+test('Share passes the CSV file of the shown report to the share sheet', async () => {
+  const {fakes} = await renderReports({params: {report: 'expenses'}});
+  fakes.fileSystem.setDownload('/reports/expenses', {text: 'Category,Amount'});
+
+  await pressButton('Share as CSV');
+
+  await waitFor(() =>
+    expect(fakes.share.shared).toMatchObject([
+      {type: 'text/csv', text: 'Category,Amount'},
+    ]),
+  );
+});
+
+test('offline, Share says that it needs a connection', async () => {
+  await renderReports({isOffline: true});
+
+  await pressButton('Share as CSV');
+
+  expect(
+    await screen.findByText('You need a connection for this.'),
+  ).toBeOnTheScreen();
 });

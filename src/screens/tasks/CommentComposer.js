@@ -9,6 +9,7 @@ import {
   Row,
   TextBox,
   useAction,
+  useIdempotentCreate,
 } from '../../components';
 import {schemaLimits, useCreateCommentMutation} from '../../services/api';
 import {MIN_TOUCH_SIZE} from '../../theme';
@@ -17,9 +18,12 @@ export function CommentComposer({taskId}) {
   const {t} = useTranslation('tasks');
   const [text, setText] = useState('');
   const [createComment, {error}] = useCreateCommentMutation();
+  const createCommentOnce = useIdempotentCreate(({body}) =>
+    createComment({id: taskId, body}),
+  );
   const [sendComment, isSending] = useAction(
     async () => {
-      await createComment({id: taskId, body: {body: text}}).unwrap();
+      await createCommentOnce({body: text});
       // Text that was typed during the request stays.
       setText(currentText => currentText.replace(text, '').trimStart());
     },

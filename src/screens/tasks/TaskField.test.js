@@ -1,8 +1,14 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {useWatch} from 'react-hook-form';
 
 import {Form, useSubmitForm} from '../../components';
-import {buildPage, renderScreen} from '../../../dev/testing';
+import {
+  buildPage,
+  fillField,
+  pressButton,
+  pressElement,
+  renderScreen,
+} from '../../../dev/testing';
 import {buildProject, buildTask} from '../../../dev/testing/projectBuilders';
 import {ProjectField} from '../projects/ProjectField';
 import {TaskField} from './TaskField';
@@ -37,8 +43,8 @@ function renderOfflineForm() {
 }
 
 async function chooseOption(fieldName, optionName) {
-  await userEvent.press(await screen.findByRole('button', {name: fieldName}));
-  await userEvent.press(await screen.findByText(optionName));
+  await pressButton(fieldName);
+  await pressElement(await screen.findByText(optionName));
 }
 
 test('choosing another project clears the task', async () => {
@@ -64,11 +70,9 @@ test("offline, the member's own tasks of a project that was never opened can be 
 
 test('offline, the project chooser searches the cached list', async () => {
   await renderOfflineForm();
-  await userEvent.press(
-    screen.getByRole('button', {name: 'Project, Web shop'}),
-  );
+  await pressButton('Project, Web shop');
 
-  fireEvent.changeText(await screen.findByPlaceholderText('Search'), 'BRAND');
+  await fillField('Search', 'BRAND');
 
   expect(screen.getByRole('radio')).toHaveTextContent(/Brand refresh/);
 });

@@ -12,8 +12,9 @@ import {
   ScreenFallback,
   ScreenLayout,
   TextField,
-  useEnums,
   useEditForm,
+  useEnums,
+  useIdempotentCreate,
 } from '../../components';
 import {
   schemaLimits,
@@ -47,12 +48,13 @@ function TaskForm({task, projectId, navigation}) {
   const projectName = useProjectName(projectId);
   const [createTask] = useCreateTaskMutation();
   const [updateTask] = useUpdateTaskMutation();
+  const createTaskOnce = useIdempotentCreate(createTask, updateTask);
   const form = useEditForm({
     record: task,
     toValues: record => toFormValues(record, projectId),
     limits: schemaLimits.TaskInput,
     onSubmit: body =>
-      (task ? updateTask({id: task.id, body}) : createTask({body})).unwrap(),
+      task ? updateTask({id: task.id, body}).unwrap() : createTaskOnce(body),
     successMessage: task ? t('form.saved') : t('form.created'),
     onSuccess: () => navigation.goBack(),
   });

@@ -1,11 +1,15 @@
-import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {api} from '../../services/api';
 import {
   buildPage,
   buildProblem,
+  fillField,
   flushUpdates,
+  pressButton,
   renderScreen,
+  TIMEOUT,
+  waitForRequest,
 } from '../../../dev/testing';
 import {buildProject, buildTask} from '../../../dev/testing/projectBuilders';
 import {TaskFormScreen} from './TaskFormScreen';
@@ -43,9 +47,9 @@ async function receiveNewerTask({server, store}) {
 
 async function submitStaleEdit() {
   const app = await renderForm({taskId: task.id});
-  fireEvent.changeText(screen.getByLabelText('Title'), 'Guest checkout');
+  await fillField('Title', 'Guest checkout');
   await receiveNewerTask(app);
-  await userEvent.press(screen.getByRole('button', {name: 'Save'}));
+  await pressButton('Save');
   await screen.findByText(/Someone changed this/);
   return app;
 }
@@ -53,7 +57,7 @@ async function submitStaleEdit() {
 test('a new task needs a title and a project', async () => {
   await renderForm();
 
-  await userEvent.press(screen.getByRole('button', {name: 'Create task'}));
+  await pressButton('Create task');
 
   expect(await screen.findAllByText('This field is required.')).toHaveLength(2);
 });
@@ -81,7 +85,7 @@ test('a stale edit keeps what was typed', async () => {
 test("saving again after a stale edit keeps the other member's changes to untouched fields", async () => {
   const {server} = await submitStaleEdit();
 
-  await userEvent.press(screen.getByRole('button', {name: 'Save'}));
+  await pressButton('Save');
 
   const expected = {
     title: 'Guest checkout',
@@ -89,4 +93,56 @@ test("saving again after a stale edit keeps the other member's changes to untouc
     updatedAt: newerTask.updatedAt,
   };
   expect(server.getRequests('updateTask')[1].body).toMatchObject(expected);
+});
+
+describe('saving a new task again', () => {
+  async function submitNewTask(firstResult) {
+    const {server} = await renderForm({projectId: task.projectId});
+    server.setHandlers({createTask: firstResult, updateTask: task});
+    await fillField('Title', 'Chekout');
+    await pressButton('Create task');
+    server.setHandlers({createTask: task});
+    return server;
+  }
+
+  test('after a timeout repeats the id', async () => {
+    const server = await submitNewTask(TIMEOUT);
+
+    await pressButton('Create task');
+
+    const [first, retry] = server.getRequests('createTask');
+    expect(first.body.id).toEqual(expect.any(String));
+    expect(retry.body.id).toBe(first.body.id);
+  });
+
+  test('after a timeout sends no update when nothing was edited', async () => {
+    const server = await submitNewTask(TIMEOUT);
+
+    await pressButton('Create task');
+
+    await screen.findByText('Task created');
+    expect(server.getRequests('updateTask')).toEqual([]);
+  });
+
+  test('after a timeout applies an edit to the stored task', async () => {
+    const server = await submitNewTask(TIMEOUT);
+    await fillField('Title', 'Checkout');
+
+    await pressButton('Create task');
+
+    expect(await waitForRequest(server, 'updateTask')).toMatchObject({
+      params: {id: server.getRequests('createTask')[0].body.id},
+      body: {title: 'Checkout', updatedAt: task.updatedAt},
+    });
+  });
+
+  test('after a refusal needs no update', async () => {
+    const server = await submitNewTask(buildProblem(422, 'project_archived'));
+    await fillField('Title', 'Checkout');
+
+    await pressButton('Create task');
+
+    await screen.findByText('Task created');
+    expect(server.getRequests('updateTask')).toEqual([]);
+  });
 });

@@ -1,14 +1,12 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {
   buildPage,
   buildProblem,
   confirmPicker,
+  fillField,
+  pressButton,
+  pressElement,
   renderScreen,
 } from '../../../dev/testing';
 import {
@@ -44,19 +42,23 @@ function renderWeek({entries = [entry], timesheet, handlers, ...options} = {}) {
   });
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
-
 async function saveWithNote(note) {
-  fireEvent.changeText(await screen.findByLabelText('Note (optional)'), note);
+  await fillField('Note (optional)', note);
   await pressButton('Save');
 }
 
-async function setEnd(time) {
+async function chooseEndTime(time) {
   await pressButton(/^End,/);
-  fireEvent.changeText(await screen.findByTestId('date-time-picker'), time);
+  const picker = await screen.findByTestId('date-time-picker');
+  await act(async () => fireEvent.changeText(picker, time));
   await confirmPicker();
+}
+
+async function discardChange() {
+  await pressButton(/Queued|Refused/);
+  await pressButton('Discard');
+  await screen.findByText('Discard this change?');
+  await pressButton('Discard');
 }
 
 async function queueRefusedEntry() {
@@ -73,16 +75,22 @@ async function queueRefusedEntry() {
 }
 
 describe('the week', () => {
-  test('shows the hours against the expected ones, and a holiday by name', async () => {
-    await renderWeek({
-      timesheet: {
-        expectedMinutes: 1920,
-        days: {0: {holidayName: 'Women’s Day', expectedMinutes: 0}},
-      },
-    });
+  test('shows the hours against the expected ones', async () => {
+    await renderWeek({timesheet: {expectedMinutes: 1920}});
 
     expect(screen.getByText('2:00 of 32:00 expected')).toBeOnTheScreen();
+  });
+
+  test('names a holiday', async () => {
+    await renderWeek({timesheet: {days: {0: {holidayName: 'Women’s Day'}}}});
+
     expect(screen.getByText('Mon: Women’s Day')).toBeOnTheScreen();
+  });
+
+  test('is this one when a link has an invalid date', async () => {
+    await renderWeek({params: {date: '2027-02-30'}});
+
+    expect(screen.getByText(/^8 – 14 Mar/)).toBeOnTheScreen();
   });
 
   test.each([
@@ -114,7 +122,7 @@ describe('the entry form', () => {
   test('refuses an end before the start', async () => {
     const {server} = await renderWeek();
     await pressButton('Log time');
-    await setEnd('02:00');
+    await chooseEndTime('02:00');
 
     await pressButton('Save');
 
@@ -156,13 +164,21 @@ describe('the entry form', () => {
 });
 
 describe('offline', () => {
-  test('a queued entry counts in the totals and holds back the submission', async () => {
+  test('a queued entry counts in the totals', async () => {
     await renderWeek({isOffline: true});
     await pressButton('Log time');
 
     await saveWithNote('Travel');
 
     expect(await screen.findByText('3:00 of 40:00 expected')).toBeOnTheScreen();
+  });
+
+  test('a queued entry blocks the submission', async () => {
+    await renderWeek({isOffline: true});
+    await pressButton('Log time');
+
+    await saveWithNote('Travel');
+
     expect(
       await screen.findByText('Waiting for queued entries to be sent.'),
     ).toBeOnTheScreen();
@@ -183,14 +199,16 @@ describe('offline', () => {
     expect(resent.body).toEqual({...refused.body, note: 'Train'});
   });
 
-  test('a refused entry shows its reason until it is discarded', async () => {
+  test('a refused entry shows its reason', async () => {
     await queueRefusedEntry();
-    expect(screen.getByText(/its time is locked/)).toBeOnTheScreen();
 
-    await pressButton(/^Travel/);
-    await pressButton('Discard');
-    await screen.findByText('Discard this change?');
-    await pressButton('Discard');
+    expect(screen.getByText(/its time is locked/)).toBeOnTheScreen();
+  });
+
+  test('a discarded entry leaves the list', async () => {
+    await queueRefusedEntry();
+
+    await discardChange();
 
     await waitFor(() =>
       expect(screen.queryByText('Travel')).not.toBeOnTheScreen(),
@@ -203,18 +221,11 @@ describe('an offline change to a stored entry', () => {
 
   async function deleteFirstEntry() {
     const rows = await screen.findAllByRole('button', {name: /^Workshop/});
-    await userEvent.press(rows[0]);
+    await pressElement(rows[0]);
     await pressButton('Delete');
     await screen.findByText('Delete this entry?');
     await pressButton('Delete');
     await screen.findByText('Deletion');
-  }
-
-  async function discardChange() {
-    await pressButton(/Queued|Refused/);
-    await pressButton('Discard');
-    await screen.findByText('Discard this change?');
-    await pressButton('Discard');
   }
 
   test('leaves the total as it was once it is refused', async () => {

@@ -1,6 +1,6 @@
-import {act, screen, userEvent} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
-import {renderScreen} from '../../../dev/testing';
+import {pressButton, renderScreen} from '../../../dev/testing';
 import {advanceTime} from '../../../dev/testing/fakeTime';
 import {
   buildRunningEntry,
@@ -37,7 +37,7 @@ test('one tap resumes the last work', async () => {
   const lastEntry = buildTimeEntry();
   const {server} = await renderCard({lastEntry});
 
-  await userEvent.press(screen.getByRole('button', {name: 'Resume timer'}));
+  await pressButton('Resume timer');
 
   expect(server.getRequests('createTimeEntry').map(({body}) => body)).toEqual([
     expect.objectContaining({
@@ -51,7 +51,7 @@ test('one tap resumes the last work', async () => {
 test('a timer starts offline and shows as queued', async () => {
   await renderCard({lastEntry: buildTimeEntry()}, {isOffline: true});
 
-  await userEvent.press(screen.getByRole('button', {name: 'Resume timer'}));
+  await pressButton('Resume timer');
 
   expect(await screen.findByRole('timer')).toHaveTextContent(/^0:00:0\d$/);
   expect(screen.getByText('Queued')).toBeOnTheScreen();

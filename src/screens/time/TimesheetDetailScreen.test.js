@@ -1,6 +1,13 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {buildId, buildPage, renderScreen} from '../../../dev/testing';
+import {
+  buildId,
+  buildPage,
+  fillField,
+  pressButton,
+  pressSheetButton,
+  renderScreen,
+} from '../../../dev/testing';
 import {
   buildTimeEntry,
   buildTimesheet,
@@ -42,14 +49,9 @@ test('a manager cannot reopen a week', async () => {
 test('HR reopens a week with a message', async () => {
   const {server} = await renderDetail('hr');
 
-  await userEvent.press(screen.getByRole('button', {name: 'Reopen week'}));
-  fireEvent.changeText(
-    await screen.findByLabelText('Message (optional)'),
-    'Add Friday',
-  );
-  await userEvent.press(
-    screen.getAllByRole('button', {name: 'Reopen week'}).pop(),
-  );
+  await pressButton('Reopen week');
+  await fillField('Message (optional)', 'Add Friday');
+  await pressSheetButton('Reopen week');
 
   expect(server.getRequests('reopenTimesheet')).toMatchObject([
     {params: {id: timesheet.id}, body: {comment: 'Add Friday'}},

@@ -1,0 +1,49 @@
+import {useRef} from 'react';
+
+import {useServices} from '../services/device/ServicesContext';
+import {toTimeOrderedUuid} from '../utils/timeOrderedUuid';
+
+/** After a 4xx, the server has stored nothing. After any other failure, it may have. */
+function isRefusal(error) {
+  return error.status >= 400 && error.status < 500;
+}
+
+/**
+ * Returns `create(body)`, which stores one record however often it is retried after a timeout.
+ * `createRecord` and `updateRecord` are the triggers of the record's mutations.
+ *
+ * The server ignores the body of a repeated id, so a retry with an edited body is followed by
+ * `updateRecord`. Without `updateRecord`, an edited body is a new record.
+ */
+export function useIdempotentCreate(createRecord, updateRecord) {
+  const {createUuid} = useServices();
+  // The attempts that the server may have stored, each `{id, bodyJson}`.
+  const unconfirmedAttemptsRef = useRef([]);
+
+  return async function create(body) {
+    const bodyJson = JSON.stringify(body);
+    const earlierAttempts = unconfirmedAttemptsRef.current.filter(
+      attempt => updateRecord || attempt.bodyJson === bodyJson,
+    );
+    const id = earlierAttempts[0]?.id ?? toTimeOrderedUuid(createUuid());
+
+    const {data: record, error} = await createRecord({body: {...body, id}});
+    if (!error || !isRefusal(error)) {
+      unconfirmedAttemptsRef.current.push({id, bodyJson});
+    }
+    if (error) {
+      throw error;
+    }
+    const isEdited = earlierAttempts.some(
+      attempt => attempt.bodyJson !== bodyJson,
+    );
+    const savedRecord = isEdited
+      ? await updateRecord({
+          id,
+          body: {...body, updatedAt: record.updatedAt},
+        }).unwrap()
+      : record;
+    unconfirmedAttemptsRef.current = [];
+    return savedRecord;
+  };
+}
