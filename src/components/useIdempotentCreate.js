@@ -1,7 +1,6 @@
 import {useRef} from 'react';
 
 import {useServices} from '../services/device/ServicesContext';
-import {toTimeOrderedUuid} from '../utils/timeOrderedUuid';
 
 /** After a 4xx, the server has stored nothing. After any other failure, it may have. */
 function isRefusal(error) {
@@ -25,7 +24,7 @@ export function useIdempotentCreate(createRecord, updateRecord) {
     const earlierAttempts = unconfirmedAttemptsRef.current.filter(
       attempt => updateRecord || attempt.bodyJson === bodyJson,
     );
-    const id = earlierAttempts[0]?.id ?? toTimeOrderedUuid(createUuid());
+    const id = earlierAttempts[0]?.id ?? createUuid();
 
     const {data: record, error} = await createRecord({body: {...body, id}});
     if (!error || !isRefusal(error)) {

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {
@@ -14,17 +13,25 @@ import {createStyles, radii, spacing} from '../../theme';
 import {joinDetails} from '../../utils/joinDetails';
 import {useLoadText} from './useLoadText';
 
-function WeekCell({displayName, week, onPress}) {
-  const {t} = useTranslation('planning');
+function WeekCell({workload, week, onPress}) {
   const styles = useStyles();
   const {formatDate, formatNumber} = useFormatters();
-  const {hours, overload, tasks} = useLoadText(week);
+  const {hours, capacity, overload, tasks} = useLoadText(
+    week,
+    workload.isAvailabilityEstimated,
+  );
   const date = formatDate(week.weekStart);
   const color = overload ? 'danger' : 'textSecondary';
   return (
     <Touchable
       onPress={() => onPress()}
-      aria-label={joinDetails(displayName, date, hours, overload, tasks)}
+      aria-label={joinDetails(
+        workload.displayName,
+        date,
+        hours,
+        overload,
+        tasks,
+      )}
       style={[styles.cell, overload && styles.overloadedCell]}>
       <Text variant="caption" color={color} align="center">
         {date}
@@ -38,9 +45,7 @@ function WeekCell({displayName, week, onPress}) {
         </Text>
       </Row>
       <Text variant="caption" color={color} align="center">
-        {t('workload.capacity', {
-          available: formatNumber(week.availableHours, 1),
-        })}
+        {capacity}
       </Text>
     </Touchable>
   );
@@ -62,7 +67,7 @@ export function MultiWeekLoadRow({workload, onOpenWeek}) {
         {weeks.map(week => (
           <WeekCell
             key={week.weekStart}
-            displayName={displayName}
+            workload={workload}
             week={week}
             onPress={() => onOpenWeek(week.weekStart)}
           />

@@ -14,7 +14,10 @@ import {useLoadText} from './useLoadText';
 /** One member's load in a single week. */
 export function WeekLoadRow({workload, onOpenWeek}) {
   const {displayName, assignedHours, availableHours, weeks} = workload;
-  const {hours, overload, tasks} = useLoadText(workload);
+  const {hours, overload, tasks} = useLoadText(
+    workload,
+    workload.isAvailabilityEstimated,
+  );
   const isNarrow = useIsNarrow();
   return (
     <ListItem

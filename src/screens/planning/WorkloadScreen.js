@@ -52,10 +52,21 @@ function WorkloadFilters({filters, onChange}) {
   );
 }
 
+function Legend({workloads}) {
+  const {t} = useTranslation('planning');
+  const {isHr} = useSession();
+  const sentences = [
+    t('workload.legend'),
+    !isHr && t('workload.managerScope'),
+    workloads.some(workload => workload.isAvailabilityEstimated) &&
+      t('workload.estimateNote'),
+  ];
+  return <Text variant="caption">{sentences.filter(Boolean).join(' ')}</Text>;
+}
+
 export function WorkloadScreen({navigation}) {
   const {t} = useTranslation('planning');
   const {formatDateRange, today} = useFormatters();
-  const {isHr} = useSession();
   // On a weekend, the week to plan is the coming one.
   const [from, setFrom] = useState(() =>
     getWeekStart(addCalendarDays(today, WEEKEND_DAY_COUNT)),
@@ -99,12 +110,7 @@ export function WorkloadScreen({navigation}) {
           </>
         }
         footer={
-          query.items.length > 0 ? (
-            <Text variant="caption">
-              {t('workload.legend')}
-              {isHr ? null : ` ${t('workload.managerScope')}`}
-            </Text>
-          ) : null
+          query.items.length > 0 ? <Legend workloads={query.items} /> : null
         }
         getKey={workload => workload.memberId}
         renderItem={workload => (

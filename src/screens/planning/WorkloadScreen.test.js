@@ -63,6 +63,12 @@ test('a week that is exactly full is no overload', async () => {
   expect(screen.queryByText(/h over/)).toBeNull();
 });
 
+test('estimated availability is marked', async () => {
+  await renderWorkload({isAvailabilityEstimated: true});
+
+  expect(screen.getByText(/12 of ~40 h/)).toBeOnTheScreen();
+});
+
 test('overdue tasks of earlier weeks are counted apart', async () => {
   await renderWorkload({overdueTaskCount: 2});
 

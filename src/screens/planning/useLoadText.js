@@ -3,16 +3,23 @@ import {useTranslation} from 'react-i18next';
 import {useFormatters} from '../../components';
 import {joinDetails} from '../../utils/joinDetails';
 
-/** Describes a member's load in a period. `overload` is null unless the assigned hours exceed the available ones. */
-export function useLoadText(load) {
+/**
+ * Describes a member's `load` in a period. `overload` is null unless the assigned hours exceed the
+ * available ones. `isEstimated` marks the available hours as approximate.
+ */
+export function useLoadText(load, isEstimated) {
   const {t} = useTranslation('planning');
   const {formatHours, formatNumber} = useFormatters();
   const {assignedHours, availableHours, taskCount, unestimatedTaskCount} = load;
   const excessHours = assignedHours - availableHours;
+  const estimateSign = isEstimated ? '~' : '';
   return {
     hours: t('workload.hours', {
       assigned: formatNumber(assignedHours),
-      available: formatHours(availableHours),
+      available: estimateSign + formatHours(availableHours),
+    }),
+    capacity: t('workload.capacity', {
+      available: estimateSign + formatNumber(availableHours, 1),
     }),
     overload:
       excessHours > 0
