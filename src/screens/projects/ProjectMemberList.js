@@ -36,7 +36,7 @@ function ProjectMemberRow({project, member, onRemove}) {
         member.status !== 'active' &&
           getEnumLabel('memberStatus', member.status),
       )}
-      leading={<MemberAvatar name={member.displayName} decorative />}
+      leading={<MemberAvatar name={member.displayName} />}
       trailing={
         isOwner ? <TagBadge tone="accent" label={t('fields.owner')} /> : null
       }

@@ -7,7 +7,7 @@ export function CommentRow({comment}) {
   const {formatTimeAgo} = useFormatters();
   return (
     <View accessible style={styles.row}>
-      <MemberAvatar name={comment.authorName} size="small" decorative />
+      <MemberAvatar name={comment.authorName} size="small" />
       <View style={styles.content}>
         <View style={styles.heading}>
           <Text variant="label" color="text" style={styles.author}>

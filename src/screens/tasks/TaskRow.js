@@ -66,7 +66,7 @@ export function TaskRow({task, showProject = false}) {
       }
       trailing={
         task.assigneeName && !showProject ? (
-          <MemberAvatar name={task.assigneeName} size="small" decorative />
+          <MemberAvatar name={task.assigneeName} size="small" />
         ) : null
       }
       chevron={false}

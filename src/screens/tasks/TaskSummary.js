@@ -66,9 +66,7 @@ export function TaskSummary({task}) {
       <ListSection>
         {task.assigneeId ? (
           <ListItem
-            leading={
-              <MemberAvatar name={task.assigneeName} size="small" decorative />
-            }
+            leading={<MemberAvatar name={task.assigneeName} size="small" />}
             title={task.assigneeName}
             subtitle={t('fields.assignee')}
             onPress={() =>

@@ -87,7 +87,7 @@ export function EntryRow({entry, scope = 'member', onPress}) {
       testID="time-entry"
       title={title}
       subtitle={joinDetails(context, times)}
-      leading={hasAvatar ? <MemberAvatar name={memberName} decorative /> : null}
+      leading={hasAvatar ? <MemberAvatar name={memberName} /> : null}
       value={
         isRunning(entry) ? t('entry.running') : formatDuration(entry.minutes)
       }
