@@ -8,10 +8,9 @@ import (
 	"gorm.io/gorm"
 
 	"crewline/internal/auth"
+	"crewline/internal/database"
 	"crewline/internal/model"
 )
-
-const insertBatchSize = 5000
 
 // Action names a change. The app words each action from the params listed here.
 type Action string
@@ -76,9 +75,6 @@ type Entry struct {
 
 // Record appends entries to the log as changes that actor made.
 func Record(tx *gorm.DB, actor auth.Actor, entries ...Entry) error {
-	if len(entries) == 0 {
-		return nil
-	}
 	rows := make([]model.AuditEntry, len(entries))
 	for index, entry := range entries {
 		kind, isKnown := kindByAction[entry.Action]
@@ -101,5 +97,5 @@ func Record(tx *gorm.DB, actor auth.Actor, entries ...Entry) error {
 			CreatedAt:   actor.Now,
 		}
 	}
-	return tx.CreateInBatches(rows, insertBatchSize).Error
+	return database.InsertRows(tx, rows)
 }

@@ -14,11 +14,8 @@ import (
 	"crewline/internal/notification"
 )
 
-const (
-	daysPerWeek = 7
-	// maxWeeksBack is how many ended weeks a run checks, so that downtime loses none of them.
-	maxWeeksBack = 4
-)
+// maxWeeksBack is how many ended weeks a run checks, so that downtime loses none of them.
+const maxWeeksBack = 4
 
 // unsubmittedWeek is a member who has no submitted or approved timesheet for one week.
 type unsubmittedWeek struct {
@@ -35,10 +32,10 @@ func RunTimesheetMissing(tx *gorm.DB, actor auth.Actor) error {
 		return err
 	}
 	for weeksBack := maxWeeksBack; weeksBack >= 1; weeksBack-- {
-		weekStart := actor.Today().WeekStart().AddDays(-weeksBack * daysPerWeek)
+		weekStart := actor.Today().WeekStart().AddDays(-weeksBack * civil.DaysPerWeek)
 		// A new or changed rule starts with the week before its own, instead of sending a backlog.
 		weekRules := slices.DeleteFunc(slices.Clone(rules), func(rule model.AutomationRule) bool {
-			return weekStart.Before(civil.DateIn(rule.UpdatedAt, actor.Location).WeekStart().AddDays(-daysPerWeek))
+			return weekStart.Before(civil.DateIn(rule.UpdatedAt, actor.Location).WeekStart().AddDays(-civil.DaysPerWeek))
 		})
 		if len(weekRules) == 0 {
 			continue
@@ -51,7 +48,7 @@ func RunTimesheetMissing(tx *gorm.DB, actor auth.Actor) error {
 }
 
 func notifyOfMissingWeek(tx *gorm.DB, actor auth.Actor, rules ruleSet, weekStart civil.Date) error {
-	weekEnd := weekStart.AddDays(daysPerWeek - 1)
+	weekEnd := weekStart.WeekEnd()
 	weeks, err := listUnsubmittedWeeks(tx, actor, weekStart, weekEnd)
 	if err != nil || len(weeks) == 0 {
 		return err

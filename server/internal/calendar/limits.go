@@ -21,9 +21,6 @@ const (
 	maxScheduleCount = 200
 )
 
-// CodeLimitReached refuses one more row in a list that has a maximum length.
-const CodeLimitReached = "calendar_limit_reached"
-
 // ValidateYear returns an error at field unless date is within MinYear and MaxYear.
 func ValidateYear(field string, date civil.Date) error {
 	if date.Year() < MinYear || date.Year() > MaxYear {
@@ -39,7 +36,7 @@ func requireBelowLimit(rows *gorm.DB, maxCount int64) error {
 		return err
 	}
 	if rowCount >= maxCount {
-		return apperror.Refused(CodeLimitReached, fmt.Sprintf("the list already has its maximum of %d rows", maxCount)).
+		return apperror.Refused("calendar_limit_reached", fmt.Sprintf("the list already has its maximum of %d rows", maxCount)).
 			WithParams(apperror.Params{"maxCount": maxCount})
 	}
 	return nil

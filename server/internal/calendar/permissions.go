@@ -4,9 +4,8 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"crewline/internal/apperror"
 	"crewline/internal/auth"
-	"crewline/internal/database"
+	"crewline/internal/memberaccess"
 )
 
 // requireReadableSchedules lets everyone read the organization's schedules (memberID nil),
@@ -15,12 +14,6 @@ func requireReadableSchedules(db *gorm.DB, actor auth.Actor, memberID *uuid.UUID
 	if memberID == nil {
 		return nil
 	}
-	member, err := database.FetchMember(db, actor.OrgID, *memberID)
-	if err != nil {
-		return err
-	}
-	if !actor.CanReadRecordsOf(member) {
-		return apperror.NotFound("member")
-	}
-	return nil
+	_, err := memberaccess.FetchReadableMember(db, actor, *memberID)
+	return err
 }

@@ -13,10 +13,10 @@ const (
 	MaxYear = 2199
 )
 
-const (
-	secondsPerDay = 24 * 60 * 60
-	daysPerWeek   = 7
-)
+// DaysPerWeek is the length of a week.
+const DaysPerWeek = 7
+
+const secondsPerDay = 24 * 60 * 60
 
 // Date is a calendar date. It is comparable with == and usable as a map key.
 type Date struct {
@@ -78,9 +78,12 @@ func (d Date) DaysUntil(other Date) int {
 
 // WeekStart returns the Monday of d's week.
 func (d Date) WeekStart() Date {
-	daysSinceMonday := (int(d.Weekday()) + daysPerWeek - 1) % daysPerWeek
+	daysSinceMonday := (int(d.Weekday()) + DaysPerWeek - 1) % DaysPerWeek
 	return d.AddDays(-daysSinceMonday)
 }
+
+// WeekEnd returns the Sunday of d's week.
+func (d Date) WeekEnd() Date { return d.WeekStart().AddDays(DaysPerWeek - 1) }
 
 // StartIn returns the first instant of d in location.
 func (d Date) StartIn(location *time.Location) time.Time {

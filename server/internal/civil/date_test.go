@@ -36,6 +36,12 @@ func TestWeekStartIsMonday(t *testing.T) {
 	}
 }
 
+func TestWeekEndIsSunday(t *testing.T) {
+	for _, date := range []string{"2027-03-08", "2027-03-10", "2027-03-14"} {
+		assert.Equal(t, "2027-03-14", civil.MustParseDate(date).WeekEnd().String(), date)
+	}
+}
+
 func TestDaysUntilInvertsAddDays(t *testing.T) {
 	start := civil.MustParseDate("1900-01-01")
 

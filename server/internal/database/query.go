@@ -10,6 +10,9 @@ import (
 	"crewline/internal/apperror"
 )
 
+// insertBatchSize keeps an INSERT of up to 13 columns below PostgreSQL's limit of 65,535 parameters.
+const insertBatchSize = 5000
+
 var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
 
 // FetchOne returns the first row of query, or a not-found error that names resource.
@@ -20,6 +23,20 @@ func FetchOne[Row any](query *gorm.DB, resource string) (Row, error) {
 		return row, apperror.NotFound(resource)
 	}
 	return row, err
+}
+
+// FetchOptional returns the first row of query, or nil when it has none.
+func FetchOptional[Row any](query *gorm.DB) (*Row, error) {
+	var rows []*Row
+	if err := query.Limit(1).Find(&rows).Error; err != nil || len(rows) == 0 {
+		return nil, err
+	}
+	return rows[0], nil
+}
+
+// InsertRows inserts any number of rows, and runs no statement for none.
+func InsertRows[Row any](tx *gorm.DB, rows []Row) error {
+	return tx.CreateInBatches(rows, insertBatchSize).Error
 }
 
 // Exists reports whether query, which must name its model or table, matches a row.

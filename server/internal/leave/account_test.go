@@ -47,12 +47,12 @@ func drawPolicy(t *rapid.T) policy {
 // drawUnusedAccount returns an account of a capped type with a history of edits and no leave.
 func drawUnusedAccount(t *rapid.T) account {
 	createdAt, current := getYearStart(firstYear).StartIn(time.UTC), drawPolicy(t)
-	drawn := account{
+	leaveAccount := account{
 		member:    model.Member{HireDate: drawDate(t, "hireDate"), CreatedAt: createdAt},
 		leaveType: model.LeaveType{AnnualDays: current.annualDays, ProratesHireYear: current.proratesHireYear, CarryOverCap: current.carryOverCap, CreatedAt: createdAt},
 		now:       time.Date(currentYear, time.December, 31, 12, 0, 0, 0, time.UTC),
 	}
-	drawn.setTotals(nil)
+	leaveAccount.setTotals(nil)
 	for range rapid.IntRange(0, 5).Draw(t, "changeCount") {
 		change := termsChange{changedAt: drawDate(t, "changedAt").StartIn(time.UTC)}
 		if rapid.Bool().Draw(t, "isPolicyChange") {
@@ -60,45 +60,45 @@ func drawUnusedAccount(t *rapid.T) account {
 		} else {
 			change.previousHireDate = new(drawDate(t, "previousHireDate"))
 		}
-		drawn.changes = append(drawn.changes, change)
+		leaveAccount.changes = append(leaveAccount.changes, change)
 	}
-	slices.SortFunc(drawn.changes, func(first, second termsChange) int { return second.changedAt.Compare(first.changedAt) })
-	return drawn
+	slices.SortFunc(leaveAccount.changes, func(first, second termsChange) int { return second.changedAt.Compare(first.changedAt) })
+	return leaveAccount
 }
 
 func TestEntitlementEqualsSumOfLedger(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
-		drawn := drawUnusedAccount(t)
+		leaveAccount := drawUnusedAccount(t)
 		for year := firstYear; year <= currentYear; year++ {
-			drawn.totals[year] = yearTotals{
+			leaveAccount.totals[year] = yearTotals{
 				Entitled: drawDays(t, "adjustment", -10, 10), Used: drawDays(t, "used", 0, 30),
 				EntitlementImportedAt: rapid.SampledFrom([]*time.Time{nil, new(getYearStart(year).AddDays(180).StartIn(time.UTC))}).Draw(t, "importedAt"),
 			}
 		}
 		year := rapid.IntRange(firstYear-1, currentYear+1).Draw(t, "year")
 
-		actual := drawn.totals[year].Entitled
-		for _, entry := range drawn.deriveEntries(year) {
+		actual := leaveAccount.totals[year].Entitled
+		for _, entry := range leaveAccount.deriveEntries(year) {
 			actual = actual.Add(entry.EntitledChange)
 		}
 
-		assert.Equal(t, drawn.getBalance(year).Entitled.String(), actual.String())
+		assert.Equal(t, leaveAccount.getBalance(year).Entitled.String(), actual.String())
 	})
 }
 
 func TestAcceptedRequestsNeverExceedTheAllowances(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
-		drawn := drawUnusedAccount(t)
+		leaveAccount := drawUnusedAccount(t)
 		for range rapid.IntRange(1, 30).Draw(t, "requestCount") {
 			year, days := rapid.IntRange(firstYear, currentYear).Draw(t, "year"), drawDays(t, "days", 1, 15)
-			if _, isRefused := drawn.findShortfall(daysByYear{year: days}); !isRefused {
-				drawn.pending[year] = drawn.pending[year].Add(days)
+			if _, isRefused := leaveAccount.findShortfall(daysByYear{year: days}); !isRefused {
+				leaveAccount.pending[year] = leaveAccount.pending[year].Add(days)
 			}
 		}
 
 		unspentDays := decimal.Zero
 		for year := firstYear; year <= currentYear; year++ {
-			unspentDays = unspentDays.Add(drawn.getClosingTerms(year).calculateAllowance(year)).Sub(drawn.pending[year])
+			unspentDays = unspentDays.Add(leaveAccount.getClosingTerms(year).calculateAllowance(year)).Sub(leaveAccount.pending[year])
 			assert.False(t, unspentDays.IsNegative(), "days requested up to %d exceed the allowances up to that year", year)
 		}
 	})

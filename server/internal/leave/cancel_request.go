@@ -91,7 +91,7 @@ func refundRequest(tx *gorm.DB, actor auth.Actor, request model.LeaveRequest) er
 	if err != nil {
 		return err
 	}
-	if err := insertRows(tx, newUsageEntries(actor, model.LedgerKindCancellation, request, subtractDays(nil, charge))); err != nil {
+	if err := database.InsertRows(tx, newUsageEntries(actor, model.LedgerKindCancellation, request, subtractDays(nil, charge))); err != nil {
 		return err
 	}
 	message, err := newManagerMessage(tx, "reportLeaveCancelled", request)

@@ -88,11 +88,11 @@ func submitRequest(tx *gorm.DB, actor auth.Actor, member model.Member, request m
 	if member.EndDate != nil && request.EndDate.After(*member.EndDate) {
 		return errAfterEndDate
 	}
-	loaded, err := loadAccount(tx, actor, member, request.LeaveTypeID)
+	leaveAccount, err := loadAccount(tx, actor, member, request.LeaveTypeID)
 	if err != nil {
 		return err
 	}
-	if loaded.leaveType.ArchivedAt != nil {
+	if leaveAccount.leaveType.ArchivedAt != nil {
 		return errTypeArchived
 	}
 	if err := requireLedgerCapacity(tx, accountKey{member.ID, request.LeaveTypeID}, request.StartDate.Year()); err != nil {
@@ -112,13 +112,13 @@ func submitRequest(tx *gorm.DB, actor auth.Actor, member model.Member, request m
 	if err := insertRequest(tx, request, days); err != nil {
 		return err
 	}
-	if shortfall, exists := loaded.findShortfall(sumDaysByYear(days)); exists {
+	if shortfall, exists := leaveAccount.findShortfall(sumDaysByYear(days)); exists {
 		return newInsufficientBalanceError(shortfall)
 	}
 	if err := notification.Send(tx, actor, newRequestMessage("leaveEntered", request, member.ID)); err != nil {
 		return err
 	}
-	if loaded.leaveType.RequiresApproval {
+	if leaveAccount.leaveType.RequiresApproval {
 		return startApproval(tx, actor, request)
 	}
 	return approveWithoutWorkflow(tx, actor, request)
@@ -133,13 +133,13 @@ func insertRequest(tx *gorm.DB, request model.LeaveRequest, days []model.LeaveDa
 		return errIDInUse
 	}
 	err = tx.Create(&request).Error
-	switch {
-	case database.ViolatesConstraint(err, "leave_requests_no_overlap"):
+	if database.ViolatesConstraint(err, "leave_requests_no_overlap") {
 		return errOverlap
-	case err != nil:
+	}
+	if err != nil {
 		return err
 	}
-	return insertRows(tx, days)
+	return database.InsertRows(tx, days)
 }
 
 func startApproval(tx *gorm.DB, actor auth.Actor, request model.LeaveRequest) error {

@@ -17,9 +17,10 @@ var (
 				WithParams(apperror.Params{"maxCount": maxTypeCount})
 	errLedgerFull = apperror.Refused("leave_history_limit_reached", "the balance has maxCount ledger entries").
 			WithParams(apperror.Params{"maxCount": maxLedgerEntryCount})
-	errAlreadyStarted  = apperror.Refused("leave_already_started", "only HR can cancel approved leave that has started")
-	errAlreadyRejected = apperror.Conflict("leave_already_rejected", "a rejected request cannot be cancelled")
-	errIDInUse         = apperror.Conflict("leave_id_in_use", "id belongs to another record")
+	errAlreadyStarted    = apperror.Refused("leave_already_started", "only HR can cancel approved leave that has started")
+	errAlreadyRejected   = apperror.Conflict("leave_already_rejected", "a rejected request cannot be cancelled")
+	errAdjustmentIDInUse = apperror.Conflict("adjustment_already_saved", "id belongs to a different ledger entry")
+	errIDInUse           = apperror.Conflict("leave_id_in_use", "id belongs to another record")
 )
 
 func newInsufficientBalanceError(shortfall shortfall) error {

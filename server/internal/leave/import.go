@@ -40,7 +40,7 @@ func ImportBalances(tx *gorm.DB, actor auth.Actor, imports []ImportedBalance) er
 	for index, change := range changes {
 		entries[index], auditEntries[index] = change.entry, newImportAuditEntry(change)
 	}
-	if err := insertRows(tx, entries); err != nil {
+	if err := database.InsertRows(tx, entries); err != nil {
 		return err
 	}
 	if err := audit.Record(tx, actor, auditEntries...); err != nil {
@@ -72,32 +72,32 @@ func listImportChanges(db *gorm.DB, actor auth.Actor, imports []ImportedBalance,
 		return nil, err
 	}
 	accountsByKey := make(map[accountKey]account, len(accounts))
-	for _, loaded := range accounts {
-		accountsByKey[accountKey{loaded.member.ID, loaded.leaveType.ID}] = loaded
+	for _, leaveAccount := range accounts {
+		accountsByKey[accountKey{leaveAccount.member.ID, leaveAccount.leaveType.ID}] = leaveAccount
 	}
 
 	var changes []importChange
 	for _, imported := range imports {
-		loaded, exists := accountsByKey[accountKey{imported.MemberID, imported.LeaveTypeID}]
+		leaveAccount, exists := accountsByKey[accountKey{imported.MemberID, imported.LeaveTypeID}]
 		if !exists {
 			return nil, apperror.NotFound("member or leave type")
 		}
-		if entry := newImportEntry(actor, loaded, imported); !entry.EntitledChange.IsZero() || !entry.UsedChange.IsZero() {
-			changes = append(changes, importChange{imported: imported, leaveTypeName: loaded.leaveType.Name, entry: entry})
+		if entry := newImportEntry(actor, leaveAccount, imported); !entry.EntitledChange.IsZero() || !entry.UsedChange.IsZero() {
+			changes = append(changes, importChange{imported: imported, leaveTypeName: leaveAccount.leaveType.Name, entry: entry})
 		}
 	}
 	return changes, nil
 }
 
 // newImportEntry leaves requests and adjustments out of the comparison, so that importing an old file again cannot undo them.
-func newImportEntry(actor auth.Actor, loaded account, imported ImportedBalance) model.LeaveLedgerEntry {
+func newImportEntry(actor auth.Actor, leaveAccount account, imported ImportedBalance) model.LeaveLedgerEntry {
 	year := actor.Today().Year()
 	entry := newEntry(actor, model.LedgerKindImport, accountKey{imported.MemberID, imported.LeaveTypeID}, year)
-	if entitled := loaded.getBalance(year).Entitled; imported.Entitled != nil && entitled != nil {
-		entry.EntitledChange = imported.Entitled.Sub(entitled.Sub(loaded.totals[year].Adjusted))
+	if entitled := leaveAccount.getBalance(year).Entitled; imported.Entitled != nil && entitled != nil {
+		entry.EntitledChange = imported.Entitled.Sub(entitled.Sub(leaveAccount.totals[year].Adjusted))
 	}
 	if imported.Used != nil {
-		entry.UsedChange = imported.Used.Sub(loaded.totals[year].ImportedUsed)
+		entry.UsedChange = imported.Used.Sub(leaveAccount.totals[year].ImportedUsed)
 	}
 	return entry
 }

@@ -16,9 +16,6 @@ import (
 	"crewline/internal/model"
 )
 
-// insertBatchSize keeps an INSERT below PostgreSQL's limit of 65,535 parameters.
-const insertBatchSize = 5000
-
 // LedgerEntry is a change to a balance with the dates of its request and the name of who made it.
 type LedgerEntry struct {
 	model.LeaveLedgerEntry
@@ -34,7 +31,7 @@ func (s *Service) ListLedger(ctx context.Context, actor auth.Actor, memberID, le
 	if err != nil {
 		return nil, err
 	}
-	loaded, err := loadAccount(db, actor, member, leaveTypeID)
+	leaveAccount, err := loadAccount(db, actor, member, leaveTypeID)
 	if err != nil {
 		return nil, err
 	}
@@ -46,7 +43,7 @@ func (s *Service) ListLedger(ctx context.Context, actor auth.Actor, memberID, le
 	if err != nil {
 		return nil, err
 	}
-	for _, derived := range loaded.deriveEntries(year) {
+	for _, derived := range leaveAccount.deriveEntries(year) {
 		entries = append(entries, LedgerEntry{LeaveLedgerEntry: derived})
 	}
 	slices.SortStableFunc(entries, func(first, second LedgerEntry) int {
@@ -98,60 +95,15 @@ func LoadLedgerEntries(db *gorm.DB, actor auth.Actor, memberIDs []uuid.UUID) ([]
 	if err != nil {
 		return nil, err
 	}
-	for _, loaded := range accounts {
-		years := slices.Collect(maps.Keys(loaded.totals))
-		for year := loaded.getFirstRecordedYear(); year <= loaded.now.Year(); year++ {
+	for _, leaveAccount := range accounts {
+		years := slices.Collect(maps.Keys(leaveAccount.totals))
+		for year := leaveAccount.getFirstRecordedYear(); year <= leaveAccount.now.Year(); year++ {
 			years = append(years, year)
 		}
 		slices.Sort(years)
 		for _, year := range slices.Compact(years) {
-			entries = append(entries, loaded.deriveEntries(year)...)
+			entries = append(entries, leaveAccount.deriveEntries(year)...)
 		}
 	}
 	return entries, nil
-}
-
-func newEntry(actor auth.Actor, kind model.LedgerKind, key accountKey, year int) model.LeaveLedgerEntry {
-	return model.LeaveLedgerEntry{
-		ID:          model.NewID(),
-		OrgID:       actor.OrgID,
-		MemberID:    key.memberID,
-		LeaveTypeID: key.leaveTypeID,
-		Year:        year,
-		Kind:        kind,
-		ActorID:     model.OptionalID(actor.MemberID),
-		CreatedAt:   actor.Now,
-	}
-}
-
-// newUsageEntries returns one entry for each year in which request changes the used days.
-func newUsageEntries(actor auth.Actor, kind model.LedgerKind, request model.LeaveRequest, usedChanges daysByYear) []model.LeaveLedgerEntry {
-	var entries []model.LeaveLedgerEntry
-	for _, year := range slices.Sorted(maps.Keys(usedChanges)) {
-		entry := newEntry(actor, kind, accountKey{request.MemberID, request.LeaveTypeID}, year)
-		entry.UsedChange, entry.RequestID = usedChanges[year], &request.ID
-		entries = append(entries, entry)
-	}
-	return entries
-}
-
-func insertRows[Row any](tx *gorm.DB, rows []Row) error {
-	if len(rows) == 0 {
-		return nil
-	}
-	return tx.CreateInBatches(rows, insertBatchSize).Error
-}
-
-// maxLedgerEntryCount keeps the history of a balance, which has no paging, short.
-const maxLedgerEntryCount = 1000
-
-// requireLedgerCapacity guards new requests and adjustments. Decisions and refunds are never refused.
-func requireLedgerCapacity(tx *gorm.DB, key accountKey, year int) error {
-	var entryCount int64
-	err := tx.Model(&model.LeaveLedgerEntry{}).
-		Where("member_id = ? AND year = ? AND leave_type_id = ?", key.memberID, year, key.leaveTypeID).Count(&entryCount).Error
-	if err == nil && entryCount >= maxLedgerEntryCount {
-		return errLedgerFull
-	}
-	return err
 }

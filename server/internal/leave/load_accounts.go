@@ -80,9 +80,9 @@ func loadAccounts(db *gorm.DB, actor auth.Actor, members []model.Member) ([]acco
 		for _, leaveType := range leaveTypes {
 			changes := slices.Concat(policyChanges[leaveType.ID], hireDateChanges[member.ID])
 			slices.SortStableFunc(changes, func(first, second termsChange) int { return second.changedAt.Compare(first.changedAt) })
-			loaded := account{member: member, leaveType: leaveType, changes: changes, now: actor.Now.In(actor.Location)}
-			loaded.setTotals(totals[accountKey{member.ID, leaveType.ID}])
-			accounts = append(accounts, loaded)
+			leaveAccount := account{member: member, leaveType: leaveType, changes: changes, now: actor.Now.In(actor.Location)}
+			leaveAccount.setTotals(totals[accountKey{member.ID, leaveType.ID}])
+			accounts = append(accounts, leaveAccount)
 		}
 	}
 	return accounts, nil
@@ -93,9 +93,9 @@ func loadAccount(db *gorm.DB, actor auth.Actor, member model.Member, leaveTypeID
 	if err != nil {
 		return account{}, err
 	}
-	for _, loaded := range accounts {
-		if loaded.leaveType.ID == leaveTypeID {
-			return loaded, nil
+	for _, leaveAccount := range accounts {
+		if leaveAccount.leaveType.ID == leaveTypeID {
+			return leaveAccount, nil
 		}
 	}
 	return account{}, apperror.NotFound("leave type")

@@ -25,14 +25,9 @@ func IsReadableBy(actor auth.Actor) clause.Expr {
 	)
 }
 
-// ReadableRequests is IsReadableBy as a scope.
-func ReadableRequests(actor auth.Actor) func(*gorm.DB) *gorm.DB {
-	return func(query *gorm.DB) *gorm.DB { return query.Where(IsReadableBy(actor)) }
-}
-
 // FetchReadableRequest returns a request that the actor may read, or a not-found error.
 func FetchReadableRequest(db *gorm.DB, actor auth.Actor, requestID uuid.UUID) (model.LeaveRequest, error) {
-	return database.FetchOne[model.LeaveRequest](db.Scopes(ReadableRequests(actor)).Where("id = ?", requestID), "leave request")
+	return database.FetchOne[model.LeaveRequest](db.Where(IsReadableBy(actor)).Where("id = ?", requestID), "leave request")
 }
 
 // checkCancellation returns why the actor may not cancel request, or nil when they may.

@@ -13,9 +13,8 @@ import (
 	"crewline/internal/notification"
 )
 
-// Recalculate charges leave again in scope by the present holidays and schedules,
-// and notifies each member whose charge changed. It covers pending
-// requests, and approved ones from today on.
+// Recalculate charges the leave in scope again by the present holidays and schedules, and notifies each
+// member whose charge changed. It covers pending requests, and approved ones from today on.
 // The caller holds calendar.LockExclusive and publishes the live event.
 func Recalculate(tx *gorm.DB, actor auth.Actor, scope RecalculationScope) error {
 	if scope.IsEmpty {
@@ -32,7 +31,6 @@ func Recalculate(tx *gorm.DB, actor auth.Actor, scope RecalculationScope) error 
 	if err := applyRevisions(tx, actor, model.LedgerKindRecalculation, revisions); err != nil {
 		return err
 	}
-
 	return announceRevisions(tx, actor, revisions)
 }
 

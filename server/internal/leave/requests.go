@@ -76,7 +76,7 @@ func selectRequests(db *gorm.DB) *gorm.DB {
 }
 
 func loadDetail(db *gorm.DB, actor auth.Actor, requestID uuid.UUID) (RequestDetail, error) {
-	query := selectRequests(db).Scopes(ReadableRequests(actor)).Where("leave_requests.id = ?", requestID)
+	query := selectRequests(db).Where(IsReadableBy(actor)).Where("leave_requests.id = ?", requestID)
 	request, err := database.FetchOne[Request](query, "leave request")
 	if err != nil {
 		return RequestDetail{}, err
@@ -99,7 +99,7 @@ func loadYearCharges(db *gorm.DB, actor auth.Actor, member model.Member, request
 	if err != nil {
 		return nil, err
 	}
-	loaded, err := loadAccount(db, actor, member, request.LeaveTypeID)
+	leaveAccount, err := loadAccount(db, actor, member, request.LeaveTypeID)
 	if err != nil {
 		return nil, err
 	}
@@ -107,7 +107,7 @@ func loadYearCharges(db *gorm.DB, actor auth.Actor, member model.Member, request
 	for _, year := range slices.Sorted(maps.Keys(charge)) {
 		yearCharge := YearCharge{Year: year, Days: charge[year]}
 		if actor.CanReadRecordsOf(member) {
-			yearCharge.Available = loaded.getBalance(year).GetAvailable()
+			yearCharge.Available = leaveAccount.getBalance(year).GetAvailable()
 		}
 		years = append(years, yearCharge)
 	}

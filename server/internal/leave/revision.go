@@ -47,14 +47,14 @@ func applyRevisions(tx *gorm.DB, actor auth.Actor, kind model.LedgerKind, revisi
 	if err := deleteDays(tx, removedDays); err != nil {
 		return err
 	}
-	if err := insertRows(tx, addedDays); err != nil {
+	if err := database.InsertRows(tx, addedDays); err != nil {
 		return err
 	}
 	total := gorm.Expr("(SELECT COALESCE(sum(leave_days.days), 0) FROM leave_days WHERE leave_days.request_id = leave_requests.id)")
 	if err := tx.Model(&model.LeaveRequest{}).Where("id = ANY(?)", requestIDs).Update("days", total).Error; err != nil {
 		return err
 	}
-	return insertRows(tx, entries)
+	return database.InsertRows(tx, entries)
 }
 
 func deleteDays(tx *gorm.DB, days []model.LeaveDay) error {

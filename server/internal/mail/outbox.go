@@ -8,14 +8,12 @@ import (
 
 	"gorm.io/gorm"
 
+	"crewline/internal/database"
 	"crewline/internal/i18n"
 	"crewline/internal/model"
 )
 
-const (
-	defaultLifetime = 72 * time.Hour
-	insertBatchSize = 5000
-)
+const defaultLifetime = 72 * time.Hour
 
 // Email is a plain-text message to one address.
 type Email struct {
@@ -37,9 +35,6 @@ func NewEmail(to string, language model.Language, key string, params i18n.Params
 
 // Queue stores emails in the outbox, so they are sent only if tx commits.
 func Queue(tx *gorm.DB, now time.Time, emails ...Email) error {
-	if len(emails) == 0 {
-		return nil
-	}
 	rows := make([]model.OutboxEmail, len(emails))
 	for index, email := range emails {
 		rows[index] = model.OutboxEmail{
@@ -52,7 +47,12 @@ func Queue(tx *gorm.DB, now time.Time, emails ...Email) error {
 			CreatedAt:     now,
 		}
 	}
-	return tx.CreateInBatches(rows, insertBatchSize).Error
+	return database.InsertRows(tx, rows)
+}
+
+// Discard deletes the undelivered email to address, for an account that is being erased.
+func Discard(tx *gorm.DB, address string) error {
+	return tx.Where("recipient = ?", address).Delete(&model.OutboxEmail{}).Error
 }
 
 // joinLines keeps a line break in users' text from ending a header.

@@ -9,83 +9,24 @@ import (
 	"crewline/internal/approval"
 	"crewline/internal/audit"
 	"crewline/internal/auth"
-	"crewline/internal/database"
-	"crewline/internal/i18n"
 	"crewline/internal/leave"
 	"crewline/internal/model"
-	"crewline/internal/notification"
 	"crewline/internal/project"
 	"crewline/internal/review"
 	"crewline/internal/timesheet"
 )
 
-const deactivationPreviewQuery = `SELECT
-	(SELECT count(*) FROM tasks WHERE assignee_id = @member AND status <> 'done' AND archived_at IS NULL) AS open_task_count,
-	(SELECT count(*) FROM approvals WHERE approver_id = @member AND decision = 'pending') AS pending_approval_count,
-	(SELECT count(*) FROM members WHERE manager_id = @member AND status <> 'deactivated') AS direct_report_count,
-	(SELECT count(*) FROM projects WHERE owner_id = @member AND status <> 'archived') AS owned_project_count,
-	(SELECT count(*) FROM leave_requests
-		WHERE member_id = @member AND status IN ('pending', 'approved') AND end_date > @today) AS future_leave_count,
-	(SELECT count(*) FROM expenses WHERE member_id = @member AND status IN ('submitted', 'approved')) AS unpaid_expense_count,
-	EXISTS (SELECT FROM time_entries WHERE member_id = @member AND end_at IS NULL) AS has_running_timer`
-
-// DeactivationPreview counts what a member's deactivation would change or leave behind.
-type DeactivationPreview struct {
-	OpenTaskCount        int
-	PendingApprovalCount int
-	DirectReportCount    int
-	OwnedProjectCount    int
-	FutureLeaveCount     int
-	UnpaidExpenseCount   int
-	HasRunningTimer      bool
-}
-
-// PreviewDeactivation returns the consequences of deactivating a member today.
-func (s *Service) PreviewDeactivation(ctx context.Context, actor auth.Actor, memberID uuid.UUID) (DeactivationPreview, error) {
-	db := s.db.WithContext(ctx)
-	if err := checkHRAccess(db, actor, memberID); err != nil {
-		return DeactivationPreview{}, err
-	}
-	var preview DeactivationPreview
-	err := db.Raw(deactivationPreviewQuery, map[string]any{"member": memberID, "today": actor.Today()}).Scan(&preview).Error
-	return preview, err
-}
-
 // DeactivateMember ends a member's access and employment today. Repeating it changes nothing.
 func (s *Service) DeactivateMember(ctx context.Context, actor auth.Actor, memberID uuid.UUID) (Member, error) {
-	return s.changeMember(ctx, actor, memberID, deactivate)
+	return s.changeMember(ctx, actor, memberID, deactivateMember)
 }
 
 // ReactivateMember undoes a deactivation. Someone who never joined is invited again.
 func (s *Service) ReactivateMember(ctx context.Context, actor auth.Actor, memberID uuid.UUID) (Member, error) {
-	return s.changeMember(ctx, actor, memberID, reactivate)
+	return s.changeMember(ctx, actor, memberID, reactivateMember)
 }
 
-// Anonymize deactivates the actor and erases the name and contact data of their member, whose records stay.
-func Anonymize(tx *gorm.DB, actor auth.Actor) error {
-	member, err := lockForChange(tx, actor, actor.MemberID)
-	if err != nil {
-		return err
-	}
-	if err := deactivate(tx, actor, member); err != nil {
-		return err
-	}
-	err = updateMember(tx, actor, member.ID, map[string]any{
-		"user_id":       nil,
-		"display_name":  i18n.Translate(actor.Language, "member.anonymizedName", nil),
-		"email":         "",
-		"anonymized_at": actor.Now,
-	})
-	if err != nil {
-		return err
-	}
-	if err := notification.EraseMember(tx, actor.OrgID, member.ID); err != nil {
-		return err
-	}
-	return audit.Record(tx, actor, newAuditEntry(audit.ActionMemberAnonymized, member.ID, nil))
-}
-
-func deactivate(tx *gorm.DB, actor auth.Actor, member model.Member) error {
+func deactivateMember(tx *gorm.DB, actor auth.Actor, member model.Member) error {
 	if member.Status == model.MemberStatusDeactivated {
 		return nil
 	}
@@ -141,14 +82,14 @@ func releaseWork(tx *gorm.DB, actor auth.Actor, memberID uuid.UUID) error {
 	return approval.Reroute(tx, actor, memberID)
 }
 
-func reactivate(tx *gorm.DB, actor auth.Actor, member model.Member) error {
+func reactivateMember(tx *gorm.DB, actor auth.Actor, member model.Member) error {
 	if member.Status != model.MemberStatusDeactivated {
 		return nil
 	}
 	status := model.MemberStatusActive
 	if member.UserID == nil {
 		status = model.MemberStatusInvited
-		if err := SendInvites(tx, actor, member); err != nil {
+		if err := sendInvites(tx, actor, member); err != nil {
 			return err
 		}
 	}
@@ -159,18 +100,4 @@ func reactivate(tx *gorm.DB, actor auth.Actor, member model.Member) error {
 		return err
 	}
 	return audit.Record(tx, actor, newAuditEntry(audit.ActionMemberReactivated, member.ID, nil))
-}
-
-// changeMember runs change on the locked member if the actor administers the member's role.
-func (s *Service) changeMember(ctx context.Context, actor auth.Actor, memberID uuid.UUID, change func(*gorm.DB, auth.Actor, model.Member) error) (Member, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Member, error) {
-		member, err := lockAdministeredMember(tx, actor, memberID)
-		if err != nil {
-			return Member{}, err
-		}
-		if err := change(tx, actor, member); err != nil {
-			return Member{}, err
-		}
-		return Load(tx, actor, memberID)
-	})
 }

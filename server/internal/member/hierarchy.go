@@ -18,7 +18,7 @@ const managerChainQuery = `
 	SELECT EXISTS (SELECT FROM chain WHERE id = ?)`
 
 // LockHierarchy serializes an organization's changes of role, manager and status until the transaction ends.
-// The last-owner and no-cycle rules span several members, so row locks on them would not do.
+// The last-owner and no-cycle rules span several members, so row locks on them are not sufficient.
 // Take it before any member's row lock.
 func LockHierarchy(tx *gorm.DB, orgID uuid.UUID) error {
 	return database.LockOrganization(tx, orgID)

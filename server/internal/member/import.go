@@ -1,8 +1,6 @@
 package member
 
 import (
-	"slices"
-
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -35,7 +33,7 @@ func ApplyImport(tx *gorm.DB, actor auth.Actor, changes []ImportedChange, sendsI
 		if change.Previous == nil {
 			member.IsImported = true
 		} else {
-			auditEntries = append(auditEntries, ListAuditEntries(*change.Previous, member)...)
+			auditEntries = append(auditEntries, listAuditEntries(*change.Previous, member)...)
 		}
 		if (change.Previous == nil && sendsInvites) || (change.Previous != nil && needsNewInviteCode(*change.Previous, member)) {
 			invitees = append(invitees, member)
@@ -46,7 +44,7 @@ func ApplyImport(tx *gorm.DB, actor auth.Actor, changes []ImportedChange, sendsI
 		return err
 	}
 	if len(invitees) > 0 {
-		if err := SendInvites(tx, actor, invitees...); err != nil {
+		if err := sendInvites(tx, actor, invitees...); err != nil {
 			return err
 		}
 	}
@@ -65,12 +63,7 @@ func upsertMembers(tx *gorm.DB, members []model.Member) error {
 		Columns:   []clause.Column{{Name: "id"}},
 		DoUpdates: clause.AssignmentColumns([]string{"display_name", "role", "team", "manager_id", "hire_date", "updated_at"}),
 	}
-	for batch := range slices.Chunk(members, importBatchSize) {
-		if err := tx.Clauses(onConflict).Create(&batch).Error; err != nil {
-			return err
-		}
-	}
-	return nil
+	return tx.Clauses(onConflict).CreateInBatches(members, importBatchSize).Error
 }
 
 func applyImportedHierarchyChanges(tx *gorm.DB, actor auth.Actor, auditEntries []audit.Entry) error {

@@ -54,7 +54,7 @@ func NewInvitedMember(actor auth.Actor, input InviteInput) model.Member {
 // CreateInvite adds an invited member and emails them their code.
 func (s *Service) CreateInvite(ctx context.Context, actor auth.Actor, input InviteInput) (Member, error) {
 	member := NewInvitedMember(actor, input)
-	if err := RequireRightsOver(actor, member.Role); err != nil {
+	if err := requireRightsOver(actor, member.Role); err != nil {
 		return Member{}, err
 	}
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Member, error) {
@@ -71,7 +71,7 @@ func (s *Service) CreateInvite(ctx context.Context, actor auth.Actor, input Invi
 		if err != nil {
 			return Member{}, err
 		}
-		if err := SendInvites(tx, actor, member); err != nil {
+		if err := sendInvites(tx, actor, member); err != nil {
 			return Member{}, err
 		}
 		if err := publishChange(tx, actor, member.ID, live.TypeCreated); err != nil {
@@ -102,7 +102,7 @@ func (s *Service) RevokeInvite(ctx context.Context, actor auth.Actor, memberID u
 	})
 }
 
-// deriveDisplayName stands in for the name of an invited person until their account supplies one.
+// deriveDisplayName returns the local part of email, which names an invited person until they join.
 func deriveDisplayName(email string) string {
 	localPart, _, _ := strings.Cut(email, "@")
 	characters := []rune(localPart)

@@ -30,7 +30,7 @@ func (s *Service) ResendInvite(ctx context.Context, actor auth.Actor, memberID u
 		if member.Status != model.MemberStatusInvited {
 			return errInviteNotPending
 		}
-		if err := SendInvites(tx, actor, member); err != nil {
+		if err := sendInvites(tx, actor, member); err != nil {
 			return err
 		}
 		return publishChange(tx, actor, memberID, live.TypeUpdated)
@@ -60,7 +60,7 @@ func (s *Service) SendUnsentInvites(ctx context.Context, actor auth.Actor) (int,
 		if err := selectUnsentInvites(tx, actor).Find(&members).Error; err != nil || len(members) == 0 {
 			return 0, err
 		}
-		if err := SendInvites(tx, actor, members...); err != nil {
+		if err := sendInvites(tx, actor, members...); err != nil {
 			return 0, err
 		}
 		// One event makes the apps refetch the whole directory.
@@ -76,9 +76,9 @@ func selectUnsentInvites(db *gorm.DB, actor auth.Actor) *gorm.DB {
 	return query.Where("role <> ?", model.RoleOwner)
 }
 
-// SendInvites gives each stored member a new code and emails it in the actor's language.
+// sendInvites gives each stored member a new code and emails it in the actor's language.
 // The number of queries does not grow with the members.
-func SendInvites(tx *gorm.DB, actor auth.Actor, members ...model.Member) error {
+func sendInvites(tx *gorm.DB, actor auth.Actor, members ...model.Member) error {
 	organization, err := database.FetchOrganization(tx, actor.OrgID)
 	if err != nil {
 		return err

@@ -11,9 +11,9 @@ import (
 	"crewline/internal/model"
 )
 
-// RequireRightsOver checks that the actor may grant, remove or deactivate each of roles.
+// requireRightsOver checks that the actor may grant, remove or deactivate each of roles.
 // HR administers every role but owner.
-func RequireRightsOver(actor auth.Actor, roles ...model.Role) error {
+func requireRightsOver(actor auth.Actor, roles ...model.Role) error {
 	if slices.Contains(roles, model.RoleOwner) {
 		return actor.RequireOwner()
 	}
@@ -46,14 +46,14 @@ func lockAdministeredMember(tx *gorm.DB, actor auth.Actor, memberID uuid.UUID) (
 	if err != nil {
 		return model.Member{}, err
 	}
-	return member, RequireRightsOver(actor, member.Role)
+	return member, requireRightsOver(actor, member.Role)
 }
 
 // redactFor clears what the actor may not read of member.
 func redactFor(actor auth.Actor, member Member) Member {
 	member.AreDatesReadable = actor.CanReadRecordsOf(member.Member)
 	// Whoever holds an invite code can take its role.
-	if RequireRightsOver(actor, member.Role) != nil {
+	if requireRightsOver(actor, member.Role) != nil {
 		member.InviteCode, member.InviteExpiresAt, member.InviteSentAt = nil, nil, nil
 	}
 	return member

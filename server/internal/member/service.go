@@ -2,10 +2,11 @@
 package member
 
 import (
+	"context"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"crewline/internal/audit"
 	"crewline/internal/auth"
 	"crewline/internal/database"
 	"crewline/internal/live"
@@ -42,6 +43,23 @@ func publishChange(tx *gorm.DB, actor auth.Actor, memberID uuid.UUID, eventType 
 	})
 }
 
-func newAuditEntry(action audit.Action, memberID uuid.UUID, params audit.Params) audit.Entry {
-	return audit.Entry{Action: action, MemberID: memberID, SubjectType: model.SubjectTypeMember, SubjectID: memberID, Params: params}
+// changeMember runs change on the locked member if the actor administers the member's role.
+func (s *Service) changeMember(ctx context.Context, actor auth.Actor, memberID uuid.UUID, change func(*gorm.DB, auth.Actor, model.Member) error) (Member, error) {
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Member, error) {
+		member, err := lockAdministeredMember(tx, actor, memberID)
+		if err != nil {
+			return Member{}, err
+		}
+		if err := change(tx, actor, member); err != nil {
+			return Member{}, err
+		}
+		return Load(tx, actor, memberID)
+	})
+}
+
+func reauthenticateMember(tx *gorm.DB, member model.Member) error {
+	if member.UserID == nil {
+		return nil
+	}
+	return live.Reauthenticate(tx, *member.UserID)
 }

@@ -13,7 +13,6 @@ import (
 	"crewline/internal/auth"
 	"crewline/internal/civil"
 	"crewline/internal/database"
-	"crewline/internal/live"
 	"crewline/internal/model"
 )
 
@@ -64,25 +63,6 @@ func Rename(tx *gorm.DB, actor auth.Actor, displayName string) error {
 	return updateMember(tx, actor, actor.MemberID, map[string]any{"display_name": displayName})
 }
 
-// SetDelegate names who decides the actor's approval steps during their leave. A nil delegateID names nobody.
-func (s *Service) SetDelegate(ctx context.Context, actor auth.Actor, delegateID *uuid.UUID) (Member, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Member, error) {
-		if err := LockHierarchy(tx, actor.OrgID); err != nil {
-			return Member{}, err
-		}
-		if err := checkDelegate(tx, actor, delegateID); err != nil {
-			return Member{}, err
-		}
-		if err := updateMember(tx, actor, actor.MemberID, map[string]any{"delegate_id": delegateID}); err != nil {
-			return Member{}, err
-		}
-		if err := approval.Reroute(tx, actor, actor.MemberID); err != nil {
-			return Member{}, err
-		}
-		return Load(tx, actor, actor.MemberID)
-	})
-}
-
 func (input UpdateInput) applyTo(member model.Member) model.Member {
 	member.DisplayName = strings.TrimSpace(input.DisplayName)
 	member.Role = input.Role
@@ -99,7 +79,7 @@ func checkEdit(tx *gorm.DB, actor auth.Actor, stored, edited model.Member) error
 		return errHireDateAfterEndDate
 	}
 	if edited.Role != stored.Role {
-		if err := RequireRightsOver(actor, stored.Role, edited.Role); err != nil {
+		if err := requireRightsOver(actor, stored.Role, edited.Role); err != nil {
 			return err
 		}
 		if err := checkNotLastOwner(tx, stored); err != nil {
@@ -112,20 +92,9 @@ func checkEdit(tx *gorm.DB, actor auth.Actor, stored, edited model.Member) error
 	return checkManager(tx, edited)
 }
 
-func checkDelegate(tx *gorm.DB, actor auth.Actor, delegateID *uuid.UUID) error {
-	if delegateID == nil {
-		return nil
-	}
-	delegate, err := database.FetchMember(tx, actor.OrgID, *delegateID)
-	if err == nil && (delegate.ID == actor.MemberID || delegate.Status != model.MemberStatusActive) {
-		return errInvalidDelegate
-	}
-	return err
-}
-
-// applyHierarchyChange audits a new role, manager or hire date, and brings invitation, sockets and approvals in line with it.
+// applyHierarchyChange audits a new role, manager or hire date, and updates the invitation, sockets and approvals that depend on it.
 func applyHierarchyChange(tx *gorm.DB, actor auth.Actor, stored, edited model.Member) error {
-	entries := ListAuditEntries(stored, edited)
+	entries := listAuditEntries(stored, edited)
 	if len(entries) == 0 {
 		return nil
 	}
@@ -133,7 +102,7 @@ func applyHierarchyChange(tx *gorm.DB, actor auth.Actor, stored, edited model.Me
 		return err
 	}
 	if needsNewInviteCode(stored, edited) {
-		if err := SendInvites(tx, actor, edited); err != nil {
+		if err := sendInvites(tx, actor, edited); err != nil {
 			return err
 		}
 	}
@@ -145,30 +114,7 @@ func applyHierarchyChange(tx *gorm.DB, actor auth.Actor, stored, edited model.Me
 	return approval.Reroute(tx, actor, stored.ID)
 }
 
-// ListAuditEntries returns the audit entries for the difference between two versions of a member.
-func ListAuditEntries(stored, edited model.Member) []audit.Entry {
-	var entries []audit.Entry
-	if edited.Role != stored.Role {
-		entries = append(entries, newAuditEntry(audit.ActionRoleChanged, stored.ID, audit.Params{"from": stored.Role, "to": edited.Role}))
-	}
-	if !model.IsSameValue(stored.ManagerID, edited.ManagerID) {
-		params := audit.Params{"fromMemberId": stored.ManagerID, "toMemberId": edited.ManagerID}
-		entries = append(entries, newAuditEntry(audit.ActionManagerChanged, stored.ID, params))
-	}
-	if edited.HireDate != stored.HireDate {
-		entries = append(entries, newAuditEntry(audit.ActionHireDateChanged, stored.ID, audit.Params{"from": stored.HireDate, "to": edited.HireDate}))
-	}
-	return entries
-}
-
 // needsNewInviteCode is true when HR has seen the code of a lower role, with which they could now join as an owner.
 func needsNewInviteCode(stored, edited model.Member) bool {
 	return edited.Role == model.RoleOwner && stored.Role != model.RoleOwner && stored.InviteCode != nil
-}
-
-func reauthenticateMember(tx *gorm.DB, member model.Member) error {
-	if member.UserID == nil {
-		return nil
-	}
-	return live.Reauthenticate(tx, *member.UserID)
 }

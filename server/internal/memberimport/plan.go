@@ -30,8 +30,11 @@ type planner struct {
 	membersByID    map[uuid.UUID]*model.Member
 }
 
-func newPlanner(actor auth.Actor, columns layout, errors *rowErrors, members []model.Member) planner {
-	created := planner{actor, columns, errors, map[string]*model.Member{}, map[uuid.UUID]*model.Member{}}
+func newPlanner(actor auth.Actor, columns layout, fileErrors *rowErrors, members []model.Member) planner {
+	created := planner{
+		actor: actor, layout: columns, errors: fileErrors,
+		membersByEmail: map[string]*model.Member{}, membersByID: map[uuid.UUID]*model.Member{},
+	}
 	for index := range members {
 		created.addMember(&members[index])
 	}
@@ -45,18 +48,18 @@ func (p planner) addMember(added *model.Member) {
 // planRows links managers in a second pass, because a manager's row may follow the rows of their reports.
 func (p planner) planRows(people []person) []Row {
 	rows := make([]Row, len(people))
-	for index, listed := range people {
-		rows[index] = Row{Number: listed.source.number, Previous: p.mergePerson(listed), Balances: listed.balances}
+	for index, parsed := range people {
+		rows[index] = Row{Number: parsed.source.number, Previous: p.mergePerson(parsed), Balances: parsed.balances}
 	}
-	for _, listed := range people {
-		p.linkManager(listed)
+	for _, parsed := range people {
+		p.linkManager(parsed)
 	}
 	cyclicIDs := findCyclicMembers(p.membersByID)
-	for index, listed := range people {
+	for index, parsed := range people {
 		row := &rows[index]
-		row.Member = *p.membersByEmail[listed.email]
+		row.Member = *p.membersByEmail[parsed.email]
 		if cyclicIDs[row.Member.ID] {
-			p.addError(listed, fieldManagerEmail, CodeManagerCycle)
+			p.addError(parsed, fieldManagerEmail, CodeManagerCycle)
 		}
 		if manager := getManager(p.membersByID, &row.Member); manager != nil {
 			row.ManagerEmail = &manager.Email
@@ -67,50 +70,50 @@ func (p planner) planRows(people []person) []Row {
 }
 
 // mergePerson returns the member as they were before, or nil for a new one.
-func (p planner) mergePerson(listed person) *model.Member {
+func (p planner) mergePerson(parsed person) *model.Member {
 	var previous *model.Member
-	target, exists := p.membersByEmail[listed.email]
+	target, exists := p.membersByEmail[parsed.email]
 	if exists {
 		previous = new(*target)
 	} else {
-		target = new(member.NewInvitedMember(p.actor, member.InviteInput{Email: listed.email}))
+		target = new(member.NewInvitedMember(p.actor, member.InviteInput{Email: parsed.email}))
 		p.addMember(target)
 	}
 	if target.Status == model.MemberStatusDeactivated {
-		p.addError(listed, fieldEmail, CodeDeactivatedMember)
+		p.addError(parsed, fieldEmail, CodeDeactivatedMember)
 	}
-	if listed.role == model.RoleOwner && target.Role != model.RoleOwner && !p.actor.IsOwner() {
-		p.addError(listed, fieldRole, CodeOwnerRequired)
+	if parsed.role == model.RoleOwner && target.Role != model.RoleOwner && !p.actor.IsOwner() {
+		p.addError(parsed, fieldRole, CodeOwnerRequired)
 	}
-	if target.Role == model.RoleOwner && listed.role != "" && listed.role != model.RoleOwner {
-		p.addError(listed, fieldRole, CodeOwnerDemotion)
+	if target.Role == model.RoleOwner && parsed.role != "" && parsed.role != model.RoleOwner {
+		p.addError(parsed, fieldRole, CodeOwnerDemotion)
 	}
 
-	target.DisplayName = cmp.Or(listed.displayName, target.DisplayName)
-	target.Role = cmp.Or(listed.role, target.Role)
-	if listed.team != "" {
-		target.Team = &listed.team
+	target.DisplayName = cmp.Or(parsed.displayName, target.DisplayName)
+	target.Role = cmp.Or(parsed.role, target.Role)
+	if parsed.team != "" {
+		target.Team = &parsed.team
 	}
-	if listed.hireDate != nil {
-		target.HireDate = *listed.hireDate
+	if parsed.hireDate != nil {
+		target.HireDate = *parsed.hireDate
 	}
 	return previous
 }
 
-func (p planner) linkManager(listed person) {
-	if listed.managerEmail == "" {
+func (p planner) linkManager(parsed person) {
+	if parsed.managerEmail == "" {
 		return
 	}
-	manager, exists := p.membersByEmail[listed.managerEmail]
+	manager, exists := p.membersByEmail[parsed.managerEmail]
 	if !exists || manager.Status == model.MemberStatusDeactivated {
-		p.addError(listed, fieldManagerEmail, CodeUnknownManager)
+		p.addError(parsed, fieldManagerEmail, CodeUnknownManager)
 		return
 	}
-	p.membersByEmail[listed.email].ManagerID = &manager.ID
+	p.membersByEmail[parsed.email].ManagerID = &manager.ID
 }
 
-func (p planner) addError(listed person, column field, code string) {
-	p.errors.add(p.layout.getCell(listed.source, columnKey{field: column}), code)
+func (p planner) addError(parsed person, column field, code string) {
+	p.errors.add(p.layout.getCell(parsed.source, columnKey{field: column}), code)
 }
 
 // findCyclicMembers returns the members who are their own indirect manager. It visits each member once.
@@ -122,7 +125,7 @@ func findCyclicMembers(membersByID map[uuid.UUID]*model.Member) map[uuid.UUID]bo
 			walkStartIDs[current.ID] = startID
 			current = getManager(membersByID, current)
 		}
-		// A walk that meets its own trail has entered a cycle.
+		// A walk that reaches a member whom it has already visited has entered a cycle.
 		for current != nil && walkStartIDs[current.ID] == startID && !cyclicIDs[current.ID] {
 			cyclicIDs[current.ID] = true
 			current = getManager(membersByID, current)

@@ -86,12 +86,12 @@ func planImport(db *gorm.DB, actor auth.Actor, file table, dateOrder DateOrder) 
 		return Result{}, err
 	}
 
-	var errors rowErrors
+	var fileErrors rowErrors
 	dates := dateParser{order: dateOrder, uses1904Epoch: file.uses1904Epoch, currentYear: actor.Today().Year()}
-	people := personParser{layout: columns, leaveTypes: leaveTypes, dates: dates, errors: &errors}.parsePeople(file.records)
-	rows := newPlanner(actor, columns, &errors, members).planRows(people)
-	errors.sortByRow()
-	return Result{Rows: rows, Errors: errors, IgnoredColumns: columns.ignoredTitles}, markChangedBalances(db, actor, rows)
+	people := personParser{layout: columns, leaveTypes: leaveTypes, dates: dates, errors: &fileErrors}.parsePeople(file.records)
+	rows := newPlanner(actor, columns, &fileErrors, members).planRows(people)
+	fileErrors.sortByRow()
+	return Result{Rows: rows, Errors: fileErrors, IgnoredColumns: columns.ignoredTitles}, markChangedBalances(db, actor, rows)
 }
 
 func fetchLeaveTypes(db *gorm.DB, actor auth.Actor) ([]model.LeaveType, error) {
@@ -100,10 +100,10 @@ func fetchLeaveTypes(db *gorm.DB, actor auth.Actor) ([]model.LeaveType, error) {
 	return leaveTypes, err
 }
 
-func buildRefusal(errors []RowError) error {
-	first := errors[0]
-	detail := fmt.Sprintf("file has %d errors, the first in row %d, column %q: %s", len(errors), first.Row, first.Column, first.Code)
-	params := apperror.Params{"count": len(errors), "row": first.Row, "column": first.Column, "code": first.Code}
+func buildRefusal(fileErrors []RowError) error {
+	first := fileErrors[0]
+	detail := fmt.Sprintf("file has %d errors, the first in row %d, column %q: %s", len(fileErrors), first.Row, first.Column, first.Code)
+	params := apperror.Params{"count": len(fileErrors), "row": first.Row, "column": first.Column, "code": first.Code}
 	return apperror.Refused(CodeHasErrors, detail).WithParams(params)
 }
 

@@ -124,7 +124,7 @@ func (c *elementCounts) addElement(name string, isInString bool) {
 // expansionBudget is what remains of maxExpandedBytes.
 type expansionBudget int
 
-func (b *expansionBudget) spendRow(cells []string) error {
+func (b *expansionBudget) consumeRow(cells []string) error {
 	*b -= cellOverheadBytes
 	for _, cell := range cells {
 		*b -= expansionBudget(cellOverheadBytes + len(cell))

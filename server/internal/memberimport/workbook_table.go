@@ -24,7 +24,7 @@ func readWorkbookTable(content []byte) (table, error) {
 	}
 	defer func() { _ = workbook.Close() }()
 
-	var people table
+	var peopleTable table
 	var sheetNames []string
 	budget := expansionBudget(maxExpandedBytes)
 	for _, sheetName := range workbook.GetSheetList() {
@@ -38,7 +38,7 @@ func readWorkbookTable(content []byte) (table, error) {
 		if err != nil {
 			return table{}, err
 		}
-		people, sheetNames = sheet, append(sheetNames, sheetName)
+		peopleTable, sheetNames = sheet, append(sheetNames, sheetName)
 	}
 	if len(sheetNames) == 0 {
 		return table{}, errMissingEmailColumn
@@ -51,8 +51,8 @@ func readWorkbookTable(content []byte) (table, error) {
 	if err != nil {
 		return table{}, errUnsupportedFile
 	}
-	people.uses1904Epoch = properties.Date1904 != nil && *properties.Date1904
-	return people, nil
+	peopleTable.uses1904Epoch = properties.Date1904 != nil && *properties.Date1904
+	return peopleTable, nil
 }
 
 func readSheet(workbook *excelize.File, sheetName string, budget *expansionBudget) (table, error) {
@@ -68,7 +68,7 @@ func readSheet(workbook *excelize.File, sheetName string, budget *expansionBudge
 		if err != nil || rowNumber > excelize.TotalRows {
 			return table{}, errUnsupportedFile
 		}
-		if err := budget.spendRow(cells); err != nil {
+		if err := budget.consumeRow(cells); err != nil {
 			return table{}, err
 		}
 		if records, err = appendRecord(records, rowNumber, cells); err != nil {

@@ -27,13 +27,13 @@ func (a addressee) hasMuted(category model.NotificationCategory) bool {
 	return slices.Contains(a.MutedCategories, category)
 }
 
-// directory holds the members that a batch of messages names.
-type directory struct {
+// addresseeIndex holds the members that a batch of messages names.
+type addresseeIndex struct {
 	byID      map[uuid.UUID]addressee
 	idsByRole map[model.Role][]uuid.UUID
 }
 
-func loadDirectory(tx *gorm.DB, actor auth.Actor, messages []Message) (directory, error) {
+func loadAddressees(tx *gorm.DB, actor auth.Actor, messages []Message) (addresseeIndex, error) {
 	var memberIDs database.UUIDArray
 	var roles []model.Role
 	for _, message := range messages {
@@ -44,7 +44,7 @@ func loadDirectory(tx *gorm.DB, actor auth.Actor, messages []Message) (directory
 	memberIDs = slices.DeleteFunc(memberIDs, func(id uuid.UUID) bool { return id == uuid.Nil })
 	namesOnlyActor := !slices.ContainsFunc(memberIDs, func(id uuid.UUID) bool { return id != actor.MemberID })
 	if namesOnlyActor && len(roles) == 0 {
-		return directory{}, nil
+		return addresseeIndex{}, nil
 	}
 
 	isNamed := gorm.Expr("members.id = ANY(?)", memberIDs)
@@ -60,7 +60,7 @@ func loadDirectory(tx *gorm.DB, actor auth.Actor, messages []Message) (directory
 		Where("members.org_id = ? AND ?", actor.OrgID, isNamed).
 		Find(&addressees).Error
 
-	members := directory{byID: map[uuid.UUID]addressee{}, idsByRole: map[model.Role][]uuid.UUID{}}
+	members := addresseeIndex{byID: map[uuid.UUID]addressee{}, idsByRole: map[model.Role][]uuid.UUID{}}
 	for _, member := range addressees {
 		members.byID[member.ID] = member
 		members.idsByRole[member.Role] = append(members.idsByRole[member.Role], member.ID)
@@ -69,10 +69,10 @@ func loadDirectory(tx *gorm.DB, actor auth.Actor, messages []Message) (directory
 }
 
 // listRecipients returns each active recipient of message once, leaving out actorID.
-func (d directory) listRecipients(message Message, actorID uuid.UUID) []addressee {
+func (index addresseeIndex) listRecipients(message Message, actorID uuid.UUID) []addressee {
 	candidateIDs := slices.Clone(message.RecipientIDs)
 	for _, role := range message.RecipientRoles {
-		candidateIDs = append(candidateIDs, d.idsByRole[role]...)
+		candidateIDs = append(candidateIDs, index.idsByRole[role]...)
 	}
 	isSkipped := map[uuid.UUID]bool{actorID: true}
 	for _, memberID := range message.ExcludedIDs {
@@ -80,7 +80,7 @@ func (d directory) listRecipients(message Message, actorID uuid.UUID) []addresse
 	}
 	var recipients []addressee
 	for _, memberID := range candidateIDs {
-		if member := d.byID[memberID]; member.Status == model.MemberStatusActive && !isSkipped[memberID] {
+		if member := index.byID[memberID]; member.Status == model.MemberStatusActive && !isSkipped[memberID] {
 			recipients = append(recipients, member)
 			isSkipped[memberID] = true
 		}

@@ -8,19 +8,17 @@ import (
 	"gorm.io/gorm"
 
 	"crewline/internal/auth"
+	"crewline/internal/database"
 	"crewline/internal/i18n"
 	"crewline/internal/live"
 	"crewline/internal/mail"
 	"crewline/internal/model"
 )
 
-// insertBatchSize keeps a statement under PostgreSQL's limit of 65,535 parameters.
-const insertBatchSize = 5000
-
 // HRRoles are the roles that hold HR's rights.
 var HRRoles = []model.Role{model.RoleHR, model.RoleOwner}
 
-// Message is one piece of news for several members. Its text is the i18n messages
+// Message is one notification for several recipients. Its text is the i18n messages
 // "notification.<Type>.title" and "notification.<Type>.body".
 type Message struct {
 	Type        string
@@ -47,22 +45,22 @@ type delivery struct {
 
 // Send notifies the active recipients of messages, except the actor, when tx commits.
 func Send(tx *gorm.DB, actor auth.Actor, messages ...Message) error {
-	deliveries, directory, err := planDeliveries(tx, actor, messages)
+	deliveries, members, err := planDeliveries(tx, actor, messages)
 	if err != nil {
 		return err
 	}
-	return storeDeliveries(tx, actor, deliveries, directory)
+	return storeDeliveries(tx, actor, deliveries, members)
 }
 
-func planDeliveries(tx *gorm.DB, actor auth.Actor, messages []Message) ([]delivery, directory, error) {
+func planDeliveries(tx *gorm.DB, actor auth.Actor, messages []Message) ([]delivery, addresseeIndex, error) {
 	for _, message := range messages {
 		if !i18n.HasMessage(formatTitleKey(message.Type)) {
-			return nil, directory{}, fmt.Errorf("notification type %q has no message %q", message.Type, formatTitleKey(message.Type))
+			return nil, addresseeIndex{}, fmt.Errorf("notification type %q has no message %q", message.Type, formatTitleKey(message.Type))
 		}
 	}
-	members, err := loadDirectory(tx, actor, messages)
+	members, err := loadAddressees(tx, actor, messages)
 	if err != nil {
-		return nil, directory{}, err
+		return nil, addresseeIndex{}, err
 	}
 	var deliveries []delivery
 	for _, message := range messages {
@@ -73,7 +71,7 @@ func planDeliveries(tx *gorm.DB, actor auth.Actor, messages []Message) ([]delive
 	return deliveries, members, nil
 }
 
-func storeDeliveries(tx *gorm.DB, actor auth.Actor, deliveries []delivery, members directory) error {
+func storeDeliveries(tx *gorm.DB, actor auth.Actor, deliveries []delivery, members addresseeIndex) error {
 	if len(deliveries) == 0 {
 		return nil
 	}
@@ -89,7 +87,7 @@ func storeDeliveries(tx *gorm.DB, actor auth.Actor, deliveries []delivery, membe
 			emails = append(emails, newEmail(delivery.recipient, namedNotification{Notification: row, ActorName: actor.DisplayName, MemberName: memberName}))
 		}
 	}
-	if err := tx.CreateInBatches(rows, insertBatchSize).Error; err != nil {
+	if err := database.InsertRows(tx, rows); err != nil {
 		return err
 	}
 	if err := mail.Queue(tx, actor.Now, emails...); err != nil {

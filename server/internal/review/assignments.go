@@ -2,12 +2,14 @@ package review
 
 import (
 	"encoding/json"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"crewline/internal/auth"
 	"crewline/internal/model"
+	"crewline/internal/notification"
 )
 
 const insertReviewsStatement = `
@@ -26,35 +28,35 @@ type assignment struct {
 	CycleName  string             `json:"-"`
 }
 
-// roster holds an organization's active members.
-type roster struct {
+// activeMembers holds the candidates for participants and reviewers.
+type activeMembers struct {
 	members []model.Member
 	byID    map[uuid.UUID]model.Member
 	// hrIDs lists HR administrators before owners, each in the order of joining.
 	hrIDs []uuid.UUID
 }
 
-func loadRoster(tx *gorm.DB, orgID uuid.UUID) (roster, error) {
-	loaded := roster{byID: map[uuid.UUID]model.Member{}}
+func loadActiveMembers(tx *gorm.DB, orgID uuid.UUID) (activeMembers, error) {
+	active := activeMembers{byID: map[uuid.UUID]model.Member{}}
 	err := tx.Select("id, role, manager_id").Where("org_id = ? AND status = ?", orgID, model.MemberStatusActive).
-		Order("role = 'owner', created_at, id").Find(&loaded.members).Error
-	for _, member := range loaded.members {
-		loaded.byID[member.ID] = member
-		if member.Role == model.RoleHR || member.Role == model.RoleOwner {
-			loaded.hrIDs = append(loaded.hrIDs, member.ID)
+		Order("role = 'owner', created_at, id").Find(&active.members).Error
+	for _, member := range active.members {
+		active.byID[member.ID] = member
+		if slices.Contains(notification.HRRoles, member.Role) {
+			active.hrIDs = append(active.hrIDs, member.ID)
 		}
 	}
-	return loaded, err
+	return active, err
 }
 
 // findReviewer returns the member's active manager, else someone else in HR. A sole owner may have neither.
-func (r roster) findReviewer(memberID uuid.UUID) (reviewerID uuid.UUID, isFound bool) {
-	if managerID := r.byID[memberID].ManagerID; managerID != nil {
-		if _, isActive := r.byID[*managerID]; isActive {
+func (m activeMembers) findReviewer(memberID uuid.UUID) (reviewerID uuid.UUID, isFound bool) {
+	if managerID := m.byID[memberID].ManagerID; managerID != nil {
+		if _, isActive := m.byID[*managerID]; isActive {
 			return *managerID, true
 		}
 	}
-	for _, hrID := range r.hrIDs {
+	for _, hrID := range m.hrIDs {
 		if hrID != memberID {
 			return hrID, true
 		}
@@ -64,7 +66,7 @@ func (r roster) findReviewer(memberID uuid.UUID) (reviewerID uuid.UUID, isFound 
 
 // createReviews gives every active member an empty self-review and manager review, in two queries.
 func createReviews(tx *gorm.DB, actor auth.Actor, cycle model.ReviewCycle) ([]assignment, error) {
-	active, err := loadRoster(tx, actor.OrgID)
+	active, err := loadActiveMembers(tx, actor.OrgID)
 	if err != nil {
 		return nil, err
 	}

@@ -37,13 +37,13 @@ func (s *Service) RemindReviewers(ctx context.Context, actor auth.Actor, cycleID
 		if err := requireOpen(cycle.Status); err != nil {
 			return 0, err
 		}
-		open, err := scanAssignments(queryReviews(tx, actor).
+		openReviews, err := scanAssignments(queryReviews(tx, actor).
 			Joins("JOIN members AS reviewers ON reviewers.id = reviews.reviewer_id AND reviewers.status = 'active'").
 			Where(isOpen+" AND reviews.cycle_id = ? AND reviews.reviewer_id <> ?", cycleID, actor.MemberID))
 		if err != nil {
 			return 0, err
 		}
-		messages := buildReviewerMessages(typeReminder, open)
+		messages := buildReviewerMessages(typeReminder, openReviews)
 		return len(messages), notification.Send(tx, actor, messages...)
 	})
 }

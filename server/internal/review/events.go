@@ -1,6 +1,8 @@
 package review
 
 import (
+	"slices"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -27,16 +29,14 @@ func publishToReviewers(tx *gorm.DB, actor auth.Actor, assignments []assignment)
 	return live.Publish(tx, events...)
 }
 
-// publishToTrackers announces a manager review to its reviewer and HR, and to its subject only once it is shared.
+// publishManagerReview announces a manager review to its reviewer and HR, and to its subject only once it is shared.
 // It names HR's members one by one, because the subject may hold that role.
-func publishToTrackers(tx *gorm.DB, review model.Review) error {
-	var memberIDs []uuid.UUID
-	err := tx.Model(&model.Member{}).
-		Where("org_id = ? AND role IN ? AND status = ? AND id <> ?", review.OrgID, notification.HRRoles, model.MemberStatusActive, review.MemberID).
-		Pluck("id", &memberIDs).Error
+func publishManagerReview(tx *gorm.DB, review model.Review) error {
+	hrIDs, err := notification.ListHRIDs(tx, review.OrgID)
 	if err != nil {
 		return err
 	}
+	memberIDs := slices.DeleteFunc(hrIDs, func(hrID uuid.UUID) bool { return hrID == review.MemberID })
 	memberIDs = append(memberIDs, review.ReviewerID)
 	if review.Status == model.ReviewStatusShared {
 		memberIDs = append(memberIDs, review.MemberID)

@@ -41,7 +41,7 @@ func announceSubmission(tx *gorm.DB, actor auth.Actor, review Review) error {
 		if err := notifyShared(tx, actor, submitted); err != nil {
 			return err
 		}
-		return publishToTrackers(tx, review.Review)
+		return publishManagerReview(tx, review.Review)
 	}
 	var reviewerIDs []uuid.UUID
 	err := tx.Model(&model.Review{}).Where("cycle_id = ? AND member_id = ? AND kind = ?", review.CycleID, review.MemberID, model.ReviewKindManager).

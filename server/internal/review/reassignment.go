@@ -49,7 +49,7 @@ func (s *Service) ReassignReview(ctx context.Context, actor auth.Actor, reviewID
 		if err := changeReviewers(tx, actor, []assignment{changed}); err != nil {
 			return err
 		}
-		return publishToTrackers(tx, review)
+		return publishManagerReview(tx, review)
 	})
 }
 
@@ -61,7 +61,7 @@ func ReassignOpenReviews(tx *gorm.DB, actor auth.Actor, reviewerID uuid.UUID) er
 	if err != nil || len(drafts) == 0 {
 		return err
 	}
-	active, err := loadRoster(tx, actor.OrgID)
+	active, err := loadActiveMembers(tx, actor.OrgID)
 	if err != nil {
 		return err
 	}

@@ -15,7 +15,7 @@ import (
 // ApprovalSubject applies approval decisions to timesheets.
 type ApprovalSubject struct{}
 
-// Lock implements approval.Subject. No decision locks an open week, so it needs no lock on the member.
+// Lock implements approval.Subject. A decision never makes an editable week read-only, so it needs no lock on the member.
 func (ApprovalSubject) Lock(tx *gorm.DB, actor auth.Actor, timesheetID uuid.UUID) error {
 	query := tx.Scopes(database.ForUpdate).Where("org_id = ? AND id = ?", actor.OrgID, timesheetID)
 	_, err := database.FetchOne[model.Timesheet](query, "timesheet")

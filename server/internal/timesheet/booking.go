@@ -27,32 +27,32 @@ func fetchBooking(db *gorm.DB, entry model.TimeEntry) (booking, error) {
 		EXISTS (SELECT FROM tasks WHERE tasks.id = ? AND tasks.project_id = projects.id) AS has_task,
 		(SELECT id FROM members WHERE members.id = projects.owner_id AND role <> 'employee') AS reading_owner_id`
 	query := db.Table("projects").Select(columns, entry.TaskID).Where("projects.id = ?", entry.ProjectID)
-	found, err := database.FetchOne[booking](query, "project")
-	if err == nil && entry.TaskID != nil && !found.HasTask {
-		return found, apperror.NotFound("task")
+	entryBooking, err := database.FetchOne[booking](query, "project")
+	if err == nil && entry.TaskID != nil && !entryBooking.HasTask {
+		return entryBooking, apperror.NotFound("task")
 	}
-	return found, err
+	return entryBooking, err
 }
 
 // fetchNewBooking is fetchBooking for a project that the entry did not have before.
 func fetchNewBooking(db *gorm.DB, actor auth.Actor, entry model.TimeEntry) (booking, error) {
-	found, err := fetchBooking(db.Scopes(projectaccess.ReadableProjects(actor)), entry)
-	if err == nil && found.IsArchived {
-		return found, errProjectArchived
+	entryBooking, err := fetchBooking(db.Scopes(projectaccess.ReadableProjects(actor)), entry)
+	if err == nil && entryBooking.IsArchived {
+		return entryBooking, errProjectArchived
 	}
-	return found, err
+	return entryBooking, err
 }
 
 // announceChange publishes a change of entry to its readers, and checks the budget if it may have added cost.
-func announceChange(tx *gorm.DB, actor auth.Actor, eventType live.Type, entry model.TimeEntry, booked booking) error {
+func announceChange(tx *gorm.DB, actor auth.Actor, eventType live.Type, entry model.TimeEntry, entryBooking booking) error {
 	audience := live.RecordReaders(entry.MemberID)
-	if booked.ReadingOwnerID != nil {
-		audience = audience.WithMembers(*booked.ReadingOwnerID)
+	if entryBooking.ReadingOwnerID != nil {
+		audience = audience.WithMembers(*entryBooking.ReadingOwnerID)
 	}
 	err := live.Publish(tx, live.Event{
 		OrgID: entry.OrgID, Type: eventType, SubjectType: model.SubjectTypeTimeEntry, SubjectID: entry.ID, Audience: audience,
 	})
-	if err != nil || !booked.HasBudget || entry.EndAt == nil || eventType == live.TypeDeleted {
+	if err != nil || !entryBooking.HasBudget || entry.EndAt == nil || eventType == live.TypeDeleted {
 		return err
 	}
 	return budget.CheckThresholds(tx, actor, entry.ProjectID)
@@ -60,11 +60,23 @@ func announceChange(tx *gorm.DB, actor auth.Actor, eventType live.Type, entry mo
 
 // announceStoredChange is announceChange for an entry whose booking has not been fetched.
 func announceStoredChange(tx *gorm.DB, actor auth.Actor, eventType live.Type, entry model.TimeEntry) error {
-	// A task may have moved to another project since it was booked.
+	// A task may have moved to another project since the entry was stored.
 	entry.TaskID = nil
-	booked, err := fetchBooking(tx, entry)
+	entryBooking, err := fetchBooking(tx, entry)
 	if err != nil {
 		return err
 	}
-	return announceChange(tx, actor, eventType, entry, booked)
+	return announceChange(tx, actor, eventType, entry, entryBooking)
+}
+
+// fetchChangedBooking lets an entry stay on a project that was archived, or that its member left.
+func fetchChangedBooking(tx *gorm.DB, actor auth.Actor, stored, entry model.TimeEntry) (booking, error) {
+	if entry.ProjectID != stored.ProjectID {
+		return fetchNewBooking(tx, actor, entry)
+	}
+	if entry.TaskID == nil || (stored.TaskID != nil && *entry.TaskID == *stored.TaskID) {
+		entry.TaskID = nil
+		return fetchBooking(tx, entry)
+	}
+	return fetchBooking(tx.Scopes(projectaccess.ReadableProjects(actor)), entry)
 }

@@ -13,7 +13,6 @@ import (
 	"crewline/internal/database"
 	"crewline/internal/live"
 	"crewline/internal/model"
-	"crewline/internal/projectaccess"
 )
 
 // EntryInput holds the fields of an entry that its member sets. A nil End is a running timer.
@@ -38,12 +37,14 @@ func (s *Service) CreateEntry(ctx context.Context, actor auth.Actor, entryID uui
 			return CreatedEntry{}, err
 		}
 		isNew, err := checkIsNewID(tx, actor, entryID)
-		if err == nil && isNew {
-			entry := model.TimeEntry{ID: entryID, OrgID: actor.OrgID, MemberID: actor.MemberID, CreatedAt: actor.Now}
-			err = insertEntry(tx, actor, input.applyTo(entry))
-		}
 		if err != nil {
 			return CreatedEntry{}, err
+		}
+		if isNew {
+			entry := model.TimeEntry{ID: entryID, OrgID: actor.OrgID, MemberID: actor.MemberID, CreatedAt: actor.Now}
+			if err := insertEntry(tx, actor, input.applyTo(entry)); err != nil {
+				return CreatedEntry{}, err
+			}
 		}
 		entry, err := fetchEntry(tx, entryID)
 		return CreatedEntry{Entry: entry, IsNew: isNew}, err
@@ -138,21 +139,23 @@ func checkIsNewID(tx *gorm.DB, actor auth.Actor, entryID uuid.UUID) (bool, error
 }
 
 func insertEntry(tx *gorm.DB, actor auth.Actor, entry model.TimeEntry) error {
-	booked, err := fetchNewBooking(tx, actor, entry)
+	entryBooking, err := fetchNewBooking(tx, actor, entry)
 	if err != nil {
 		return err
 	}
 	rows, err := planRows(tx, entry, actor.Location)
-	if err == nil && entry.EndAt == nil {
-		rows, err = switchTimer(tx, actor, rows[0])
-	}
 	if err != nil {
 		return err
+	}
+	if entry.EndAt == nil {
+		if rows, err = switchTimer(tx, actor, rows[0]); err != nil {
+			return err
+		}
 	}
 	if err := tx.Create(&rows).Error; err != nil {
 		return err
 	}
-	return announceChange(tx, actor, live.TypeCreated, rows[0], booked)
+	return announceChange(tx, actor, live.TypeCreated, rows[0], entryBooking)
 }
 
 // prepareChange checks that stored may be edited or deleted. The member's change to a continuation
@@ -173,7 +176,7 @@ func prepareChange(tx *gorm.DB, stored model.TimeEntry, allDays bool) error {
 }
 
 func replaceEntry(tx *gorm.DB, actor auth.Actor, stored, entry model.TimeEntry) error {
-	booked, err := fetchChangedBooking(tx, actor, stored, entry)
+	entryBooking, err := fetchChangedBooking(tx, actor, stored, entry)
 	if err != nil {
 		return err
 	}
@@ -189,17 +192,5 @@ func replaceEntry(tx *gorm.DB, actor auth.Actor, stored, entry model.TimeEntry) 
 			return err
 		}
 	}
-	return announceChange(tx, actor, live.TypeUpdated, entry, booked)
-}
-
-// fetchChangedBooking lets an entry stay on a project that was archived, or that its member left.
-func fetchChangedBooking(tx *gorm.DB, actor auth.Actor, stored, entry model.TimeEntry) (booking, error) {
-	if entry.ProjectID != stored.ProjectID {
-		return fetchNewBooking(tx, actor, entry)
-	}
-	if entry.TaskID == nil || (stored.TaskID != nil && *entry.TaskID == *stored.TaskID) {
-		entry.TaskID = nil
-		return fetchBooking(tx, entry)
-	}
-	return fetchBooking(tx.Scopes(projectaccess.ReadableProjects(actor)), entry)
+	return announceChange(tx, actor, live.TypeUpdated, entry, entryBooking)
 }

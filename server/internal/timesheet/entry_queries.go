@@ -135,11 +135,9 @@ func applyFilter(query *gorm.DB, filter EntryFilter) *gorm.DB {
 func inWeek(memberID uuid.UUID, weekStart civil.Date) func(*gorm.DB) *gorm.DB {
 	return func(query *gorm.DB) *gorm.DB {
 		return query.Where("time_entries.member_id = ? AND time_entries.work_date BETWEEN ? AND ?",
-			memberID, weekStart, getWeekEnd(weekStart))
+			memberID, weekStart, weekStart.WeekEnd())
 	}
 }
-
-func getWeekEnd(weekStart civil.Date) civil.Date { return weekStart.AddDays(daysPerWeek - 1) }
 
 // selectEntries reads the names by scalar subqueries, which run only for the rows of the page.
 func selectEntries(db *gorm.DB) *gorm.DB {
@@ -161,13 +159,4 @@ func selectEntries(db *gorm.DB) *gorm.DB {
 
 func fetchEntry(db *gorm.DB, entryID uuid.UUID) (Entry, error) {
 	return database.FetchOne[Entry](selectEntries(db).Where("time_entries.id = ?", entryID), entryResource)
-}
-
-// findFirst returns the first row of query, or nil when it has none.
-func findFirst[Row any](query *gorm.DB) (*Row, error) {
-	var rows []*Row
-	if err := query.Limit(1).Find(&rows).Error; err != nil || len(rows) == 0 {
-		return nil, err
-	}
-	return rows[0], nil
 }

@@ -10,7 +10,6 @@ import (
 const (
 	maxEntryDuration = 24 * time.Hour
 	maxDayMinutes    = 24 * 60
-	daysPerWeek      = 7
 )
 
 // segment is the part of an interval that lies within one date. It is stored as one entry.

@@ -25,15 +25,16 @@ func (s *Service) SubmitWeek(ctx context.Context, actor auth.Actor, weekStart ci
 	}
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Week, error) {
 		timesheet, err := lockOwnTimesheet(tx, actor, weekStart)
-		switch {
-		case err != nil:
-		case timesheet.Status == model.TimesheetStatusApproved:
-			err = newLockedError(weekStart)
-		case timesheet.Status != model.TimesheetStatusSubmitted:
-			err = submitTimesheet(tx, actor, timesheet)
-		}
 		if err != nil {
 			return Week{}, err
+		}
+		if timesheet.Status == model.TimesheetStatusApproved {
+			return Week{}, newLockedError(weekStart)
+		}
+		if timesheet.Status != model.TimesheetStatusSubmitted {
+			if err := submitTimesheet(tx, actor, timesheet); err != nil {
+				return Week{}, err
+			}
 		}
 		return loadWeek(tx, actor, actor.MemberID, weekStart)
 	})
@@ -66,7 +67,7 @@ func lockOwnTimesheet(tx *gorm.DB, actor auth.Actor, weekStart civil.Date) (mode
 	if err := lockActor(tx, actor); err != nil {
 		return draft, err
 	}
-	stored, err := findFirst[model.Timesheet](tx.Scopes(database.ForUpdate).Where("member_id = ? AND week_start = ?", actor.MemberID, weekStart))
+	stored, err := database.FetchOptional[model.Timesheet](tx.Scopes(database.ForUpdate).Where("member_id = ? AND week_start = ?", actor.MemberID, weekStart))
 	if stored == nil {
 		return draft, err
 	}
@@ -92,7 +93,7 @@ func submitTimesheet(tx *gorm.DB, actor auth.Actor, timesheet model.Timesheet) e
 
 // sumFinalMinutes returns the total of the actor's week, or an error while that total can still change.
 func sumFinalMinutes(tx *gorm.DB, actor auth.Actor, weekStart civil.Date) (int, error) {
-	running, err := findFirst[model.TimeEntry](whereRunning(tx, actor.MemberID))
+	running, err := database.FetchOptional[model.TimeEntry](selectRunningTimer(tx, actor.MemberID))
 	if err != nil {
 		return 0, err
 	}

@@ -5,10 +5,10 @@ import (
 
 	"github.com/google/uuid"
 
-	"crewline/internal/apperror"
 	"crewline/internal/auth"
 	"crewline/internal/civil"
 	"crewline/internal/database"
+	"crewline/internal/memberaccess"
 	"crewline/internal/model"
 )
 
@@ -33,14 +33,10 @@ func (s *Service) ListSubmittedWeeks(
 		Select("timesheets.*, (SELECT display_name FROM members WHERE members.id = member_id) AS member_name").
 		Where(buildCanReadRecords(actor))
 	if filter.MemberID != nil {
-		member, err := database.FetchMember(db, actor.OrgID, *filter.MemberID)
-		if err != nil {
+		if _, err := memberaccess.FetchReadableMember(db, actor, *filter.MemberID); err != nil {
 			return database.Page[Summary]{}, err
 		}
-		if !actor.CanReadRecordsOf(member) {
-			return database.Page[Summary]{}, apperror.NotFound("member")
-		}
-		query = query.Where("member_id = ?", member.ID)
+		query = query.Where("member_id = ?", *filter.MemberID)
 	}
 	if filter.Status != nil {
 		query = query.Where("status = ?", filter.Status)

@@ -36,13 +36,13 @@ func (s *Service) GetTimer(ctx context.Context, actor auth.Actor) (Timer, error)
 
 // LoadTimer returns the actor's Timer in two queries.
 func LoadTimer(db *gorm.DB, actor auth.Actor) (Timer, error) {
-	running, err := findFirst[Entry](whereRunning(selectEntries(db), actor.MemberID))
+	running, err := database.FetchOptional[Entry](selectRunningTimer(selectEntries(db), actor.MemberID))
 	if err != nil {
 		return Timer{}, err
 	}
 	openProject := db.Table("projects").Scopes(projectaccess.ReadableProjects(actor)).
 		Select("projects.status <> 'archived'").Where("projects.id = time_entries.project_id")
-	lastEntry, err := findFirst[Entry](selectEntries(db).
+	lastEntry, err := database.FetchOptional[Entry](selectEntries(db).
 		Where("time_entries.member_id = ? AND end_at IS NOT NULL AND work_date <= ?", actor.MemberID, actor.Today()).
 		Where("start_at <= ?", actor.Now).Where("(?)", openProject).Order("work_date DESC, start_at DESC"))
 	return Timer{Running: running, LastEntry: lastEntry}, err
@@ -53,8 +53,10 @@ func LoadTimer(db *gorm.DB, actor auth.Actor) (Timer, error) {
 func (s *Service) StopTimer(ctx context.Context, actor auth.Actor, entryID uuid.UUID, end time.Time) (Entry, error) {
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Entry, error) {
 		entry, err := lockOwnEntry(tx, actor, entryID)
+		if err != nil {
+			return Entry{}, err
+		}
 		switch {
-		case err != nil:
 		case entry.EndAt == nil:
 			err = finishTimer(tx, actor, entry, normalizeInstant(end))
 		case entry.IsInterrupted:
@@ -69,21 +71,21 @@ func (s *Service) StopTimer(ctx context.Context, actor auth.Actor, entryID uuid.
 
 // StopRunningTimer ends the member's timer now, if one runs. The caller has locked the member.
 func StopRunningTimer(tx *gorm.DB, actor auth.Actor, memberID uuid.UUID) error {
-	running, err := findFirst[model.TimeEntry](whereRunning(tx, memberID).Where("org_id = ?", actor.OrgID))
+	running, err := database.FetchOptional[model.TimeEntry](selectRunningTimer(tx, memberID).Where("org_id = ?", actor.OrgID))
 	if err != nil || running == nil {
 		return err
 	}
 	return finishTimer(tx, actor, *running, actor.Now)
 }
 
-func whereRunning(query *gorm.DB, memberID uuid.UUID) *gorm.DB {
+func selectRunningTimer(query *gorm.DB, memberID uuid.UUID) *gorm.DB {
 	return query.Where("time_entries.member_id = ? AND end_at IS NULL", memberID)
 }
 
 // switchTimer ends the earlier of the running timer and started at the start of the later one,
 // and returns the rows that store started.
 func switchTimer(tx *gorm.DB, actor auth.Actor, started model.TimeEntry) ([]model.TimeEntry, error) {
-	running, err := findFirst[model.TimeEntry](whereRunning(tx, actor.MemberID))
+	running, err := database.FetchOptional[model.TimeEntry](selectRunningTimer(tx, actor.MemberID))
 	if err != nil || running == nil {
 		return []model.TimeEntry{started}, err
 	}
@@ -127,7 +129,7 @@ func finishTimer(tx *gorm.DB, actor auth.Actor, timer model.TimeEntry, end time.
 func applyLateStop(tx *gorm.DB, actor auth.Actor, timer model.TimeEntry, end time.Time) error {
 	var continuations []Entry
 	lastDate := timer.WorkDate.AddDays(maxContinuationDays)
-	err := whereContinues(selectEntries(tx), timer, lastDate).Find(&continuations).Error
+	err := selectContinuations(selectEntries(tx), timer, lastDate).Find(&continuations).Error
 	if err != nil {
 		return err
 	}
@@ -141,7 +143,7 @@ func applyLateStop(tx *gorm.DB, actor auth.Actor, timer model.TimeEntry, end tim
 	if !isEarlier || isLocked {
 		return nil
 	}
-	if err := whereContinues(tx, timer, lastDate).Delete(&model.TimeEntry{}).Error; err != nil {
+	if err := selectContinuations(tx, timer, lastDate).Delete(&model.TimeEntry{}).Error; err != nil {
 		return err
 	}
 	timer.IsInterrupted, timer.NeedsReview = false, false

@@ -103,7 +103,7 @@ func (s *Service) GetSubmittedWeek(ctx context.Context, actor auth.Actor, timesh
 }
 
 func validateWeekStart(weekStart civil.Date) error {
-	if weekStart.Weekday() != time.Monday || getWeekEnd(weekStart).Year() > civil.MaxYear {
+	if weekStart.Weekday() != time.Monday || weekStart.WeekEnd().Year() > civil.MaxYear {
 		return apperror.InvalidField("weekStart", apperror.FieldInvalid)
 	}
 	return nil
@@ -111,11 +111,11 @@ func validateWeekStart(weekStart civil.Date) error {
 
 func loadWeek(db *gorm.DB, actor auth.Actor, memberID uuid.UUID, weekStart civil.Date) (Week, error) {
 	var row weekRow
-	arguments := map[string]any{"member": memberID, "from": weekStart, "to": getWeekEnd(weekStart)}
+	arguments := map[string]any{"member": memberID, "from": weekStart, "to": weekStart.WeekEnd()}
 	if err := db.Raw(weekQuery, arguments).Scan(&row).Error; err != nil {
 		return Week{}, err
 	}
-	workCalendar, err := calendar.LoadWorkCalendar(db, actor.OrgID, memberID, weekStart, getWeekEnd(weekStart))
+	workCalendar, err := calendar.LoadWorkCalendar(db, actor.OrgID, memberID, weekStart, weekStart.WeekEnd())
 	if err != nil {
 		return Week{}, err
 	}
@@ -126,7 +126,7 @@ func loadWeek(db *gorm.DB, actor auth.Actor, memberID uuid.UUID, weekStart civil
 		ID: row.ID, MemberID: memberID, MemberName: row.DisplayName, WeekStart: weekStart,
 		Status: row.Status, CurrentStep: row.CurrentStep, Projects: row.Projects,
 	}
-	for dayOffset := range daysPerWeek {
+	for dayOffset := range civil.DaysPerWeek {
 		day := row.buildDay(weekStart.AddDays(dayOffset), workCalendar)
 		week.Days = append(week.Days, day)
 		week.TotalMinutes += day.Minutes
