@@ -1,14 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
-import {
-  DateRangeChip,
-  FilterBar,
-  FilterChip,
-  OptionChip,
-  useSheet,
-} from '../../components';
+import {DateRangeChip, FilterBar, OptionChip} from '../../components';
 import {enumValues} from '../../services/api';
-import {MemberChooser} from '../people/MemberChooser';
+import {MemberChip} from '../people/MemberChip';
 
 const DATE_PRESETS = [
   'thisWeek',
@@ -21,36 +15,18 @@ const DATE_PRESETS = [
 // People who left still appear in the log.
 const includeEveryone = () => true;
 
-function MemberChip({filterName, filters, onChange}) {
-  const {t} = useTranslation('audit');
-  const sheet = useSheet();
-  const member = filters[filterName];
-  return (
-    <>
-      <FilterChip
-        label={
-          member
-            ? t(`filters.${filterName}.selected`, {name: member.displayName})
-            : t(`filters.${filterName}.title`)
-        }
-        active={member !== null}
-        onPress={sheet.open}
-      />
-      <MemberChooser
-        {...sheet.props}
-        title={t(`filters.${filterName}.title`)}
-        noneLabel={t('common:words.everyone')}
-        isEligible={includeEveryone}
-        selectedId={member?.id}
-        onSelect={selected => onChange({...filters, [filterName]: selected})}
-      />
-    </>
-  );
-}
-
-/** `filters` is `{kind, member, actor, range}`, where each is null when unset. */
+/** `filters` is `{kind, memberId, actorId, range}`, each of which may be unset. */
 export function AuditFilters({filters, onChange}) {
   const {t} = useTranslation('audit');
+  const getMemberChipProps = filterName => ({
+    title: t(`filters.${filterName}.title`),
+    allLabel: t(`filters.${filterName}.all`),
+    formatName: name => t(`filters.${filterName}.selected`, {name}),
+    isEligible: includeEveryone,
+    memberId: filters[filterName],
+    onChange: id => onChange({...filters, [filterName]: id}),
+  });
+
   return (
     <FilterBar>
       <OptionChip
@@ -63,8 +39,8 @@ export function AuditFilters({filters, onChange}) {
         value={filters.kind}
         onChange={kind => onChange({...filters, kind})}
       />
-      <MemberChip filterName="member" filters={filters} onChange={onChange} />
-      <MemberChip filterName="actor" filters={filters} onChange={onChange} />
+      <MemberChip {...getMemberChipProps('memberId')} />
+      <MemberChip {...getMemberChipProps('actorId')} />
       <DateRangeChip
         allLabel={t('filters.allDates')}
         presets={DATE_PRESETS}

@@ -6,24 +6,17 @@ import {usePagedQuery} from '../../store';
 import {AuditFilters} from './AuditFilters';
 import {AuditRow} from './AuditRow';
 
-const NO_FILTERS = {kind: null, member: null, actor: null, range: null};
-
 export function AuditLogScreen({route}) {
   const {t} = useTranslation('audit');
   const {formatDate, getLocalDate} = useFormatters();
-  // A link may give the id without the name.
-  const {memberId, memberName = t('filters.unnamedMember')} =
-    route.params ?? {};
-  const [filters, setFilters] = useState({
-    ...NO_FILTERS,
-    member: memberId ? {id: memberId, displayName: memberName} : null,
-  });
+  const [filters, setFilters] = useState({memberId: route.params?.memberId});
+  const {kind, memberId, actorId, range} = filters;
   const query = usePagedQuery('listAuditEntries', {
-    kind: filters.kind,
-    memberId: filters.member?.id,
-    actorId: filters.actor?.id,
-    from: filters.range?.from,
-    to: filters.range?.to,
+    kind,
+    memberId,
+    actorId,
+    from: range?.from,
+    to: range?.to,
   });
 
   return (
@@ -36,7 +29,7 @@ export function AuditLogScreen({route}) {
         }
         header={<AuditFilters filters={filters} onChange={setFilters} />}
         isFiltered={Object.values(filters).some(Boolean)}
-        onClearFilters={() => setFilters(NO_FILTERS)}
+        onClearFilters={() => setFilters({})}
         empty={{
           icon: 'file-text',
           title: t('empty.title'),

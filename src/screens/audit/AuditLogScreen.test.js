@@ -1,6 +1,13 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {buildId, buildPage, renderScreen} from '../../../dev/testing';
+import {
+  buildId,
+  buildMember,
+  buildPage,
+  pressButton,
+  pressElement,
+  renderScreen,
+} from '../../../dev/testing';
 import {AuditLogScreen} from './AuditLogScreen';
 
 const memberId = buildId();
@@ -22,7 +29,10 @@ function renderEntry(action, params, screenParams) {
   return renderScreen(AuditLogScreen, {
     role: 'hr',
     params: screenParams,
-    handlers: {listAuditEntries: buildPage([entry])},
+    handlers: {
+      listAuditEntries: buildPage([entry]),
+      getMember: buildMember({id: memberId, displayName: 'Jonas'}),
+    },
   });
 }
 
@@ -51,15 +61,17 @@ test.each([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
-test('a kind is added to the filter that the profile passed', async () => {
-  const {server} = await renderEntry(
-    'memberDeactivated',
-    {},
-    {memberId, memberName: 'Jonas'},
-  );
+test("a link with a member's id names them in the filter", async () => {
+  await renderEntry('memberDeactivated', {}, {memberId});
 
-  await userEvent.press(screen.getByRole('button', {name: 'All changes'}));
-  await userEvent.press(screen.getByRole('radio', {name: 'Roles'}));
+  expect(screen.getByRole('button', {name: 'About Jonas'})).toBeOnTheScreen();
+});
+
+test('a kind is added to the filter that the profile passed', async () => {
+  const {server} = await renderEntry('memberDeactivated', {}, {memberId});
+
+  await pressButton('All changes');
+  await pressElement(screen.getByRole('radio', {name: 'Roles'}));
 
   await screen.findByRole('button', {name: 'Roles'});
   expect(server.getRequests('listAuditEntries').at(-1).query).toMatchObject({
@@ -74,7 +86,7 @@ test("an entry about a balance opens that member's balances", async () => {
     days: 2,
   });
 
-  await userEvent.press(screen.getByRole('button', {name: /^Priya gave/}));
+  await pressButton(/^Priya gave/);
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'LeaveBalances',

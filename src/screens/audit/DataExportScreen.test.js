@@ -1,15 +1,13 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {renderScreen} from '../../../dev/testing';
+import {pressButton, renderScreen} from '../../../dev/testing';
 import {DataExportScreen} from './DataExportScreen';
 
 test('a failed download shows its cause and shares nothing', async () => {
   const {fakes} = await renderScreen(DataExportScreen, {role: 'owner'});
   fakes.fileSystem.setDownload('/organization/export', {status: 500});
 
-  await userEvent.press(
-    screen.getByRole('button', {name: 'Download and share'}),
-  );
+  await pressButton('Download and share');
 
   expect(await screen.findByText(/went wrong on the server/)).toBeOnTheScreen();
   expect(fakes.share.shared).toEqual([]);

@@ -1,6 +1,11 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {buildProblem, flushUpdates, renderScreen} from '../../../dev/testing';
+import {
+  buildProblem,
+  fillField,
+  pressButton,
+  renderScreen,
+} from '../../../dev/testing';
 import {CreateOrganizationScreen} from './CreateOrganizationScreen';
 
 const HANDLERS = {
@@ -18,12 +23,8 @@ function renderForm({timeZone = 'Asia/Tokyo', handlers} = {}) {
 }
 
 async function submitForm() {
-  fireEvent.changeText(
-    await screen.findByLabelText('Organization name'),
-    'Sato Design',
-  );
-  fireEvent.press(screen.getByRole('button', {name: 'Create organization'}));
-  await flushUpdates();
+  await fillField('Organization name', 'Sato Design');
+  await pressButton('Create organization');
 }
 
 describe('CreateOrganizationScreen', () => {
@@ -56,7 +57,7 @@ describe('CreateOrganizationScreen', () => {
     });
     server.setHandlers(HANDLERS);
 
-    fireEvent.press(await screen.findByRole('button', {name: 'Retry'}));
+    await pressButton('Retry');
 
     expect(await screen.findByLabelText('Organization name')).toBeOnTheScreen();
   });

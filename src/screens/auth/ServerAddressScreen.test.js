@@ -1,7 +1,8 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {
-  flushUpdates,
+  fillField,
+  pressButton,
   renderScreen,
   startTestRuntime,
 } from '../../../dev/testing';
@@ -11,9 +12,8 @@ async function saveAddress(text, {requiresHttps = false} = {}) {
   const app = await startTestRuntime({session: null});
   app.services.config = {...app.services.config, requiresHttps};
   await renderScreen(ServerAddressScreen, {app});
-  fireEvent.changeText(screen.getByLabelText('Server address'), text);
-  fireEvent.press(screen.getByRole('button', {name: 'Save'}));
-  await flushUpdates();
+  await fillField('Server address', text);
+  await pressButton('Save');
   return app.runtime;
 }
 

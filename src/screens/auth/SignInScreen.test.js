@@ -1,8 +1,9 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {
   buildProblem,
-  flushUpdates,
+  fillField,
+  pressButton,
   renderScreen,
   TIMEOUT,
 } from '../../../dev/testing';
@@ -13,14 +14,9 @@ function renderSignIn(options) {
 }
 
 async function submitSignIn() {
-  fireEvent.changeText(screen.getByLabelText('Email'), 'ana@example.com');
-  fireEvent.changeText(screen.getByLabelText('Password'), 'a long password');
-  await pressSignIn();
-}
-
-async function pressSignIn() {
-  fireEvent.press(screen.getByRole('button', {name: 'Sign in'}));
-  await flushUpdates();
+  await fillField('Email', 'ana@example.com');
+  await fillField('Password', 'a long password');
+  await pressButton('Sign in');
 }
 
 describe('SignInScreen', () => {
@@ -37,7 +33,7 @@ describe('SignInScreen', () => {
   it('sends nothing while a field is empty', async () => {
     const {server} = await renderSignIn();
 
-    await pressSignIn();
+    await pressButton('Sign in');
 
     expect(server.getRequests('signIn')).toEqual([]);
   });
@@ -54,12 +50,19 @@ describe('SignInScreen', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
-  it('asks to try again after the 15 second timeout', async () => {
+  it('waits 15 seconds for the server', async () => {
     const {server} = await renderSignIn({handlers: {signIn: TIMEOUT}});
 
     await submitSignIn();
 
     expect(server.getRequests('signIn')[0].timeout).toBe(15_000);
+  });
+
+  it('asks to try again after a timeout', async () => {
+    await renderSignIn({handlers: {signIn: TIMEOUT}});
+
+    await submitSignIn();
+
     expect(screen.getByText(/taking too long.*Try again/)).toBeOnTheScreen();
   });
 
@@ -67,7 +70,7 @@ describe('SignInScreen', () => {
     const {server} = await renderSignIn({handlers: {signIn: TIMEOUT}});
     await submitSignIn();
 
-    await pressSignIn();
+    await pressButton('Sign in');
 
     const expected = {email: 'ana@example.com', password: 'a long password'};
     expect(server.getRequests('signIn')[1].body).toEqual(expected);
@@ -76,9 +79,8 @@ describe('SignInScreen', () => {
   it('carries the typed email to the password reset', async () => {
     const {navigation} = await renderSignIn();
 
-    fireEvent.changeText(screen.getByLabelText('Email'), 'ana@example.com');
-    fireEvent.press(screen.getByText('Forgot password?'));
-    await flushUpdates();
+    await fillField('Email', 'ana@example.com');
+    await pressButton('Forgot password?');
 
     const expected = {
       name: 'ForgotPassword',

@@ -1,24 +1,28 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {buildProblem, flushUpdates, renderScreen} from '../../../dev/testing';
+import {
+  buildProblem,
+  fillField,
+  pressButton,
+  renderScreen,
+} from '../../../dev/testing';
 import {SignUpScreen} from './SignUpScreen';
 
-async function submitSignUp({password = 'a long password', result}) {
+async function submitSignUp({password = 'a long password', response}) {
   const app = await renderScreen(SignUpScreen, {
     session: null,
-    handlers: {signUp: result},
+    handlers: {signUp: response},
   });
-  fireEvent.changeText(screen.getByLabelText('Full name'), 'Ana Silva');
-  fireEvent.changeText(screen.getByLabelText('Email'), 'ana@example.com');
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
-  fireEvent.press(screen.getByRole('button', {name: 'Create account'}));
-  await flushUpdates();
+  await fillField('Full name', 'Ana Silva');
+  await fillField('Email', 'ana@example.com');
+  await fillField('Password', password);
+  await pressButton('Create account');
   return app;
 }
 
 describe('SignUpScreen', () => {
   it("creates the account in the app's language", async () => {
-    const {server} = await submitSignUp({result: {token: 'new-token'}});
+    const {server} = await submitSignUp({response: {token: 'new-token'}});
 
     const expected = {
       displayName: 'Ana Silva',
@@ -39,7 +43,7 @@ describe('SignUpScreen', () => {
   it('explains that the email already has an account', async () => {
     const errors = [{field: 'email', code: 'email_taken'}];
 
-    await submitSignUp({result: buildProblem(422, 'email_taken', {errors})});
+    await submitSignUp({response: buildProblem(422, 'email_taken', {errors})});
 
     expect(screen.getByText(/already has an account/)).toBeOnTheScreen();
   });

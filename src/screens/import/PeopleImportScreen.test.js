@@ -1,6 +1,11 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
-import {buildProblem, renderScreen} from '../../../dev/testing';
+import {
+  buildProblem,
+  pressButton,
+  pressElement,
+  renderScreen,
+} from '../../../dev/testing';
 import {MAX_FILE_BYTES} from './importRules';
 import {PeopleImportScreen} from './PeopleImportScreen';
 
@@ -34,9 +39,6 @@ function buildResult(overrides) {
     ...overrides,
   };
 }
-
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', {name}));
 
 async function chooseFile(importMembers, text = 'Email') {
   const app = await renderScreen(PeopleImportScreen, {
@@ -90,19 +92,42 @@ test('ignored columns are named', async () => {
   expect(await screen.findByText('Desk and Phone')).toBeOnTheScreen();
 });
 
-test('an error shows its row, column and value, and blocks the import', async () => {
+test('an error shows its row, column and value', async () => {
   await chooseFile(buildResult({errors: [ROLE_ERROR]}));
 
   expect(await screen.findByText('Row 7 · Rolle')).toBeOnTheScreen();
   expect(screen.getByText(/“Intern” is not a role/)).toBeOnTheScreen();
+});
+
+test('an error blocks the import', async () => {
+  await chooseFile(buildResult({errors: [ROLE_ERROR]}));
+
+  await screen.findByRole('button', {name: 'Choose another file'});
   expect(screen.queryByRole('button', {name: /^Import/})).toBeNull();
+});
+
+test('the chosen date order is sent with the next check', async () => {
+  const error = {
+    row: 2,
+    column: 'Hire date',
+    code: 'ambiguous_date',
+    value: '03/04/2021',
+  };
+  const {server} = await chooseFile(buildResult({errors: [error]}));
+
+  await pressElement(await screen.findByRole('radio', {name: /Month first/}));
+
+  expect(server.getRequests('importMembers')[1].query).toEqual({
+    dryRun: true,
+    dateOrder: 'monthFirst',
+  });
 });
 
 test('the import is sent with the chosen time for invitations', async () => {
   const {server} = await chooseFile(buildResult());
   await pressButton('Import 1 person');
 
-  await userEvent.press(screen.getByRole('radio', {name: /Send now/}));
+  await pressElement(screen.getByRole('radio', {name: /Send now/}));
   await pressButton('Import');
 
   await screen.findByText('Import complete');

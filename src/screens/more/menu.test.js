@@ -1,6 +1,6 @@
 import {listMenuSections} from './menu';
 
-const SAMPLE_NAMES = ['People', 'Workload', 'Workflows', 'DataExport'];
+const SAMPLED_ROUTE_NAMES = ['People', 'Workload', 'Workflows', 'DataExport'];
 
 describe('listMenuSections', () => {
   it.each([
@@ -11,7 +11,7 @@ describe('listMenuSections', () => {
   ])('lists the items of the role %s', (role, expected) => {
     const actual = listMenuSections(role)
       .flatMap(section => section.items.map(item => item.routeName))
-      .filter(routeName => SAMPLE_NAMES.includes(routeName));
+      .filter(routeName => SAMPLED_ROUTE_NAMES.includes(routeName));
 
     expect(actual).toEqual(expected);
   });

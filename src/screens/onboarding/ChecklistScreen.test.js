@@ -1,10 +1,13 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {
   buildPage,
   buildProblem,
   PENDING,
+  pressButton,
+  pressElement,
   renderScreen,
+  waitForRequest,
 } from '../../../dev/testing';
 import {
   buildOnboardingItem,
@@ -29,7 +32,7 @@ function renderChecklist({item = buildOnboardingItem(), handlers, ...options}) {
 test('a step shows as done before the server answers', async () => {
   await renderChecklist({handlers: {setOnboardingItemDone: PENDING}});
 
-  await userEvent.press(screen.getByRole('checkbox'));
+  await pressElement(screen.getByRole('checkbox'));
 
   expect(screen.getByRole('checkbox')).toBeChecked();
 });
@@ -39,7 +42,7 @@ test('a step is open again after a failed save', async () => {
     handlers: {setOnboardingItemDone: buildProblem(500, 'internal_error')},
   });
 
-  await userEvent.press(screen.getByRole('checkbox'));
+  await pressElement(screen.getByRole('checkbox'));
 
   await screen.findByTestId('toast');
   expect(screen.getByRole('checkbox')).not.toBeChecked();
@@ -48,9 +51,9 @@ test('a step is open again after a failed save', async () => {
 test('a tap while offline gives the reason and sends nothing', async () => {
   const {server} = await renderChecklist({isOffline: true});
 
-  await userEvent.press(screen.getByRole('checkbox'));
+  await pressElement(screen.getByRole('checkbox'));
 
-  await screen.findByTestId('toast');
+  expect(await screen.findByTestId('toast')).toHaveTextContent(/connection/);
   expect(server.getRequests('setOnboardingItemDone')).toEqual([]);
 });
 
@@ -68,17 +71,12 @@ test('HR removes a checklist after a confirmation', async () => {
     role: 'hr',
     handlers: {deleteOnboardingChecklist: null},
   });
-  await userEvent.press(screen.getByRole('button', {name: /^More/}));
-  await userEvent.press(
-    await screen.findByRole('button', {name: 'Remove checklist'}),
-  );
+  await pressButton(/^More/);
+  await pressButton('Remove checklist');
   await screen.findByText('Remove the checklist of Noor Haddad?');
 
-  await userEvent.press(screen.getByRole('button', {name: 'Remove checklist'}));
+  await pressButton('Remove checklist');
 
-  await waitFor(() =>
-    expect(server.getRequests('deleteOnboardingChecklist')[0].params).toEqual({
-      id: progress.member.id,
-    }),
-  );
+  const {params} = await waitForRequest(server, 'deleteOnboardingChecklist');
+  expect(params).toEqual({id: progress.member.id});
 });

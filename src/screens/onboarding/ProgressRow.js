@@ -34,7 +34,6 @@ export function ProgressRow({progress, isOwn = false}) {
       }>
       <ProgressBar
         value={doneCount / itemCount}
-        label={countText}
         tone={doneCount === itemCount ? 'success' : undefined}
       />
     </ListItem>

@@ -5,8 +5,7 @@ import {
   FormLayout,
   hasUsableData,
   InlineAlert,
-  ListSkeleton,
-  QueryFallback,
+  ScreenFallback,
   ScreenLayout,
   TextField,
   useEditForm,
@@ -82,24 +81,21 @@ export function TemplateFormScreen({route}) {
   );
   const [deleteTemplate, deletion] = useDeleteOnboardingTemplateMutation();
   const deleteSheet = useSheet();
-  // Unmounting the form after a deletion also removes its discard question.
-  const showsForm =
-    !deletion.isSuccess && (!templateId || hasUsableData(query));
+
+  function renderContent() {
+    // Unmounting the form after a deletion also removes its discard question.
+    if (deletion.isSuccess) {
+      return <ScreenLayout title={t('form.editTitle')} />;
+    }
+    if (templateId && !hasUsableData(query)) {
+      return <ScreenFallback title={t('form.editTitle')} query={query} />;
+    }
+    return <TemplateForm template={query.data} onDelete={deleteSheet.open} />;
+  }
 
   return (
     <>
-      {showsForm ? (
-        <TemplateForm template={query.data} onDelete={deleteSheet.open} />
-      ) : (
-        <ScreenLayout title={t('form.editTitle')}>
-          {deletion.isSuccess ? null : (
-            <QueryFallback
-              query={query}
-              skeleton={<ListSkeleton variant="detail" />}
-            />
-          )}
-        </ScreenLayout>
-      )}
+      {renderContent()}
       <ConfirmationSheet
         {...deleteSheet.props}
         title={t('form.deleteTitle', {name: query.data?.name})}

@@ -1,25 +1,19 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {
   buildProblem,
-  flushUpdates,
+  fillField,
+  pressButton,
+  pressElement,
   PREVIOUS_ROUTE_NAME,
   renderScreen,
+  waitForSheetsToClose,
 } from '../../../dev/testing';
 import {buildOnboardingTemplate} from '../../../dev/testing/onboardingBuilders';
 import {TemplateFormScreen} from './TemplateFormScreen';
 
 const template = buildOnboardingTemplate();
 const [laptopStep, handbookStep] = template.steps;
-
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', {name}));
 
 function renderEditForm(handlers) {
   return renderScreen(TemplateFormScreen, {
@@ -34,16 +28,8 @@ function renderEditForm(handlers) {
 }
 
 async function saveSteps(server) {
-  const requestCount = server.getRequests('updateOnboardingTemplate').length;
   await pressButton('Save');
-  await waitFor(() =>
-    expect(server.getRequests('updateOnboardingTemplate')).toHaveLength(
-      requestCount + 1,
-    ),
-  );
-  await flushUpdates();
-  return server.getRequests('updateOnboardingTemplate')[requestCount].body
-    .steps;
+  return server.getRequests('updateOnboardingTemplate').at(-1).body.steps;
 }
 
 test('a template needs a step', async () => {
@@ -57,18 +43,34 @@ test('a template needs a step', async () => {
 test('moved steps are saved in their new order', async () => {
   const {server} = await renderEditForm();
 
-  await pressButton(/Order a laptop down|down.*Order a laptop/);
+  await pressButton('Move Order a laptop down');
 
   expect(await saveSteps(server)).toEqual([handbookStep, laptopStep]);
 });
 
+test('a new step is saved after the others', async () => {
+  const {server} = await renderEditForm();
+  await pressButton('Add a step');
+
+  await fillField('What to do', 'Meet the team');
+  await pressButton('Apply');
+  await waitForSheetsToClose();
+
+  const newStep = {
+    title: 'Meet the team',
+    ownerRole: 'employee',
+    dueOffsetDays: 0,
+  };
+  expect(await saveSteps(server)).toEqual([...template.steps, newStep]);
+});
+
 test('days before the hire date are saved as a negative offset', async () => {
   const {server} = await renderEditForm();
-  await userEvent.press(screen.getByText('Order a laptop'));
+  await pressElement(screen.getByText('Order a laptop'));
 
-  fireEvent.changeText(await screen.findByLabelText('Number of days'), '9');
+  await fillField('Number of days', '9');
   await pressButton('Apply');
-  await waitFor(() => expect(screen.queryAllByTestId('sheet').length).toBe(0));
+  await waitForSheetsToClose();
 
   expect(await saveSteps(server)).toEqual([
     {...laptopStep, dueOffsetDays: -9},
@@ -109,7 +111,7 @@ test('after a stale edit, the form keeps exactly the edited steps', async () => 
 
 test('deleting an edited template leaves the screen without a discard question', async () => {
   const {navigation} = await renderEditForm({deleteOnboardingTemplate: null});
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Other');
+  await fillField('Name', 'Other');
 
   await pressButton('Delete template');
   await pressButton('Delete');

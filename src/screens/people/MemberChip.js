@@ -7,9 +7,16 @@ import {MemberChooser} from './MemberChooser';
 
 /**
  * A filter by member. `onChange` receives the member's id, or undefined for everyone.
+ * `formatName` turns the member's name into the label.
  * `title`, `filter` and `isEligible` go to MemberChooser.
  */
-export function MemberChip({memberId, onChange, allLabel, ...chooserProps}) {
+export function MemberChip({
+  memberId,
+  onChange,
+  allLabel,
+  formatName = name => name,
+  ...chooserProps
+}) {
   const {t} = useTranslation();
   const sheet = useSheet();
   const [chosenMember, setChosenMember] = useState(null);
@@ -20,6 +27,9 @@ export function MemberChip({memberId, onChange, allLabel, ...chooserProps}) {
     {skip: !memberId || isChosenHere},
   );
   const member = isChosenHere ? chosenMember : fetchedMember;
+  const memberLabel = member
+    ? formatName(member.displayName)
+    : chooserProps.title;
   const noneLabel = allLabel ?? t('common:words.everyone');
 
   function selectMember(selected) {
@@ -30,9 +40,7 @@ export function MemberChip({memberId, onChange, allLabel, ...chooserProps}) {
   return (
     <>
       <FilterChip
-        label={
-          memberId ? (member?.displayName ?? chooserProps.title) : noneLabel
-        }
+        label={memberId ? memberLabel : noneLabel}
         onPress={sheet.open}
         onClear={memberId ? () => onChange(undefined) : undefined}
       />

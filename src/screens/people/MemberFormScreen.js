@@ -3,9 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {
   FormLayout,
   hasUsableData,
-  ListSkeleton,
-  QueryFallback,
-  ScreenLayout,
+  ScreenFallback,
   TextField,
   useEditForm,
 } from '../../components';
@@ -62,14 +60,7 @@ export function MemberFormScreen({route, navigation}) {
   const query = useGetMemberQuery({id: route.params.memberId});
 
   if (!hasUsableData(query)) {
-    return (
-      <ScreenLayout title={t('form.title')}>
-        <QueryFallback
-          query={query}
-          skeleton={<ListSkeleton variant="detail" />}
-        />
-      </ScreenLayout>
-    );
+    return <ScreenFallback title={t('form.title')} query={query} />;
   }
   return <MemberForm member={query.data} navigation={navigation} />;
 }

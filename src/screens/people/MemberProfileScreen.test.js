@@ -1,10 +1,11 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {
   buildMember,
   buildPage,
   buildProblem,
   PENDING,
+  pressButton,
   renderScreen,
 } from '../../../dev/testing';
 import {MemberProfileScreen} from './MemberProfileScreen';
@@ -14,6 +15,10 @@ const INVITATION = {
   userId: null,
   inviteCode: 'K7M2QX9P',
   inviteExpiresAt: '2199-01-01T00:00:00Z',
+};
+const EXPIRED_INVITATION = {
+  ...INVITATION,
+  inviteExpiresAt: '2020-01-01T00:00:00Z',
 };
 const NO_CONSEQUENCES = {
   openTaskCount: 0,
@@ -42,9 +47,6 @@ function renderProfile(fields, {role = 'hr', handlers} = {}) {
   });
 }
 
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', {name}));
-
 async function openConfirmation(actionName, title) {
   await pressButton('More actions');
   await pressButton(actionName);
@@ -68,15 +70,24 @@ test('the shared invitation holds the join link', async () => {
   expect(fakes.share.shared[0].message).toContain('crewline://join/K7M2QX9P');
 });
 
-test('an expired code is replaced instead of shown', async () => {
-  const {server} = await renderProfile({
-    ...INVITATION,
-    inviteExpiresAt: '2020-01-01T00:00:00Z',
-  });
+test('a screen reader spells the invite code', async () => {
+  await renderProfile(INVITATION);
+
+  expect(screen.getByLabelText('K 7 M 2 Q X 9 P')).toBeOnTheScreen();
+});
+
+test('an expired code is not shown', async () => {
+  await renderProfile(EXPIRED_INVITATION);
+
+  expect(screen.getByText(/code expired/)).toBeOnTheScreen();
+  expect(screen.queryByText('K7M2QX9P')).toBeNull();
+});
+
+test('an expired code can be replaced', async () => {
+  const {server} = await renderProfile(EXPIRED_INVITATION);
 
   await pressButton('Send a new code');
 
-  expect(screen.queryByText('K7M2QX9P')).toBeNull();
   expect(server.getRequests('resendInvite')).toHaveLength(1);
 });
 

@@ -46,7 +46,7 @@ export function MemberRecordLinks({member}) {
     {
       routeName: 'AuditLog',
       icon: 'file-text',
-      params: {memberId, memberName},
+      params: {memberId},
       isAllowed: session.isHr,
     },
   ].filter(link => link.isAllowed);

@@ -1,9 +1,16 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {buildMember, buildPage, renderScreen} from '../../../dev/testing';
+import {
+  buildMember,
+  buildPage,
+  fillField,
+  pressButton,
+  pressElement,
+  renderScreen,
+} from '../../../dev/testing';
 import {PeopleScreen} from './PeopleScreen';
 
-const members = [
+const MEMBERS = [
   buildMember({displayName: 'Aiko Sato', team: 'Engineering'}),
   buildMember({displayName: 'Elena Rossi', team: 'Design'}),
 ];
@@ -14,7 +21,7 @@ function renderPeople({role, unsentCount = 0}) {
     handlers: {
       listMembers: ({query: {search = '', team}}) =>
         buildPage(
-          members.filter(
+          MEMBERS.filter(
             member =>
               member.displayName.includes(search) &&
               (!team || member.team === team),
@@ -30,8 +37,8 @@ function renderPeople({role, unsentCount = 0}) {
 test('a search without results offers to clear it', async () => {
   await renderPeople({role: 'employee'});
 
-  fireEvent.changeText(screen.getByRole('searchbox'), 'Nobody');
-  await userEvent.press(await screen.findByRole('button', {name: 'Clear'}));
+  await fillField(/^Search by name/, 'Nobody');
+  await pressButton('Clear');
 
   expect(await screen.findByText('Aiko Sato')).toBeOnTheScreen();
 });
@@ -39,24 +46,29 @@ test('a search without results offers to clear it', async () => {
 test('the team filter narrows the directory', async () => {
   await renderPeople({role: 'employee'});
 
-  await userEvent.press(screen.getByRole('button', {name: 'All teams'}));
-  await userEvent.press(screen.getByRole('radio', {name: /Design/}));
+  await pressButton('All teams');
+  await pressElement(screen.getByRole('radio', {name: /Design/}));
 
   expect(await screen.findByText('Elena Rossi')).toBeOnTheScreen();
   expect(screen.queryByText('Aiko Sato')).toBeNull();
 });
 
-test('a manager is offered neither invitation nor import', async () => {
-  await renderPeople({role: 'manager'});
+test.each([
+  ['hr', 2],
+  ['manager', 0],
+])('the role %s has %i buttons that add people', async (role, expected) => {
+  await renderPeople({role});
 
-  expect(screen.queryByRole('button', {name: /Invite|Import/})).toBeNull();
+  expect(
+    screen.queryAllByRole('button', {name: /^(Invite|Import)/}),
+  ).toHaveLength(expected);
 });
 
 test('HR sends the invitations of imported people', async () => {
   await renderPeople({role: 'hr', unsentCount: 2});
 
-  await userEvent.press(screen.getByRole('button', {name: 'Send invitations'}));
-  await userEvent.press(screen.getByRole('button', {name: 'Send'}));
+  await pressButton('Send invitations');
+  await pressButton('Send');
 
   expect(await screen.findByText('2 people invited')).toBeOnTheScreen();
 });

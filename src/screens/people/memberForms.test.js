@@ -1,16 +1,16 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {
   buildMember,
   buildProblem,
-  flushUpdates,
+  fillField,
+  pressButton,
   renderScreen,
 } from '../../../dev/testing';
 import {InviteFormScreen} from './InviteFormScreen';
 import {MemberFormScreen} from './MemberFormScreen';
 
 const listTeams = {items: [{name: 'Design', memberCount: 2}]};
-const pressButton = name => userEvent.press(screen.getByRole('button', {name}));
 
 function renderMemberForm(member, updateMember) {
   return renderScreen(MemberFormScreen, {
@@ -20,7 +20,7 @@ function renderMemberForm(member, updateMember) {
   });
 }
 
-test('an email that is in use is refused at its field', async () => {
+test('an email that is in use is explained', async () => {
   const createInvite = buildProblem(422, 'email_in_use', {
     errors: [{field: 'email', code: 'email_in_use'}],
   });
@@ -28,7 +28,7 @@ test('an email that is in use is refused at its field', async () => {
     role: 'hr',
     handlers: {createInvite, listTeams},
   });
-  fireEvent.changeText(screen.getByLabelText('Email'), 'ana@example.com');
+  await fillField('Email', 'ana@example.com');
 
   await pressButton('Create invitation');
 
@@ -38,7 +38,7 @@ test('an email that is in use is refused at its field', async () => {
 test('a suggested team is saved with its existing spelling', async () => {
   const member = buildMember();
   const {server} = await renderMemberForm(member, member);
-  fireEvent.changeText(screen.getByLabelText('Team (optional)'), 'des');
+  await fillField('Team (optional)', 'des');
 
   await pressButton('Use the team Design');
   await pressButton('Save');
@@ -54,24 +54,27 @@ test("HR cannot change an owner's role", async () => {
 
 test("after a stale edit the form keeps what was typed and takes the other person's change", async () => {
   const member = buildMember();
-  const newer = {...member, role: 'manager', updatedAt: '2026-02-01T09:00:00Z'};
+  const newerMember = {
+    ...member,
+    role: 'manager',
+    updatedAt: '2026-02-01T09:00:00Z',
+  };
   const {server} = await renderMemberForm(member, ({body}) =>
-    body.updatedAt === newer.updatedAt
-      ? newer
+    body.updatedAt === newerMember.updatedAt
+      ? newerMember
       : buildProblem(409, 'stale_record'),
   );
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Ana Sousa');
-  server.setHandlers({getMember: newer});
+  await fillField('Name', 'Ana Sousa');
+  server.setHandlers({getMember: newerMember});
   await pressButton('Save');
   await screen.findByRole('button', {name: 'Role, Manager'});
 
   await pressButton('Save');
-  await flushUpdates();
 
   expect(server.getRequests('updateMember')[1].body).toMatchObject({
     displayName: 'Ana Sousa',
     role: 'manager',
-    updatedAt: newer.updatedAt,
+    updatedAt: newerMember.updatedAt,
   });
 });
 

@@ -6,11 +6,11 @@ import {
   listAssignableRoles,
 } from './memberRules';
 
-const reader = {id: 'reader'};
+const ownMember = {id: 'ownMember'};
 const SESSIONS = {
-  employee: {member: reader, isHr: false, isOwner: false},
-  hr: {member: reader, isHr: true, isOwner: false},
-  owner: {member: reader, isHr: true, isOwner: true},
+  employee: {member: ownMember, isHr: false, isOwner: false},
+  hr: {member: ownMember, isHr: true, isOwner: false},
+  owner: {member: ownMember, isHr: true, isOwner: true},
 };
 
 test.each([
@@ -26,8 +26,8 @@ test.each([
 });
 
 test.each([
-  ['employee', {id: reader.id}, true],
-  ['employee', {managerId: reader.id}, true],
+  ['employee', {id: ownMember.id}, true],
+  ['employee', {managerId: ownMember.id}, true],
   ['employee', {}, false],
   ['hr', {}, true],
 ])('%s reads the records of %j: %s', (role, fields, expected) => {

@@ -28,10 +28,7 @@ export function CycleRow({cycle}) {
       }>
       {cycle.status === 'draft' ? null : (
         <Stack gap="sm">
-          <ProgressBar
-            value={completion.done / completion.total}
-            label={completionText}
-          />
+          <ProgressBar value={completion.done / completion.total} />
           <Text variant="caption">
             {joinDetails(
               completionText,

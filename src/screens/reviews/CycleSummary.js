@@ -14,11 +14,11 @@ function CompletionBar({label, done, total}) {
   const {t} = useTranslation();
   return (
     <Stack gap="sm">
-      <Row justify="space-between" wrap>
+      <Row accessible justify="space-between" wrap>
         <Text variant="secondaryStrong">{label}</Text>
         <Text variant="secondary">{t('common:progress', {done, total})}</Text>
       </Row>
-      <ProgressBar value={done / total} label={label} />
+      <ProgressBar value={done / total} />
     </Stack>
   );
 }

@@ -1,12 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {
-  hasUsableData,
-  ListSkeleton,
-  QueryFallback,
-  ScreenLayout,
-  useSheet,
-} from '../../components';
+import {hasUsableData, ScreenFallback, useSheet} from '../../components';
 import {useGetReviewCycleQuery} from '../../services/api';
 import {CycleActionSheet} from './CycleActionSheet';
 import {CycleDetail} from './CycleDetail';
@@ -22,12 +16,7 @@ export function ReviewCycleDetailScreen({route}) {
       {hasUsableData(query) ? (
         <CycleDetail query={query} onAction={actionSheet.open} />
       ) : (
-        <ScreenLayout title={t('cycle.title')}>
-          <QueryFallback
-            query={query}
-            skeleton={<ListSkeleton variant="detail" />}
-          />
-        </ScreenLayout>
+        <ScreenFallback title={t('cycle.title')} query={query} />
       )}
       {query.data && actionSheet.payload ? (
         <CycleActionSheet

@@ -1,15 +1,13 @@
-import {
-  screen,
-  userEvent,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {
   buildId,
   buildMember,
   buildPage,
   buildProblem,
+  pressButton,
+  pressElement,
+  pressSheetButton,
   PREVIOUS_ROUTE_NAME,
   renderScreen,
 } from '../../../dev/testing';
@@ -24,14 +22,9 @@ function renderCycle(cycle, handlers) {
   });
 }
 
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', {name}));
-
-async function confirmAction(title, name) {
+async function confirmAction(title, buttonName) {
   await screen.findByText(title);
-  await userEvent.press(
-    within(screen.getByTestId('sheet')).getByRole('button', {name}),
-  );
+  await pressSheetButton(buttonName);
 }
 
 test('closing says how many reviews stay unsubmitted', async () => {
@@ -103,9 +96,7 @@ test('an open manager review goes to the chosen reviewer', async () => {
   await pressButton(/Aiko Sato/);
   await pressButton('Change reviewer');
   await pressButton(/^New reviewer/);
-  await userEvent.press(
-    await screen.findByRole('radio', {name: /Elena Rossi/}),
-  );
+  await pressElement(await screen.findByRole('radio', {name: /Elena Rossi/}));
 
   await pressButton('Change reviewer');
 

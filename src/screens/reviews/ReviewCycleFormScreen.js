@@ -4,9 +4,7 @@ import {
   DateField,
   FormLayout,
   hasUsableData,
-  ListSkeleton,
-  QueryFallback,
-  ScreenLayout,
+  ScreenFallback,
   TextField,
   useEditForm,
   useFormatters,
@@ -85,14 +83,7 @@ export function ReviewCycleFormScreen({route, navigation}) {
   const query = useGetReviewCycleQuery({id: cycleId}, {skip: !cycleId});
 
   if (cycleId && !hasUsableData(query)) {
-    return (
-      <ScreenLayout title={t('cycleForm.editTitle')}>
-        <QueryFallback
-          query={query}
-          skeleton={<ListSkeleton variant="detail" />}
-        />
-      </ScreenLayout>
-    );
+    return <ScreenFallback title={t('cycleForm.editTitle')} query={query} />;
   }
   return <CycleForm cycle={query.data} navigation={navigation} />;
 }

@@ -1,6 +1,6 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {renderScreen} from '../../../dev/testing';
+import {fillField, pressButton, renderScreen} from '../../../dev/testing';
 import {buildReviewCycle} from '../../../dev/testing/reviewBuilders';
 import {ReviewCycleFormScreen} from './ReviewCycleFormScreen';
 
@@ -12,12 +12,9 @@ function renderForm(cycle = buildReviewCycle({status: 'draft'})) {
   });
 }
 
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', {name}));
-
 test('criteria are saved in their new order', async () => {
   const {server} = await renderForm();
-  await pressButton(/Teamwork.*up/);
+  await pressButton('Move Teamwork up');
 
   await pressButton('Save draft');
 
@@ -30,10 +27,7 @@ test('criteria are saved in their new order', async () => {
 test('a criterion cannot be added twice', async () => {
   await renderForm();
   await pressButton('Add criterion');
-  fireEvent.changeText(
-    await screen.findByLabelText('What is scored'),
-    'quality ',
-  );
+  await fillField('What is scored', 'quality ');
 
   await pressButton('Done');
 

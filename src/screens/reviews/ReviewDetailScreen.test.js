@@ -1,10 +1,17 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {
   RETRY_DELAY_MS,
   SAVE_DELAY_MS,
 } from '../../store/reviewDrafts/createDraftSender';
-import {buildPage, buildProblem, renderScreen} from '../../../dev/testing';
+import {
+  advanceTime,
+  buildPage,
+  buildProblem,
+  fillField,
+  pressButton,
+  renderScreen,
+} from '../../../dev/testing';
 import {
   buildReview,
   buildSelfReview,
@@ -12,13 +19,14 @@ import {
 import {ReviewDetailScreen} from './ReviewDetailScreen';
 
 const SAVED_AT = '2027-03-02T09:00:00Z';
+const SERVER_ERROR = buildProblem(500, 'internal_error');
 const COMPLETE_SCORES = {Quality: 4, Teamwork: 5};
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 async function renderReview(review = buildReview(), handlers = {}) {
-  const rendered = await renderScreen(ReviewDetailScreen, {
+  const app = await renderScreen(ReviewDetailScreen, {
     params: {reviewId: review.id},
     handlers: {
       getReview: review,
@@ -26,30 +34,31 @@ async function renderReview(review = buildReview(), handlers = {}) {
       ...handlers,
     },
   });
-  await advanceTime(0);
-  return rendered;
+  await advanceAndRender(0);
+  return app;
 }
 
-const advanceTime = milliseconds =>
-  act(() => jest.advanceTimersByTimeAsync(milliseconds));
-const typeComments = text =>
-  fireEvent.changeText(screen.getByLabelText('Comments (optional)'), text);
+const advanceAndRender = durationMs => act(() => advanceTime(durationMs));
+const typeComments = text => fillField('Comments (optional)', text);
 const listSavedBodies = server =>
   server.getRequests('updateReview').map(({body}) => body);
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', {name}));
-  await advanceTime(SAVE_DELAY_MS / 2);
-}
-
 test('quick edits are saved as one request', async () => {
   const {server} = await renderReview();
-  typeComments('Good');
-  typeComments('Good work');
+  await typeComments('Good');
+  await typeComments('Good work');
 
-  await advanceTime(SAVE_DELAY_MS);
+  await advanceAndRender(SAVE_DELAY_MS);
 
   expect(listSavedBodies(server)).toMatchObject([{comments: 'Good work'}]);
+});
+
+test('a saved edit is confirmed', async () => {
+  await renderReview();
+  await typeComments('Good work');
+
+  await advanceAndRender(SAVE_DELAY_MS);
+
   expect(screen.getByText('Draft saved')).toBeOnTheScreen();
 });
 
@@ -59,14 +68,14 @@ test('an edit during a save waits for it and builds on its version', async () =>
   const {server} = await renderReview(review, {
     updateReview: () => new Promise(resolve => (finishSave = resolve)),
   });
-  typeComments('First');
-  await advanceTime(SAVE_DELAY_MS);
-  typeComments('Second');
-  await advanceTime(SAVE_DELAY_MS);
+  await typeComments('First');
+  await advanceAndRender(SAVE_DELAY_MS);
+  await typeComments('Second');
+  await advanceAndRender(SAVE_DELAY_MS);
   expect(listSavedBodies(server)).toHaveLength(1);
 
   finishSave({...review, comments: 'First', updatedAt: SAVED_AT});
-  await advanceTime(0);
+  await advanceAndRender(0);
 
   expect(listSavedBodies(server)[1]).toMatchObject({
     comments: 'Second',
@@ -85,32 +94,40 @@ test('a stale save is repeated on the latest version', async () => {
         ? {...review, ...body}
         : buildProblem(409, 'stale_record'),
   });
-  typeComments('Good work');
+  await typeComments('Good work');
 
-  await advanceTime(SAVE_DELAY_MS);
+  await advanceAndRender(SAVE_DELAY_MS);
 
   expect(screen.getByText('Draft saved')).toBeOnTheScreen();
 });
 
-test('a failed save is shown and retried', async () => {
-  const {server} = await renderReview(buildReview(), {
-    updateReview: buildProblem(500, 'internal_error'),
-  });
-  typeComments('Good work');
-  await advanceTime(SAVE_DELAY_MS);
-  expect(screen.getByText(/^Not saved yet/)).toBeOnTheScreen();
+test('a failed save is shown', async () => {
+  await renderReview(buildReview(), {updateReview: SERVER_ERROR});
+  await typeComments('Good work');
 
-  await advanceTime(RETRY_DELAY_MS);
+  await advanceAndRender(SAVE_DELAY_MS);
+
+  expect(screen.getByText(/^Not saved yet/)).toBeOnTheScreen();
+});
+
+test('a failed save is retried', async () => {
+  const {server} = await renderReview(buildReview(), {
+    updateReview: SERVER_ERROR,
+  });
+  await typeComments('Good work');
+  await advanceAndRender(SAVE_DELAY_MS);
+
+  await advanceAndRender(RETRY_DELAY_MS);
 
   expect(listSavedBodies(server)).toHaveLength(2);
 });
 
 test('an edit is saved after the screen was left', async () => {
   const {server, navigation} = await renderReview();
-  typeComments('Good work');
+  await typeComments('Good work');
 
   act(() => navigation.goBack());
-  await advanceTime(SAVE_DELAY_MS);
+  await advanceAndRender(SAVE_DELAY_MS);
 
   expect(listSavedBodies(server)).toMatchObject([{comments: 'Good work'}]);
 });
@@ -120,13 +137,13 @@ test('text that a closed cycle refused stays readable and is not sent again', as
   const {server} = await renderReview(review, {
     updateReview: buildProblem(422, 'cycle_closed'),
   });
-  typeComments('Too late');
+  await typeComments('Too late');
   server.setHandlers({
     getReview: {...review, cycleStatus: 'closed', canEdit: false},
   });
 
   act(() => server.emitEvent({subjectType: 'review', subjectId: review.id}));
-  await advanceTime(2 * RETRY_DELAY_MS);
+  await advanceAndRender(2 * RETRY_DELAY_MS);
 
   expect(screen.getByText('Too late')).toBeOnTheScreen();
   expect(listSavedBodies(server)).toHaveLength(1);
@@ -140,11 +157,31 @@ test('submitting marks each criterion without a score', async () => {
   expect(screen.getAllByText('Choose a score.')).toHaveLength(1);
 });
 
+test('a review with a missing score gets no confirmation', async () => {
+  await renderReview(buildReview({scores: {Quality: 4}}));
+
+  await pressButton('Submit review');
+
+  expect(screen.queryByTestId('sheet')).toBeNull();
+});
+
+test('a complete review is submitted after a confirmation', async () => {
+  const review = buildReview({scores: COMPLETE_SCORES});
+  const {server} = await renderReview(review, {submitReview: review});
+  await pressButton('Submit review');
+
+  await pressButton('Submit');
+
+  expect(server.getRequests('submitReview')).toMatchObject([
+    {params: {id: review.id}},
+  ]);
+});
+
 test('a review is not submitted while its last edit cannot be saved', async () => {
   const {server} = await renderReview(buildReview({scores: COMPLETE_SCORES}), {
-    updateReview: buildProblem(500, 'internal_error'),
+    updateReview: SERVER_ERROR,
   });
-  typeComments('Good work');
+  await typeComments('Good work');
   await pressButton('Submit review');
 
   await pressButton('Submit');

@@ -8,11 +8,11 @@ import {
 } from '../../../dev/testing';
 import {NotificationSettingsScreen} from './NotificationSettingsScreen';
 
-function renderSettings({result = {}, ...options} = {}) {
+function renderSettings({response = {}, ...options} = {}) {
   return renderScreen(NotificationSettingsScreen, {
     handlers: {
       getNotificationSettings: {mutedCategories: ['people']},
-      updateNotificationSettings: result,
+      updateNotificationSettings: response,
     },
     ...options,
   });
@@ -36,7 +36,7 @@ describe('NotificationSettingsScreen', () => {
 
   it('drops a change that could not be saved', async () => {
     const {server} = await renderSettings({
-      result: buildProblem(500, 'internal_error'),
+      response: buildProblem(500, 'internal_error'),
     });
     await switchOff('Tasks');
 

@@ -1,4 +1,4 @@
-import {QueryBoundary, ScreenLayout} from '../../components';
+import {ScreenFallback} from '../../components';
 import {
   useListCurrenciesQuery,
   useListTimeZonesQuery,
@@ -29,9 +29,10 @@ export function OrganizationOptionsBoundary({title, children}) {
     const refetch = () =>
       Promise.all(incompleteQueries.map(query => query.refetch()));
     return (
-      <ScreenLayout title={title}>
-        <QueryBoundary query={{...incompleteQueries[0], refetch}} />
-      </ScreenLayout>
+      <ScreenFallback
+        title={title}
+        query={{...incompleteQueries[0], refetch}}
+      />
     );
   }
   return children({

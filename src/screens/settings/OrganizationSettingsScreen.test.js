@@ -1,6 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {renderScreen} from '../../../dev/testing';
+import {pressButton, pressElement, renderScreen} from '../../../dev/testing';
 import {OrganizationSettingsScreen} from './OrganizationSettingsScreen';
 
 const handlers = {
@@ -12,8 +12,8 @@ describe('OrganizationSettingsScreen', () => {
   it('warns that another currency converts no budget', async () => {
     await renderScreen(OrganizationSettingsScreen, {role: 'hr', handlers});
 
-    fireEvent.press(await screen.findByLabelText('Currency, EUR'));
-    fireEvent.press(await screen.findByText('USD'));
+    await pressButton('Currency, EUR');
+    await pressElement(await screen.findByText('USD'));
 
     expect(await screen.findByText(/will be read as USD/)).toBeOnTheScreen();
   });

@@ -1,67 +1,59 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {
   buildId,
   buildProblem,
-  flushUpdates,
+  fillField,
+  pressButton,
+  pressElement,
   renderScreen,
   startTestRuntime,
   TEST_TOKEN,
 } from '../../../dev/testing';
 import {SettingsScreen} from './SettingsScreen';
 
-async function pressText(text) {
-  fireEvent.press((await screen.findAllByText(text)).at(-1));
-  await flushUpdates();
-}
-
-async function submitAccountDeletion(result) {
+async function submitAccountDeletion(response) {
   const app = await renderScreen(SettingsScreen, {
-    handlers: {deleteAccount: result},
+    handlers: {deleteAccount: response},
   });
-  await pressText('Delete account');
-  fireEvent.changeText(
-    await screen.findByLabelText('Enter your password to confirm'),
-    'a long password',
-  );
-  await pressText('Delete my account');
+  await pressButton('Delete account');
+  await fillField('Enter your password to confirm', 'a long password');
+  await pressButton('Delete my account');
   return app;
 }
 
 describe('SettingsScreen', () => {
-  it.each([
-    ['owner', 1],
-    ['hr', 0],
-  ])(
-    'offers %s the deletion of the organization %i times',
-    async (role, expected) => {
-      await renderScreen(SettingsScreen, {role});
+  it('lets an owner delete the organization', async () => {
+    await renderScreen(SettingsScreen, {role: 'owner'});
 
-      expect(screen.queryAllByText('Delete organization')).toHaveLength(
-        expected,
-      );
-    },
-  );
+    expect(screen.getByText('Delete organization')).toBeOnTheScreen();
+  });
 
-  it.each([
-    [true, 1],
-    [false, 0],
-  ])(
-    'offers an employee with hasDirectReports %s a delegate %i times',
-    async (hasDirectReports, expected) => {
-      await renderScreen(SettingsScreen, {session: {hasDirectReports}});
+  it('does not let HR delete the organization', async () => {
+    await renderScreen(SettingsScreen, {role: 'hr'});
 
-      expect(screen.queryAllByText('Approval delegate')).toHaveLength(expected);
-    },
-  );
+    expect(screen.queryByText('Delete organization')).toBeNull();
+  });
+
+  it('offers a delegate to an employee with direct reports', async () => {
+    await renderScreen(SettingsScreen, {session: {hasDirectReports: true}});
+
+    expect(screen.getByText('Approval delegate')).toBeOnTheScreen();
+  });
+
+  it('offers no delegate to an employee without direct reports', async () => {
+    await renderScreen(SettingsScreen);
+
+    expect(screen.queryByText('Approval delegate')).toBeNull();
+  });
 
   it('keeps the name when it saves another language', async () => {
     const {server} = await renderScreen(SettingsScreen, {
       handlers: {updateProfile: {}},
     });
 
-    await pressText('Language');
-    await pressText('Español');
+    await pressButton(/Language/);
+    await pressElement(await screen.findByRole('radio', {name: 'Español'}));
 
     const expected = {displayName: 'Ana Silva', language: 'es'};
     expect(server.getRequests('updateProfile')[0].body).toEqual(expected);
@@ -79,7 +71,7 @@ describe('SettingsScreen', () => {
     });
     await renderScreen(SettingsScreen, {app});
 
-    await pressText('Sign out');
+    await pressButton('Sign out');
 
     expect(
       await screen.findByText(/1 item has not been sent yet/),
