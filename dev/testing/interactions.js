@@ -10,7 +10,10 @@ import {Platform} from 'react-native';
 // Each helper waits for its element, acts on it, and resolves once the result has rendered.
 
 export function pressElement(element) {
-  return act(async () => fireEvent.press(element));
+  // `press` returns the handler's promise, which never settles while a request is PENDING.
+  return act(async () => {
+    fireEvent.press(element);
+  });
 }
 
 export async function pressButton(name) {
