@@ -20,4 +20,41 @@ module.exports = [
     path: getRequestPath,
     steps: pressButtons('common:actions.reject'),
   },
+  {
+    name: 'inbox-dates',
+    role: 'manager',
+    path: ({dates}) =>
+      `${INBOX_PATH}&from=${dates.today}&to=${dates.getDate(45)}`,
+  },
+  {
+    name: 'reject-invalid',
+    role: 'manager',
+    path: getRequestPath,
+    steps: pressButtons('common:actions.reject', 'common:actions.reject'),
+  },
+  {
+    name: 'approve-saving',
+    role: 'manager',
+    path: getRequestPath,
+    state: 'saving',
+    steps: pressButtons('common:actions.approve'),
+  },
+  {
+    name: 'reassign',
+    role: 'hr',
+    path: getRequestPath,
+    steps: pressButtons('approvals:reassign.label'),
+  },
+  {
+    name: 'pending-filtered',
+    role: 'hr',
+    path: demo => `approvals?requesterId=${demo.people.noor.id}`,
+  },
+  {
+    name: 'delegate-saving',
+    role: 'manager',
+    path: 'settings/delegate',
+    state: 'saving',
+    steps: pressButtons('common:actions.save'),
+  },
 ];

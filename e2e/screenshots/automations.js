@@ -14,4 +14,15 @@ module.exports = [
     path: getRulePath,
     steps: pressButtons('automations:delete'),
   },
+  {
+    name: 'rule-invalid',
+    path: 'workflows/rule',
+    steps: pressButtons('common:actions.save'),
+  },
+  {
+    name: 'rule-saving',
+    path: getRulePath,
+    state: 'saving',
+    steps: pressButtons('common:actions.save'),
+  },
 ];

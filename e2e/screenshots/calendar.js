@@ -1,6 +1,13 @@
-const {pressButton} = require('../support/app');
+const {fillField, pressButton} = require('../support/app');
+const {pressButtons} = require('../support/shotSteps');
 
 const getCalendarPath = demo => `holiday-calendars/${demo.calendars.lisbon.id}`;
+const getSchedulePath = demo => `work-schedule?memberId=${demo.people.ines.id}`;
+
+function pressFirstRemoveButton({page, t}) {
+  const name = t('common:labels.remove', {name: ''}).trim();
+  return page.getByRole('button', {name}).first().click();
+}
 
 module.exports = [
   {
@@ -19,6 +26,52 @@ module.exports = [
   {
     name: 'member-schedule',
     role: 'hr',
-    path: demo => `work-schedule?memberId=${demo.people.ines.id}`,
+    path: getSchedulePath,
+  },
+  {
+    name: 'holiday-invalid',
+    role: 'hr',
+    path: getCalendarPath,
+    steps: pressButtons('calendar:holidays.add', 'common:actions.add'),
+  },
+  {
+    name: 'holiday-remove',
+    role: 'hr',
+    path: getCalendarPath,
+    steps: pressFirstRemoveButton,
+  },
+  {
+    name: 'edit',
+    role: 'hr',
+    path: getCalendarPath,
+    steps: pressButtons('common:actions.more', 'calendar:calendars.edit'),
+  },
+  {
+    name: 'delete',
+    role: 'hr',
+    path: getCalendarPath,
+    steps: pressButtons('common:actions.more', 'calendar:calendars.delete'),
+  },
+  {
+    name: 'member-schedule-remove',
+    role: 'hr',
+    path: getSchedulePath,
+    steps: pressFirstRemoveButton,
+  },
+  {
+    name: 'member-schedule-invalid',
+    role: 'hr',
+    path: demo => `work-schedule/new?memberId=${demo.people.ines.id}`,
+    async steps({page, t}) {
+      await fillField(page, t('calendar:schedule.hoursPerDay'), '25');
+      await pressButton(page, t('common:actions.save'));
+    },
+  },
+  {
+    name: 'schedule-saving',
+    role: 'hr',
+    path: 'work-schedule/new',
+    state: 'saving',
+    steps: pressButtons('common:actions.save'),
   },
 ];

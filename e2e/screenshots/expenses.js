@@ -109,4 +109,47 @@ module.exports = [
       await pressButton(page, t('expenses:reimburse.action'));
     },
   },
+  {
+    name: 'list-filtered',
+    role: 'owner',
+    path: LIST_PATH,
+    async steps({page, t}) {
+      await pressButton(page, t('expenses:list.allStatuses'));
+      await page
+        .getByRole('radio', {name: t('common:enums.expenseStatus.draft')})
+        .click();
+      await page.getByTestId('sheet').waitFor({state: 'hidden'});
+    },
+  },
+  {
+    name: 'form-resubmit',
+    role: 'employee',
+    path: getDetailPath('rejected'),
+    steps: pressButtons('expenses:detail.editAndResubmit'),
+  },
+  {
+    name: 'draft-saving',
+    role: 'employee',
+    path: getDetailPath('draft'),
+    state: 'saving',
+    steps: pressButtons('common:actions.submit'),
+  },
+  {
+    name: 'draft-delete',
+    role: 'employee',
+    path: getDetailPath('draft'),
+    steps: pressButtons('expenses:delete.action'),
+  },
+  {
+    name: 'withdraw',
+    role: 'employee',
+    path: getDetailPath('submitted'),
+    steps: pressButtons('expenses:withdraw.action'),
+  },
+  {
+    name: 'receipt-remove',
+    role: 'employee',
+    path: getDetailPath('submitted'),
+    steps: pressButtons('expenses:receipt.change', 'expenses:receipt.remove'),
+  },
 ];

@@ -8,4 +8,10 @@ module.exports = [
     path: FORM_PATH,
     steps: pressButtons('workflows:steps.add'),
   },
+  {
+    name: 'steps-saving',
+    path: FORM_PATH,
+    state: 'saving',
+    steps: pressButtons('common:actions.save'),
+  },
 ];

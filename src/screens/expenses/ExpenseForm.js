@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useController} from 'react-hook-form';
+import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -19,7 +19,7 @@ import {useQueuedMutation} from '../../store';
 import {toCalendarDate} from '../../utils/calendarDates';
 import {ApproverPreview} from '../approvals/ApproverPreview';
 import {ProjectField} from '../projects/ProjectField';
-import {useProjectOptions} from '../projects/useProjectOptions';
+import {useProjectName} from '../projects/useProjectName';
 import {AmountFields} from './AmountFields';
 import {
   buildClaimRequest,
@@ -41,7 +41,6 @@ export function ExpenseForm({title, expense, isNew, alert}) {
   const {getEnumOptions} = useEnums();
   const {currency: organizationCurrency} = useFormatters();
   const {createUuid} = useServices();
-  const {projects} = useProjectOptions();
   const submitRequests = useQueuedMutation();
   const unsent = useUnsentExpense(expense.id);
   const [wasUnsent] = useState(Boolean(unsent));
@@ -49,7 +48,6 @@ export function ExpenseForm({title, expense, isNew, alert}) {
     ...pickClaimFields(expense),
     receipt: getReceipt(expense, unsent),
   }));
-  const [chosenProject, setChosenProject] = useState(null);
   const [isDraftSave, setIsDraftSave] = useState(false);
 
   function listReceiptRequests(claim, receipt) {
@@ -65,13 +63,10 @@ export function ExpenseForm({title, expense, isNew, alert}) {
     const isDraft = options?.isDraft === true;
     setIsDraftSave(isDraft);
     const isForeign = values.currency !== organizationCurrency;
-    const project = [chosenProject, ...projects].find(
-      candidate => candidate?.id === values.projectId,
-    );
     const claim = {
       ...expense,
       ...values,
-      projectName: project?.name ?? expense.projectName,
+      projectName: projectName ?? expense.projectName,
       convertedAmount: isForeign ? values.convertedAmount : null,
     };
     const editId = isNew ? undefined : createUuid();
@@ -98,6 +93,9 @@ export function ExpenseForm({title, expense, isNew, alert}) {
     successMessage: message => message,
     onSuccess: () => navigation.goBack(),
   });
+  const projectName = useProjectName(
+    useWatch({control: form.control, name: 'projectId'}),
+  );
   const {field: receiptField} = useController({
     control: form.control,
     name: 'receipt',
@@ -127,7 +125,6 @@ export function ExpenseForm({title, expense, isNew, alert}) {
         name="projectId"
         label={t('fields.project')}
         initialName={expense.projectName}
-        onValueChange={setChosenProject}
       />
       <Columns>
         <DateField

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -11,39 +10,15 @@ import {
   ScreenLayout,
   useFormatters,
 } from '../../components';
-import {useGetProjectQuery} from '../../services/api';
 import {useServices} from '../../services/device/ServicesContext';
-import {useSession} from '../../store';
 import {toCalendarDate} from '../../utils/calendarDates';
+import {useNoProjectsPlaceholder} from '../projects/useNoProjectsPlaceholder';
+import {useProjectName} from '../projects/useProjectName';
 import {useProjectOptions} from '../projects/useProjectOptions';
 import {ExpenseForm} from './ExpenseForm';
 import {RejectionAlert} from './RejectionAlert';
 import {useExpenseQuery} from './useExpenseQuery';
 import {useUnsentExpense} from './useUnsentExpenses';
-
-function NoProjectsPlaceholder() {
-  const {t} = useTranslation('expenses');
-  const navigation = useNavigation();
-  const {isManagerOrAbove} = useSession();
-  return (
-    <EmptyPlaceholder
-      icon="folder"
-      title={t('form.noProjectsTitle')}
-      message={
-        isManagerOrAbove
-          ? t('form.noProjectsCreateMessage')
-          : t('form.noProjectsMessage')
-      }
-      action={
-        isManagerOrAbove && {
-          label: t('form.createProject'),
-          onPress: () => navigation.navigate('ProjectForm'),
-          onlineOnly: true,
-        }
-      }
-    />
-  );
-}
 
 function NewExpenseForm({projectId}) {
   const {t} = useTranslation('expenses');
@@ -51,22 +26,33 @@ function NewExpenseForm({projectId}) {
   const {createUuid} = useServices();
   const [id] = useState(createUuid);
   const {chooser, projects} = useProjectOptions();
-  // `projects` is one page of the list, which may lack `projectId`.
-  const projectQuery = useGetProjectQuery({id: projectId}, {skip: !projectId});
+  const projectName = useProjectName(projectId);
+  const noProjects = useNoProjectsPlaceholder();
 
   if (projects.length === 0) {
     return (
       <ScreenLayout title={t('form.newTitle')}>
         <QueryBoundary query={chooser.query}>
-          {() => <NoProjectsPlaceholder />}
+          {() => (
+            <EmptyPlaceholder
+              {...noProjects}
+              title={t('form.noProjectsTitle')}
+              message={
+                noProjects.action
+                  ? t('form.noProjectsCreateMessage')
+                  : t('form.noProjectsMessage')
+              }
+            />
+          )}
         </QueryBoundary>
       </ScreenLayout>
     );
   }
-  const project =
-    projectQuery.data ??
-    projects.find(candidate => candidate.id === projectId) ??
-    (projects.length === 1 ? projects[0] : undefined);
+  const onlyProject = projects.length === 1 ? projects[0] : undefined;
+  // A link can name a project that the member cannot read.
+  const project = projectName
+    ? {id: projectId, name: projectName}
+    : onlyProject;
   const expense = {
     id,
     projectId: project?.id ?? null,

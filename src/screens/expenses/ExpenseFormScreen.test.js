@@ -137,32 +137,35 @@ test('requires a project when the link names an unknown one', async () => {
   expect(await screen.findByText('This field is required.')).toBeOnTheScreen();
 });
 
-describe('with the camera denied', () => {
-  async function renderWithDeniedCamera() {
-    const app = await renderForm();
-    app.fakes.imagePicker.setPermission('denied');
-    await pressButton('Take a photo');
-    return app;
-  }
+describe.each(['Take a photo', 'Choose from library'])(
+  'when "%s" is denied',
+  buttonName => {
+    async function renderWithDeniedAccess() {
+      const app = await renderForm();
+      app.fakes.imagePicker.setPermission('denied');
+      await pressButton(buttonName);
+      return app;
+    }
 
-  test("leads to the phone's settings", async () => {
-    const {fakes} = await renderWithDeniedCamera();
+    test("leads to the phone's settings", async () => {
+      const {fakes} = await renderWithDeniedAccess();
 
-    await pressButton('Open settings');
+      await pressButton('Open settings');
 
-    expect(fakes.linking.openSettingsCount).toBe(1);
-  });
+      expect(fakes.linking.openSettingsCount).toBe(1);
+    });
 
-  test('saves the claim without a receipt', async () => {
-    const {server} = await renderWithDeniedCamera();
-    await fillForm('9');
+    test('saves the claim without a receipt', async () => {
+      const {server} = await renderWithDeniedAccess();
+      await fillForm('9');
 
-    await pressButton('Submit');
+      await pressButton('Submit');
 
-    await screen.findByText('Claim submitted');
-    expect(server.getRequests('uploadReceipt')).toEqual([]);
-  });
-});
+      await screen.findByText('Claim submitted');
+      expect(server.getRequests('uploadReceipt')).toEqual([]);
+    });
+  },
+);
 
 test('refuses a file that is not an image', async () => {
   const {fakes} = await renderForm();
