@@ -28,6 +28,12 @@ func exhaustGuesses(client *apitest.Client) {
 	}
 }
 
+func exhaustAccountGuesses(server *apitest.Server) {
+	for index := range 5 {
+		exhaustGuesses(connectFrom(server, fmt.Sprint("192.0.2.", index)))
+	}
+}
+
 func TestAddressLimitHoldsAcrossReplicas(t *testing.T) {
 	server := apitest.NewServer(t, allowOneRequestPerMinute)
 	signUp(server.Anonymous(), anaEmail, apitest.Password).RequireStatus(201)
@@ -100,11 +106,41 @@ func TestFailuresFromOneAddressDoNotLockOutAnother(t *testing.T) {
 
 func TestFailuresFromManyAddressesReachAccountLimit(t *testing.T) {
 	server := apitest.NewServer(t, trustLoopbackProxy)
-	for index := range 5 {
-		exhaustGuesses(connectFrom(server, fmt.Sprint("192.0.2.", index)))
-	}
+	exhaustAccountGuesses(server)
 
 	signIn(connectFrom(server, "192.0.2.99"), anaEmail, incorrectPassword).RequireStatus(429)
+}
+
+func TestAddressOfAnEarlierSignInIsExemptFromAccountLimit(t *testing.T) {
+	server := apitest.NewServer(t, trustLoopbackProxy)
+	server.SignUp(anaEmail)
+	office := connectFrom(server, "198.51.100.7")
+	signIn(office, anaEmail, apitest.Password).RequireStatus(200)
+
+	exhaustAccountGuesses(server)
+
+	signIn(office, anaEmail, apitest.Password).RequireStatus(200)
+}
+
+func TestAddressOfAnotherAccountIsNotExemptFromAccountLimit(t *testing.T) {
+	server := apitest.NewServer(t, trustLoopbackProxy)
+	server.SignUp(anaEmail)
+	ben := connectFrom(server, "198.51.100.7")
+	signUp(ben, "ben@example.com", apitest.Password).RequireStatus(201)
+
+	exhaustAccountGuesses(server)
+
+	signIn(ben, anaEmail, apitest.Password).RequireStatus(429)
+}
+
+func TestAddressIsForgottenAYearAfterItsLastSignIn(t *testing.T) {
+	server := apitest.NewServer(t, trustLoopbackProxy)
+	ana := server.SignUp(anaEmail)
+	server.Clock.Advance(365 * day)
+
+	exhaustAccountGuesses(server)
+
+	signIn(ana, anaEmail, apitest.Password).RequireStatus(429)
 }
 
 func TestPasswordResetLiftsSignInLimit(t *testing.T) {

@@ -45,7 +45,7 @@ func (s *Service) SignUp(ctx context.Context, actor auth.Actor, input SignUpInpu
 		if err != nil {
 			return "", err
 		}
-		return s.authenticator.StartSession(tx, user.ID, actor.Now)
+		return s.startSession(tx, actor, user)
 	})
 }
 
@@ -82,7 +82,7 @@ func (s *Service) SignOut(ctx context.Context, actor auth.Actor) error {
 
 // verifyCredentials takes the same time and counts a guess whether or not the account exists.
 func (s *Service) verifyCredentials(db *gorm.DB, actor auth.Actor, email, password string) (model.User, error) {
-	if err := auth.CountGuess(db, actor, getPasswordTarget(email)); err != nil {
+	if err := countPasswordGuess(db, actor, email); err != nil {
 		return model.User{}, err
 	}
 	user, err := fetchUserByEmail(db, email)
@@ -99,6 +99,26 @@ func (s *Service) verifyCredentials(db *gorm.DB, actor auth.Actor, email, passwo
 	return user, auth.ClearGuesses(db, actor, getPasswordTarget(email))
 }
 
+// countPasswordGuess exempts an address from which the account has signed in from the limit for all addresses,
+// so that guessing from many others does not lock out the account's owner.
+func countPasswordGuess(db *gorm.DB, actor auth.Actor, email string) error {
+	isKnownAddress, err := auth.IsKnownAddress(db, actor, email)
+	if err != nil {
+		return err
+	}
+	if isKnownAddress {
+		return auth.CountGuessOfAddress(db, actor, getPasswordTarget(email))
+	}
+	return auth.CountGuess(db, actor, getPasswordTarget(email))
+}
+
+func (s *Service) startSession(tx *gorm.DB, actor auth.Actor, user model.User) (string, error) {
+	if err := auth.RememberAddress(tx, actor, user.ID); err != nil {
+		return "", err
+	}
+	return s.authenticator.StartSession(tx, user.ID, actor.Now)
+}
+
 func (s *Service) startSessionUnlessDeactivated(tx *gorm.DB, actor auth.Actor, user model.User) (string, error) {
 	isDeactivated, err := database.Exists(tx.Model(&model.Member{}).
 		Where("user_id = ? AND status = ?", user.ID, model.MemberStatusDeactivated))
@@ -108,7 +128,7 @@ func (s *Service) startSessionUnlessDeactivated(tx *gorm.DB, actor auth.Actor, u
 	if isDeactivated {
 		return "", errMemberDeactivated
 	}
-	return s.authenticator.StartSession(tx, user.ID, actor.Now)
+	return s.startSession(tx, actor, user)
 }
 
 func fetchUserByEmail(db *gorm.DB, email string) (model.User, error) {

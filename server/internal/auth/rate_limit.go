@@ -16,15 +16,8 @@ import (
 // RetryAfterParam names the error parameter that holds the seconds until a rate limit ends.
 const RetryAfterParam = "retryAfterSeconds"
 
-const (
-	guessWindow          = 15 * time.Minute
-	maxGuessesPerAddress = 10
-	maxGuessesPerAccount = 50
-	// maxResetCodeGuessesPerAccount finds one of 2^40 codes with a probability below 1 in 100 million.
-	maxResetCodeGuessesPerAccount = 10_000
-	// ipv6PrefixLength is the network that one subscriber typically controls.
-	ipv6PrefixLength = 64
-)
+// ipv6PrefixLength is the network that one subscriber typically controls.
+const ipv6PrefixLength = 64
 
 // countAttemptQuery counts in fixed windows. Attempts past the limit do not extend a window.
 const countAttemptQuery = `
@@ -62,45 +55,6 @@ func hashKey(key string) string { return fmt.Sprintf("%x", sha256.Sum256([]byte(
 // LimitClientAddress counts one request against the per-minute limit of the actor's address.
 func LimitClientAddress(db *gorm.DB, actor Actor, maxPerMinute int) error {
 	return RateLimit{"address " + formatNetwork(actor.ClientAddress), maxPerMinute, time.Minute}.CountAttempt(db, actor.Now)
-}
-
-// CountGuess records a guess at the secret named by target, such as one account's password.
-// One address reaches its own limit long before the limit for all addresses,
-// so a stranger who guesses does not lock out the account's owner.
-func CountGuess(db *gorm.DB, actor Actor, target string) error {
-	return countAttempts(db, actor, listGuessLimits(actor, target, maxGuessesPerAccount))
-}
-
-// CountResetCodeGuess is CountGuess with a far higher limit for all addresses. A reset is how
-// the owner lifts a blocked sign-in, so the few addresses that block sign-in must not block it too.
-func CountResetCodeGuess(db *gorm.DB, actor Actor, target string) error {
-	return countAttempts(db, actor, listGuessLimits(actor, target, maxResetCodeGuessesPerAccount))
-}
-
-func countAttempts(db *gorm.DB, actor Actor, limits []RateLimit) error {
-	for _, limit := range limits {
-		if err := limit.CountAttempt(db, actor.Now); err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
-// ClearGuesses forgets the guesses at target after a correct one.
-func ClearGuesses(db *gorm.DB, actor Actor, target string) error {
-	keys := []string{hashKey(getAddressKey(actor, target)), hashKey(target)}
-	return db.Where("key IN ?", keys).Delete(&model.RateLimit{}).Error
-}
-
-func listGuessLimits(actor Actor, target string, maxPerAccount int) []RateLimit {
-	return []RateLimit{
-		{getAddressKey(actor, target), maxGuessesPerAddress, guessWindow},
-		{target, maxPerAccount, guessWindow},
-	}
-}
-
-func getAddressKey(actor Actor, target string) string {
-	return target + " from " + formatNetwork(actor.ClientAddress)
 }
 
 func formatNetwork(address netip.Addr) string {

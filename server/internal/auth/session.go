@@ -110,13 +110,3 @@ func RevokeSession(tx *gorm.DB, sessionID uuid.UUID) error {
 func RevokeOtherSessions(tx *gorm.DB, userID, keptSessionID uuid.UUID) error {
 	return tx.Where("user_id = ? AND id <> ?", userID, keptSessionID).Delete(&model.AuthSession{}).Error
 }
-
-// DeleteExpired removes the auth sessions, reset codes and rate-limit counters that have expired by now.
-func DeleteExpired(db *gorm.DB, now time.Time) error {
-	for _, table := range []any{&model.AuthSession{}, &model.PasswordReset{}, &model.RateLimit{}} {
-		if err := db.Where("expires_at <= ?", now).Delete(table).Error; err != nil {
-			return fmt.Errorf("delete expired %T rows: %w", table, err)
-		}
-	}
-	return nil
-}

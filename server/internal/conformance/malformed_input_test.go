@@ -85,16 +85,10 @@ func assertHandled(t *testing.T, response *apitest.Response, description ...stri
 	assert.NotEmpty(t, getOutcome(response), "%.100q: %s", description, response)
 }
 
-// maxQueryBytes stays below the header limit. Past it the server closes the connection
-// without reading the rest, and the client can get a reset in place of the 431.
-const maxQueryBytes = 15 << 10
-
 func (f *fixture) assertExtremeValuesHandled(who caller, base request) {
 	for _, input := range listInputs(base) {
 		for _, value := range listExtremeValues(input.schema) {
-			if request := input.setValue(value); len(request.query.Encode()) <= maxQueryBytes {
-				assertHandled(f.t, f.tryRequest(who, request), input.name, value)
-			}
+			assertHandled(f.t, f.tryRequest(who, input.setValue(value)), input.name, value)
 		}
 	}
 }

@@ -35,7 +35,7 @@ func readExportedFile(t *testing.T, owner *apitest.Client, name string) string {
 func TestEveryTableIsExportedOrKnownToBeInternal(t *testing.T) {
 	org := apitest.NewOrganization(t)
 	internalTables := []string{
-		"auth_sessions", "budget_alerts", "deleted_time_entries", "device_tokens", "goose_db_version", "job_runs", "monthly_time_totals",
+		"auth_sessions", "budget_alerts", "deleted_time_entries", "device_tokens", "goose_db_version", "job_runs", "known_addresses", "monthly_time_totals",
 		"muted_categories", "notifications", "outbox_emails", "password_resets", "rate_limits", "reminders", "superseded_hire_dates",
 		"superseded_leave_policies", "users",
 	}

@@ -1,6 +1,7 @@
 package expense_test
 
 import (
+	"slices"
 	"testing"
 
 	"github.com/google/uuid"
@@ -99,4 +100,22 @@ func TestOnlyHROfTheOrganizationReimburses(t *testing.T) {
 	f.manager.Get("/reimbursements").RequireStatus(403)
 	reimburseExpenses(f.manager, expense.ID).RequireStatus(403)
 	reimburseExpenses(f.AddOrganization(apitest.OrganizationOptions{}).Owner, expense.ID).RequireStatus(404)
+}
+
+func TestTotalOfThousandsOfClaimsIsReimbursedInBatches(t *testing.T) {
+	const claimCount, maxBatchSize = 2500, 1000
+	f := newFixture(t)
+	f.createApprovedExpense(nil)
+	require.NoError(t, f.DB.Exec(`
+		INSERT INTO expenses
+		SELECT (jsonb_populate_record(expenses, jsonb_build_object('id', gen_random_uuid()))).*
+		FROM expenses, generate_series(2, ?)`, claimCount).Error)
+	total := apitest.Get[openapi.OwedTotalList](f.Owner, "/reimbursements").Items[0]
+	require.Len(t, total.ExpenseIds, claimCount)
+
+	for batch := range slices.Chunk(total.ExpenseIds, maxBatchSize) {
+		reimburseExpenses(f.Owner, batch...).RequireSuccess()
+	}
+
+	assert.Empty(t, apitest.Get[openapi.OwedTotalList](f.Owner, "/reimbursements").Items)
 }

@@ -80,11 +80,11 @@ func (s *Server) WithdrawExpense(ctx context.Context, request openapi.WithdrawEx
 }
 
 func (s *Server) UploadReceipt(ctx context.Context, request openapi.UploadReceiptRequestObject) (openapi.UploadReceiptResponseObject, error) {
-	file, err := readUpload(request.Body, expense.MaxReceiptBytes)
+	content, err := readUpload(request.Body, expense.MaxReceiptBytes)
 	if err != nil {
 		return nil, err
 	}
-	detail, err := s.expenses.UploadReceipt(ctx, getActor(ctx), request.ID, file.Content)
+	detail, err := s.expenses.UploadReceipt(ctx, getActor(ctx), request.ID, content)
 	if err != nil {
 		return nil, err
 	}

@@ -10,11 +10,11 @@ import (
 )
 
 func (s *Server) ImportMembers(ctx context.Context, request openapi.ImportMembersRequestObject) (openapi.ImportMembersResponseObject, error) {
-	file, err := readUpload(request.Body, memberimport.MaxFileBytes)
+	content, err := readUpload(request.Body, memberimport.MaxFileBytes)
 	if err != nil {
 		return nil, err
 	}
-	result, err := s.memberImports.Import(ctx, getActor(ctx), file.Content, memberimport.Options{
+	result, err := s.memberImports.Import(ctx, getActor(ctx), content, memberimport.Options{
 		IsDryRun:     valueOrZero(request.Params.DryRun),
 		SendsInvites: valueOrZero(request.Params.SendInvites),
 		DateOrder:    memberimport.DateOrder(valueOrZero(request.Params.DateOrder)),

@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"context"
-	"fmt"
 	"strings"
 
 	"github.com/gofiber/fiber/v2"
@@ -84,9 +83,6 @@ func checkBody(c *fiber.Ctx, operation openapi.Operation) error {
 	// Fiber's body limit does not cap what a compressed body expands to.
 	if len(c.Request().Header.ContentEncoding()) > 0 {
 		return apperror.Malformed("Content-Encoding is not supported")
-	}
-	if !operation.IsUpload && len(c.Request().Body()) > maxJSONBodyBytes {
-		return apperror.TooLarge(fmt.Sprintf("the request body has more than %d bytes", maxJSONBodyBytes))
 	}
 	if operation.JSONBodyType == nil {
 		return nil

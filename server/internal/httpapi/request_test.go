@@ -1,7 +1,6 @@
 package httpapi_test
 
 import (
-	"fmt"
 	"net/http"
 	"strings"
 	"testing"
@@ -90,12 +89,6 @@ func TestCompressedBodyIsRefused(t *testing.T) {
 	owner := apitest.NewOrganization(t).Owner
 
 	owner.WithHeader("Content-Encoding", "gzip").Post("/invites", nil).RequireCode(400, "malformed_request")
-}
-
-func TestOversizedJSONBodyIsRefused(t *testing.T) {
-	owner := apitest.NewOrganization(t).Owner
-
-	postRawInvite(owner, fmt.Sprintf(`{"team": %q}`, strings.Repeat("x", 256<<10))).RequireCode(413, "too_large")
 }
 
 func TestUnknownRouteIsProblem(t *testing.T) {

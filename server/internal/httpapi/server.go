@@ -21,9 +21,7 @@ import (
 )
 
 const (
-	maxJSONBodyBytes   = 256 << 10
-	maxUploadBodyBytes = 10 << 20
-	maxHeaderBytes     = 16 << 10
+	maxHeaderBytes = 16 << 10
 
 	requestTimeout      = 15 * time.Second
 	fileTransferTimeout = 5 * time.Minute
@@ -80,18 +78,19 @@ func NewServer(dependencies Dependencies) (*Server, error) {
 		requestDuration: newRequestDurationMetric(dependencies.Registerer),
 	}
 	s.app = fiber.New(fiber.Config{
-		ErrorHandler:                 writeProblem,
+		ErrorHandler:                 handleServerError,
 		JSONEncoder:                  json.Marshal,
 		Immutable:                    true,
 		CaseSensitive:                true,
 		DisableStartupMessage:        true,
 		DisablePreParseMultipartForm: true,
-		BodyLimit:                    maxUploadBodyBytes,
+		BodyLimit:                    maxJSONBodyBytes,
 		ReadBufferSize:               maxHeaderBytes,
 		ReadTimeout:                  readTimeout,
 		WriteTimeout:                 fileTransferTimeout,
 		IdleTimeout:                  idleTimeout,
 	})
+	s.app.Server().HeaderReceived = getUploadConfig
 	s.registerRoutes()
 	return s, nil
 }
@@ -110,7 +109,9 @@ func (s *Server) registerRoutes() {
 }
 
 // Serve answers requests on listener until Shutdown is called or listener is closed.
-func (s *Server) Serve(listener net.Listener) error { return s.app.Listener(listener) }
+func (s *Server) Serve(listener net.Listener) error {
+	return s.app.Listener(lingeringListener{listener})
+}
 
 // Shutdown stops accepting connections and waits for the running requests until ctx ends. It then waits
 // for the close frames of the sockets, so the hub must have stopped listening.

@@ -11,22 +11,16 @@ import (
 
 const uploadFieldName = "file"
 
-// upload is the file of a multipart request. Filename comes from the client and is never a path to use.
-type upload struct {
-	Filename string
-	Content  []byte
-}
-
-// readUpload returns the part named "file", which may have at most maxBytes.
-func readUpload(form *multipart.Reader, maxBytes int64) (upload, error) {
+// readUpload returns the content of the part named "file", which may have at most maxBytes.
+func readUpload(form *multipart.Reader, maxBytes int64) ([]byte, error) {
 	errMalformed := apperror.Malformed("the request body is not valid multipart/form-data")
 	for {
 		part, err := form.NextPart()
 		if errors.Is(err, io.EOF) {
-			return upload{}, apperror.InvalidField(uploadFieldName, apperror.FieldRequired)
+			return nil, apperror.InvalidField(uploadFieldName, apperror.FieldRequired)
 		}
 		if err != nil {
-			return upload{}, errMalformed
+			return nil, errMalformed
 		}
 		if part.FormName() != uploadFieldName {
 			continue
@@ -34,11 +28,11 @@ func readUpload(form *multipart.Reader, maxBytes int64) (upload, error) {
 
 		content, err := io.ReadAll(io.LimitReader(part, maxBytes+1))
 		if err != nil {
-			return upload{}, errMalformed
+			return nil, errMalformed
 		}
 		if int64(len(content)) > maxBytes {
-			return upload{}, apperror.TooLarge(fmt.Sprintf("file has more than %d bytes", maxBytes))
+			return nil, apperror.TooLarge(fmt.Sprintf("file has more than %d bytes", maxBytes))
 		}
-		return upload{Filename: part.FileName(), Content: content}, nil
+		return content, nil
 	}
 }

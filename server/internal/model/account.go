@@ -41,6 +41,13 @@ type PasswordReset struct {
 	ExpiresAt time.Time
 }
 
+// KnownAddress is a client address from which a user has signed in.
+type KnownAddress struct {
+	UserID      uuid.UUID `gorm:"primaryKey"`
+	AddressHash string    `gorm:"primaryKey"`
+	ExpiresAt   time.Time
+}
+
 // RateLimit counts attempts under one key until ExpiresAt.
 type RateLimit struct {
 	Key          string `gorm:"primaryKey"`

@@ -44,13 +44,13 @@ func (s *Service) GetExpenses(ctx context.Context, actor auth.Actor, filter Filt
 // ExportExpenses returns the rows of the expense report.
 func (s *Service) ExportExpenses(ctx context.Context, actor auth.Actor, filter Filter) (csvfile.File, error) {
 	columns := []column[ExpenseRow]{
-		{"category", func(row ExpenseRow) csvfile.Cell {
+		{titleKey: "category", getCell: func(row ExpenseRow) csvfile.Cell {
 			return csvfile.Text(i18n.Translate(actor.Language, "report.category."+string(row.Category), nil))
 		}},
-		{"currency", func(row ExpenseRow) csvfile.Cell { return csvfile.Text(row.Currency) }},
-		{"approved", func(row ExpenseRow) csvfile.Cell { return csvfile.Literal(money.Format(row.Amount, row.Currency)) }},
-		{"claims", func(row ExpenseRow) csvfile.Cell { return toIntegerCell(row.ClaimCount) }},
-		{"submitted", func(row ExpenseRow) csvfile.Cell {
+		{titleKey: "currency", getCell: func(row ExpenseRow) csvfile.Cell { return csvfile.Text(row.Currency) }},
+		{titleKey: "approved", getCell: func(row ExpenseRow) csvfile.Cell { return csvfile.Literal(money.Format(row.Amount, row.Currency)) }},
+		{titleKey: "claims", getCell: func(row ExpenseRow) csvfile.Cell { return toIntegerCell(row.ClaimCount) }},
+		{titleKey: "submitted", getCell: func(row ExpenseRow) csvfile.Cell {
 			return csvfile.Literal(money.Format(row.SubmittedAmount, row.Currency))
 		}},
 	}

@@ -1,14 +1,11 @@
 package report
 
 import (
-	"cmp"
 	"context"
 
 	"gorm.io/gorm"
 
 	"crewline/internal/auth"
-	"crewline/internal/csvfile"
-	"crewline/internal/i18n"
 	"crewline/internal/model"
 )
 
@@ -37,31 +34,18 @@ func (s *Service) GetHeadcount(ctx context.Context, actor auth.Actor, filter Fil
 		}
 		var changes []datedValue
 		err = queryHeadcountChanges(tx, selected).Select("changes.date, sum(changes.value) AS value").Group("changes.date").Scan(&changes).Error
-		chart := buildChart(selected.firstDate, selected.lastDate, changes)
-		headcount := chart.sumValues().IntPart()
-		for index := 1; index < len(chart.Points); index++ {
-			chart.Points[index].Value = chart.Points[index].Value.Add(chart.Points[index-1].Value)
-		}
-		return HeadcountReport{Rows: rows, Headcount: headcount, Chart: chart}, err
+		chart := buildHeadcountChart(selected, changes)
+		return HeadcountReport{Rows: rows, Headcount: chart.Points[len(chart.Points)-1].Value.IntPart(), Chart: chart}, err
 	})
 }
 
-// ExportHeadcount returns the rows of the headcount report.
-func (s *Service) ExportHeadcount(ctx context.Context, actor auth.Actor, filter Filter) (csvfile.File, error) {
-	noTeamName := i18n.Translate(actor.Language, "report.noTeam", nil)
-	columns := []column[HeadcountRow]{
-		{"team", func(row HeadcountRow) csvfile.Cell { return csvfile.Text(cmp.Or(row.Team, noTeamName)) }},
-		{"headcount", func(row HeadcountRow) csvfile.Cell { return toIntegerCell(row.Headcount) }},
-		{"joined", func(row HeadcountRow) csvfile.Cell { return toIntegerCell(row.JoinedCount) }},
-		{"left", func(row HeadcountRow) csvfile.Cell { return toIntegerCell(row.LeftCount) }},
+// buildHeadcountChart gives each period the sum of all changes up to its end.
+func buildHeadcountChart(selected selection, changes []datedValue) Chart {
+	chart := buildChart(selected.firstDate, selected.lastDate, changes)
+	for index := 1; index < len(chart.Points); index++ {
+		chart.Points[index].Value = chart.Points[index].Value.Add(chart.Points[index-1].Value)
 	}
-	return readSnapshot(ctx, s.db, actor, filter, func(tx *gorm.DB, selected selection) (csvfile.File, error) {
-		rows, err := fetchHeadcountRows(tx, selected)
-		if err != nil {
-			return csvfile.File{}, err
-		}
-		return buildFile(selected, "headcount", columns, rows)
-	})
+	return chart
 }
 
 // queryHeadcountChanges has a row of +1 for each hire and of -1 for each departure, up to the end of the range.

@@ -35,9 +35,22 @@ func TestHeadcountFollowsHireAndEndDates(t *testing.T) {
 func TestHeadcountListsEachTeamWithItsChanges(t *testing.T) {
 	org := newChangingOrganization(t)
 
-	actual := getCSVLines(org.Owner, "/reports/headcount/csv"+firstQuarter)
+	actual := getHeadcount(org.Owner).Rows
 
-	assert.Equal(t, []string{"Team,Headcount,Joined,Left", "No team,1,0,0", "Design,1,1,1"}, actual)
+	assert.Equal(t, []openapi.HeadcountRow{{Headcount: 1}, {Team: new("Design"), Headcount: 1, JoinedCount: 1, LeftCount: 1}}, actual)
+}
+
+func TestHeadcountCSVHasEachTeamsSeriesAfterItsTotals(t *testing.T) {
+	org := newChangingOrganization(t)
+
+	actual := getCSVLines(org.Owner, "/reports/headcount/csv?from=2027-01-01&to=2027-03-20")
+
+	expected := []string{
+		"Team,Headcount,Joined,Left,Headcount 2027-01-31,Headcount 2027-02-28,Headcount 2027-03-20",
+		"No team,1,0,0,1,1,1",
+		"Design,1,1,1,1,2,1",
+	}
+	assert.Equal(t, expected, actual)
 }
 
 func TestHeadcountLeavesOutInvitations(t *testing.T) {

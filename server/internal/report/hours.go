@@ -70,15 +70,15 @@ func (s *Service) ExportHours(ctx context.Context, actor auth.Actor, filter Filt
 		var columns []column[HoursRow]
 		if grouping.hasMember() {
 			query = query.Order("members.display_name, member_id")
-			columns = append(columns, column[HoursRow]{"person", func(row HoursRow) csvfile.Cell { return csvfile.Text(*row.MemberName) }})
+			columns = append(columns, column[HoursRow]{titleKey: "person", getCell: func(row HoursRow) csvfile.Cell { return csvfile.Text(*row.MemberName) }})
 		}
 		if grouping.hasProject() {
 			query = query.Order("projects.name, project_id")
-			columns = append(columns, column[HoursRow]{"project", func(row HoursRow) csvfile.Cell { return csvfile.Text(*row.ProjectName) }})
+			columns = append(columns, column[HoursRow]{titleKey: "project", getCell: func(row HoursRow) csvfile.Cell { return csvfile.Text(*row.ProjectName) }})
 		}
 		columns = append(columns,
-			column[HoursRow]{"hours", func(row HoursRow) csvfile.Cell { return csvfile.Literal(ConvertToHours(row.Minutes).StringFixed(2)) }},
-			column[HoursRow]{"minutes", func(row HoursRow) csvfile.Cell { return toIntegerCell(row.Minutes) }},
+			column[HoursRow]{titleKey: "hours", getCell: func(row HoursRow) csvfile.Cell { return csvfile.Literal(ConvertToHours(row.Minutes).StringFixed(2)) }},
+			column[HoursRow]{titleKey: "minutes", getCell: func(row HoursRow) csvfile.Cell { return toIntegerCell(row.Minutes) }},
 		)
 		var rows []HoursRow
 		if err := query.Find(&rows).Error; err != nil {

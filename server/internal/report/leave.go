@@ -30,9 +30,9 @@ type LeaveReport struct {
 }
 
 var leaveColumns = []column[LeaveRow]{
-	{"person", func(row LeaveRow) csvfile.Cell { return csvfile.Text(row.MemberName) }},
-	{"leaveType", func(row LeaveRow) csvfile.Cell { return csvfile.Text(row.LeaveTypeName) }},
-	{"days", func(row LeaveRow) csvfile.Cell { return csvfile.Literal(row.Days.String()) }},
+	{titleKey: "person", getCell: func(row LeaveRow) csvfile.Cell { return csvfile.Text(row.MemberName) }},
+	{titleKey: "leaveType", getCell: func(row LeaveRow) csvfile.Cell { return csvfile.Text(row.LeaveTypeName) }},
+	{titleKey: "days", getCell: func(row LeaveRow) csvfile.Cell { return csvfile.Literal(row.Days.String()) }},
 }
 
 // GetLeave returns one page of the leave report.

@@ -12,6 +12,7 @@ import {createNetwork} from './network';
 import {createOptionPicker} from './optionPicker';
 import {createReceiptCompressor} from './receiptCompressor';
 import {createShare} from './share';
+import {toTimeOrderedUuid} from './timeOrderedUuid';
 
 /** @typedef {ReturnType<typeof createServices>} Services */
 
@@ -21,7 +22,7 @@ import {createShare} from './share';
  */
 export function createServices(libraries) {
   const {storage, fileSystem, fileUris, localize, linking} = libraries;
-  const createUuid = () => libraries.crypto.randomUUID();
+  const createUuid = () => toTimeOrderedUuid(libraries.crypto.randomUUID());
   const fileDependencies = {fileSystem, fileUris, createUuid};
 
   return {
