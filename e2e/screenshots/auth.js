@@ -15,6 +15,8 @@ const signedOutShots = [
   {name: 'sign-in'},
   {name: 'sign-in-refused', steps: submitSignIn},
   {name: 'sign-in-offline', state: 'offline', steps: submitSignIn},
+  {name: 'sign-in-invalid', steps: pressButtons('auth:signIn.submit')},
+  {name: 'sign-in-saving', state: 'saving', steps: submitSignIn},
   {name: 'sign-up', steps: openSignUp},
   {
     name: 'sign-up-invalid',
@@ -37,6 +39,14 @@ const signedOutShots = [
     name: 'server',
     steps: pressButtons('auth:server.change'),
   },
+  {
+    name: 'server-invalid',
+    async steps({page, t}) {
+      await pressButton(page, t('auth:server.change'));
+      await fillField(page, t('auth:server.address'), 'our server');
+      await pressButton(page, t('common:actions.save'));
+    },
+  },
 ];
 
 const withoutOrganizationShots = [
@@ -51,6 +61,13 @@ const withoutOrganizationShots = [
     name: 'create-organization-error',
     state: 'error',
     steps: openCreateOrganization,
+  },
+  {
+    name: 'create-organization-invalid',
+    steps: pressButtons(
+      'auth:createOrganization.title',
+      'auth:createOrganization.submit',
+    ),
   },
   {
     name: 'time-zones',

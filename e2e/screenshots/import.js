@@ -23,17 +23,25 @@ const chooseFile =
     chooseCsvFile(page, t('import:chooseFile'), lines);
 const path = 'people/import';
 
+async function openConfirmation({page, t}) {
+  await chooseFile(VALID_LINES)({page, t});
+  await pressButton(page, t('import:preview.action', {count: 3}));
+}
+
+async function confirmAsDryRun({page, t}) {
+  await openConfirmation({page, t});
+  await page.route('**/member-imports?*', route =>
+    route.continue({url: `${route.request().url()}&dryRun=true`}),
+  );
+  await pressButton(page, t('import:confirmation.action'));
+  await page.getByText(t('import:result.title')).waitFor();
+}
+
 module.exports = [
   {name: 'refused', path, steps: chooseFile(['Name', 'Zoë Müller'])},
   {name: 'preview', path, steps: chooseFile(VALID_LINES)},
   {name: 'errors', path, steps: chooseFile(INVALID_LINES)},
   {name: 'date-order', path, steps: chooseFile(AMBIGUOUS_LINES)},
-  {
-    name: 'confirmation',
-    path,
-    async steps({page, t}) {
-      await chooseFile(VALID_LINES)({page, t});
-      await pressButton(page, t('import:preview.action', {count: 3}));
-    },
-  },
+  {name: 'confirmation', path, steps: openConfirmation},
+  {name: 'result', path, steps: confirmAsDryRun},
 ];

@@ -29,4 +29,26 @@ module.exports = [
     path: getTemplatePath,
     steps: ({page}) => page.getByText('Pick a buddy').click(),
   },
+
+  {
+    name: 'template-saving',
+    path: getTemplatePath,
+    state: 'saving',
+    steps: pressButtons('common:actions.save'),
+  },
+  {
+    name: 'template-delete',
+    path: getTemplatePath,
+    steps: pressButtons('onboarding:form.delete'),
+  },
+  {
+    name: 'assign-invalid',
+    path: 'onboarding',
+    steps: pressButtons('onboarding:assign.title', 'onboarding:assign.submit'),
+  },
+  {
+    name: 'checklist-remove',
+    path: getChecklistPath,
+    steps: pressButtons('common:actions.more', 'onboarding:checklist.remove'),
+  },
 ];

@@ -1,4 +1,4 @@
-const {pressButton} = require('../support/app');
+const {fillField, pressButton} = require('../support/app');
 const {pressButtons} = require('../support/shotSteps');
 
 const getReviewPath = key => demo => `reviews/${demo.reviews[key].id}`;
@@ -43,6 +43,54 @@ module.exports = [
       await page
         .getByText(t('reviews:reassign.reviewer'), {exact: true})
         .waitFor();
+    },
+  },
+
+  {
+    name: 'form-save-error',
+    role: 'employee',
+    path: getReviewPath('selfDraft'),
+    state: 'saveError',
+    async steps({page, t}) {
+      await fillField(page, t('reviews:form.comments'), 'A good half-year.');
+      await page.getByText(t('reviews:saveState.failed')).waitFor();
+    },
+  },
+  {
+    name: 'cycle-form-invalid',
+    path: 'review-cycles/new',
+    steps: pressButtons('reviews:cycleForm.save'),
+  },
+  {
+    name: 'cycle-form-criterion',
+    path: 'review-cycles/new',
+    steps: pressButtons('reviews:criteria.add'),
+  },
+  {
+    name: 'cycle-delete',
+    path: getCyclePath('draft'),
+    steps: pressButtons(
+      'common:actions.more',
+      'reviews:cycleActions.delete.label',
+    ),
+  },
+  {
+    name: 'cycle-close',
+    role: 'hr',
+    path: getCyclePath('open'),
+    steps: pressButtons(
+      'common:actions.more',
+      'reviews:cycleActions.close.label',
+    ),
+  },
+  {
+    name: 'cycle-no-matches',
+    role: 'hr',
+    path: getCyclePath('open'),
+    async steps({page, t}) {
+      await pressButton(page, t('common:actions.search'));
+      await page.getByRole('searchbox').fill('Nobody');
+      await page.getByText(t('common:states.noMatches')).waitFor();
     },
   },
 ];

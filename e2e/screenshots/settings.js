@@ -1,3 +1,4 @@
+const {pressButton} = require('../support/app');
 const {pressButtons} = require('../support/shotSteps');
 
 module.exports = [
@@ -25,5 +26,26 @@ module.exports = [
     name: 'delete-organization',
     path: 'settings',
     steps: pressButtons('settings:deleteOrganization.title'),
+  },
+
+  {
+    name: 'password-invalid',
+    path: 'settings/password',
+    steps: pressButtons('settings:password.submit'),
+  },
+  {
+    name: 'organization-saving',
+    path: 'settings/organization',
+    state: 'saving',
+    steps: pressButtons('common:actions.save'),
+  },
+  {
+    name: 'organization-currency',
+    path: 'settings/organization',
+    async steps({page, t}) {
+      await pressButton(page, t('settings:organization.currency'));
+      await page.getByRole('radio', {name: 'AUD'}).click();
+      await page.getByTestId('sheet').waitFor({state: 'hidden'});
+    },
   },
 ];

@@ -10,6 +10,7 @@ import {
   TextField,
   useEditForm,
   useGoBack,
+  useIdempotentCreate,
   useSheet,
 } from '../../components';
 import {
@@ -31,15 +32,18 @@ function TemplateForm({template, onDelete}) {
   const goBack = useGoBack();
   const [createTemplate] = useCreateOnboardingTemplateMutation();
   const [updateTemplate] = useUpdateOnboardingTemplateMutation();
+  const createTemplateOnce = useIdempotentCreate(
+    createTemplate,
+    updateTemplate,
+  );
   const form = useEditForm({
     record: template,
     toValues: toFormValues,
     limits: schemaLimits.OnboardingTemplateInput,
     onSubmit: body =>
-      (template
-        ? updateTemplate({id: template.id, body})
-        : createTemplate({body})
-      ).unwrap(),
+      template
+        ? updateTemplate({id: template.id, body}).unwrap()
+        : createTemplateOnce(body),
     successMessage: t('form.saved'),
     onSuccess: () => goBack(),
   });

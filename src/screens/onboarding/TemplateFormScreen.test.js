@@ -7,6 +7,7 @@ import {
   pressElement,
   PREVIOUS_ROUTE_NAME,
   renderScreen,
+  TIMEOUT,
   waitForSheetsToClose,
 } from '../../../dev/testing';
 import {buildOnboardingTemplate} from '../../../dev/testing/onboardingBuilders';
@@ -27,6 +28,13 @@ function renderEditForm(handlers) {
   });
 }
 
+async function addStep(title) {
+  await pressButton('Add a step');
+  await fillField('What to do', title);
+  await pressButton('Apply');
+  await waitForSheetsToClose();
+}
+
 async function saveSteps(server) {
   await pressButton('Save');
   return server.getRequests('updateOnboardingTemplate').at(-1).body.steps;
@@ -40,6 +48,22 @@ test('a template needs a step', async () => {
   expect(await screen.findByText('Add at least one step.')).toBeOnTheScreen();
 });
 
+test('a retry after a timeout repeats the id', async () => {
+  const {server} = await renderScreen(TemplateFormScreen, {
+    role: 'hr',
+    handlers: {createOnboardingTemplate: TIMEOUT},
+  });
+  await fillField('Name', 'Spring');
+  await addStep('Meet the team');
+  await pressButton('Save');
+
+  await pressButton('Save');
+
+  const [first, retry] = server.getRequests('createOnboardingTemplate');
+  expect(first.body.id).toEqual(expect.any(String));
+  expect(retry.body.id).toBe(first.body.id);
+});
+
 test('moved steps are saved in their new order', async () => {
   const {server} = await renderEditForm();
 
@@ -50,11 +74,8 @@ test('moved steps are saved in their new order', async () => {
 
 test('a new step is saved after the others', async () => {
   const {server} = await renderEditForm();
-  await pressButton('Add a step');
 
-  await fillField('What to do', 'Meet the team');
-  await pressButton('Apply');
-  await waitForSheetsToClose();
+  await addStep('Meet the team');
 
   const newStep = {
     title: 'Meet the team',

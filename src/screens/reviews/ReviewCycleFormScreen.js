@@ -8,6 +8,7 @@ import {
   TextField,
   useEditForm,
   useFormatters,
+  useIdempotentCreate,
 } from '../../components';
 import {
   schemaLimits,
@@ -26,6 +27,7 @@ function CycleForm({cycle, navigation}) {
   const {today} = useFormatters();
   const [createCycle] = useCreateReviewCycleMutation();
   const [updateCycle] = useUpdateReviewCycleMutation();
+  const createCycleOnce = useIdempotentCreate(createCycle, updateCycle);
   const form = useEditForm({
     record: cycle,
     toValues: record => ({
@@ -39,10 +41,9 @@ function CycleForm({cycle, navigation}) {
     }),
     limits: schemaLimits.ReviewCycleInput,
     onSubmit: body =>
-      (cycle
-        ? updateCycle({id: cycle.id, body})
-        : createCycle({body})
-      ).unwrap(),
+      cycle
+        ? updateCycle({id: cycle.id, body}).unwrap()
+        : createCycleOnce(body),
     successMessage: t('cycleForm.saved'),
     onSuccess: ({id}) =>
       cycle

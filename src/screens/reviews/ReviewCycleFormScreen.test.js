@@ -1,6 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
-import {fillField, pressButton, renderScreen} from '../../../dev/testing';
+import {
+  fillField,
+  pressButton,
+  renderScreen,
+  TIMEOUT,
+} from '../../../dev/testing';
 import {buildReviewCycle} from '../../../dev/testing/reviewBuilders';
 import {ReviewCycleFormScreen} from './ReviewCycleFormScreen';
 
@@ -11,6 +16,21 @@ function renderForm(cycle = buildReviewCycle({status: 'draft'})) {
     handlers: {getReviewCycle: cycle, updateReviewCycle: cycle},
   });
 }
+
+test('a retry after a timeout repeats the id', async () => {
+  const {server} = await renderScreen(ReviewCycleFormScreen, {
+    role: 'hr',
+    handlers: {createReviewCycle: TIMEOUT},
+  });
+  await fillField('Name', 'Spring');
+  await pressButton('Save draft');
+
+  await pressButton('Save draft');
+
+  const [first, retry] = server.getRequests('createReviewCycle');
+  expect(first.body.id).toEqual(expect.any(String));
+  expect(retry.body.id).toBe(first.body.id);
+});
 
 test('criteria are saved in their new order', async () => {
   const {server} = await renderForm();
