@@ -24,4 +24,16 @@ module.exports = [
     path: 'workload',
     steps: selectSegment('planning:workload.fourWeeks'),
   },
+  {
+    name: 'away-day',
+    role: 'manager',
+    path: 'away',
+    steps: ({page, t}) =>
+      page
+        .getByRole('button', {
+          name: t('planning:calendar.awayCount', {count: 1}),
+        })
+        .first()
+        .click(),
+  },
 ];

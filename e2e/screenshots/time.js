@@ -120,4 +120,50 @@ module.exports = [
     path: demo => `projects/${demo.projects.webShop.id}`,
     steps: selectSegment('projects:tabs.time'),
   },
+  {
+    name: 'form-saving',
+    role: 'employee',
+    path: 'time-entries/new',
+    state: 'saving',
+    steps: pressButtons('common:actions.save'),
+  },
+  {
+    name: 'start-timer-invalid',
+    role: 'manager',
+    path: 'time',
+    steps: pressButtons('time:timer.chooseWork', 'time:timer.start'),
+  },
+  {
+    name: 'entry-delete',
+    role: 'employee',
+    path: getWeekPath(-1),
+    async steps({page, t}) {
+      await page.getByTestId('time-entry').first().click();
+      await pressButton(page, t('common:actions.delete'));
+      await page.getByText(t('time:delete.title')).waitFor();
+    },
+  },
+  {
+    name: 'project-overlaps',
+    role: 'manager',
+    path: demo => `projects/${demo.projects.webShop.id}`,
+    async steps({page, t}) {
+      await selectSegment('projects:tabs.time')({page, t});
+      await page
+        .getByText(t('time:entry.overlaps'))
+        .first()
+        .evaluate(badge => badge.scrollIntoView({block: 'center'}));
+    },
+  },
+  {
+    name: 'timesheets-no-matches',
+    role: 'manager',
+    path: 'timesheets',
+    async steps({page, t}) {
+      await pressButton(page, t('time:timesheets.allStatuses'));
+      await page
+        .getByRole('radio', {name: t('common:enums.timesheetStatus.draft')})
+        .click();
+    },
+  },
 ];

@@ -19,6 +19,13 @@ function selectSegment(key) {
       .click();
 }
 
+/** Opens the header's search and enters a text that no record contains. */
+async function searchForNothing({page, t}) {
+  await pressButton(page, t('common:actions.search'));
+  await page.getByRole('searchbox').fill('xyz');
+  await page.getByText(t('common:states.noMatches')).waitFor();
+}
+
 /** Sets the date or time field whose label has `key`. */
 async function setDateTime({page, t}, key, value) {
   await pressButton(page, new RegExp(`^${t(key)},`));
@@ -27,4 +34,4 @@ async function setDateTime({page, t}, key, value) {
   await page.getByTestId('sheet').waitFor({state: 'hidden'});
 }
 
-module.exports = {pressButtons, selectSegment, setDateTime};
+module.exports = {pressButtons, searchForNothing, selectSegment, setDateTime};
