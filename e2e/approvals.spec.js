@@ -1,91 +1,77 @@
-const {randomUUID} = require('node:crypto');
-
 const {
+  addTeam,
+  chooseOption,
+  createLeaveRequest,
+  createLeaveType,
   expect,
   expectAccessible,
   fillField,
+  getButton,
   getVisibleText,
-  openTab,
+  openSegment,
   pressButton,
+  pressButtons,
+  submitHrStep,
   test,
 } = require('./support');
 
-async function setUpTeam(organization) {
-  const manager = await organization.addMember({role: 'manager'});
-  const employee = await organization.addMember({managerId: manager.id});
-  const leaveType = await organization.owner.api.post('/leave-types', {
-    name: 'Unpaid leave',
-    annualDays: null,
+async function requestLeave({owner, dates}, employee) {
+  return createLeaveRequest(employee, await createLeaveType(owner), {
+    startDate: dates.getWeekday(2, 0),
+    endDate: dates.getWeekday(2, 4),
   });
-  const {getWeekday} = organization.dates;
-  const requestLeave = () =>
-    employee.api.post('/leave-requests', {
-      id: randomUUID(),
-      leaveTypeId: leaveType.id,
-      startDate: getWeekday(2, 0),
-      endDate: getWeekday(2, 4),
-    });
-  return {manager, employee, requestLeave};
 }
 
-test('approving takes three taps from a cold start', async ({
+async function openInbox(openApp, approver) {
+  const page = await openApp(approver, {path: 'requests'});
+  await openSegment(page, 'To approve');
+  return page;
+}
+
+test('a request arrives in an open inbox with no reload', async ({
   organization,
   openApp,
 }) => {
-  const {manager, employee, requestLeave} = await setUpTeam(organization);
-  const request = await requestLeave();
-  const page = await openApp(manager);
-
-  await pressButton(page, /^To approve/);
-  await pressButton(page, /^Jonas Lind/);
-  await pressButton(page, /^Approve$/);
-
-  await expect(getVisibleText(page, 'Request approved')).toBeVisible();
-  expect(await employee.api.get(`/leave-requests/${request.id}`)).toMatchObject(
-    {status: 'approved'},
-  );
-});
-
-test('a request arrives in the inbox and leaves it when rejected', async ({
-  organization,
-  openApp,
-}) => {
-  const {manager, employee, requestLeave} = await setUpTeam(organization);
-  const page = await openApp(manager);
-  await openTab(page, 'Requests');
-  await page.getByRole('tab', {name: 'To approve'}).click();
+  const {manager, employee} = await addTeam(organization);
+  const page = await openInbox(openApp, manager);
   await expect(getVisibleText(page, 'Nothing to approve')).toBeVisible();
 
-  const request = await requestLeave();
+  await requestLeave(organization, employee);
+
   await expect(page.getByRole('tab', {name: 'To approve 1'})).toBeVisible();
+  await expect(getButton(page, /^Jonas Lind/)).toBeVisible();
   await expectAccessible(page);
-  await pressButton(page, /^Jonas Lind/);
-  await pressButton(page, 'Reject');
+});
+
+test('a request that is rejected with a comment leaves the inbox', async ({
+  organization,
+  openApp,
+}) => {
+  const {manager, employee} = await addTeam(organization);
+  const request = await requestLeave(organization, employee);
+  const page = await openInbox(openApp, manager);
+
+  await pressButtons(page, /^Jonas Lind/, 'Reject');
   await fillField(page, 'Comment', 'Release week');
   await pressButton(page, 'Reject');
   await expect(getVisibleText(page, '“Release week”')).toBeVisible();
   await pressButton(page, 'Back');
 
   await expect(getVisibleText(page, 'Nothing to approve')).toBeVisible();
-  expect(await employee.api.get(`/leave-requests/${request.id}`)).toMatchObject(
-    {status: 'rejected'},
-  );
+  const actual = await employee.api.get(`/leave-requests/${request.id}`);
+  expect(actual.status).toBe('rejected');
 });
 
 test('a step that HR adds applies to the next request', async ({
   organization,
   openApp,
 }) => {
-  const {requestLeave} = await setUpTeam(organization);
+  const {employee} = await addTeam(organization);
   const page = await openApp(organization.owner, {path: 'workflows'});
 
-  await pressButton(page, /^Leave requests/);
-  await pressButton(page, 'Add a step');
-  await page.getByRole('radio', {name: /^HR/}).click();
-  await pressButton(page, 'Save');
-  await expect(getVisibleText(page, 'Direct manager, then HR')).toBeVisible();
+  await submitHrStep(page, 'Leave requests');
 
-  const {approvals} = await requestLeave();
+  const {approvals} = await requestLeave(organization, employee);
   expect(approvals.map(step => step.role)).toEqual(['directManager', 'hr']);
 });
 
@@ -93,13 +79,13 @@ test('HR moves a waiting step to another inbox', async ({
   organization,
   openApp,
 }) => {
-  const {requestLeave} = await setUpTeam(organization);
+  const {employee} = await addTeam(organization);
   const colleague = await organization.addMember({displayName: 'Aiko Sato'});
-  await requestLeave();
+  await requestLeave(organization, employee);
   const page = await openApp(organization.owner, {path: 'approvals'});
 
   await pressButton(page, 'Reassign the request of Jonas Lind');
-  await page.getByRole('radio', {name: /Aiko Sato/}).click();
+  await page.getByRole('radio', {name: 'Aiko Sato'}).click();
 
   await expect(getVisibleText(page, 'With: Aiko Sato')).toBeVisible();
   expect(await colleague.api.list('/approvals')).toHaveLength(1);
@@ -109,18 +95,14 @@ test('a manager names a delegate and removes them again', async ({
   organization,
   openApp,
 }) => {
-  const {manager} = await setUpTeam(organization);
+  const {manager} = await addTeam(organization);
   const page = await openApp(manager, {path: 'settings'});
 
   await pressButton(page, /^Approval delegate/);
-  await pressButton(page, /^Delegate/);
-  await page.getByRole('radio', {name: /Jonas Lind/}).click();
+  await chooseOption(page, 'Delegate', 'Jonas Lind');
   await pressButton(page, 'Save');
   await pressButton(page, /^Approval delegate.*Jonas Lind/);
-  await pressButton(page, /^Clear Delegate/);
-  await pressButton(page, 'Save');
+  await pressButtons(page, /^Clear Delegate/, 'Save');
 
-  await expect(
-    page.getByRole('button', {name: /^Approval delegate.*Choose who/}),
-  ).toBeVisible();
+  await expect(getButton(page, /^Approval delegate.*Choose who/)).toBeVisible();
 });

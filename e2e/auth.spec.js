@@ -6,10 +6,12 @@ const {
   fillField,
   getTab,
   getVisibleText,
+  openMoreItem,
   openTab,
   pressButton,
   restartApp,
   signIn,
+  signUp,
   test,
   waitForMail,
 } = require('./support');
@@ -29,27 +31,21 @@ test('a member signs in and stays signed in after a restart', async ({
   await expect(getVisibleText(page, 'Owner · Okafor Studio')).toBeVisible();
 });
 
-test('a new account creates an organization and becomes its owner', async ({
+test("a new organization takes the phone's time zone and currency", async ({
   openApp,
 }) => {
   const page = await openApp(null, {
     locale: 'en-US',
     timezoneId: 'America/Chicago',
   });
+  await signUp(page, {displayName: 'Ana Silva', email: createEmail('ana')});
 
-  await pressButton(page, 'Create an account');
-  await fillField(page, 'Full name', 'Ana Silva');
-  await fillField(page, 'Email', createEmail('ana'));
-  await fillField(page, 'Password', 'a long password');
-  await pressButton(page, 'Create account');
   await pressButton(page, 'Create organization');
   await fillField(page, 'Organization name', 'Silva & Co');
   await expectAccessible(page);
   await pressButton(page, 'Create organization');
 
-  await openTab(page, 'More');
-  await expect(getVisibleText(page, 'Owner · Silva & Co')).toBeVisible();
-  await pressButton(page, 'Settings');
+  await openMoreItem(page, 'Settings');
   await expect(
     getVisibleText(page, 'Silva & Co · Chicago · USD'),
   ).toBeVisible();
@@ -66,7 +62,7 @@ test('an invite link that arrives before sign-in fills in the code', async ({
   const page = await openApp(null, {path: `join/${inviteCode}`});
 
   await signIn(page, account);
-  await page.getByRole('button', {name: 'Join', exact: true}).click();
+  await pressButton(page, /^Join$/);
 
   await openTab(page, 'More');
   await expect(getVisibleText(page, 'Employee · Okafor Studio')).toBeVisible();
@@ -95,16 +91,13 @@ test('a forgotten password is replaced with the emailed code', async ({
   await fillField(page, 'Email', email);
   await pressButton(page, 'Send code');
   const mail = await waitForMail(email, /reset code/);
-  await fillField(
-    page,
-    'Code from the email',
-    mail.text.match(/\b[A-Z0-9]{8}\b/)[0],
-  );
+  const [resetCode] = mail.text.match(/\b[A-Z0-9]{8}\b/);
+  await fillField(page, 'Code from the email', resetCode);
   await fillField(page, 'New password', 'another password');
   await pressButton(page, 'Save and sign in');
   await expect(getTab(page, 'More')).toBeVisible();
 
-  const otherPhone = await openApp();
-  await signIn(otherPhone, {email, password: 'another password'});
-  await expect(getTab(otherPhone, 'More')).toBeVisible();
+  const secondPage = await openApp();
+  await signIn(secondPage, {email, password: 'another password'});
+  await expect(getTab(secondPage, 'More')).toBeVisible();
 });

@@ -1,151 +1,177 @@
 // The other specs prepare their data through the API. This one starts from nothing and uses only screens.
+const {createDates} = require('../dev/dates');
 const {
-  chooseDate,
-  chooseOption,
-  createEmail,
+  addHrToExpenseWorkflow,
+  approveRequest,
+} = require('./firstMonth/approvals');
+const {claimExpense, reimburseMember} = require('./firstMonth/expenses');
+const {requestLeave, setUpLeave} = require('./firstMonth/leave');
+const {
+  completeOnboardingStep,
+  expectOnboardingRow,
+  setUpOnboarding,
+} = require('./firstMonth/onboarding');
+const {hireMember, signUpAsOwner} = require('./firstMonth/people');
+const {
+  completeTask,
+  expectProjectCost,
+  planProject,
+} = require('./firstMonth/projects');
+const {expectReportTotal} = require('./firstMonth/reports');
+const {
+  openOwnResult,
+  openReviewCycle,
+  shareAndCloseCycle,
+  writeReview,
+} = require('./firstMonth/reviews');
+const {submitLastWeek} = require('./firstMonth/time');
+const {
   expect,
   expectAccessible,
-  fillField,
+  getButton,
+  getJuneDate,
   getVisibleText,
+  openMoreItem,
+  openSegment,
   openTab,
-  pressButton,
   test,
 } = require('./support');
-const {createDates} = require('../dev/dates');
 const {PHONE_OPTIONS} = require('./support/browser');
 
-async function pressButtons(page, ...names) {
-  for (const name of names) {
-    await pressButton(page, name);
-  }
-}
-
-async function pressSheetButton(page, name) {
-  const sheet = page.getByTestId('sheet');
-  await pressButton(sheet, name);
-  await expect(sheet).toBeHidden();
-}
-
-async function signUp(openApp, name, email) {
-  const page = await openApp();
-  await pressButton(page, 'Create an account');
-  await fillField(page, 'Full name', name);
-  await fillField(page, 'Email', email);
-  await fillField(page, 'Password', 'a long password');
-  await pressButton(page, 'Create account');
-  return page;
-}
-
-async function setUpOrganization(page) {
-  await pressButton(page, 'Create organization');
-  await fillField(page, 'Organization name', 'Silva & Co');
-  await pressButtons(page, 'Create organization', 'Add leave types');
-  await pressButton(page, /^Add leave type$/);
-  await fillField(page, 'Name', 'Annual leave');
-  await fillField(page, 'Days per year', '25');
-  await pressButton(page, 'Save');
-  await expect(getVisibleText(page, '25 days a year')).toBeVisible();
-  await pressButton(page, 'Back');
-}
-
-/** Returns the invite code. */
-async function inviteEmployee(page, email) {
-  await pressButton(page, 'Invite your team');
-  await expect(getVisibleText(page, 'Add your team')).toBeVisible();
-  await expectAccessible(page);
-  await pressButton(page, 'Invite someone');
-  await fillField(page, 'Email', email);
-  await pressButton(page, 'Create invitation');
-  const inviteCode = await page.getByTestId('invite-code').textContent();
-  await pressButtons(page, 'Back', 'Back');
-  return inviteCode;
-}
-
-async function joinOrganization(page, inviteCode) {
-  await pressButton(page, 'Join by invite code');
-  await fillField(page, 'Invite code', inviteCode);
-  await pressButton(page, /^Join$/);
-  await expect(getVisibleText(page, 'No projects yet')).toBeVisible();
-}
-
-async function assignFirstTask(page) {
-  await pressButton(page, 'Create project');
-  await fillField(page, 'Name', 'Web shop');
-  await pressButtons(page, 'Create project', 'New task');
-  await fillField(page, 'Title', 'Checkout flow');
-  await chooseOption(page, 'Assignee \\(optional\\)', /Eli Stone/);
-  await pressButton(page, 'Create task');
-  await expect(getVisibleText(page, 'To do · 1')).toBeVisible();
-  await pressButton(page, 'Back');
-}
-
-async function submitLastWeek(page) {
-  await openTab(page, 'Time');
-  await pressButtons(page, 'Previous week', 'Log time');
-  await chooseOption(page, 'Project', 'Web shop');
-  await pressButtons(page, 'Save', 'Submit week');
-  await pressSheetButton(page, 'Submit');
-}
-
-async function requestLeave(page) {
-  const monday = createDates(PHONE_OPTIONS.timezoneId).getWeekday(1, 0);
-  await openTab(page, 'Home');
-  await pressButtons(page, /^New$/, 'Request leave');
-  await chooseDate(page, 'First day', monday);
-  await chooseDate(page, 'Last day', monday);
-  await pressButton(page, 'Send request');
-}
-
-async function claimExpense(page) {
-  await pressButtons(page, /^New$/, 'Claim an expense');
-  await fillField(page, 'Amount', '64.40');
-  await pressButton(page, /^Category/);
-  await page.getByTestId('option-picker').selectOption({label: 'Meals'});
-  await pressSheetButton(page, 'Done');
-  await pressButton(page, /^Submit$/);
-}
-
-async function approveRequest(page, rowName) {
-  await pressButtons(page, rowName, /^Approve$/);
-  await expect(page.getByRole('button', {name: /^Approve$/})).toBeHidden();
-  await pressButton(page, 'Back');
-}
-
-async function reimburseEmployee(page) {
-  await openTab(page, 'More');
-  await pressButton(page, 'Reimbursements');
-  await page.getByRole('checkbox', {name: /Eli Stone/}).click();
-  await pressButton(page, 'Mark reimbursed');
-  await pressSheetButton(page, 'Mark reimbursed');
-}
-
-test('a new organization gets from sign-up to approved hours, leave and a paid claim', async ({
+test('an owner, HR, a manager and an employee get from sign-up to the reports of their first month', async ({
   openApp,
 }) => {
-  const employeeEmail = createEmail('eli');
-  const ownerPage = await signUp(openApp, 'Ana Silva', createEmail('ana'));
-  await setUpOrganization(ownerPage);
-  const inviteCode = await inviteEmployee(ownerPage, employeeEmail);
-  const employeePage = await signUp(openApp, 'Eli Stone', employeeEmail);
-  await joinOrganization(employeePage, inviteCode);
-  await assignFirstTask(ownerPage);
+  test.slow();
+  const dates = createDates(PHONE_OPTIONS.timezoneId);
+  const ownerPage = await openApp();
+  const hrPage = await openApp();
+  const managerPage = await openApp();
+  const employeePage = await openApp();
 
-  await submitLastWeek(employeePage);
-  await requestLeave(employeePage);
-  await claimExpense(employeePage);
-  await pressButton(ownerPage, /^To approve/);
-  await approveRequest(ownerPage, /^Eli Stone.*Timesheet/);
-  await approveRequest(ownerPage, /^Eli Stone.*Annual leave/);
-  await approveRequest(ownerPage, /^Eli Stone.*Expense/);
-  await reimburseEmployee(ownerPage);
+  await test.step('the owner creates the organization and invites HR', async () => {
+    await signUpAsOwner(ownerPage);
+    await hireMember(ownerPage, hrPage, {
+      displayName: 'Priya Nair',
+      role: 'HR',
+      team: 'People',
+      managerName: 'Ana Silva',
+    });
+  });
 
-  await pressButton(employeePage, /^Notifications/);
-  for (const title of [
-    'Timesheet approved',
-    'Leave request approved',
-    'Expense reimbursed',
-  ]) {
-    await expect(getVisibleText(employeePage, title)).toBeVisible();
-  }
-  await expectAccessible(employeePage);
+  await test.step('HR invites a manager', async () => {
+    await hireMember(hrPage, managerPage, {
+      displayName: 'Tomás Keller',
+      role: 'Manager',
+      team: 'Web',
+      managerName: 'Ana Silva',
+    });
+  });
+
+  await test.step('HR sets up leave, the expense workflow and onboarding', async () => {
+    await setUpLeave(hrPage, {
+      annualDays: 25,
+      holidayDate: getJuneDate(dates, 0, 2),
+    });
+    await addHrToExpenseWorkflow(hrPage);
+    await setUpOnboarding(hrPage);
+  });
+
+  await test.step('an employee joins and starts their checklist', async () => {
+    await hireMember(hrPage, employeePage, {
+      displayName: 'Eli Stone',
+      role: 'Employee',
+      team: 'Web',
+      managerName: 'Tomás Keller',
+    });
+    await completeOnboardingStep(employeePage, 'Read the handbook');
+
+    await expectOnboardingRow(hrPage, /Eli Stone.*1 of 2 done/);
+  });
+
+  await test.step('the manager plans a project, and the employee completes one of its tasks', async () => {
+    await planProject(managerPage, {
+      name: 'Web shop',
+      budget: '10000',
+      hourlyRate: '80',
+      tasks: [
+        {
+          title: 'Checkout flow',
+          assigneeName: 'Eli Stone',
+          dueDate: dates.getDate(3),
+        },
+        {title: 'Product search', assigneeName: 'Eli Stone'},
+      ],
+    });
+    await completeTask(employeePage, 'Checkout flow');
+
+    await expect(getButton(managerPage, /Web shop.*50%.*1 of 2/)).toBeVisible();
+  });
+
+  await test.step("the manager approves the employee's week", async () => {
+    const entry = {projectName: 'Web shop', start: '09:00'};
+    await submitLastWeek(employeePage, [
+      {...entry, date: dates.getWeekday(-1, 0), end: '17:00'},
+      {...entry, date: dates.getWeekday(-1, 1), end: '13:30'},
+    ]);
+    await approveRequest(managerPage, /Eli Stone.*Timesheet/);
+
+    await expect(getVisibleText(employeePage, /^12:30 logged/)).toBeVisible();
+    await expect(getVisibleText(employeePage, 'Week approved')).toBeVisible();
+  });
+
+  await test.step('a week of leave with a holiday in it costs four days', async () => {
+    await requestLeave(employeePage, {
+      startDate: getJuneDate(dates, 0, 0),
+      endDate: getJuneDate(dates, 0, 4),
+    });
+    await approveRequest(managerPage, /Eli Stone.*Annual leave/);
+
+    await openTab(employeePage, 'Requests');
+    await expect(getButton(employeePage, /4 days.*Approved/)).toBeVisible();
+    await expect(getButton(employeePage, /21 of 25 left/)).toBeVisible();
+  });
+
+  await test.step('a claim passes the manager and HR, and is reimbursed', async () => {
+    await claimExpense(employeePage, {amount: '64.40', category: 'Meals'});
+    await approveRequest(managerPage, /Eli Stone.*Expense.*£64\.40/);
+    await approveRequest(hrPage, /Eli Stone.*Expense.*£64\.40/);
+    await reimburseMember(hrPage, /Eli Stone.*£64\.40/);
+
+    await openTab(employeePage, 'Requests');
+    await openSegment(employeePage, 'Expenses');
+    await expect(getButton(employeePage, /£64\.40.*Reimbursed/)).toBeVisible();
+  });
+
+  await test.step('the project costs 12.5 hours at £80 and the claim', async () => {
+    await expectProjectCost(managerPage, 'Web shop', '£1,064.40');
+  });
+
+  await test.step('the employee reads both reviews once HR has shared the cycle', async () => {
+    await openReviewCycle(hrPage, 'First month');
+    await writeReview(employeePage, /^Your self-review/, {
+      scores: {'Quality of work': 3, Collaboration: 4, Ownership: 2},
+      comments: 'Still learning the codebase.',
+    });
+    await writeReview(managerPage, /^Eli Stone/, {
+      scores: {'Quality of work': 4, Collaboration: 5, Ownership: 3},
+      comments: 'A strong start.',
+    });
+    await shareAndCloseCycle(hrPage);
+
+    await openOwnResult(employeePage, 'First month');
+    await expect(getVisibleText(employeePage, 'A strong start.')).toBeVisible();
+    await expect(
+      employeePage.getByLabel(/^Average: Self 3(\.0)?, Manager 4(\.0)?$/),
+    ).toBeVisible();
+  });
+
+  await test.step("the owner's reports add up the month", async () => {
+    await openMoreItem(ownerPage, 'Reports');
+
+    await expectReportTotal(ownerPage, 'Hours', 'Hours logged', '12.5');
+    await expectReportTotal(ownerPage, 'Leave', 'Days of leave', '4');
+    await expectReportTotal(ownerPage, 'Expenses', 'Approved in GBP', '£64.40');
+    await expectReportTotal(ownerPage, 'Headcount', /^People on/, '4');
+    await expectAccessible(ownerPage);
+  });
 });

@@ -1,27 +1,28 @@
 const {
+  createProject,
+  createTask,
   expect,
   expectAccessible,
+  getButton,
   getVisibleText,
   openLink,
+  pressButton,
+  runJobs,
   test,
 } = require('./support');
 
-async function assignTask({owner, dates}, employee) {
-  const project = await owner.api.post('/projects', {
-    name: 'Web shop',
-    startDate: dates.today,
-  });
-  return owner.api.post('/tasks', {
-    projectId: project.id,
-    title: 'Checkout flow',
-    assigneeId: employee.id,
-  });
+async function assignTask({owner}, assignee, fields) {
+  const project = await createProject(owner);
+  return createTask(owner, project, {assigneeId: assignee.id, ...fields});
 }
 
-const getUnreadRow = page =>
-  page.getByRole('button', {name: /^Unread.*Checkout flow/});
-const getTaskHeading = page =>
-  getVisibleText(page, 'Checkout flow', {exact: true});
+function getUnreadRow(page) {
+  return getButton(page, /^Unread.*Checkout flow/);
+}
+
+function getTaskHeading(page) {
+  return page.getByRole('heading', {name: 'Checkout flow'});
+}
 
 test('a notification opens its task and is read afterwards', async ({
   organization,
@@ -35,11 +36,9 @@ test('a notification opens its task and is read afterwards', async ({
 
   await getUnreadRow(page).click();
   await expect(getTaskHeading(page)).toBeVisible();
-  await page.getByRole('button', {name: 'Back'}).click();
+  await pressButton(page, 'Back');
 
-  await expect(
-    page.getByRole('button', {name: /^New task.*Checkout flow/}),
-  ).toBeVisible();
+  await expect(getButton(page, /^New task.*Checkout flow/)).toBeVisible();
 });
 
 test('a push message shows an alert that opens its record', async ({
@@ -92,4 +91,19 @@ test('with alerts denied, the list says so and still receives notifications', as
 
   await expect(getUnreadRow(page)).toBeVisible();
   await expect(getVisibleText(page, /^Alerts are off/)).toBeVisible();
+});
+
+test('the notification of an overdue task opens that task', async ({
+  organization,
+  openApp,
+}) => {
+  const employee = await organization.addMember();
+  const dueDate = organization.dates.getDate(-2);
+  await assignTask(organization, employee, {dueDate});
+  await runJobs();
+  const page = await openApp(employee, {path: 'notifications'});
+
+  await pressButton(page, 'Task overdue');
+
+  await expect(getTaskHeading(page)).toBeVisible();
 });

@@ -1,26 +1,20 @@
 const {
-  test,
+  chooseOption,
   expect,
   expectAccessible,
-  fillField,
   getVisibleText,
+  openSegment,
   pressButton,
-  runJobs,
+  submitChecklistRule,
+  submitTemplate,
+  test,
 } = require('./support');
 
-async function chooseOption(page, fieldName, optionName) {
-  await page.getByRole('button', {name: fieldName}).click();
-  await page.getByRole('radio', {name: optionName}).click();
+function getHandbookStep(page) {
+  return page.getByRole('checkbox', {name: 'Read the handbook'});
 }
 
-async function addStep(page, title) {
-  await pressButton(page, 'Add a step');
-  await fillField(page, 'What to do', title);
-  await pressButton(page, 'Apply');
-  await expect(page.getByTestId('sheet')).toBeHidden();
-}
-
-test('HR builds and assigns a checklist, and sees the new hire tick a step on Home', async ({
+test('HR sees the progress of a checklist that they built and assigned', async ({
   organization,
   openApp,
 }) => {
@@ -30,19 +24,18 @@ test('HR builds and assigns a checklist, and sees the new hire tick a step on Ho
   const hrPage = await openApp(organization.owner, {
     path: 'onboarding?segment=templates',
   });
-  await hrPage.getByRole('button', {name: 'New template'}).first().click();
-  await fillField(hrPage, 'Name', 'First week');
-  await addStep(hrPage, 'Read the handbook');
-  await addStep(hrPage, 'Meet the team');
-  await pressButton(hrPage, 'Save');
+  await submitTemplate(hrPage, {
+    name: 'First week',
+    stepTitles: ['Read the handbook', 'Meet the team'],
+  });
   await pressButton(hrPage, 'Assign First week');
-  await chooseOption(hrPage, /^New hire/, /Jonas Lind/);
-  await pressButton(hrPage, 'Assign');
-  await hrPage.getByRole('tab', {name: 'People'}).click();
+  await chooseOption(hrPage, 'New hire', 'Jonas Lind');
+  await pressButton(hrPage, /^Assign$/);
+  await openSegment(hrPage, 'People');
   await expect(getVisibleText(hrPage, '2 overdue')).toBeVisible();
 
   const newHirePage = await openApp(newHire);
-  await newHirePage.getByRole('checkbox', {name: /Read the handbook/}).click();
+  await getHandbookStep(newHirePage).click();
 
   await expect(getVisibleText(newHirePage, '1 of 2 done')).toBeVisible();
   await expect(getVisibleText(hrPage, '1 overdue')).toBeVisible();
@@ -60,47 +53,17 @@ test('a rule made in the app gives the next new hire their checklist', async ({
       {title: 'Read the handbook', ownerRole: 'employee', dueOffsetDays: 1},
     ],
   });
-  const page = await openApp(organization.owner, {path: 'workflows'});
-  await pressButton(page, 'Add a rule');
-  await chooseOption(page, /^When,/, /a new hire joins/);
-  await chooseOption(page, /^Then/, 'assign a checklist');
-  await chooseOption(page, /^Template/, /First week/);
-  await pressButton(page, 'Save');
+  const hrPage = await openApp(organization.owner, {path: 'workflows'});
+  await submitChecklistRule(hrPage, 'First week');
   await expect(
     getVisibleText(
-      page,
+      hrPage,
       'When a new hire joins, assign the checklist “First week”',
     ),
   ).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(hrPage);
 
-  const newHirePage = await openApp(await organization.addMember({}));
+  const newHirePage = await openApp(await organization.addMember());
 
-  await expect(
-    newHirePage.getByRole('checkbox', {name: /Read the handbook/}),
-  ).toBeVisible();
-});
-
-test('the notification of an overdue task opens that task', async ({
-  organization,
-  openApp,
-}) => {
-  const {owner, dates} = organization;
-  const assignee = await organization.addMember({});
-  const project = await owner.api.post('/projects', {
-    name: 'Web shop',
-    startDate: dates.getDate(-7),
-  });
-  await owner.api.post('/tasks', {
-    projectId: project.id,
-    title: 'Checkout flow',
-    assigneeId: assignee.id,
-    dueDate: dates.getDate(-2),
-  });
-  await runJobs();
-  const page = await openApp(assignee, {path: 'notifications'});
-
-  await page.getByRole('button', {name: /Task overdue/}).click();
-
-  await expect(getVisibleText(page, 'Checkout flow')).toBeVisible();
+  await expect(getHandbookStep(newHirePage)).toBeVisible();
 });

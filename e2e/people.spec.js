@@ -1,19 +1,18 @@
 const {createAccount} = require('../dev/accounts');
 const {
+  createEmail,
   expect,
   expectAccessible,
   fillField,
+  getButton,
   getVisibleText,
+  openMoreItem,
   openTab,
   pressButton,
+  pressButtons,
+  submitInviteCode,
   test,
 } = require('./support');
-const {createEmail} = require('./support/organization');
-
-async function chooseMenuAction(page, name) {
-  await pressButton(page, 'More actions');
-  await pressButton(page, name);
-}
 
 test('acceptance 2: an invitation shows an 8-character code that makes an active employee', async ({
   organization,
@@ -23,21 +22,18 @@ test('acceptance 2: an invitation shows an 8-character code that makes an active
   const hr = await organization.addMember({role: 'hr'});
   const email = createEmail('zoe');
   const hrPage = await openApp(hr);
-  await openTab(hrPage, 'More');
-  await pressButton(hrPage, 'People');
+  await openMoreItem(hrPage, 'People');
   await pressButton(hrPage, 'Invite someone');
   await fillField(hrPage, 'Email', email);
   await pressButton(hrPage, 'Create invitation');
-  const code = hrPage.getByTestId('invite-code');
-  await expect(code).toHaveText(/^[A-Z0-9]{8}$/);
+  const inviteCode = hrPage.getByTestId('invite-code');
+  await expect(inviteCode).toHaveText(/^[A-Z0-9]{8}$/);
   await expectAccessible(hrPage);
 
   const inviteePage = await openApp(
     await createAccount(serverUrl, {email, displayName: 'Zoë Müller'}),
   );
-  await pressButton(inviteePage, 'Join by invite code');
-  await fillField(inviteePage, 'Invite code', await code.textContent());
-  await inviteePage.getByRole('button', {name: 'Join', exact: true}).click();
+  await submitInviteCode(inviteePage, await inviteCode.textContent());
 
   await openTab(inviteePage, 'More');
   await expect(
@@ -57,14 +53,14 @@ test('a revoked invitation leaves the directory', async ({
   const page = await openApp(organization.owner, {path: 'people'});
   await pressButton(page, 'Zoë Müller');
 
-  await chooseMenuAction(page, 'Revoke invitation');
+  await pressButtons(page, 'More actions', 'Revoke invitation');
   await expect(
     getVisibleText(page, 'Revoke the invitation of Zoë Müller?'),
   ).toBeVisible();
   await pressButton(page, 'Revoke invitation');
 
-  await expect(page.getByRole('button', {name: 'Maya Okafor'})).toBeVisible();
-  await expect(page.getByRole('button', {name: 'Zoë Müller'})).toBeHidden();
+  await expect(getButton(page, 'Maya Okafor')).toBeVisible();
+  await expect(getButton(page, 'Zoë Müller')).toBeHidden();
 });
 
 test('a deactivation appears in the change history of the profile', async ({
@@ -76,7 +72,7 @@ test('a deactivation appears in the change history of the profile', async ({
     path: `people/${employee.id}`,
   });
 
-  await chooseMenuAction(page, 'Deactivate');
+  await pressButtons(page, 'More actions', 'Deactivate');
   await expect(getVisibleText(page, 'No open tasks, approvals')).toBeVisible();
   await pressButton(page, 'Deactivate');
   await pressButton(page, 'Change history');

@@ -1,8 +1,15 @@
-const {randomUUID} = require('node:crypto');
-
 const {
+  addTeam,
+  approveFirstStep,
+  chooseDate,
+  chooseOption,
+  createLeaveRequest,
+  createLeaveType,
+  createProject,
+  createTask,
   expect,
   expectAccessible,
+  getButton,
   getVisibleText,
   pressButton,
   test,
@@ -10,13 +17,7 @@ const {
 
 /** Requests Monday to Friday of the week after next. */
 async function requestLeave({owner, dates}, employee) {
-  const leaveType = await owner.api.post('/leave-types', {
-    name: 'Annual leave',
-    annualDays: 25,
-  });
-  return employee.api.post('/leave-requests', {
-    id: randomUUID(),
-    leaveTypeId: leaveType.id,
+  return createLeaveRequest(employee, await createLeaveType(owner), {
     startDate: dates.getWeekday(2, 0),
     endDate: dates.getWeekday(2, 4),
   });
@@ -28,12 +29,12 @@ test('a colleague sees Away and no leave type', async ({
 }) => {
   const employee = await organization.addMember();
   const colleague = await organization.addMember({displayName: 'Aiko Sato'});
-  const {approvals, startDate} = await requestLeave(organization, employee);
-  await organization.owner.api.post(
-    `/approvals/${approvals[0].approvalId}/approve`,
-  );
+  const request = await requestLeave(organization, employee);
+  await approveFirstStep(organization.owner, request);
 
-  const page = await openApp(colleague, {path: `away?date=${startDate}`});
+  const page = await openApp(colleague, {
+    path: `away?date=${request.startDate}`,
+  });
 
   await expect(getVisibleText(page, 'Jonas Lind').locator('..')).toContainText(
     'Away · ',
@@ -42,16 +43,52 @@ test('a colleague sees Away and no leave type', async ({
   await expectAccessible(page);
 });
 
+test('the task form warns when the assignee has asked for leave on the due date', async ({
+  organization,
+  openApp,
+}) => {
+  const {manager, employee} = await addTeam(organization);
+  const request = await requestLeave(organization, employee);
+  const project = await createProject(manager);
+  const page = await openApp(manager, {path: `projects/${project.id}`});
+
+  await pressButton(page, 'New task');
+  await chooseOption(page, 'Assignee', 'Jonas Lind');
+  await chooseDate(page, 'Due date', request.startDate);
+
+  await expect(
+    getVisibleText(page, 'Jonas Lind has asked for leave on the due date.'),
+  ).toBeVisible();
+});
+
+test('an approver reassigns a task that is due during the requested leave', async ({
+  organization,
+  openApp,
+}) => {
+  const {manager, employee} = await addTeam(organization);
+  const colleague = await organization.addMember({displayName: 'Aiko Sato'});
+  const request = await requestLeave(organization, employee);
+  const task = await createTask(manager, await createProject(manager), {
+    assigneeId: employee.id,
+    dueDate: request.startDate,
+  });
+  const page = await openApp(manager, {path: `leave/${request.id}`});
+
+  await pressButton(page, 'Reassign Checkout flow');
+  await chooseOption(page, 'New assignee', 'Aiko Sato');
+  await pressButton(page, /^Reassign$/);
+
+  await expect(
+    getVisibleText(page, 'No task that you can see is due'),
+  ).toBeVisible();
+  const actual = await manager.api.get(`/tasks/${task.id}`);
+  expect(actual.assigneeId).toBe(colleague.id);
+});
+
 test('an overloaded week opens its tasks', async ({organization, openApp}) => {
   const {owner, dates} = organization;
   const employee = await organization.addMember();
-  const project = await owner.api.post('/projects', {
-    name: 'Web shop',
-    startDate: dates.today,
-  });
-  await owner.api.post('/tasks', {
-    projectId: project.id,
-    title: 'Checkout flow',
+  await createTask(owner, await createProject(owner), {
     assigneeId: employee.id,
     // On any weekday, this is in the week after the one that Workload opens on.
     dueDate: dates.getDate(9),
@@ -60,14 +97,10 @@ test('an overloaded week opens its tasks', async ({organization, openApp}) => {
   const page = await openApp(owner, {path: 'workload'});
 
   await pressButton(page, 'Next period');
-  const row = page.getByRole('button', {
-    name: /^Jonas Lind · 46 of 40 h · 6 h over/,
-  });
+  const row = getButton(page, /^Jonas Lind · 46 of 40 h · 6 h over/);
   await expect(row).toBeVisible();
   await expectAccessible(page);
   await row.click();
 
-  await expect(
-    page.getByRole('button', {name: /^Checkout flow/}),
-  ).toBeVisible();
+  await expect(getButton(page, /^Checkout flow/)).toBeVisible();
 });

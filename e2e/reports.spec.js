@@ -1,17 +1,18 @@
-const {randomUUID} = require('node:crypto');
+const {
+  createProject,
+  createTimeEntry,
+  expect,
+  expectAccessible,
+  getVisibleText,
+  pressButton,
+  test,
+} = require('./support');
 
-const {expect, expectAccessible, getVisibleText, test} = require('./support');
-
-async function logTime({owner, dates}, projectName, start, end) {
-  const project = await owner.api.post('/projects', {
-    name: projectName,
-    startDate: dates.today,
-  });
-  await owner.api.post('/time-entries', {
-    id: randomUUID(),
-    projectId: project.id,
-    start: dates.getInstant(dates.today, start),
-    end: dates.getInstant(dates.today, end),
+async function logTime({owner, dates}, projectName, startTime, endTime) {
+  const project = await createProject(owner, {name: projectName});
+  await createTimeEntry(owner, project, {
+    start: dates.getInstant(dates.today, startTime),
+    end: dates.getInstant(dates.today, endTime),
   });
 }
 
@@ -25,7 +26,7 @@ test('acceptance 11: exporting the hours report shares a CSV with person, projec
   await expect(getVisibleText(page, 'Web shop')).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole('button', {name: 'Share as CSV'}).click();
+  await pressButton(page, 'Share as CSV');
 
   const getSharedLines = () =>
     page.evaluate(() =>

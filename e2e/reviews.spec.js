@@ -1,5 +1,6 @@
 const {
-  test,
+  addTeam,
+  confirmAction,
   expect,
   expectAccessible,
   fillField,
@@ -7,10 +8,11 @@ const {
   goOffline,
   goOnline,
   pressButton,
+  pressSheetButton,
   restartApp,
+  submitReview,
+  test,
 } = require('./support');
-
-const COMMENTS_LABEL = 'Comments (optional)';
 
 async function openCycle({owner, dates}) {
   const cycle = await owner.api.post('/review-cycles', {
@@ -22,34 +24,18 @@ async function openCycle({owner, dates}) {
   return owner.api.post(`/review-cycles/${cycle.id}/open`);
 }
 
-async function confirmAction(page, buttonName, confirmName = buttonName) {
-  await pressButton(page, buttonName);
-  await page
-    .getByTestId('sheet')
-    .getByRole('button', {name: confirmName, exact: true})
-    .click();
-}
-
-const chooseScore = (page, criterion, score) =>
-  page
-    .getByRole('radiogroup', {name: criterion})
-    .getByText(String(score))
-    .click();
-
 test('acceptance 10: the employee cannot see a submitted manager review until HR shares the cycle', async ({
   organization,
   openApp,
 }) => {
-  const manager = await organization.addMember({role: 'manager'});
-  const employee = await organization.addMember({managerId: manager.id});
+  const {manager, employee} = await addTeam(organization);
   const cycle = await openCycle(organization);
   const managerPage = await openApp(manager, {path: 'performance'});
-  await managerPage.getByRole('button', {name: /^Jonas Lind/}).click();
-  await chooseScore(managerPage, 'Quality', 4);
-  await chooseScore(managerPage, 'Teamwork', 5);
-  await fillField(managerPage, COMMENTS_LABEL, 'A strong half year.');
-  await expectAccessible(managerPage);
-  await confirmAction(managerPage, 'Submit review', 'Submit');
+  await pressButton(managerPage, /^Jonas Lind/);
+  await submitReview(managerPage, {
+    scores: {Quality: 4, Teamwork: 5},
+    comments: 'A strong half year.',
+  });
   await expect(
     getVisibleText(
       managerPage,
@@ -71,7 +57,7 @@ test('acceptance 10: the employee cannot see a submitted manager review until HR
   });
   await confirmAction(hrPage, 'Share results');
 
-  await employeePage.getByRole('button', {name: /^Spring review/}).click();
+  await pressButton(employeePage, /^Spring review/);
   await expect(
     getVisibleText(employeePage, 'A strong half year.'),
   ).toBeVisible();
@@ -79,7 +65,7 @@ test('acceptance 10: the employee cannot see a submitted manager review until HR
   await expectAccessible(employeePage);
 });
 
-test('HR creates a cycle with an own criterion and opens it', async ({
+test('HR creates a cycle with a custom criterion and opens it', async ({
   organization,
   openApp,
 }) => {
@@ -87,8 +73,7 @@ test('HR creates a cycle with an own criterion and opens it', async ({
   await fillField(page, 'Name', 'Spring review');
   await pressButton(page, 'Add criterion');
   await fillField(page, 'What is scored', 'Mentoring');
-  await pressButton(page, 'Done');
-  await expect(page.getByTestId('sheet')).toBeHidden();
+  await pressSheetButton(page, 'Done');
   await pressButton(page, 'Save draft');
 
   await confirmAction(page, 'Open cycle');
@@ -109,8 +94,9 @@ test('a draft typed offline survives a restart and reaches the server', async ({
   await expect(
     getVisibleText(page, 'Your draft saves as you type'),
   ).toBeVisible();
+  await expectAccessible(page);
   await goOffline(page);
-  await fillField(page, COMMENTS_LABEL, 'Written on the train.');
+  await fillField(page, 'Comments', 'Written on the train.');
   await expect(
     getVisibleText(page, 'Kept on this phone until you are online'),
   ).toBeVisible();

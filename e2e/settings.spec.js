@@ -1,17 +1,20 @@
 const {
   expect,
   expectAccessible,
+  fillField,
+  getButton,
+  getTab,
   getVisibleText,
+  pressButton,
   restartApp,
   signIn,
   test,
-  getTab,
 } = require('./support');
 
-async function confirmDeletion(page, {row, password, button}) {
-  await page.getByRole('button', {name: row}).click();
-  await page.getByRole('textbox', {name: 'Enter your password'}).fill(password);
-  await page.getByRole('button', {name: button}).click();
+async function confirmDeletion(page, {rowName, password, submitName}) {
+  await pressButton(page, rowName);
+  await fillField(page, 'Enter your password', password);
+  await pressButton(page, submitName);
 }
 
 test('the chosen language survives a restart', async ({
@@ -21,7 +24,7 @@ test('the chosen language survives a restart', async ({
   const page = await openApp(organization.owner, {path: 'settings'});
   await expectAccessible(page);
 
-  await page.getByRole('button', {name: 'Language'}).click();
+  await pressButton(page, 'Language');
   await getVisibleText(page, 'Deutsch').click();
   await expect(
     page.getByRole('heading', {name: 'Einstellungen'}),
@@ -39,9 +42,9 @@ test('a deleted account cannot sign in again', async ({
   const page = await openApp(employee, {path: 'settings'});
 
   await confirmDeletion(page, {
-    row: 'Delete account',
+    rowName: 'Delete account',
     password: employee.password,
-    button: 'Delete my account',
+    submitName: 'Delete my account',
   });
   await expect(getVisibleText(page, 'Sign in to Crewline')).toBeVisible();
   await signIn(page, employee);
@@ -51,7 +54,7 @@ test('a deleted account cannot sign in again', async ({
   ).toBeVisible();
 });
 
-test('deleting the organization leaves its owner free to start again', async ({
+test('deleting the organization keeps its owner signed in, without an organization', async ({
   organization,
   openApp,
 }) => {
@@ -59,12 +62,10 @@ test('deleting the organization leaves its owner free to start again', async ({
   const page = await openApp(owner, {path: 'settings'});
 
   await confirmDeletion(page, {
-    row: 'Delete organization',
+    rowName: 'Delete organization',
     password: owner.password,
-    button: 'Delete everything',
+    submitName: 'Delete everything',
   });
 
-  await expect(
-    page.getByRole('button', {name: 'Create organization'}),
-  ).toBeVisible();
+  await expect(getButton(page, 'Create organization')).toBeVisible();
 });

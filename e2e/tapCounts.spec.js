@@ -1,24 +1,24 @@
-// Each test starts the app and presses as many buttons as its name says. Approving is in approvals.spec.js.
-const {randomUUID} = require('node:crypto');
-
-const {expect, getVisibleText, pressButton, test} = require('./support');
-
-function createProject({owner, dates}) {
-  return owner.api.post('/projects', {
-    name: 'Web shop',
-    startDate: dates.today,
-  });
-}
+// Each test starts the app and presses as many buttons as its name says.
+const {
+  addTeam,
+  createLeaveRequest,
+  createLeaveType,
+  createProject,
+  createTask,
+  createTimeEntry,
+  expect,
+  getVisibleText,
+  pressButton,
+  pressButtons,
+  test,
+} = require('./support');
 
 test('resuming the last timer takes one tap', async ({
   organization,
   openApp,
 }) => {
   const {owner, dates} = organization;
-  const project = await createProject(organization);
-  await owner.api.post('/time-entries', {
-    id: randomUUID(),
-    projectId: project.id,
+  await createTimeEntry(owner, await createProject(owner), {
     start: dates.getInstant(dates.getDate(-1), '09:00'),
     end: dates.getInstant(dates.getDate(-1), '10:00'),
   });
@@ -29,46 +29,56 @@ test('resuming the last timer takes one tap', async ({
   await expect(page.getByTestId('running-timer')).toContainText('Web shop');
 });
 
+test('approving a request takes three taps', async ({
+  organization,
+  openApp,
+}) => {
+  const {manager, employee} = await addTeam(organization);
+  const leaveType = await createLeaveType(organization.owner);
+  const date = organization.dates.getWeekday(2, 0);
+  const request = await createLeaveRequest(employee, leaveType, {
+    startDate: date,
+    endDate: date,
+  });
+  const page = await openApp(manager);
+
+  await pressButtons(page, /^To approve/, /^Jonas Lind/, /^Approve$/);
+
+  await expect(getVisibleText(page, 'Request approved')).toBeVisible();
+  const actual = await employee.api.get(`/leave-requests/${request.id}`);
+  expect(actual.status).toBe('approved');
+});
+
 test('marking a task done takes three taps', async ({
   organization,
   openApp,
 }) => {
   const {owner} = organization;
-  const project = await createProject(organization);
-  const task = await owner.api.post('/tasks', {
-    projectId: project.id,
-    title: 'Checkout flow',
-    assigneeId: owner.id,
-  });
+  const project = await createProject(owner);
+  const task = await createTask(owner, project, {assigneeId: owner.id});
   const page = await openApp(owner);
 
-  await pressButton(page, /^My open tasks/);
-  await pressButton(page, /^Change status of Checkout flow/);
-  await pressButton(page, /^Done$/);
+  await pressButtons(page, /^My open tasks/, /^Change status/, /^Done$/);
 
   await expect
     .poll(() => owner.api.get(`/tasks/${task.id}`))
     .toMatchObject({status: 'done'});
 });
 
-for (const [action, fieldLabel] of [
+for (const [actionName, fieldLabel] of [
   ['Request leave', 'First day'],
   ['Claim an expense', 'Amount'],
 ]) {
-  test(`opening "${action}" takes two taps`, async ({
+  test(`opening "${actionName}" takes two taps`, async ({
     organization,
     openApp,
   }) => {
     const {owner} = organization;
-    await createProject(organization);
-    await owner.api.post('/leave-types', {
-      name: 'Annual leave',
-      annualDays: 25,
-    });
+    await createProject(owner);
+    await createLeaveType(owner);
     const page = await openApp(owner);
 
-    await pressButton(page, /^New$/);
-    await pressButton(page, action);
+    await pressButtons(page, /^New$/, actionName);
 
     await expect(getVisibleText(page, fieldLabel, {exact: true})).toBeVisible();
   });

@@ -1,0 +1,70 @@
+// Creates test data through the API. `fields` override the defaults of the request body.
+const {randomUUID} = require('node:crypto');
+
+/** Adds the manager Tomás Keller and his direct report Jonas Lind. */
+async function addTeam(organization) {
+  const manager = await organization.addMember({role: 'manager'});
+  const employee = await organization.addMember({managerId: manager.id});
+  return {manager, employee};
+}
+
+function createProject(member, fields) {
+  return member.api.post('/projects', {
+    name: 'Web shop',
+    startDate: '2025-01-06',
+    ...fields,
+  });
+}
+
+function addProjectMember(manager, project, member) {
+  return manager.api.put(`/projects/${project.id}/members/${member.id}`);
+}
+
+function createTask(member, project, fields) {
+  return member.api.post('/tasks', {
+    projectId: project.id,
+    title: 'Checkout flow',
+    ...fields,
+  });
+}
+
+function createTimeEntry(member, project, fields) {
+  return member.api.post('/time-entries', {
+    id: randomUUID(),
+    projectId: project.id,
+    ...fields,
+  });
+}
+
+function createLeaveType(member, fields) {
+  return member.api.post('/leave-types', {
+    name: 'Annual leave',
+    annualDays: 25,
+    ...fields,
+  });
+}
+
+function createLeaveRequest(member, leaveType, fields) {
+  return member.api.post('/leave-requests', {
+    id: randomUUID(),
+    leaveTypeId: leaveType.id,
+    ...fields,
+  });
+}
+
+/** `request` is a leave request, an expense or a timesheet. */
+function approveFirstStep(approver, request) {
+  const [{approvalId}] = request.approvals;
+  return approver.api.post(`/approvals/${approvalId}/approve`);
+}
+
+module.exports = {
+  addProjectMember,
+  addTeam,
+  approveFirstStep,
+  createLeaveRequest,
+  createLeaveType,
+  createProject,
+  createTask,
+  createTimeEntry,
+};
