@@ -56,6 +56,8 @@ test('a retry after a timeout repeats the id', async () => {
   await fillField('Name', 'Spring');
   await addStep('Meet the team');
   await pressButton('Save');
+  // The timeout disables the button until the server answers a probe.
+  await screen.findByRole('button', {name: 'Save', disabled: false});
 
   await pressButton('Save');
 

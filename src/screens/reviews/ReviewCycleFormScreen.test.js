@@ -24,6 +24,8 @@ test('a retry after a timeout repeats the id', async () => {
   });
   await fillField('Name', 'Spring');
   await pressButton('Save draft');
+  // The timeout disables the button until the server answers a probe.
+  await screen.findByRole('button', {name: 'Save draft', disabled: false});
 
   await pressButton('Save draft');
 
