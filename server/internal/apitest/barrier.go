@@ -56,35 +56,3 @@ func (b *Barrier) Release() {
 	b.server.t.Helper()
 	require.NoError(b.server.t, b.tx.Rollback().Error)
 }
-
-// StartRequest sends request in the background and returns a function that waits for its response.
-func StartRequest(request func() *Response) (waitForResponse func() *Response) {
-	var response *Response
-	done := make(chan struct{})
-	go func() {
-		defer close(done)
-		response = request()
-	}()
-	return func() *Response {
-		<-done
-		return response
-	}
-}
-
-// RunRace makes the transactions of requests overlap: none writes to table until each has run as far as
-// it can, in the given order. A rule that is checked without a lock therefore breaks on every run.
-func (s *Server) RunRace(table string, requests ...func() *Response) []*Response {
-	s.t.Helper()
-	barrier := s.BlockWrites(table)
-	waits := make([]func() *Response, len(requests))
-	for index, request := range requests {
-		waits[index] = StartRequest(request)
-		barrier.WaitForBlocked(index + 1)
-	}
-	barrier.Release()
-	responses := make([]*Response, len(requests))
-	for index, waitForResponse := range waits {
-		responses[index] = waitForResponse()
-	}
-	return responses
-}

@@ -3,10 +3,8 @@ package apitest
 import (
 	"bytes"
 	"encoding/json"
-	"maps"
 	"mime/multipart"
 	"net/http"
-	"sync"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -14,19 +12,6 @@ import (
 	"crewline/internal/model"
 	"crewline/internal/openapi"
 )
-
-// JSON is a request body for which the generated type is too strict or too long.
-type JSON map[string]any
-
-// With returns a copy of j in which the fields of overrides are replaced or added, in order.
-func (j JSON) With(overrides ...JSON) JSON {
-	merged := JSON{}
-	maps.Copy(merged, j)
-	for _, fields := range overrides {
-		maps.Copy(merged, fields)
-	}
-	return merged
-}
 
 // Client sends requests as one person. Paths omit the base path.
 type Client struct {
@@ -168,20 +153,4 @@ func Post[Body any](client *Client, path string, body any) Body {
 func Put[Body any](client *Client, path string, body any) Body {
 	client.server.t.Helper()
 	return Decode[Body](client.Put(path, body).RequireSuccess())
-}
-
-// RunConcurrently starts all requests at once and returns their responses in the same order.
-func RunConcurrently(requests ...func() *Response) []*Response {
-	responses := make([]*Response, len(requests))
-	start := make(chan struct{})
-	var group sync.WaitGroup
-	for index, request := range requests {
-		group.Go(func() {
-			<-start
-			responses[index] = request()
-		})
-	}
-	close(start)
-	group.Wait()
-	return responses
 }

@@ -15,8 +15,8 @@ const schemaVersionQuery = `
 		SELECT xmin FROM pg_class UNION ALL SELECT xmin FROM pg_attribute
 		UNION ALL SELECT xmin FROM pg_constraint UNION ALL SELECT xmin FROM pg_trigger) AS definitions`
 
-// buildEmptyingStatementQuery deletes from all tables in one statement, at whose end every foreign key holds.
-const buildEmptyingStatementQuery = `
+// buildDeleteStatementQuery deletes from all tables in one statement, at whose end every foreign key holds.
+const buildDeleteStatementQuery = `
 	SELECT 'WITH ' || string_agg(format('%I AS (DELETE FROM public.%I)', tablename, tablename), ', ') || ' SELECT'
 	FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'goose_db_version'`
 
@@ -24,14 +24,14 @@ const buildEmptyingStatementQuery = `
 // milliseconds, while dropping one forces a checkpoint of the whole PostgreSQL server.
 var databases databasePool
 
-// databasePool lends each database to one test at a time, and drops them all after the last test.
+// databasePool assigns each database to one test at a time, and drops them all after the last test.
 type databasePool struct {
 	mutex     sync.Mutex
 	testCount int
 	idle      []*pooledDatabase
 }
 
-// pooledDatabase stands in for the test that creates it, so that the database outlives that test.
+// pooledDatabase wraps the test that creates it and intercepts its cleanup, so that the database outlives that test.
 type pooledDatabase struct {
 	testing.TB
 	url           string
@@ -77,7 +77,7 @@ func (p *databasePool) takeIdle() *pooledDatabase {
 // release keeps the database for the next test, unless t failed or changed the schema.
 func (p *databasePool) release(t *testing.T, database *pooledDatabase) {
 	database.TB = t
-	if t.Failed() || !database.tryEmpty() {
+	if t.Failed() || !database.tryDeleteAllRows() {
 		database.drop()
 		return
 	}
@@ -110,8 +110,8 @@ func createPooledDatabase(t *testing.T) *pooledDatabase {
 	return database
 }
 
-// tryEmpty deletes every row and reports whether the database is as it was when created.
-func (d *pooledDatabase) tryEmpty() bool {
+// tryDeleteAllRows deletes every row and reports whether the database is as it was when created.
+func (d *pooledDatabase) tryDeleteAllRows() bool {
 	// The test's own context has ended by the time its cleanup runs.
 	ctx := context.WithoutCancel(d.Context())
 	connection, err := pgx.Connect(ctx, d.url)
@@ -120,11 +120,11 @@ func (d *pooledDatabase) tryEmpty() bool {
 	}
 	defer connection.Close(ctx)
 
-	var schemaVersion, emptyingStatement string
-	err = connection.QueryRow(ctx, "SELECT ("+schemaVersionQuery+"), ("+buildEmptyingStatementQuery+")").Scan(&schemaVersion, &emptyingStatement)
+	var schemaVersion, deleteStatement string
+	err = connection.QueryRow(ctx, "SELECT ("+schemaVersionQuery+"), ("+buildDeleteStatementQuery+")").Scan(&schemaVersion, &deleteStatement)
 	if err != nil || schemaVersion != d.schemaVersion {
 		return false
 	}
-	_, err = connection.Exec(ctx, emptyingStatement)
+	_, err = connection.Exec(ctx, deleteStatement)
 	return err == nil
 }

@@ -20,6 +20,9 @@ import (
 // eventTimeout only bounds a failing test.
 const eventTimeout = 30 * time.Second
 
+// CloseUnauthenticated is the close code of a socket whose token is no longer valid.
+const CloseUnauthenticated = 4401
+
 // EventStream is a client's open WebSocket.
 type EventStream struct {
 	client     *Client

@@ -16,3 +16,10 @@ func (o *Organization) GetLeaveRequest(requestID uuid.UUID) openapi.LeaveRequest
 	o.t.Helper()
 	return Get[openapi.LeaveRequestDetail](o.Owner, FormatLeaveRequestPath(requestID))
 }
+
+// CreateDefaultCalendar has the owner create the default holiday calendar, and returns its path.
+func (o *Organization) CreateDefaultCalendar() string {
+	o.t.Helper()
+	calendar := Post[openapi.HolidayCalendar](o.Owner, "/holiday-calendars", JSON{"name": "Head office", "isDefault": true})
+	return "/holiday-calendars/" + calendar.ID.String()
+}

@@ -80,7 +80,7 @@ func TestManagerMayNotReadLog(t *testing.T) {
 func TestAnotherOrganizationSeesNoEntry(t *testing.T) {
 	org := apitest.NewOrganization(t)
 	recordEntry(t, org, org.Owner, org.Owner, audit.ActionRoleChanged, nil)
-	stranger := org.AddOrganization(apitest.OrganizationOptions{}).Owner
+	otherOwner := org.AddOrganization(apitest.OrganizationOptions{}).Owner
 
-	require.Empty(t, listActions(stranger, "memberId="+org.Owner.MemberID.String()))
+	require.Empty(t, listActions(otherOwner, "memberId="+org.Owner.MemberID.String()))
 }

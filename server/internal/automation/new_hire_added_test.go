@@ -15,13 +15,21 @@ func listChecklist(client *apitest.Client) []openapi.OnboardingItem {
 	return apitest.Get[openapi.OnboardingItemList](client, "/onboarding-items").Items
 }
 
-func TestJoiningAssignsTheChecklistAndNotifiesTheNewHire(t *testing.T) {
+func TestJoiningAssignsTheChecklist(t *testing.T) {
 	f := newFixture(t)
 	f.createRule("newHireAdded", "assignChecklist", createTemplate(f.hr))
 
 	newHire := f.AddEmployee()
 
 	assert.Len(t, listChecklist(newHire), 1)
+}
+
+func TestNewHireIsNotifiedOfTheChecklistThatTheirJoiningAssigned(t *testing.T) {
+	f := newFixture(t)
+	f.createRule("newHireAdded", "assignChecklist", createTemplate(f.hr))
+
+	newHire := f.AddEmployee()
+
 	assert.Len(t, newHire.ListNotifications("checklistAssigned"), 1)
 }
 

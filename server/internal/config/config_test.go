@@ -11,7 +11,7 @@ import (
 	"crewline/internal/config"
 )
 
-func loadWith(t *testing.T, name, value string) (config.Config, error) {
+func loadWithSetting(t *testing.T, name, value string) (config.Config, error) {
 	t.Helper()
 	t.Setenv("DATABASE_URL", "postgres:///crewline")
 	t.Setenv("JWT_SECRET", strings.Repeat("s", 32))
@@ -35,14 +35,14 @@ func TestInvalidSettingIsNamed(t *testing.T) {
 	}
 	for name, value := range invalidValuesByName {
 		t.Run(name, func(t *testing.T) {
-			_, err := loadWith(t, name, value)
+			_, err := loadWithSetting(t, name, value)
 			assert.ErrorContains(t, err, name)
 		})
 	}
 }
 
 func TestTrustedProxiesAreAddressesOrRanges(t *testing.T) {
-	settings, err := loadWith(t, "TRUSTED_PROXIES", "127.0.0.1, 10.0.0.0/8")
+	settings, err := loadWithSetting(t, "TRUSTED_PROXIES", "127.0.0.1, 10.0.0.0/8")
 	require.NoError(t, err)
 
 	actual, err := settings.ParseTrustedProxies()

@@ -28,7 +28,7 @@ func TestEachEditedEntitlementRuleIsAudited(t *testing.T) {
 func TestOnlyAHolidayThatChangesLeaveIsAudited(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})
 	f.createApprovedRequest("2027-03-22", "2027-03-26")
-	calendarPath := f.createDefaultCalendar()
+	calendarPath := f.CreateDefaultCalendar()
 
 	f.addHoliday(calendarPath, "2027-03-26")
 	f.addHoliday(calendarPath, "2027-03-29")

@@ -6,14 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"crewline/internal/apitest"
-	"crewline/internal/openapi"
 )
-
-func (f fixture) setHireDate(hireDate string) {
-	apitest.Put[openapi.Member](f.Owner, "/members/"+f.employee.MemberID.String(), apitest.JSON{
-		"displayName": f.employee.Name, "role": "employee", "hireDate": hireDate,
-	})
-}
 
 func TestBalanceExistsForPastAndNextYear(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})

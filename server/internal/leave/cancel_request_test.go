@@ -9,14 +9,22 @@ import (
 	"crewline/internal/openapi"
 )
 
-func TestCancellingPendingLeaveEmptiesTheInbox(t *testing.T) {
+func TestCancellingPendingLeaveReleasesItsDays(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})
 	request := f.createRequest("2027-03-15", "2027-03-17")
 
 	cancelRequest(f.employee, request.ID).RequireStatus(200)
 
 	assert.Equal(t, totals{entitled: 10}, f.getTotals(2027))
-	assert.Empty(t, apitest.Get[openapi.ApprovalList](f.manager, "/approvals").Items)
+}
+
+func TestCancellingPendingLeaveEmptiesTheInbox(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 10})
+	request := f.createRequest("2027-03-15", "2027-03-17")
+
+	cancelRequest(f.employee, request.ID).RequireStatus(200)
+
+	assert.Empty(t, f.manager.ListInbox())
 }
 
 func TestCancellingApprovedLeaveRefundsEachYear(t *testing.T) {
@@ -56,13 +64,20 @@ func TestMemberCannotCancelApprovedLeaveThatStartsToday(t *testing.T) {
 	cancelRequest(f.employee, request.ID).RequireCode(422, "leave_already_started")
 }
 
-func TestHRCancelsPastLeaveAndTheMemberIsNotified(t *testing.T) {
+func TestHRCancelsPastLeave(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})
 	request := f.createApprovedRequest("2027-03-01", "2027-03-02")
 
 	cancelRequest(f.Owner, request.ID).RequireStatus(200)
 
 	assert.Equal(t, totals{entitled: 10}, f.getTotals(2027))
+}
+
+func TestCancellationByHRNotifiesTheMember(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 10})
+
+	cancelRequest(f.Owner, f.createRequest("2027-03-15", "2027-03-17").ID).RequireStatus(200)
+
 	assert.Len(t, f.employee.ListNotifications("leaveCancelled"), 1)
 }
 

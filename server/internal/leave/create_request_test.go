@@ -144,13 +144,20 @@ func TestUncappedTypeAcceptsAnyNumberOfDays(t *testing.T) {
 	assert.Nil(t, f.listBalances(2027)[0].Entitled)
 }
 
-func TestTypeWithoutApprovalIsApprovedAtOnceAndNotifiesTheManager(t *testing.T) {
+func TestTypeWithoutApprovalIsApprovedAtOnce(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10, "requiresApproval": false})
 
 	request := f.createRequest("2027-03-10", "2027-03-11")
 
 	assert.Equal(t, openapi.LeaveStatusApproved, request.Status)
 	assert.Equal(t, totals{entitled: 10, used: 2}, f.getTotals(2027))
+}
+
+func TestTypeWithoutApprovalNotifiesTheManager(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"requiresApproval": false})
+
+	f.createRequest("2027-03-10", "2027-03-11")
+
 	assert.Len(t, f.manager.ListNotifications("leaveBooked"), 1)
 }
 
@@ -197,11 +204,22 @@ func TestIDOfAnotherMembersRequestIsAConflict(t *testing.T) {
 	response.RequireCode(409, "leave_id_in_use")
 }
 
-func TestHREntersLeaveForAMember(t *testing.T) {
+func (f fixture) enterLeaveAsHR(startDate, endDate string) {
+	f.Owner.Post("/leave-requests", f.newRequestBody(startDate, endDate, apitest.JSON{"onBehalfOfId": f.employee.MemberID})).RequireStatus(201)
+}
+
+func TestLeaveThatHREntersIsChargedToTheMember(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})
 
-	f.Owner.Post("/leave-requests", f.newRequestBody("2027-03-01", "2027-03-02", apitest.JSON{"onBehalfOfId": f.employee.MemberID})).RequireStatus(201)
+	f.enterLeaveAsHR("2027-03-01", "2027-03-02")
 
 	assert.Equal(t, totals{entitled: 10, pending: 2}, f.getTotals(2027))
+}
+
+func TestLeaveThatHREntersNotifiesTheMember(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 10})
+
+	f.enterLeaveAsHR("2027-03-01", "2027-03-02")
+
 	assert.Len(t, f.employee.ListNotifications("leaveEntered"), 1)
 }

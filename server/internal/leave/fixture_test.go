@@ -81,3 +81,11 @@ func (f fixture) describeLedger(year int) []string {
 	}
 	return descriptions
 }
+
+func (f fixture) addHoliday(calendarPath, date string) openapi.Holiday {
+	return apitest.Post[openapi.Holiday](f.Owner, calendarPath+"/holidays", apitest.JSON{"date": date, "name": "Holiday"})
+}
+
+func (f fixture) setHireDate(hireDate string) {
+	f.UpdateMember(f.employee, apitest.JSON{"hireDate": hireDate})
+}

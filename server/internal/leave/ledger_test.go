@@ -14,6 +14,7 @@ import (
 )
 
 const (
+	randomSeed     = 1
 	operationCount = 160
 	// The dates of requests and holidays are drawn from this many days around New Year.
 	dateWindowDays = 90
@@ -21,10 +22,10 @@ const (
 
 // runRandomOperations mixes every operation that changes a balance while the clock crosses New Year.
 // Many are refused, which must leave the ledger unchanged.
-func runRandomOperations(t *testing.T, f fixture, seed uint64) {
-	random := rand.New(rand.NewPCG(seed, seed))
+func runRandomOperations(t *testing.T, f fixture) {
+	random := rand.New(rand.NewPCG(randomSeed, randomSeed))
 	windowStart := civil.MustParseDate("2027-11-20")
-	calendarPath := f.createDefaultCalendar()
+	calendarPath := f.CreateDefaultCalendar()
 	requestIDs := []uuid.UUID{uuid.New()}
 
 	for index := range operationCount {
@@ -71,7 +72,7 @@ func sumRecords(f fixture, year int) (sums totals, approvedDays float64) {
 func TestBalanceAgreesWithLedgerAndRequestsAfterRandomOperations(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 20, "carryOverCap": 5})
 
-	runRandomOperations(t, f, 1)
+	runRandomOperations(t, f)
 
 	for _, year := range []int{2027, 2028} {
 		expected, approvedDays := sumRecords(f, year)

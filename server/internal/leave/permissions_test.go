@@ -57,10 +57,10 @@ func TestManagerCannotUseHROperations(t *testing.T) {
 
 func TestAnotherOrganizationCannotUseLeaveRecords(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})
-	request, outsider := f.createRequest("2027-03-15", "2027-03-15"), f.AddOrganization(apitest.OrganizationOptions{}).Owner
+	request, otherOwner := f.createRequest("2027-03-15", "2027-03-15"), f.AddOrganization(apitest.OrganizationOptions{}).Owner
 
-	outsider.Get(apitest.FormatLeaveRequestPath(request.ID)).RequireStatus(404)
-	f.adjustBalance(outsider, 2027, 1).RequireStatus(404)
-	outsider.Put("/leave-types/"+f.leaveTypeID.String(), apitest.JSON{"name": "Study"}).RequireStatus(404)
-	outsider.Post("/leave-requests", f.newRequestBody("2027-03-16", "2027-03-16")).RequireStatus(404)
+	otherOwner.Get(apitest.FormatLeaveRequestPath(request.ID)).RequireStatus(404)
+	f.adjustBalance(otherOwner, 2027, 1).RequireStatus(404)
+	otherOwner.Put("/leave-types/"+f.leaveTypeID.String(), apitest.JSON{"name": "Study"}).RequireStatus(404)
+	otherOwner.Post("/leave-requests", f.newRequestBody("2027-03-16", "2027-03-16")).RequireStatus(404)
 }

@@ -10,31 +10,29 @@ import (
 	"crewline/internal/openapi"
 )
 
-// createDefaultCalendar returns the path of the new calendar.
-func (f fixture) createDefaultCalendar() string {
-	created := apitest.Post[openapi.HolidayCalendar](f.Owner, "/holiday-calendars", apitest.JSON{"name": "Berlin", "isDefault": true})
-	return "/holiday-calendars/" + created.ID.String()
-}
-
-func (f fixture) addHoliday(calendarPath, date string) openapi.Holiday {
-	return apitest.Post[openapi.Holiday](f.Owner, calendarPath+"/holidays", apitest.JSON{"date": date, "name": "Holiday"})
-}
-
 func TestHolidayIsNotCharged(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})
-	f.addHoliday(f.createDefaultCalendar(), "2027-03-26")
+	f.addHoliday(f.CreateDefaultCalendar(), "2027-03-26")
 
 	assert.Equal(t, 4.0, f.createRequest("2027-03-22", "2027-03-26").Days)
 }
 
-func TestNewHolidayRefundsFutureLeaveAndNotifiesTheMember(t *testing.T) {
+func TestNewHolidayRefundsFutureLeave(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})
 	request := f.createApprovedRequest("2027-03-22", "2027-03-26")
 
-	f.addHoliday(f.createDefaultCalendar(), "2027-03-26")
+	f.addHoliday(f.CreateDefaultCalendar(), "2027-03-26")
 
 	assert.Equal(t, 4.0, f.GetLeaveRequest(request.ID).Days)
 	assert.Equal(t, []string{"recalculation 0 -1", "approval 0 5", "grant 10 0"}, f.describeLedger(2027))
+}
+
+func TestAffectedMemberIsNotified(t *testing.T) {
+	f := newFixture(t, apitest.JSON{"annualDays": 10})
+	f.createApprovedRequest("2027-03-22", "2027-03-26")
+
+	f.addHoliday(f.CreateDefaultCalendar(), "2027-03-26")
+
 	assert.Len(t, f.employee.ListNotifications("leaveRecalculated"), 1)
 }
 
@@ -42,14 +40,14 @@ func TestNewHolidayRecalculatesPendingLeaveInThePast(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})
 	f.createRequest("2027-03-01", "2027-03-05")
 
-	f.addHoliday(f.createDefaultCalendar(), "2027-03-05")
+	f.addHoliday(f.CreateDefaultCalendar(), "2027-03-05")
 
 	assert.Equal(t, totals{entitled: 10, pending: 4}, f.getTotals(2027))
 }
 
 func TestApprovedLeaveIsRecalculatedOnlyFromToday(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})
-	calendarPath := f.createDefaultCalendar()
+	calendarPath := f.CreateDefaultCalendar()
 	f.createApprovedRequest("2027-03-08", "2027-03-12")
 
 	f.addHoliday(calendarPath, "2027-03-09")
@@ -62,14 +60,14 @@ func TestUnaffectedMemberIsNotNotified(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})
 	f.createApprovedRequest("2027-03-22", "2027-03-25")
 
-	f.addHoliday(f.createDefaultCalendar(), "2027-03-26")
+	f.addHoliday(f.CreateDefaultCalendar(), "2027-03-26")
 
 	assert.Empty(t, f.employee.ListNotifications("leaveRecalculated"))
 }
 
 func TestRemovingAHolidayChargesItsDateAgain(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})
-	calendarPath := f.createDefaultCalendar()
+	calendarPath := f.CreateDefaultCalendar()
 	f.createApprovedRequest("2027-03-26", "2027-03-26")
 	holiday := f.addHoliday(calendarPath, "2027-03-26")
 	require.Equal(t, totals{entitled: 10}, f.getTotals(2027))
@@ -82,7 +80,7 @@ func TestRemovingAHolidayChargesItsDateAgain(t *testing.T) {
 func TestCancellationRefundsTheRecalculatedDays(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})
 	request := f.createApprovedRequest("2027-03-22", "2027-03-26")
-	f.addHoliday(f.createDefaultCalendar(), "2027-03-26")
+	f.addHoliday(f.CreateDefaultCalendar(), "2027-03-26")
 
 	cancelRequest(f.employee, request.ID).RequireStatus(200)
 
@@ -102,7 +100,7 @@ func TestMemberScheduleRecalculatesFromItsEffectiveDate(t *testing.T) {
 
 func TestAssignedCalendarReplacesTheDefaultOne(t *testing.T) {
 	f := newFixture(t, apitest.JSON{"annualDays": 10})
-	f.addHoliday(f.createDefaultCalendar(), "2027-03-26")
+	f.addHoliday(f.CreateDefaultCalendar(), "2027-03-26")
 	f.createApprovedRequest("2027-03-22", "2027-03-26")
 	otherCalendar := apitest.Post[openapi.HolidayCalendar](f.Owner, "/holiday-calendars", apitest.JSON{"name": "Lisbon"})
 

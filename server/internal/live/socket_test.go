@@ -16,8 +16,6 @@ import (
 	"crewline/internal/openapi"
 )
 
-const closeUnauthenticated = 4401
-
 func newEvent(org *apitest.Organization, audience live.Audience) live.Event {
 	return live.Event{OrgID: org.ID, SubjectType: model.SubjectTypeTask, SubjectID: uuid.New(), Audience: audience}
 }
@@ -80,20 +78,20 @@ func TestRecordReadersAreMemberManagerAndHR(t *testing.T) {
 
 func TestProjectReadersAreItsMembersAndManagers(t *testing.T) {
 	org := apitest.NewOrganization(t)
-	manager, member, outsider := org.AddManager(), org.AddEmployee(), org.AddEmployee()
+	manager, member, nonMember := org.AddManager(), org.AddEmployee(), org.AddEmployee()
 	project := apitest.Post[openapi.Project](org.Owner, "/projects", apitest.JSON{"name": "Harbor", "startDate": "2027-03-01"})
 	org.Owner.Put("/projects/"+project.ID.String()+"/members/"+member.MemberID.String(), nil).RequireSuccess()
 
-	actual := listReceivers(t, org, live.ProjectReaders(project.ID), manager, member, outsider)
+	actual := listReceivers(t, org, live.ProjectReaders(project.ID), manager, member, nonMember)
 
 	require.Equal(t, []*apitest.Client{manager, member}, actual)
 }
 
 func TestAnotherOrganizationReceivesNothing(t *testing.T) {
 	org := apitest.NewOrganization(t)
-	stranger := org.AddOrganization(apitest.OrganizationOptions{}).Owner
+	otherOwner := org.AddOrganization(apitest.OrganizationOptions{}).Owner
 
-	actual := listReceivers(t, org, live.Everyone().WithMembers(stranger.MemberID), org.Owner, stranger)
+	actual := listReceivers(t, org, live.Everyone().WithMembers(otherOwner.MemberID), org.Owner, otherOwner)
 
 	require.Equal(t, []*apitest.Client{org.Owner}, actual)
 }
@@ -127,7 +125,7 @@ func TestSignOutClosesSocketOnAnotherReplica(t *testing.T) {
 
 	org.Owner.Post("/auth/sign-out", nil).RequireSuccess()
 
-	require.Equal(t, closeUnauthenticated, stream.WaitForClose())
+	require.Equal(t, apitest.CloseUnauthenticated, stream.WaitForClose())
 }
 
 func TestSignOutKeepsSocketOfOtherSession(t *testing.T) {
@@ -146,7 +144,7 @@ func TestDeactivationClosesSocket(t *testing.T) {
 
 	org.Deactivate(employee)
 
-	require.Equal(t, closeUnauthenticated, stream.WaitForClose())
+	require.Equal(t, apitest.CloseUnauthenticated, stream.WaitForClose())
 }
 
 func TestRoleChangeAsksClientToReconnect(t *testing.T) {
@@ -166,7 +164,7 @@ func TestExpiredSessionFailsReauthentication(t *testing.T) {
 
 	require.NoError(t, live.ReauthenticateOrganization(org.DB, org.ID))
 
-	require.Equal(t, closeUnauthenticated, stream.WaitForClose())
+	require.Equal(t, apitest.CloseUnauthenticated, stream.WaitForClose())
 }
 
 func TestLostListenerClosesSocketsAndRecovers(t *testing.T) {

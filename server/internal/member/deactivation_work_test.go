@@ -6,23 +6,23 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"crewline/internal/apitest"
 	"crewline/internal/openapi"
 )
 
-// busyManager has one of everything that a deactivation touches.
-type busyManager struct {
-	*apitest.Client
-	org           *apitest.Organization
-	projectID     uuid.UUID
+// deactivationFixture is a manager with one record of each kind that a deactivation changes.
+type deactivationFixture struct {
+	*apitest.Organization
+	manager       *apitest.Client
 	taskID        uuid.UUID
 	timerID       uuid.UUID
 	ownLeaveID    uuid.UUID
 	reportLeaveID uuid.UUID
 }
 
-func newBusyManager(t *testing.T) busyManager {
+func newDeactivationFixture(t *testing.T) deactivationFixture {
 	t.Helper()
 	org := apitest.NewOrganization(t)
 	manager := org.AddManager()
@@ -37,13 +37,16 @@ func newBusyManager(t *testing.T) busyManager {
 	timer := apitest.Post[openapi.TimeEntry](manager, "/time-entries", apitest.JSON{
 		"id": uuid.New(), "projectId": project.ID, "start": org.Clock.Now().Add(-time.Hour),
 	})
-	return busyManager{manager, org, project.ID, task.ID, timer.ID, requestLeave(manager), requestLeave(org.AddReport(manager))}
+	return deactivationFixture{
+		Organization: org, manager: manager, taskID: task.ID, timerID: timer.ID,
+		ownLeaveID: requestLeave(manager), reportLeaveID: requestLeave(org.AddReport(manager)),
+	}
 }
 
 func TestDeactivationPreviewCountsConsequences(t *testing.T) {
-	manager := newBusyManager(t)
+	f := newDeactivationFixture(t)
 
-	actual := apitest.Get[openapi.DeactivationPreview](manager.org.Owner, getMemberPath(manager.Client)+"/deactivation-preview")
+	actual := apitest.Get[openapi.DeactivationPreview](f.Owner, formatMemberPath(f.manager)+"/deactivation-preview")
 
 	expected := openapi.DeactivationPreview{
 		OpenTaskCount: 1, PendingApprovalCount: 1, DirectReportCount: 1, OwnedProjectCount: 1, FutureLeaveCount: 1, HasRunningTimer: true,
@@ -52,42 +55,36 @@ func TestDeactivationPreviewCountsConsequences(t *testing.T) {
 }
 
 func TestDeactivationUnassignsTasks(t *testing.T) {
-	manager := newBusyManager(t)
+	f := newDeactivationFixture(t)
 
-	manager.org.Deactivate(manager.Client)
+	f.Deactivate(f.manager)
 
-	assert.Nil(t, apitest.Get[openapi.Task](manager.org.Owner, "/tasks/"+manager.taskID.String()).AssigneeID)
+	assert.Nil(t, apitest.Get[openapi.Task](f.Owner, "/tasks/"+f.taskID.String()).AssigneeID)
 }
 
 func TestDeactivationStopsTimer(t *testing.T) {
-	manager := newBusyManager(t)
+	f := newDeactivationFixture(t)
 
-	manager.org.Deactivate(manager.Client)
+	f.Deactivate(f.manager)
 
-	assert.Equal(t, 60, apitest.Get[openapi.TimeEntry](manager.org.Owner, "/time-entries/"+manager.timerID.String()).Minutes)
+	assert.Equal(t, 60, apitest.Get[openapi.TimeEntry](f.Owner, "/time-entries/"+f.timerID.String()).Minutes)
 }
 
 func TestDeactivationCancelsFutureLeave(t *testing.T) {
-	manager := newBusyManager(t)
+	f := newDeactivationFixture(t)
 
-	manager.org.Deactivate(manager.Client)
+	f.Deactivate(f.manager)
 
-	assert.EqualValues(t, "cancelled", apitest.Get[openapi.LeaveRequest](manager.org.Owner, "/leave-requests/"+manager.ownLeaveID.String()).Status)
+	assert.Equal(t, openapi.LeaveStatusCancelled, f.GetLeaveRequest(f.ownLeaveID).Status)
 }
 
 func TestDeactivationMovesPendingApprovalsToHR(t *testing.T) {
-	manager := newBusyManager(t)
-	hr := manager.org.AddHR()
+	f := newDeactivationFixture(t)
+	hr := f.AddHR()
 
-	manager.org.Deactivate(manager.Client)
+	f.Deactivate(f.manager)
 
-	hr.FindApproval(manager.reportLeaveID)
-}
-
-func TestProjectFilterListsMembersOnlyToProjectReaders(t *testing.T) {
-	manager := newBusyManager(t)
-	query := "projectId=" + manager.projectID.String()
-
-	assert.Equal(t, []string{manager.Name}, listNames(manager.org.Owner, query))
-	assert.Empty(t, listNames(manager.org.AddEmployee(), query))
+	inbox := hr.ListInbox()
+	require.Len(t, inbox, 1)
+	assert.Equal(t, f.reportLeaveID, inbox[0].SubjectID)
 }

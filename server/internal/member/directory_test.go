@@ -8,11 +8,10 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"crewline/internal/apitest"
-	"crewline/internal/model"
 	"crewline/internal/openapi"
 )
 
-func getMemberPath(client *apitest.Client) string { return "/members/" + client.MemberID.String() }
+func formatMemberPath(client *apitest.Client) string { return "/members/" + client.MemberID.String() }
 
 func listNames(client *apitest.Client, query string) []string {
 	names := []string{}
@@ -62,13 +61,29 @@ func TestSearchMatchesNameEmailAndTeamLiterally(t *testing.T) {
 	}
 }
 
-func TestDirectoryFiltersByTeamAndManager(t *testing.T) {
+func TestDirectoryFiltersByTeam(t *testing.T) {
 	org := apitest.NewOrganization(t)
-	manager := org.AddMember(apitest.MemberOptions{Role: model.RoleManager, Team: "Ops"})
+	expected := org.AddMember(apitest.MemberOptions{Team: "Ops"})
+
+	assert.Equal(t, []string{expected.Name}, listNames(org.AddEmployee(), "team=Ops"))
+}
+
+func TestDirectoryFiltersByManager(t *testing.T) {
+	org := apitest.NewOrganization(t)
+	manager := org.AddManager()
 	report := org.AddReport(manager)
 
-	assert.Equal(t, []string{manager.Name}, listNames(report, "team=Ops"))
 	assert.Equal(t, []string{report.Name}, listNames(report, "managerId="+manager.MemberID.String()))
+}
+
+func TestProjectFilterListsMembersOnlyToProjectReaders(t *testing.T) {
+	org := apitest.NewOrganization(t)
+	manager := org.AddManager()
+	project := apitest.Post[openapi.Project](manager, "/projects", apitest.JSON{"name": "Website", "startDate": "2027-01-04"})
+	query := "projectId=" + project.ID.String()
+
+	assert.Equal(t, []string{manager.Name}, listNames(org.Owner, query))
+	assert.Empty(t, listNames(org.AddEmployee(), query))
 }
 
 func TestWorkReadableFilterKeepsSelfAndDirectReports(t *testing.T) {
@@ -86,16 +101,16 @@ func TestHireDateIsReadableByMemberManagerAndHROnly(t *testing.T) {
 	report := org.AddReport(manager)
 
 	for _, reader := range []*apitest.Client{report, manager, org.AddHR()} {
-		assert.NotNil(t, apitest.Get[openapi.Member](reader, getMemberPath(report)).HireDate, reader.Name)
+		assert.NotNil(t, apitest.Get[openapi.Member](reader, formatMemberPath(report)).HireDate, reader.Name)
 	}
-	assert.Nil(t, apitest.Get[openapi.Member](org.AddManager(), getMemberPath(report)).HireDate)
+	assert.Nil(t, apitest.Get[openapi.Member](org.AddManager(), formatMemberPath(report)).HireDate)
 }
 
 func TestOtherOrganizationsMembersAreInvisible(t *testing.T) {
 	org := apitest.NewOrganization(t)
 	other := org.AddOrganization(apitest.OrganizationOptions{})
 
-	other.Owner.Get(getMemberPath(org.Owner)).RequireStatus(404)
+	other.Owner.Get(formatMemberPath(org.Owner)).RequireStatus(404)
 	assert.Equal(t, []string{other.Owner.Name}, listNames(other.Owner, ""))
 }
 

@@ -68,7 +68,7 @@ func TestCodeWorksOnceUnderConcurrency(t *testing.T) {
 	org := apitest.NewOrganization(t)
 	code, ana, ben := *inviteAna(org.Owner).InviteCode, org.SignUp(anaEmail), org.SignUp("ben@example.com")
 
-	responses := apitest.RunConcurrently(
+	responses := org.RunRace("members",
 		func() *apitest.Response { return acceptInvite(ana, code) },
 		func() *apitest.Response { return acceptInvite(ben, code) })
 

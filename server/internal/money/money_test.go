@@ -5,6 +5,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"crewline/internal/apperror"
 	"crewline/internal/money"
 )
 
@@ -23,12 +24,13 @@ func TestAmountIsFormattedWithTheDigitsOfItsCurrency(t *testing.T) {
 
 func TestParseRefusesAnAmountFinerThanTheMinorUnit(t *testing.T) {
 	_, err := money.Parse("amount", "1500.5", "JPY")
-	require.Error(t, err)
+
+	require.Equal(t, apperror.InvalidField("amount", money.CodeTooManyDecimals), err)
 }
 
 func TestParseRefusesTextThatIsNotAPlainDecimal(t *testing.T) {
 	for _, text := range []string{"", "1e9", "NaN", "1.", ".5", "1 000", "1.2.3"} {
 		_, err := money.Parse("amount", text, "EUR")
-		require.Error(t, err, text)
+		require.Equal(t, apperror.InvalidField("amount", apperror.FieldInvalid), err, text)
 	}
 }

@@ -49,10 +49,10 @@ func listEmails(org *apitest.Organization, client *apitest.Client) []model.Outbo
 
 func TestOnlyActiveColleaguesOfActorAreNotified(t *testing.T) {
 	org := apitest.NewOrganization(t)
-	active, deactivated, stranger := org.AddEmployee(), org.AddEmployee(), org.AddOrganization(apitest.OrganizationOptions{}).Owner
+	active, deactivated, otherOwner := org.AddEmployee(), org.AddEmployee(), org.AddOrganization(apitest.OrganizationOptions{}).Owner
 	org.Deactivate(deactivated)
 
-	sendAsOwner(t, org, newMessage(active, deactivated, stranger, org.Owner))
+	sendAsOwner(t, org, newMessage(active, deactivated, otherOwner, org.Owner))
 
 	require.Equal(t, []uuid.UUID{active.MemberID}, listNotifiedIDs(t, org))
 }

@@ -12,7 +12,7 @@ import (
 func TestChecklistKeepsTheOrderOfItsTemplates(t *testing.T) {
 	f := newFixture(t)
 
-	f.assign(f.createTemplate(buildStep("Get a badge", "employee", 0)), f.newHire.MemberID).RequireSuccess()
+	f.assignTemplate(f.createTemplate(buildStep("Get a badge", "employee", 0)), f.newHire.MemberID).RequireSuccess()
 
 	assert.Equal(t, []string{newHireStep, hrStep, managerStep, "Get a badge"}, listTitles(f.listChecklist()))
 }
@@ -37,7 +37,7 @@ func TestAssigningAgainAfterAnEditAddsNothing(t *testing.T) {
 	f.template.Steps = append(f.template.Steps, f.template.Steps[0])
 	f.hr.Put(f.templatePath, f.template).RequireSuccess()
 
-	f.assign(f.template, f.newHire.MemberID).RequireStatus(204)
+	f.assignTemplate(f.template, f.newHire.MemberID).RequireStatus(204)
 
 	assert.Len(t, f.listChecklist(), 3)
 	assert.Len(t, f.newHire.ListNotifications("checklistAssigned"), 1)
@@ -46,9 +46,9 @@ func TestAssigningAgainAfterAnEditAddsNothing(t *testing.T) {
 func TestConcurrentAssignmentsAddOneChecklist(t *testing.T) {
 	f := newFixture(t)
 	employee := f.AddEmployee()
-	assign := func() *apitest.Response { return f.assign(f.template, employee.MemberID) }
+	sendAssignment := func() *apitest.Response { return f.assignTemplate(f.template, employee.MemberID) }
 
-	responses := apitest.RunConcurrently(assign, assign)
+	responses := f.RunRace("onboarding_items", sendAssignment, sendAssignment)
 
 	assert.Equal(t, []int{204, 204}, apitest.SortedStatuses(responses))
 	assert.Len(t, apitest.Get[openapi.OnboardingItemList](employee, "/onboarding-items").Items, 3)
@@ -58,7 +58,7 @@ func TestInvitedPersonCanBeGivenAChecklist(t *testing.T) {
 	f := newFixture(t)
 	invited := apitest.Post[openapi.Member](f.hr, "/invites", apitest.JSON{"email": "oskar@example.com"})
 
-	f.assign(f.template, invited.ID).RequireSuccess()
+	f.assignTemplate(f.template, invited.ID).RequireSuccess()
 
 	assert.Len(t, listProgress(f.hr), 2)
 }
@@ -67,13 +67,13 @@ func TestDeactivatedMemberCannotBeGivenAChecklist(t *testing.T) {
 	f := newFixture(t)
 	f.Deactivate(f.manager)
 
-	f.assign(f.template, f.manager.MemberID).RequireCode(422, "new_hire_deactivated")
+	f.assignTemplate(f.template, f.manager.MemberID).RequireCode(422, "new_hire_deactivated")
 }
 
 func TestMemberOfAnotherOrganizationCannotBeGivenAChecklist(t *testing.T) {
 	f := newFixture(t)
 
-	f.assign(f.template, f.AddOrganization(apitest.OrganizationOptions{}).Owner.MemberID).RequireStatus(404)
+	f.assignTemplate(f.template, f.AddOrganization(apitest.OrganizationOptions{}).Owner.MemberID).RequireStatus(404)
 }
 
 func TestAssignmentNotifiesEachOwnerOfTheirSteps(t *testing.T) {
@@ -90,7 +90,7 @@ func TestAssignmentNotifiesEachOwnerOfTheirSteps(t *testing.T) {
 func TestHRIsNotifiedOfTheStepsOfAMissingManager(t *testing.T) {
 	f := newFixture(t)
 
-	f.assign(f.template, f.AddEmployee().MemberID).RequireSuccess()
+	f.assignTemplate(f.template, f.AddEmployee().MemberID).RequireSuccess()
 
 	assert.EqualValues(t, 2, f.hr.ListNotifications("onboardingStepsAssigned")[1].Params["count"])
 }

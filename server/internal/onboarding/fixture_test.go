@@ -29,7 +29,7 @@ func newFixture(t *testing.T) fixture {
 	f.newHire = org.AddMember(apitest.MemberOptions{Name: "Noor Haddad", Manager: f.manager, HireDate: "2027-03-08"})
 	f.template = f.createTemplate(buildStep(newHireStep, "employee", 2), buildStep(hrStep, "hr", -5), buildStep(managerStep, "manager", 7))
 	f.templatePath = "/onboarding-templates/" + f.template.ID.String()
-	f.assign(f.template, f.newHire.MemberID).RequireStatus(204)
+	f.assignTemplate(f.template, f.newHire.MemberID).RequireStatus(204)
 	return f
 }
 
@@ -45,7 +45,7 @@ func (f fixture) createTemplate(steps ...apitest.JSON) openapi.OnboardingTemplat
 	return apitest.Post[openapi.OnboardingTemplate](f.Owner, "/onboarding-templates", buildTemplateBody(steps...))
 }
 
-func (f fixture) assign(template openapi.OnboardingTemplate, memberID uuid.UUID) *apitest.Response {
+func (f fixture) assignTemplate(template openapi.OnboardingTemplate, memberID uuid.UUID) *apitest.Response {
 	return f.Owner.Post("/onboarding-templates/"+template.ID.String()+"/assign", apitest.JSON{"memberId": memberID})
 }
 

@@ -97,7 +97,7 @@ func TestConcurrentLastStepsNotifyTheManagerOnce(t *testing.T) {
 	f := newFixture(t)
 	f.setDone(f.manager, managerStep, true).RequireSuccess()
 
-	apitest.RunConcurrently(
+	f.RunRace("onboarding_items",
 		func() *apitest.Response { return f.setDone(f.newHire, newHireStep, true) },
 		func() *apitest.Response { return f.setDone(f.hr, hrStep, true) })
 

@@ -22,7 +22,7 @@ func TestProgressCountsDoneAndOverdueSteps(t *testing.T) {
 
 func TestManagerListsTheProgressOfDirectReportsOnly(t *testing.T) {
 	f := newFixture(t)
-	f.assign(f.template, f.AddEmployee().MemberID).RequireSuccess()
+	f.assignTemplate(f.template, f.AddEmployee().MemberID).RequireSuccess()
 
 	actual := listProgress(f.manager)
 
@@ -33,7 +33,7 @@ func TestManagerListsTheProgressOfDirectReportsOnly(t *testing.T) {
 func TestProgressPagesPutUnfinishedChecklistsFirst(t *testing.T) {
 	f := newFixture(t)
 	earlierHire := f.AddEmployee()
-	f.assign(f.template, earlierHire.MemberID).RequireSuccess()
+	f.assignTemplate(f.template, earlierHire.MemberID).RequireSuccess()
 	for _, title := range []string{newHireStep, hrStep, managerStep} {
 		f.setDone(f.hr, title, true).RequireSuccess()
 	}
@@ -48,7 +48,7 @@ func TestProgressPagesPutUnfinishedChecklistsFirst(t *testing.T) {
 func TestHomeShowsTheThreeEarliestOwnedSteps(t *testing.T) {
 	f := newFixture(t)
 	template := f.createTemplate(buildStep("Last", "employee", 30), buildStep("Third", "employee", 5), buildStep("First", "employee", 0))
-	f.assign(template, f.newHire.MemberID).RequireSuccess()
+	f.assignTemplate(template, f.newHire.MemberID).RequireSuccess()
 
 	actual := apitest.Get[openapi.Dashboard](f.newHire, "/dashboard").Onboarding
 

@@ -92,9 +92,9 @@ func TestReviewerGetsOneNotificationForAllReports(t *testing.T) {
 func TestConcurrentOpeningsCreateReviewsOnce(t *testing.T) {
 	org := apitest.NewOrganization(t)
 	employee, path := org.AddEmployee(), createCycle(org, nil)
-	open := func() *apitest.Response { return org.Owner.Post(path+"/open", nil) }
+	sendOpening := func() *apitest.Response { return org.Owner.Post(path+"/open", nil) }
 
-	responses := org.RunRace("reviews", open, open)
+	responses := org.RunRace("reviews", sendOpening, sendOpening)
 
 	assert.Equal(t, []int{200, 200}, apitest.SortedStatuses(responses))
 	assert.Len(t, employee.ListNotifications("selfReviewRequested"), 1)

@@ -18,6 +18,8 @@ import (
 	"crewline/internal/model"
 )
 
+const maxPeriodYears = 10
+
 // CycleInput holds the editable fields of a draft cycle.
 type CycleInput struct {
 	Name        string
@@ -56,7 +58,7 @@ func insertCycle(tx *gorm.DB, actor auth.Actor, cycleID uuid.UUID, input CycleIn
 func (s *Service) UpdateCycle(ctx context.Context, actor auth.Actor, cycleID uuid.UUID, input CycleInput) (Cycle, error) {
 	return s.changeCycle(ctx, actor, cycleID, func(tx *gorm.DB, actor auth.Actor, cycle model.ReviewCycle) error {
 		if cycle.Status != model.CycleStatusDraft {
-			return errCycleStarted
+			return errCycleAlreadyOpened
 		}
 		if err := database.RequireCurrentVersion(cycleResource, input.UpdatedAt, cycle.UpdatedAt); err != nil {
 			return err
@@ -76,7 +78,7 @@ func (s *Service) DeleteCycle(ctx context.Context, actor auth.Actor, cycleID uui
 			return err
 		}
 		if cycle.Status != model.CycleStatusDraft {
-			return errCycleStarted
+			return errCycleAlreadyOpened
 		}
 		if err := tx.Delete(&cycle).Error; err != nil {
 			return err
@@ -84,11 +86,6 @@ func (s *Service) DeleteCycle(ctx context.Context, actor auth.Actor, cycleID uui
 		return publishCycle(tx, live.TypeDeleted, cycle)
 	})
 }
-
-const maxPeriodYears = 10
-
-var errPeriodTooLong = apperror.Refused("cycle_period_too_long", "the range from periodStart to periodEnd exceeds maxYears").
-	WithParams(apperror.Params{"maxYears": maxPeriodYears}).WithField("periodEnd")
 
 func (input CycleInput) applyTo(cycle *model.ReviewCycle) error {
 	if input.PeriodEnd.Before(input.PeriodStart) {

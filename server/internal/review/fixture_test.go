@@ -43,11 +43,7 @@ func newFixtureWithRole(t *testing.T, role model.Role) fixture {
 }
 
 func buildCycleInput(changes apitest.JSON) apitest.JSON {
-	input := apitest.JSON{"name": "Spring", "criteria": []string{"Quality", "Teamwork"}, "periodStart": "2026-09-01", "periodEnd": "2027-02-28"}
-	for field, value := range changes {
-		input[field] = value
-	}
-	return input
+	return apitest.JSON{"name": "Spring", "criteria": []string{"Quality", "Teamwork"}, "periodStart": "2026-09-01", "periodEnd": "2027-02-28"}.With(changes)
 }
 
 func createCycle(org *apitest.Organization, changes apitest.JSON) (cyclePath string) {

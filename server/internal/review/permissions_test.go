@@ -49,16 +49,16 @@ func TestNewManagerReadsSelfReviewButNotManagerReview(t *testing.T) {
 	assert.Equal(t, []string{f.selfPath}, listReviewPaths(successor, ""))
 }
 
-func TestOutsidersReadNoSharedReview(t *testing.T) {
+func TestUnrelatedMembersReadNoSharedReview(t *testing.T) {
 	f := newFixture(t)
 	submitReview(f.employee, f.selfPath)
 	submitReview(f.manager, f.managerPath)
 	f.runCycleAction("share")
 
-	for _, outsider := range []*apitest.Client{f.AddManager(), f.AddOrganization(apitest.OrganizationOptions{}).Owner} {
-		outsider.Get(f.selfPath).RequireStatus(404)
-		outsider.Get(f.managerPath).RequireStatus(404)
-		assert.Empty(t, listReviewPaths(outsider, ""))
+	for _, client := range []*apitest.Client{f.AddManager(), f.AddOrganization(apitest.OrganizationOptions{}).Owner} {
+		client.Get(f.selfPath).RequireStatus(404)
+		client.Get(f.managerPath).RequireStatus(404)
+		assert.Empty(t, listReviewPaths(client, ""))
 	}
 }
 
@@ -103,7 +103,7 @@ func TestSubjectCannotReassignTheirManagerReview(t *testing.T) {
 	f.employee.Post(f.managerPath+"/reassign", apitest.JSON{"reviewerId": f.employee.MemberID}).RequireStatus(404)
 }
 
-func TestSubjectHearsNothingOfUnsharedManagerReview(t *testing.T) {
+func TestSubjectGetsNoEventOfUnsharedManagerReview(t *testing.T) {
 	f := newFixtureWithRole(t, model.RoleOwner)
 	subjectEvents, hrEvents := f.employee.OpenEvents(), f.Owner.OpenEvents()
 
@@ -124,13 +124,13 @@ func TestOnlyHRListsAndCreatesCycles(t *testing.T) {
 func TestCycleIsAbsentForAllButItsOrganizationsHR(t *testing.T) {
 	f := newFixture(t)
 
-	for _, outsider := range []*apitest.Client{f.manager, f.AddOrganization(apitest.OrganizationOptions{}).Owner} {
-		outsider.Get(f.cyclePath).RequireStatus(404)
-		outsider.Get(f.cyclePath + "/participants").RequireStatus(404)
-		outsider.Put(f.cyclePath, buildCycleInput(nil)).RequireStatus(404)
-		outsider.Delete(f.cyclePath).RequireStatus(404)
+	for _, client := range []*apitest.Client{f.manager, f.AddOrganization(apitest.OrganizationOptions{}).Owner} {
+		client.Get(f.cyclePath).RequireStatus(404)
+		client.Get(f.cyclePath + "/participants").RequireStatus(404)
+		client.Put(f.cyclePath, buildCycleInput(nil)).RequireStatus(404)
+		client.Delete(f.cyclePath).RequireStatus(404)
 		for _, action := range []string{"/open", "/share", "/close", "/remind"} {
-			outsider.Post(f.cyclePath+action, nil).RequireStatus(404)
+			client.Post(f.cyclePath+action, nil).RequireStatus(404)
 		}
 	}
 }

@@ -90,7 +90,7 @@ func requireReassignmentRights(tx *gorm.DB, actor auth.Actor, review model.Revie
 
 func checkReassignment(tx *gorm.DB, actor auth.Actor, cycle model.ReviewCycle, review model.Review, reviewerID uuid.UUID) error {
 	if review.Kind == model.ReviewKindSelf {
-		return errSelfReviewFixed
+		return errSelfReviewNotReassignable
 	}
 	isReviewOpen, err := database.Exists(queryReviews(tx, actor).Where(isOpen+" AND reviews.id = ?", review.ID))
 	if err != nil {

@@ -45,8 +45,8 @@ func runScript(t *testing.T, server *apitest.Server, directory, script string) s
 	return string(output)
 }
 
-func TestDocumentedRestoreBringsBackEveryRecordAndReceipt(t *testing.T) {
-	f := newCompany(t)
+func TestDocumentedRestoreRecoversEveryRecordAndReceipt(t *testing.T) {
+	f := newPopulatedFixture(t)
 	snapshot, backupDirectory := f.takeSnapshot(), t.TempDir()
 	runScript(t, f.Server, backupDirectory, readDocumentedScript(t, "Back up"))
 	dropSchema(t, f.Server)

@@ -87,7 +87,7 @@ func TestReplayAfterACrashDuringCommitHasNoSecondEffect(t *testing.T) {
 
 func TestReceiptSurvivesACrashDuringCommit(t *testing.T) {
 	f := newFixture(t)
-	expenseID, expected := f.createExpense(), encodeReceipt(t, 8)
+	expenseID, expected := f.createExpense(), apitest.EncodeJPEG(t, 8)
 
 	f.killDuringCommit("expenses", f.employee, func(client *apitest.Client) *apitest.Response { return uploadReceipt(client, expenseID, expected) })
 

@@ -73,7 +73,7 @@ func TestUnreachableDatabaseFailsReadinessButNotHealth(t *testing.T) {
 	proxy := f.startDatabaseProxy()
 	replica := f.startReplica(proxy.setting)
 
-	proxy.takeDown()
+	proxy.stopForwarding()
 
 	apitest.WaitUntil(t, "readiness fails", func() bool { return fetchStatus(t, replica.URL+"/readyz") == http.StatusServiceUnavailable })
 	assert.Equal(t, http.StatusOK, fetchStatus(t, replica.URL+"/healthz"))
@@ -92,13 +92,13 @@ func TestRequestsAreUnavailableDuringAnOutageAndSucceedAfterIt(t *testing.T) {
 		},
 	}
 
-	proxy.takeDown()
+	proxy.stopForwarding()
 	apitest.WaitUntil(t, "the connections have ended", func() bool { return f.countProcessConnections() == 0 })
 	for _, send := range requests {
 		send().RequireCode(http.StatusServiceUnavailable, "unavailable")
 	}
 
-	proxy.bringUp()
+	proxy.startForwarding()
 	for _, send := range requests {
 		retryWhileUnavailable(t, send).RequireSuccess()
 	}
@@ -108,12 +108,12 @@ func TestReceiptIsKeptWhenTheResultOfItsCommitIsLost(t *testing.T) {
 	f := newFixture(t)
 	proxy := f.startDatabaseProxy()
 	employee := f.startReplica(proxy.setting).connect(f.employee)
-	expenseID, expected := f.createExpense(), encodeReceipt(t, 8)
+	expenseID, expected := f.createExpense(), apitest.EncodeJPEG(t, 8)
 	barrier := f.blockCommits("expenses")
 	waitForResponse := apitest.StartRequest(func() *apitest.Response { return uploadReceipt(employee, expenseID, expected) })
 	barrier.WaitForBlocked(1)
 
-	proxy.takeDown()
+	proxy.stopForwarding()
 	waitForResponse().RequireCode(http.StatusServiceUnavailable, "unavailable")
 	barrier.Release()
 

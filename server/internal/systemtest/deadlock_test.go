@@ -103,21 +103,21 @@ func TestRequestThatLosesADeadlockIsRepeated(t *testing.T) {
 	f := newFixture(t)
 	replica := f.startReplica()
 	// The backend whose deadlock_timeout ends first is rolled back, so that must not be the test's.
-	opponent := f.DB.WithContext(t.Context()).Begin()
-	require.NoError(t, opponent.Exec("SET LOCAL deadlock_timeout = '1h'; LOCK TABLE notifications IN SHARE MODE").Error)
+	blockingTx := f.DB.WithContext(t.Context()).Begin()
+	require.NoError(t, blockingTx.Exec("SET LOCAL deadlock_timeout = '1h'; LOCK TABLE notifications IN SHARE MODE").Error)
 	barrier := f.BlockWrites("approvals")
 	waitForResponse := apitest.StartRequest(func() *apitest.Response { return replica.connect(f.employee).Post("/expenses", f.newExpenseBody()) })
 	barrier.WaitForBlocked(1)
-	opponentErr := make(chan error, 1)
+	blockingErr := make(chan error, 1)
 	go func() {
-		opponentErr <- errors.Join(opponent.Exec("LOCK TABLE expenses IN SHARE MODE").Error, opponent.Rollback().Error)
+		blockingErr <- errors.Join(blockingTx.Exec("LOCK TABLE expenses IN SHARE MODE").Error, blockingTx.Rollback().Error)
 	}()
 	barrier.WaitForBlocked(2)
 
 	barrier.Release()
 
 	waitForResponse().RequireStatus(http.StatusCreated)
-	require.NoError(t, <-opponentErr)
+	require.NoError(t, <-blockingErr)
 	assert.Len(t, replica.listLogRecords(deadlockMessage), 1)
 	assert.Len(t, f.manager.ListNotifications("approvalRequested"), 1)
 }

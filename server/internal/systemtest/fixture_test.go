@@ -1,9 +1,6 @@
 package systemtest_test
 
 import (
-	"bytes"
-	"image"
-	"image/jpeg"
 	"net/http"
 	"slices"
 	"testing"
@@ -121,14 +118,6 @@ func dropSchema(t *testing.T, server *apitest.Server) {
 	require.NoError(t, server.DB.Exec("DROP SCHEMA public CASCADE; CREATE SCHEMA public").Error)
 }
 
-// encodeReceipt returns a JPEG that differs for each width.
-func encodeReceipt(t *testing.T, width int) []byte {
-	t.Helper()
-	var content bytes.Buffer
-	require.NoError(t, jpeg.Encode(&content, image.NewGray(image.Rect(0, 0, width, 8)), nil))
-	return content.Bytes()
-}
-
 func uploadReceipt(client *apitest.Client, expenseID uuid.UUID, content []byte) *apitest.Response {
 	return client.Upload(http.MethodPut, formatReceiptPath(expenseID), "receipt.jpg", content)
 }
@@ -139,9 +128,4 @@ func downloadReceipt(client *apitest.Client, expenseID uuid.UUID) []byte {
 
 func formatReceiptPath(expenseID uuid.UUID) string {
 	return "/expenses/" + expenseID.String() + "/receipt"
-}
-
-func (f *fixture) createDefaultCalendar() (path string) {
-	calendar := apitest.Post[openapi.HolidayCalendar](f.Owner, "/holiday-calendars", apitest.JSON{"name": "Head office", "isDefault": true})
-	return "/holiday-calendars/" + calendar.ID.String()
 }

@@ -32,19 +32,19 @@ func TestDebugLogHoldsNoSecret(t *testing.T) {
 	mailServer.IsDown.Store(true)
 	replica := f.startReplica(settings...)
 
-	newcomer := replica.SignUp("ana@example.com")
-	inviteCode := *apitest.Post[openapi.Member](replica.connect(f.Owner), "/invites", apitest.JSON{"email": newcomer.Email}).InviteCode
-	newcomer.MemberID = apitest.Post[openapi.Member](newcomer, "/invites/accept", apitest.JSON{"code": inviteCode}).ID
-	newcomer.OpenEvents().Drain()
-	newcomer.Post("/leave-requests", f.newLeaveBody(1)).RequireSuccess()
-	newcomer.Post("/auth/sign-in", apitest.JSON{"email": newcomer.Email, "password": newPassword}).RequireStatus(http.StatusUnauthorized)
-	newcomer.Send(http.MethodPost, "/auth/sign-in", "application/json", []byte(`{"password": "`+newPassword)).RequireStatus(http.StatusBadRequest)
+	invitee := replica.SignUp("ana@example.com")
+	inviteCode := *apitest.Post[openapi.Member](replica.connect(f.Owner), "/invites", apitest.JSON{"email": invitee.Email}).InviteCode
+	invitee.MemberID = apitest.Post[openapi.Member](invitee, "/invites/accept", apitest.JSON{"code": inviteCode}).ID
+	invitee.OpenEvents().Drain()
+	invitee.Post("/leave-requests", f.newLeaveBody(1)).RequireSuccess()
+	invitee.Post("/auth/sign-in", apitest.JSON{"email": invitee.Email, "password": newPassword}).RequireStatus(http.StatusUnauthorized)
+	invitee.Send(http.MethodPost, "/auth/sign-in", "application/json", []byte(`{"password": "`+newPassword)).RequireStatus(http.StatusBadRequest)
 	replica.Anonymous().Post("/auth/request-password-reset", apitest.JSON{"email": f.employee.Email}).RequireSuccess()
 	resetCode := codePattern.FindString(f.ListEmails(f.employee.Email)[0].Body)
 	replica.Anonymous().Post("/auth/reset-password", apitest.JSON{"email": f.employee.Email, "code": resetCode, "password": newPassword}).RequireSuccess()
 	replica.waitForLog("email not sent", 1)
 
-	assertLogOmits(t, replica, apitest.Password, newPassword, smtpPassword, f.Config.JWTSecret, newcomer.Token, f.Owner.Token, inviteCode, resetCode, leaveReason)
+	assertLogOmits(t, replica, apitest.Password, newPassword, smtpPassword, f.Config.JWTSecret, invitee.Token, f.Owner.Token, inviteCode, resetCode, leaveReason)
 }
 
 // PostgreSQL reports a violated check together with all values of the row.

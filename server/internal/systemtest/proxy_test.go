@@ -17,9 +17,9 @@ type databaseProxy struct {
 	setting string
 
 	mutex sync.Mutex
-	// uptime ends when the proxy goes down, which closes every connection that began in it.
-	uptime    context.Context
-	endUptime context.CancelFunc
+	// forwardingContext is cancelled by stopForwarding, which closes every forwarded connection.
+	forwardingContext context.Context
+	cancelForwarding  context.CancelFunc
 }
 
 func (f *fixture) startDatabaseProxy() *databaseProxy {
@@ -31,9 +31,9 @@ func (f *fixture) startDatabaseProxy() *databaseProxy {
 
 	proxyURL := url.URL{Scheme: "postgres", User: url.UserPassword(target.User, target.Password), Host: listener.Addr().String(), Path: target.Database}
 	proxy := &databaseProxy{setting: "DATABASE_URL=" + proxyURL.String()}
-	proxy.bringUp()
+	proxy.startForwarding()
 	f.t.Cleanup(func() {
-		proxy.takeDown()
+		proxy.stopForwarding()
 		require.NoError(f.t, listener.Close())
 	})
 	go func() {
@@ -48,22 +48,22 @@ func (f *fixture) startDatabaseProxy() *databaseProxy {
 	return proxy
 }
 
-func (p *databaseProxy) bringUp() {
+func (p *databaseProxy) startForwarding() {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
-	p.uptime, p.endUptime = context.WithCancel(context.Background())
+	p.forwardingContext, p.cancelForwarding = context.WithCancel(context.Background())
 }
 
-func (p *databaseProxy) takeDown() {
+func (p *databaseProxy) stopForwarding() {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
-	p.endUptime()
+	p.cancelForwarding()
 }
 
 func (p *databaseProxy) forward(client net.Conn, network, address string) {
 	defer client.Close()
 	p.mutex.Lock()
-	ctx, cancel := context.WithCancel(p.uptime)
+	ctx, cancel := context.WithCancel(p.forwardingContext)
 	p.mutex.Unlock()
 	defer cancel()
 	server, err := new(net.Dialer).DialContext(ctx, network, address)

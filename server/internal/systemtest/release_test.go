@@ -48,7 +48,7 @@ func TestStoreRelease(t *testing.T) {
 	if *storedRelease == "" {
 		t.Skip("writes a fixture only with -store-release")
 	}
-	f := newCompany(t)
+	f := newPopulatedFixture(t)
 	snapshot := f.takeSnapshot()
 	dump := runScript(t, f.Server, ".", `pg_dump --no-owner --no-privileges --no-comments "$DATABASE_URL"`)
 
@@ -59,7 +59,7 @@ func TestStoreRelease(t *testing.T) {
 	writeSnapshot(t, filepath.Join(directory, snapshotFile), snapshot)
 }
 
-func writeSnapshot(t *testing.T, path string, snapshot []reading) {
+func writeSnapshot(t *testing.T, path string, snapshot []recordedResponse) {
 	file, err := os.Create(path)
 	require.NoError(t, err)
 	encoder := json.NewEncoder(file)
@@ -70,12 +70,12 @@ func writeSnapshot(t *testing.T, path string, snapshot []reading) {
 	require.NoError(t, file.Close())
 }
 
-func readSnapshot(t *testing.T, path string) (snapshot []reading) {
+func readSnapshot(t *testing.T, path string) (snapshot []recordedResponse) {
 	file, err := os.Open(path)
 	require.NoError(t, err)
 	defer file.Close()
 	for decoder := json.NewDecoder(file); decoder.More(); {
-		var entry reading
+		var entry recordedResponse
 		require.NoError(t, decoder.Decode(&entry))
 		snapshot = append(snapshot, entry)
 	}

@@ -11,8 +11,6 @@ import (
 	"crewline/internal/openapi"
 )
 
-const closeUnauthenticated = 4401
-
 func TestLiveEventReachesASocketOnTheOtherReplica(t *testing.T) {
 	f := newFixture(t)
 	first, second := f.startReplica(), f.startReplica()
@@ -32,13 +30,13 @@ func TestSignOutClosesASocketOnTheOtherReplica(t *testing.T) {
 
 	first.connect(f.employee).Post("/auth/sign-out", nil).RequireSuccess()
 
-	assert.Equal(t, closeUnauthenticated, stream.WaitForClose())
+	assert.Equal(t, apitest.CloseUnauthenticated, stream.WaitForClose())
 }
 
 func TestReceiptUploadedOnOneReplicaIsReadOnTheOther(t *testing.T) {
 	f := newFixture(t)
 	first, second := f.startReplica(), f.startReplica()
-	expenseID, expected := f.createExpense(), encodeReceipt(t, 8)
+	expenseID, expected := f.createExpense(), apitest.EncodeJPEG(t, 8)
 
 	uploadReceipt(first.connect(f.employee), expenseID, expected).RequireSuccess()
 

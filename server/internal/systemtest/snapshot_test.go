@@ -15,8 +15,8 @@ import (
 	"crewline/internal/openapi"
 )
 
-// reading is the answer to one GET request. Body is decoded JSON, or the bytes of a receipt in hexadecimal.
-type reading struct {
+// recordedResponse is the answer to one GET request. Body is decoded JSON, or the bytes of a receipt in hexadecimal.
+type recordedResponse struct {
 	Email string `json:"email"`
 	Path  string `json:"path"`
 	Body  any    `json:"body"`
@@ -34,8 +34,8 @@ var tablesByResource = map[string]string{
 var operationsWithoutRecords = []string{"listTimeZones", "listCurrencies", "listHolidayRegions", "streamEvents"}
 
 // takeSnapshot sends every GET operation for every record, as the owner and as the employee, and returns what they may read.
-func (f *fixture) takeSnapshot() []reading {
-	var snapshot []reading
+func (f *fixture) takeSnapshot() []recordedResponse {
+	var snapshot []recordedResponse
 	for _, operation := range openapi.Operations {
 		isExport := operation.IsDownload && operation.ID != "getReceipt"
 		if operation.Method != http.MethodGet || isExport || slices.Contains(operationsWithoutRecords, operation.ID) {
@@ -45,7 +45,7 @@ func (f *fixture) takeSnapshot() []reading {
 		for _, path := range f.listPaths(operation) {
 			for _, client := range []*apitest.Client{f.Owner, f.employee} {
 				if response := client.Get(path); response.Status == http.StatusOK {
-					snapshot = append(snapshot, reading{Email: client.Email, Path: path, Body: decodeBody(path, response)})
+					snapshot = append(snapshot, recordedResponse{Email: client.Email, Path: path, Body: decodeBody(path, response)})
 				}
 			}
 		}
@@ -95,7 +95,7 @@ func deleteFields(value any, names ...string) {
 }
 
 // assertServesSnapshot signs in with the stored passwords and repeats each reading. A response may have gained fields.
-func assertServesSnapshot(t *testing.T, server *apitest.Server, snapshot []reading) {
+func assertServesSnapshot(t *testing.T, server *apitest.Server, snapshot []recordedResponse) {
 	t.Helper()
 	clientsByEmail := map[string]*apitest.Client{}
 	for _, expected := range snapshot {

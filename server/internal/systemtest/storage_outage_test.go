@@ -5,12 +5,14 @@ import (
 	"os"
 	"testing"
 
+	"crewline/internal/apitest"
+
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 )
 
-// breakStorage puts a regular file where the receipt directory was. Unlike permissions, that also stops root.
-func (f *fixture) breakStorage() (repair func()) {
+// disableStorage puts a regular file where the receipt directory was. Unlike permissions, that also stops root.
+func (f *fixture) disableStorage() (restore func()) {
 	movedDirectory := f.StorageDirectory + ".moved"
 	require.NoError(f.t, os.Rename(f.StorageDirectory, movedDirectory))
 	require.NoError(f.t, os.WriteFile(f.StorageDirectory, nil, 0o600))
@@ -23,34 +25,34 @@ func (f *fixture) breakStorage() (repair func()) {
 func TestUploadDuringAStorageFailureChangesNothingAndCanBeRepeated(t *testing.T) {
 	f := newFixture(t)
 	employee := f.startReplica().connect(f.employee)
-	expenseID, expected := f.createExpense(), encodeReceipt(t, 8)
+	expenseID, expected := f.createExpense(), apitest.EncodeJPEG(t, 8)
 
-	repairStorage := f.breakStorage()
+	restoreStorage := f.disableStorage()
 	uploadReceipt(employee, expenseID, expected).RequireCode(http.StatusServiceUnavailable, "unavailable")
 	employee.Get(formatReceiptPath(expenseID)).RequireStatus(http.StatusNotFound)
-	repairStorage()
+	restoreStorage()
 
 	uploadReceipt(employee, expenseID, expected).RequireSuccess()
 	assert.Equal(t, expected, downloadReceipt(employee, expenseID))
 }
 
-func TestStoredReceiptOutlastsAStorageFailure(t *testing.T) {
+func TestStoredReceiptSurvivesAStorageFailure(t *testing.T) {
 	f := newFixture(t)
 	employee := f.startReplica().connect(f.employee)
-	expenseID, expected := f.createExpense(), encodeReceipt(t, 8)
+	expenseID, expected := f.createExpense(), apitest.EncodeJPEG(t, 8)
 	uploadReceipt(employee, expenseID, expected).RequireSuccess()
 
-	repairStorage := f.breakStorage()
+	restoreStorage := f.disableStorage()
 	employee.Get(formatReceiptPath(expenseID)).RequireCode(http.StatusServiceUnavailable, "unavailable")
-	uploadReceipt(employee, expenseID, encodeReceipt(t, 16)).RequireCode(http.StatusServiceUnavailable, "unavailable")
-	repairStorage()
+	uploadReceipt(employee, expenseID, apitest.EncodeJPEG(t, 16)).RequireCode(http.StatusServiceUnavailable, "unavailable")
+	restoreStorage()
 
 	assert.Equal(t, expected, downloadReceipt(employee, expenseID))
 }
 
 func TestClaimsWorkDuringAStorageFailure(t *testing.T) {
 	f := newFixture(t)
-	f.breakStorage()
+	f.disableStorage()
 
 	replica := f.startReplica()
 

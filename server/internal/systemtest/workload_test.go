@@ -41,7 +41,7 @@ func newWorkload(f *fixture) *workload {
 			w.taskIDs = append(w.taskIDs, apitest.Post[openapi.Task](f.Owner, "/tasks", body).ID)
 		}
 	}
-	w.calendarPath = f.createDefaultCalendar()
+	w.calendarPath = f.CreateDefaultCalendar()
 	f.SetWorkflow("expense", "hr")
 	f.SetWorkflow("leave", "hr")
 	f.SetWorkflow("timesheet", "directManager", "hr")
@@ -51,15 +51,15 @@ func newWorkload(f *fixture) *workload {
 	return w
 }
 
-func choose[Item any](w *worker, items []Item) Item { return items[w.random.IntN(len(items))] }
+func chooseItem[Item any](w *worker, items []Item) Item { return items[w.random.IntN(len(items))] }
 
 // signIn returns a random person with a new auth session, since a deactivation revokes the earlier ones.
 func (w *worker) signIn() *apitest.Client {
-	person := w.replica.connect(choose(w, w.people))
+	person := w.replica.connect(chooseItem(w, w.people))
 	return person.WithToken(apitest.Decode[openapi.Token](person.Post("/auth/sign-in", apitest.JSON{"email": person.Email, "password": apitest.Password})).Token)
 }
 
-func (w *worker) chooseMemberID() uuid.UUID { return choose(w, w.people).MemberID }
+func (w *worker) chooseMemberID() uuid.UUID { return chooseItem(w, w.people).MemberID }
 
 // chooseRecordID returns the id of a random row that matches condition, or one that the API answers with 404.
 func (w *worker) chooseRecordID(table, condition string) string {
@@ -67,7 +67,7 @@ func (w *worker) chooseRecordID(table, condition string) string {
 	if err := w.DB.Table(table).Where(condition).Order("id").Pluck("id", &ids).Error; err != nil || len(ids) == 0 {
 		return uuid.NewString()
 	}
-	return choose(w, ids)
+	return chooseItem(w, ids)
 }
 
 func (w *worker) choosePendingApprovalPath() string {
@@ -75,12 +75,11 @@ func (w *worker) choosePendingApprovalPath() string {
 }
 
 func (w *worker) chooseProjectMemberPath() string {
-	return fmt.Sprintf("/projects/%s/members/%s", choose(w, w.projectIDs), w.chooseMemberID())
+	return fmt.Sprintf("/projects/%s/members/%s", chooseItem(w, w.projectIDs), w.chooseMemberID())
 }
 
 func (w *worker) withRandomProject(body apitest.JSON) apitest.JSON {
-	body["projectId"] = choose(w, w.projectIDs)
-	return body
+	return body.With(apitest.JSON{"projectId": chooseItem(w, w.projectIDs)})
 }
 
 func (w *worker) importPeople() *apitest.Response {
@@ -151,14 +150,14 @@ var workloadOperations = map[string]func(w *worker) *apitest.Response{
 		return w.hr.Post("/leave-balances/adjust", body)
 	},
 	"assign task": func(w *worker) *apitest.Response {
-		return w.hr.Post("/tasks/"+choose(w, w.taskIDs).String()+"/assign", apitest.JSON{"assigneeId": w.chooseMemberID()})
+		return w.hr.Post("/tasks/"+chooseItem(w, w.taskIDs).String()+"/assign", apitest.JSON{"assigneeId": w.chooseMemberID()})
 	},
 	"change budget and owner": func(w *worker) *apitest.Response {
 		body := apitest.JSON{
 			"name": "Project", "startDate": w.today.AddDays(-60), "ownerId": w.chooseMemberID(),
 			"budget": fmt.Sprint(100 + w.random.IntN(5000)), "hourlyRate": "50",
 		}
-		return w.hr.Put("/projects/"+choose(w, w.projectIDs).String(), body)
+		return w.hr.Put("/projects/"+chooseItem(w, w.projectIDs).String(), body)
 	},
 	"add project member":    func(w *worker) *apitest.Response { return w.hr.Put(w.chooseProjectMemberPath(), nil) },
 	"remove project member": func(w *worker) *apitest.Response { return w.hr.Delete(w.chooseProjectMemberPath()) },

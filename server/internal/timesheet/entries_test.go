@@ -125,7 +125,7 @@ func TestTaskMustBelongToTheProject(t *testing.T) {
 
 func TestArchivedProjectTakesNoNewEntry(t *testing.T) {
 	f := newFixture(t)
-	f.projectOwner.Post("/projects/"+f.projectID.String()+"/archive", nil).RequireSuccess()
+	f.archiveProject(f.projectID)
 
 	f.sendEntry("2027-03-09 09:00", "2027-03-09 10:00").RequireCode(422, "project_archived")
 }
@@ -133,7 +133,7 @@ func TestArchivedProjectTakesNoNewEntry(t *testing.T) {
 func TestEntryOnAnArchivedProjectCanBeCorrected(t *testing.T) {
 	f := newFixture(t)
 	entry := f.logTime("2027-03-09 09:00", "2027-03-09 10:00")
-	f.projectOwner.Post("/projects/"+f.projectID.String()+"/archive", nil).RequireSuccess()
+	f.archiveProject(f.projectID)
 
 	f.sendEdit(entry, "2027-03-09 09:00", "2027-03-09 09:30").RequireStatus(200)
 

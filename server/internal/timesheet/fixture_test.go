@@ -52,10 +52,13 @@ func newFixtureIn(t *testing.T, timeZone string) *fixture {
 
 // addProject creates a project of projectOwner that the employee has joined.
 func (f *fixture) addProject(body apitest.JSON) uuid.UUID {
-	body["startDate"] = "2027-01-04"
-	project := apitest.Post[openapi.Project](f.projectOwner, "/projects", body)
+	project := apitest.Post[openapi.Project](f.projectOwner, "/projects", body.With(apitest.JSON{"startDate": "2027-01-04"}))
 	f.projectOwner.Put("/projects/"+project.ID.String()+"/members/"+f.employee.MemberID.String(), nil).RequireSuccess()
 	return project.ID
+}
+
+func (f *fixture) archiveProject(projectID uuid.UUID) {
+	f.projectOwner.Post("/projects/"+projectID.String()+"/archive", nil).RequireSuccess()
 }
 
 func (f *fixture) addTask(projectID uuid.UUID) uuid.UUID {
@@ -89,15 +92,15 @@ func (f *fixture) logTime(start, end string, overrides ...apitest.JSON) openapi.
 func (f *fixture) startTimer(start string) openapi.TimeEntry { return f.logTime(start, "") }
 
 func (f *fixture) stopTimer(timer openapi.TimeEntry, end string) openapi.TimeEntry {
-	return apitest.Post[openapi.TimeEntry](f.employee, getEntryPath(timer)+"/stop", apitest.JSON{"end": f.parseTime(end)})
+	return apitest.Post[openapi.TimeEntry](f.employee, formatEntryPath(timer)+"/stop", apitest.JSON{"end": f.parseTime(end)})
 }
 
 func (f *fixture) sendEdit(entry openapi.TimeEntry, start, end string, overrides ...apitest.JSON) *apitest.Response {
-	return f.employee.Put(getEntryPath(entry), f.buildBody(start, end, overrides...))
+	return f.employee.Put(formatEntryPath(entry), f.buildBody(start, end, overrides...))
 }
 
 func (f *fixture) reloadEntry(entry openapi.TimeEntry) openapi.TimeEntry {
-	return apitest.Get[openapi.TimeEntry](f.employee, getEntryPath(entry))
+	return apitest.Get[openapi.TimeEntry](f.employee, formatEntryPath(entry))
 }
 
 func (f *fixture) getTimer() openapi.Timer { return apitest.Get[openapi.Timer](f.employee, "/timer") }
@@ -127,8 +130,8 @@ func listEntries(client *apitest.Client, query string) []openapi.TimeEntry {
 	return apitest.Get[openapi.TimeEntryList](client, "/time-entries?"+query).Items
 }
 
-func getEntryPath(entry openapi.TimeEntry) string { return "/time-entries/" + entry.ID.String() }
+func formatEntryPath(entry openapi.TimeEntry) string { return "/time-entries/" + entry.ID.String() }
 
-func getTimesheetPath(timesheetID uuid.UUID) string {
+func formatTimesheetPath(timesheetID uuid.UUID) string {
 	return "/submitted-timesheets/" + timesheetID.String()
 }

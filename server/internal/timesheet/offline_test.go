@@ -64,8 +64,8 @@ func TestResentDeletionSucceeds(t *testing.T) {
 	f := newFixture(t)
 	entry := f.logTime("2027-03-09 09:00", "2027-03-09 10:00")
 
-	f.employee.Delete(getEntryPath(entry)).RequireStatus(204)
-	f.employee.Delete(getEntryPath(entry)).RequireStatus(204)
+	f.employee.Delete(formatEntryPath(entry)).RequireStatus(204)
+	f.employee.Delete(formatEntryPath(entry)).RequireStatus(204)
 
 	require.Empty(t, f.listDayParts())
 }
@@ -73,7 +73,7 @@ func TestResentDeletionSucceeds(t *testing.T) {
 func TestResentEntryIsNotRestoredAfterItsDeletion(t *testing.T) {
 	f := newFixture(t)
 	entry := f.logTime("2027-03-09 09:00", "2027-03-09 10:00")
-	f.employee.Delete(getEntryPath(entry)).RequireStatus(204)
+	f.employee.Delete(formatEntryPath(entry)).RequireStatus(204)
 
 	f.sendEntry("2027-03-09 09:00", "2027-03-09 10:00", apitest.JSON{"id": entry.ID}).RequireCode(409, "time_entry_deleted")
 }
@@ -158,7 +158,7 @@ func TestEditOfAllDaysShortensATimerThatRanOvernight(t *testing.T) {
 	timer := f.startTimer("2027-03-08 14:00")
 	f.stopTimer(timer, "2027-03-09 08:00")
 
-	f.employee.Put(getEntryPath(timer)+"?allDays=true", f.buildBody("2027-03-08 14:00", "2027-03-08 18:00")).RequireStatus(200)
+	f.employee.Put(formatEntryPath(timer)+"?allDays=true", f.buildBody("2027-03-08 14:00", "2027-03-08 18:00")).RequireStatus(200)
 
 	require.Equal(t, []dayPart{{Date: "2027-03-08", Minutes: 240}}, f.listDayParts())
 }
@@ -167,7 +167,7 @@ func TestDeletionOfAllDaysLeavesNoContinuation(t *testing.T) {
 	f := newFixture(t)
 	entry := f.logTime("2027-03-08 22:00", "2027-03-09 02:00")
 
-	f.employee.Delete(getEntryPath(entry) + "?allDays=true").RequireStatus(204)
+	f.employee.Delete(formatEntryPath(entry) + "?allDays=true").RequireStatus(204)
 
 	require.Empty(t, f.listDayParts())
 }
@@ -177,7 +177,7 @@ func TestDeletionOfAllDaysIsRefusedWhenALaterDayIsLocked(t *testing.T) {
 	entry := f.logTime("2027-03-07 22:00", "2027-03-08 02:00")
 	f.submitWeek(thisWeek)
 
-	f.employee.Delete(getEntryPath(entry)+"?allDays=true").RequireCode(422, "timesheet_locked")
+	f.employee.Delete(formatEntryPath(entry)+"?allDays=true").RequireCode(422, "timesheet_locked")
 
 	require.Len(t, f.listDayParts(), 2)
 }

@@ -14,7 +14,7 @@ func TestEntryIsReadByTheManagerTheProjectOwnerAndHR(t *testing.T) {
 	entry := f.logTime("2027-03-09 09:00", "2027-03-09 10:00")
 
 	for _, reader := range []*apitest.Client{f.manager, f.projectOwner, f.AddHR()} {
-		require.Equal(t, entry, apitest.Get[openapi.TimeEntry](reader, getEntryPath(entry)))
+		require.Equal(t, entry, apitest.Get[openapi.TimeEntry](reader, formatEntryPath(entry)))
 		require.Len(t, listEntries(reader, "projectId="+f.projectID.String()), 1)
 	}
 }
@@ -25,10 +25,10 @@ func TestEntryIsAbsentForEveryoneElse(t *testing.T) {
 	body := f.buildBody("2027-03-09 09:00", "2027-03-09 10:00")
 
 	for _, client := range []*apitest.Client{f.AddEmployee(), f.AddManager(), f.AddOrganization(apitest.OrganizationOptions{}).Owner} {
-		client.Get(getEntryPath(entry)).RequireStatus(404)
-		client.Put(getEntryPath(entry), body).RequireStatus(404)
-		client.Post(getEntryPath(entry)+"/stop", body).RequireStatus(404)
-		client.Delete(getEntryPath(entry)).RequireStatus(404)
+		client.Get(formatEntryPath(entry)).RequireStatus(404)
+		client.Put(formatEntryPath(entry), body).RequireStatus(404)
+		client.Post(formatEntryPath(entry)+"/stop", body).RequireStatus(404)
+		client.Delete(formatEntryPath(entry)).RequireStatus(404)
 	}
 }
 
@@ -38,9 +38,9 @@ func TestReadersCannotChangeAnEntry(t *testing.T) {
 	body := f.buildBody("2027-03-09 09:00", "2027-03-09 10:00")
 
 	for _, reader := range []*apitest.Client{f.manager, f.projectOwner, f.Owner} {
-		reader.Put(getEntryPath(entry), body).RequireStatus(403)
-		reader.Post(getEntryPath(entry)+"/stop", body).RequireStatus(403)
-		reader.Delete(getEntryPath(entry)).RequireStatus(403)
+		reader.Put(formatEntryPath(entry), body).RequireStatus(403)
+		reader.Post(formatEntryPath(entry)+"/stop", body).RequireStatus(403)
+		reader.Delete(formatEntryPath(entry)).RequireStatus(403)
 	}
 }
 
@@ -93,7 +93,7 @@ func TestApproverReadsTheSubmittedWeekAndNoOther(t *testing.T) {
 	f.logTime("2027-03-09 09:00", "2027-03-09 10:00")
 	timesheetID := f.submitWeek(lastWeek)
 
-	require.Equal(t, 60, apitest.Get[openapi.Timesheet](approver, getTimesheetPath(timesheetID)).TotalMinutes)
+	require.Equal(t, 60, apitest.Get[openapi.Timesheet](approver, formatTimesheetPath(timesheetID)).TotalMinutes)
 	require.Len(t, listEntries(approver, "timesheetId="+timesheetID.String()), 1)
 }
 
@@ -101,7 +101,7 @@ func TestTimesheetIsAbsentForAnUnrelatedManager(t *testing.T) {
 	f := newFixture(t)
 	timesheetID := f.submitWeek(thisWeek)
 
-	f.projectOwner.Get(getTimesheetPath(timesheetID)).RequireStatus(404)
+	f.projectOwner.Get(formatTimesheetPath(timesheetID)).RequireStatus(404)
 	require.Empty(t, apitest.Get[openapi.TimesheetSummaryList](f.projectOwner, "/submitted-timesheets").Items)
 }
 
@@ -115,7 +115,7 @@ func TestHRListsNoTimesheetOfAnotherOrganization(t *testing.T) {
 
 func TestOnlyHRReopensAWeek(t *testing.T) {
 	f := newFixture(t)
-	path := getTimesheetPath(f.submitWeek(thisWeek)) + "/reopen"
+	path := formatTimesheetPath(f.submitWeek(thisWeek)) + "/reopen"
 
 	f.employee.Post(path, nil).RequireStatus(403)
 	f.manager.Post(path, nil).RequireStatus(403)

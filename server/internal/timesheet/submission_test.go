@@ -6,7 +6,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"crewline/internal/apitest"
-	"crewline/internal/model"
 	"crewline/internal/openapi"
 )
 
@@ -27,7 +26,7 @@ func TestSubmittedAndApprovedWeeksAreLocked(t *testing.T) {
 			f.sendEdit(locked, "2027-03-02 09:00", "2027-03-02 11:00").RequireCode(422, "timesheet_locked")
 			f.sendEdit(locked, "2027-03-08 09:00", "2027-03-08 10:00").RequireCode(422, "timesheet_locked")
 			f.sendEdit(open, "2027-03-03 09:00", "2027-03-03 10:00").RequireCode(422, "timesheet_locked")
-			f.employee.Delete(getEntryPath(locked)).RequireCode(422, "timesheet_locked")
+			f.employee.Delete(formatEntryPath(locked)).RequireCode(422, "timesheet_locked")
 		})
 	}
 }
@@ -99,7 +98,7 @@ func TestReopeningUnlocksAnApprovedWeek(t *testing.T) {
 	timesheetID := f.submitWeek(thisWeek)
 	f.manager.Approve(timesheetID)
 
-	f.Owner.Post(getTimesheetPath(timesheetID)+"/reopen", nil).RequireStatus(200)
+	f.Owner.Post(formatTimesheetPath(timesheetID)+"/reopen", nil).RequireStatus(200)
 
 	f.sendEntry("2027-03-09 09:00", "2027-03-09 10:00").RequireStatus(201)
 }
@@ -107,22 +106,26 @@ func TestReopeningUnlocksAnApprovedWeek(t *testing.T) {
 func TestReopeningWithdrawsThePendingStep(t *testing.T) {
 	f := newFixture(t)
 
-	f.Owner.Post(getTimesheetPath(f.submitWeek(thisWeek))+"/reopen", nil).RequireStatus(200)
+	f.Owner.Post(formatTimesheetPath(f.submitWeek(thisWeek))+"/reopen", nil).RequireStatus(200)
 
 	require.Empty(t, f.manager.ListInbox())
 }
 
-func TestRepeatedReopeningIsAnnouncedAndAuditedOnce(t *testing.T) {
+func TestReopeningSendsItsCommentToTheMember(t *testing.T) {
 	f := newFixture(t)
-	path := getTimesheetPath(f.submitWeek(thisWeek)) + "/reopen"
 
-	f.Owner.Post(path, apitest.JSON{"comment": "Add Friday"}).RequireStatus(200)
+	f.Owner.Post(formatTimesheetPath(f.submitWeek(thisWeek))+"/reopen", apitest.JSON{"comment": "Add Friday"}).RequireStatus(200)
+
+	require.Contains(t, apitest.Get[openapi.NotificationList](f.employee, "/notifications").Items[0].Body, "Add Friday")
+}
+
+func TestRepeatedReopeningHasNoSecondEffect(t *testing.T) {
+	f := newFixture(t)
+	path := formatTimesheetPath(f.submitWeek(thisWeek)) + "/reopen"
 	f.Owner.Post(path, nil).RequireStatus(200)
 
-	notifications := apitest.Get[openapi.NotificationList](f.employee, "/notifications").Items
-	require.Contains(t, notifications[0].Body, "Add Friday")
+	f.Owner.Post(path, nil).RequireStatus(200)
+
 	require.Len(t, f.employee.ListNotifications("timesheetReopened"), 1)
-	var auditEntries []model.AuditEntry
-	require.NoError(t, f.DB.Where("action = 'timesheetReopened'").Find(&auditEntries).Error)
-	require.Len(t, auditEntries, 1)
+	require.Len(t, apitest.Get[openapi.AuditEntryList](f.Owner, "/audit-entries?kind=decision").Items, 1)
 }

@@ -51,6 +51,12 @@ func TestTimerStoppedAfter60HoursIsCappedAndNeedsReview(t *testing.T) {
 	f.stopTimer(f.startTimer("2027-03-08 09:00"), "2027-03-10 21:00")
 
 	require.Equal(t, []dayPart{{"2027-03-08", 900, true}, {"2027-03-09", 540, true}}, f.listDayParts())
+}
+
+func TestNewTimerStartsWhileACappedOneNeedsReview(t *testing.T) {
+	f := newFixture(t)
+	f.stopTimer(f.startTimer("2027-03-08 09:00"), "2027-03-10 21:00")
+
 	f.sendEntry("2027-03-10 21:00", "").RequireStatus(201)
 }
 
@@ -84,7 +90,7 @@ func TestTimerKeepsItsWeekAfterATimeZoneChange(t *testing.T) {
 	require.Equal(t, []dayPart{{"2027-03-08", 420, false}}, f.listDayParts())
 }
 
-func TestRefusedStartLeavesTheRunningTimerAlone(t *testing.T) {
+func TestRefusedStartKeepsTheRunningTimer(t *testing.T) {
 	f := newFixture(t)
 	f.submitWeek(nextWeek)
 	running := f.startTimer("2027-03-10 08:00")
@@ -103,21 +109,21 @@ func TestEditWithoutEndKeepsTheTimerRunning(t *testing.T) {
 	require.Equal(t, f.parseTime("2027-03-10 08:30"), f.getTimer().Running.Start)
 }
 
-func TestLastEntrySkipsArchivedProjectsAndFutureDates(t *testing.T) {
+func TestLastEntrySkipsArchivedProjects(t *testing.T) {
 	f := newFixture(t)
 	expected := f.logTime("2027-03-08 09:00", "2027-03-08 10:00")
-	f.logTime("2027-03-12 09:00", "2027-03-12 10:00")
 	archivedID := f.addProject(apitest.JSON{"name": "Shop"})
 	f.logTime("2027-03-09 09:00", "2027-03-09 10:00", apitest.JSON{"projectId": archivedID})
-	f.projectOwner.Post("/projects/"+archivedID.String()+"/archive", nil).RequireSuccess()
+	f.archiveProject(archivedID)
 
 	require.Equal(t, &expected, f.getTimer().LastEntry)
 }
 
-func TestLastEntrySkipsWorkPlannedForLaterToday(t *testing.T) {
+func TestLastEntrySkipsFutureEntries(t *testing.T) {
 	f := newFixture(t)
 	expected := f.logTime("2027-03-10 07:00", "2027-03-10 08:00")
 	f.logTime("2027-03-10 15:00", "2027-03-10 16:00")
+	f.logTime("2027-03-12 09:00", "2027-03-12 10:00")
 
 	require.Equal(t, &expected, f.getTimer().LastEntry)
 }

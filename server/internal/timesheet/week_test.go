@@ -63,9 +63,7 @@ func TestOnlyApprovedLeaveLowersTheExpectedHours(t *testing.T) {
 
 func TestHolidayIsNamedAndExpectsNoHours(t *testing.T) {
 	f := newFixture(t)
-	calendar := apitest.Post[openapi.HolidayCalendar](f.Owner, "/holiday-calendars", apitest.JSON{"name": "Berlin", "isDefault": true})
-	holiday := apitest.JSON{"date": thisWeek, "name": "Women's Day"}
-	f.Owner.Post("/holiday-calendars/"+calendar.ID.String()+"/holidays", holiday).RequireSuccess()
+	f.Owner.Post(f.CreateDefaultCalendar()+"/holidays", apitest.JSON{"date": thisWeek, "name": "Women's Day"}).RequireSuccess()
 
 	actual := f.getWeek(thisWeek)
 

@@ -30,7 +30,7 @@ func TestOneOfTwoConcurrentTimersKeepsRunning(t *testing.T) {
 	require.Equal(t, 1, runningCount)
 }
 
-func TestDoubleTapCreatesOneEntry(t *testing.T) {
+func TestConcurrentSendsOfOneIDCreateOneEntry(t *testing.T) {
 	f := newFixture(t)
 	send := f.preparePost("/time-entries", f.buildBody("2027-03-09 09:00", "2027-03-09 10:00"))
 
@@ -69,15 +69,15 @@ func TestEntryDuringSubmissionIsRefused(t *testing.T) {
 	require.Zero(t, f.getWeek(thisWeek).TotalMinutes)
 }
 
-func TestReopeningThatRacesApprovalLeavesADraft(t *testing.T) {
+func TestReopeningDuringApprovalLeavesADraft(t *testing.T) {
 	f := newFixture(t)
 	timesheetID := f.submitWeek(thisWeek)
 	approvePath := "/approvals/" + f.manager.FindApproval(timesheetID).ID.String() + "/approve"
 
-	responses := apitest.RunConcurrently(
+	responses := f.RunRace("timesheets",
 		func() *apitest.Response { return f.manager.Post(approvePath, nil) },
-		func() *apitest.Response { return f.Owner.Post(getTimesheetPath(timesheetID)+"/reopen", nil) })
+		func() *apitest.Response { return f.Owner.Post(formatTimesheetPath(timesheetID)+"/reopen", nil) })
 
-	require.Contains(t, []int{200, 409}, responses[0].Status)
+	require.Equal(t, []int{200, 200}, apitest.SortedStatuses(responses))
 	require.Equal(t, openapi.TimesheetStatusDraft, f.getWeek(thisWeek).Status)
 }

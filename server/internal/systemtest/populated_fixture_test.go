@@ -11,8 +11,8 @@ import (
 	"crewline/internal/openapi"
 )
 
-// newCompany returns a fixture with a receipt and with rows in every table, at apitest.StartTime.
-func newCompany(t *testing.T) *fixture {
+// newPopulatedFixture returns a fixture with a receipt and with rows in every table, at apitest.StartTime.
+func newPopulatedFixture(t *testing.T) *fixture {
 	t.Helper()
 	f := addFixture(t, apitest.NewServer(t), "Europe/Berlin")
 	f.addPeopleRecords()
@@ -24,7 +24,7 @@ func newCompany(t *testing.T) *fixture {
 	var tables []string
 	require.NoError(t, f.DB.Raw("SELECT tablename FROM pg_tables WHERE schemaname = 'public'").Scan(&tables).Error)
 	for _, table := range tables {
-		require.NotZero(t, f.countRows(table), "newCompany adds no row to table %s", table)
+		require.NotZero(t, f.countRows(table), "newPopulatedFixture adds no row to table %s", table)
 	}
 	return f
 }
@@ -55,17 +55,16 @@ func (f *fixture) addProjectRecords() {
 	f.employee.Delete("/time-entries/" + deleted.ID.String()).RequireSuccess()
 	f.employee.Post("/time-entries", apitest.JSON{"id": uuid.New(), "projectId": f.projectID, "taskId": task.ID, "start": f.Clock.Now()}).RequireSuccess()
 
-	overBudget := f.newExpenseBody()
-	overBudget["amount"] = "499.99"
+	overBudget := f.newExpenseBody().With(apitest.JSON{"amount": "499.99"})
 	f.manager.Approve(apitest.Post[openapi.ExpenseDetail](f.employee, "/expenses", overBudget).ID)
 	f.SetWorkflow("expense", "directManager", "hr")
 	pendingID := f.createExpense()
-	uploadReceipt(f.employee, pendingID, encodeReceipt(f.t, 8)).RequireSuccess()
+	uploadReceipt(f.employee, pendingID, apitest.EncodeJPEG(f.t, 8)).RequireSuccess()
 	f.manager.Approve(pendingID)
 }
 
 func (f *fixture) addLeaveRecords() {
-	calendarPath := f.createDefaultCalendar()
+	calendarPath := f.CreateDefaultCalendar()
 	holiday := apitest.Post[openapi.Holiday](f.Owner, calendarPath+"/holidays", apitest.JSON{"date": "2027-03-29", "name": "Easter Monday"})
 	f.Owner.Put(fmt.Sprintf("/members/%s/holiday-calendar", f.employee.MemberID), apitest.JSON{"calendarId": holiday.CalendarID}).RequireSuccess()
 	f.Owner.Post("/work-schedules", apitest.JSON{"weekdays": []int{1, 2, 3, 4}, "hoursPerDay": 7.5}).RequireSuccess()
