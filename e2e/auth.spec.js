@@ -101,3 +101,19 @@ test('a forgotten password is replaced with the emailed code', async ({
   await signIn(secondPage, {email, password: 'another password'});
   await expect(getTab(secondPage, 'More')).toBeVisible();
 });
+
+test('a wrong invite code is refused in the form', async ({
+  openApp,
+  serverUrl,
+}) => {
+  const profile = {email: createEmail('ana'), displayName: 'Ana Silva'};
+  const page = await openApp(await createAccount(serverUrl, profile));
+
+  await pressButton(page, 'Join by invite code');
+  await fillField(page, 'Invite code', 'ABCD2345');
+  await pressButton(page, /^Join$/);
+
+  await expect(
+    getVisibleText(page, 'This code is wrong, used or expired'),
+  ).toBeVisible();
+});

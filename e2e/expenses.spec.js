@@ -1,10 +1,9 @@
-const {randomUUID} = require('node:crypto');
-
 const {
   addProjectMember,
   addTeam,
   approveFirstStep,
   confirmAction,
+  createExpense,
   createProject,
   createRotatedPhoto,
   expect,
@@ -69,13 +68,8 @@ test('HR marks what a person is owed as reimbursed', async ({
   openApp,
 }) => {
   const {manager, employee, project} = await setUpProject(organization);
-  const expense = await employee.api.post('/expenses', {
-    id: randomUUID(),
-    projectId: project.id,
-    amount: '64.40',
-    currency: 'EUR',
+  const expense = await createExpense(employee, project, {
     date: organization.dates.today,
-    category: 'meals',
   });
   await approveFirstStep(manager, expense);
   const page = await openApp(organization.owner, {path: 'reimbursements'});

@@ -2,6 +2,7 @@ const {
   addTeam,
   chooseOption,
   createEmail,
+  createLeaveType,
   createProject,
   createTask,
   expect,
@@ -31,6 +32,15 @@ async function createProjectWithTasks({owner, dates}, name, taskCount) {
       dueDate: dates.getDate(2),
     });
   }
+}
+
+/** Gives the owner "Checkout flow", due in 2 days, and "Product search", due in 60. */
+async function createNearAndDistantTasks({owner, dates}) {
+  const project = await createProject(owner);
+  const assignTask = (title, dueDate) =>
+    createTask(owner, project, {title, dueDate, assigneeId: owner.id});
+  await assignTask('Checkout flow', dates.getDate(2));
+  await assignTask('Product search', dates.getDate(60));
 }
 
 test('acceptance 1: a new user creates an organization and lands on an empty Home as owner', async ({
@@ -102,4 +112,58 @@ test("acceptance 9: a project filter shows only that project's figures, after a 
   await expect(getButton(page, /^Due in 7 days/)).toContainText(/days\s*2/);
   await expect(getVisibleText(page, 'Brand refresh')).toHaveCount(0);
   await expectAccessible(page);
+});
+
+test("a member filter shows that person's tasks", async ({
+  organization,
+  openApp,
+}) => {
+  const {manager, employee} = await addTeam(organization);
+  const project = await createProject(manager);
+  await createTask(manager, project, {assigneeId: employee.id});
+  const page = await openApp(manager);
+  await expect(getOpenTasksCard(page)).toContainText('0');
+
+  await pressButton(page, 'Filters');
+  await chooseOption(page, 'Team member', 'Jonas Lind');
+  await pressButton(page, 'Done');
+
+  await expect(getButton(page, /^Open tasks/)).toContainText('1');
+});
+
+test('a date range counts only the tasks that are due in it', async ({
+  organization,
+  openApp,
+}) => {
+  await createNearAndDistantTasks(organization);
+  const page = await openApp(organization.owner);
+  await expect(getOpenTasksCard(page)).toContainText('2');
+
+  await pressButton(page, 'Filters');
+  await chooseOption(page, 'Date range', 'Next 30 days');
+  await pressButton(page, 'Done');
+
+  await expect(getOpenTasksCard(page)).toContainText('1');
+});
+
+test('"Due in 7 days" opens only the tasks that it counts', async ({
+  organization,
+  openApp,
+}) => {
+  await createNearAndDistantTasks(organization);
+  const page = await openApp(organization.owner);
+
+  await pressButton(page, /^Due in 7 days/);
+
+  await expect(getButton(page, /^Checkout flow/)).toBeVisible();
+  await expect(getButton(page, /^Product search/)).toBeHidden();
+});
+
+test('the leave card opens the balances', async ({organization, openApp}) => {
+  await createLeaveType(organization.owner);
+  const page = await openApp(organization.owner);
+
+  await pressButton(page, /^Annual leave/);
+
+  await expect(getButton(page, '25 of 25 left')).toBeVisible();
 });

@@ -136,3 +136,15 @@ test('HR creates a calendar and fills it with public holidays', async ({
 
   await expect(getVisibleText(page, 'Fronleichnam')).toBeVisible();
 });
+
+test('a half day is charged as 0.5 days', async ({organization, openApp}) => {
+  const {employee} = await setUpLeave(organization);
+  const date = getJuneDate(organization.dates, 0, 0);
+  const page = await openApp(employee, {path: 'requests'});
+
+  await fillLeaveRequest(page, {startDate: date, endDate: date});
+  await page.getByRole('switch', {name: 'Half day'}).click();
+  await pressButton(page, 'Send request');
+
+  await expect(getButton(page, '9.5 of 10 left')).toBeVisible();
+});

@@ -142,3 +142,18 @@ test('an entry whose response was lost is sent again and stored once', async ({
   await expect(page.getByTestId('time-entry')).toHaveCount(1);
   expect(await employee.api.list('/time-entries')).toHaveLength(1);
 });
+
+test('an invitation cannot be created offline', async ({
+  organization,
+  openApp,
+}) => {
+  const page = await openApp(organization.owner, {path: 'people/invite'});
+  await expect(getButton(page, 'Create invitation')).toBeEnabled();
+
+  await goOffline(page);
+
+  await expect(getButton(page, 'Create invitation')).toBeDisabled();
+  await expect(
+    getVisibleText(page, 'You need a connection for this.'),
+  ).toBeVisible();
+});

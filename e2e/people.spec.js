@@ -100,3 +100,24 @@ test('an owner downloads the export as a zip', async ({
   );
   expect(archive.includes('members.csv')).toBe(true);
 });
+
+test("HR sees a person's role, team, hire date and manager", async ({
+  organization,
+  openApp,
+}) => {
+  const {owner} = organization;
+  const employee = await organization.addMember({
+    team: 'Design',
+    hireDate: '2023-11-02',
+    managerId: owner.id,
+  });
+
+  const page = await openApp(owner, {path: `people/${employee.id}`});
+
+  const getRow = label =>
+    getVisibleText(page, label, {exact: true}).locator('..');
+  await expect(getRow('Role')).toContainText('Employee');
+  await expect(getRow('Team')).toContainText('Design');
+  await expect(getRow('Hire date')).toContainText(/2 Nov\w* 2023/);
+  await expect(getRow('Direct manager')).toContainText('Maya Okafor');
+});

@@ -8,5 +8,6 @@ module.exports = {
   ...require('./organization'),
   ...require('./photo'),
   ...require('./records'),
+  ...require('./reports'),
   ...require('./stack'),
 };

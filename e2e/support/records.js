@@ -36,6 +36,17 @@ function createTimeEntry(member, project, fields) {
   });
 }
 
+function createExpense(member, project, fields) {
+  return member.api.post('/expenses', {
+    id: randomUUID(),
+    projectId: project.id,
+    amount: '64.40',
+    currency: 'EUR',
+    category: 'meals',
+    ...fields,
+  });
+}
+
 function createLeaveType(member, fields) {
   return member.api.post('/leave-types', {
     name: 'Annual leave',
@@ -62,6 +73,7 @@ module.exports = {
   addProjectMember,
   addTeam,
   approveFirstStep,
+  createExpense,
   createLeaveRequest,
   createLeaveType,
   createProject,
