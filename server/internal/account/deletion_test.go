@@ -125,7 +125,7 @@ func TestOrganizationDeletionLeavesItsIDInNoTable(t *testing.T) {
 	assert.Empty(t, listTablesContaining(t, org, org.ID.String()))
 }
 
-func TestOrganizationDeletionSparesOtherOrganizations(t *testing.T) {
+func TestOrganizationDeletionKeepsOtherOrganizations(t *testing.T) {
 	org := apitest.NewOrganization(t)
 	other := org.AddOrganization(apitest.OrganizationOptions{})
 	addWorkHistory(other, other.AddEmployee())
@@ -149,7 +149,7 @@ func TestOrganizationDeletionRemovesOnlyItsFiles(t *testing.T) {
 	assert.FileExists(t, filepath.Join(org.StorageDirectory, otherPath))
 }
 
-func TestAccountsOutliveTheirOrganization(t *testing.T) {
+func TestAccountsRemainAfterOrganizationDeletion(t *testing.T) {
 	org := apitest.NewOrganization(t)
 	manager := org.AddMember(apitest.MemberOptions{Role: model.RoleManager})
 	stream := manager.OpenEvents()

@@ -48,7 +48,7 @@ func (s *Service) ChangePassword(ctx context.Context, actor auth.Actor, currentP
 }
 
 // confirmPassword returns the actor's user if password is theirs, and otherwise an error at field.
-// It counts guesses apart from sign-in, so a stranger's failed sign-ins do not block it.
+// It counts guesses apart from sign-in, so someone else's failed sign-ins do not block it.
 func confirmPassword(db *gorm.DB, actor auth.Actor, password, field string) (model.User, error) {
 	target := "password confirmation of " + actor.UserID.String()
 	if err := auth.CountGuess(db, actor, target); err != nil {
@@ -64,7 +64,7 @@ func confirmPassword(db *gorm.DB, actor auth.Actor, password, field string) (mod
 	return user, auth.ClearGuesses(db, actor, target)
 }
 
-// storePassword also voids the user's reset code and every auth session except keptSessionID.
+// storePassword also invalidates the user's reset code and every auth session except keptSessionID.
 func storePassword(tx *gorm.DB, userID uuid.UUID, passwordHash string, keptSessionID uuid.UUID) error {
 	if err := tx.Model(&model.User{ID: userID}).Update("password_hash", passwordHash).Error; err != nil {
 		return err

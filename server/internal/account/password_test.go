@@ -79,7 +79,7 @@ func TestResetCodeWorksOnceUnderConcurrency(t *testing.T) {
 	code := requestResetCode(t, server, anaEmail)
 	reset := func() *apitest.Response { return resetPassword(server, anaEmail, code) }
 
-	assert.Equal(t, []int{200, 422}, apitest.SortedStatuses(apitest.RunConcurrently(reset, reset)))
+	assert.Equal(t, []int{200, 422}, apitest.SortedStatuses(server.RunRace("users", reset, reset)))
 }
 
 func TestResetCodeExpiresAfterThirtyMinutes(t *testing.T) {
@@ -101,7 +101,7 @@ func TestNewResetCodeReplacesEarlierOne(t *testing.T) {
 	resetPassword(server, anaEmail, laterCode).RequireStatus(200)
 }
 
-func TestResetCodeDoesNotOpenAnotherAccount(t *testing.T) {
+func TestResetCodeIsInvalidForAnotherAccount(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.SignUp(anaEmail)
 	ben := server.SignUp("ben@example.com")
@@ -137,7 +137,7 @@ func TestChangePasswordNeedsCurrentPassword(t *testing.T) {
 	signIn(ana, anaEmail, apitest.Password).RequireStatus(200)
 }
 
-func TestChangePasswordVoidsResetCode(t *testing.T) {
+func TestChangePasswordInvalidatesResetCode(t *testing.T) {
 	server := apitest.NewServer(t)
 	ana := server.SignUp(anaEmail)
 	code := requestResetCode(t, server, anaEmail)

@@ -143,7 +143,7 @@ func TestAddressIsForgottenAYearAfterItsLastSignIn(t *testing.T) {
 	signIn(ana, anaEmail, apitest.Password).RequireStatus(429)
 }
 
-func TestPasswordResetLiftsSignInLimit(t *testing.T) {
+func TestPasswordResetClearsSignInLimit(t *testing.T) {
 	server := apitest.NewServer(t)
 	ana := server.SignUp(anaEmail)
 	exhaustGuesses(ana)
@@ -158,10 +158,10 @@ func TestAddressesThatBlockSignInDoNotBlockPasswordReset(t *testing.T) {
 	server.SignUp(anaEmail)
 	wrongReset := apitest.JSON{"email": anaEmail, "code": "WRONG234", "password": incorrectPassword}
 	for index := range 5 {
-		stranger := connectFrom(server, fmt.Sprint("192.0.2.", index))
-		exhaustGuesses(stranger)
+		attacker := connectFrom(server, fmt.Sprint("192.0.2.", index))
+		exhaustGuesses(attacker)
 		for range guessesPerAddress {
-			stranger.Post("/auth/reset-password", wrongReset).RequireStatus(422)
+			attacker.Post("/auth/reset-password", wrongReset).RequireStatus(422)
 		}
 	}
 

@@ -16,12 +16,12 @@ type Service struct {
 	authenticator *auth.Authenticator
 	bcryptCost    int
 	files         *filestore.Store
-	getDecoyHash  func() (string, error)
+	getDummyHash  func() (string, error)
 }
 
 // NewService returns a Service that works on db and hashes passwords at bcryptCost.
 func NewService(db *gorm.DB, authenticator *auth.Authenticator, bcryptCost int, files *filestore.Store) *Service {
 	s := &Service{db: db, authenticator: authenticator, bcryptCost: bcryptCost, files: files}
-	s.getDecoyHash = sync.OnceValues(func() (string, error) { return s.hashPassword(auth.GenerateCode(), "password") })
+	s.getDummyHash = sync.OnceValues(func() (string, error) { return s.hashPassword(auth.GenerateCode(), "password") })
 	return s
 }

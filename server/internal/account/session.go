@@ -88,7 +88,7 @@ func (s *Service) verifyCredentials(db *gorm.DB, actor auth.Actor, email, passwo
 	user, err := fetchUserByEmail(db, email)
 	isUnknownEmail := apperror.HasKind(err, apperror.KindNotFound)
 	if isUnknownEmail {
-		user.PasswordHash, err = s.getDecoyHash()
+		user.PasswordHash, err = s.getDummyHash()
 	}
 	if err != nil {
 		return model.User{}, err

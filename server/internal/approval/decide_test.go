@@ -2,13 +2,11 @@ package approval_test
 
 import (
 	"net/http"
-	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
 	"crewline/internal/apitest"
-	"crewline/internal/live"
 	"crewline/internal/model"
 	"crewline/internal/openapi"
 )
@@ -154,43 +152,6 @@ func TestDecisionIsAudited(t *testing.T) {
 	actual := apitest.Get[openapi.AuditEntryList](f.Owner, "/audit-entries?kind=decision").Items
 	require.Len(t, actual, 1)
 	require.Equal(t, []string{"stepRejected", f.manager.Name, f.employee.Name}, []string{actual[0].Action, *actual[0].ActorName, *actual[0].MemberName})
-}
-
-func TestEmailsHoldNoLeaveTypeReasonOrComment(t *testing.T) {
-	f := newFixture(t)
-	const comment = "You were ill too often"
-
-	f.manager.Reject(f.submitRequest(f.employee), comment)
-
-	expectedSubjects := map[*apitest.Client]string{f.manager: "Leave request to approve", f.employee: "Leave request rejected"}
-	for recipient, expectedSubject := range expectedSubjects {
-		emails := f.ListEmails(recipient.Email)
-		email := emails[len(emails)-1]
-		require.Equal(t, expectedSubject, email.Subject)
-		require.Contains(t, email.Body, "5 Apr 2027")
-		require.NotRegexp(t, leaveTypeName+"|"+leaveReason+"|"+comment, email.Body)
-	}
-}
-
-func TestFormerApproverGetsLiveEventForLostStep(t *testing.T) {
-	f := newFixture(t)
-	approvalID := f.manager.FindApproval(f.submitRequest(f.employee)).ID
-	stream := f.manager.OpenEvents()
-
-	f.UpdateMember(f.employee, apitest.JSON{"managerId": nil})
-
-	require.True(t, slices.ContainsFunc(stream.Drain(), func(message live.Message) bool {
-		return message.SubjectType == model.SubjectTypeApproval && message.SubjectID == approvalID
-	}))
-}
-
-func TestUnrelatedManagerGetsNoLiveEventForRequest(t *testing.T) {
-	f := newFixture(t)
-	stream := f.AddManager().OpenEvents()
-
-	f.manager.Reject(f.submitRequest(f.employee), "No")
-
-	require.Empty(t, stream.Drain())
 }
 
 func TestOrganizationWithDecidedAndPendingStepsCanBeDeleted(t *testing.T) {

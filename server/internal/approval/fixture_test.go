@@ -85,3 +85,22 @@ func listNames(clients ...*apitest.Client) []string {
 func formatActionPath(approvalID uuid.UUID, action string) string {
 	return fmt.Sprintf("/approvals/%s/%s", approvalID, action)
 }
+
+// mixedRequests are one pending request of each type, in the order of submission.
+type mixedRequests struct {
+	projectID, leaveID, expenseID, timesheetID uuid.UUID
+}
+
+func (f *fixture) submitMixedRequests() mixedRequests {
+	project := apitest.Post[openapi.Project](f.Owner, "/projects", apitest.JSON{"name": "Harbor", "startDate": "2027-01-04"})
+	f.Owner.Put("/projects/"+project.ID.String()+"/members/"+f.employee.MemberID.String(), nil).RequireSuccess()
+	requests := mixedRequests{projectID: project.ID, leaveID: f.submitRequest(f.employee), expenseID: uuid.New()}
+	f.employee.Post("/expenses", apitest.JSON{
+		"id": requests.expenseID, "projectId": project.ID, "amount": "14.5", "currency": "EUR", "date": "2027-03-02", "category": "meals",
+	}).RequireSuccess()
+	f.employee.Post("/time-entries", apitest.JSON{
+		"id": uuid.New(), "projectId": project.ID, "start": "2027-03-02T08:00:00Z", "end": "2027-03-02T09:30:00Z",
+	}).RequireSuccess()
+	requests.timesheetID = *apitest.Post[openapi.Timesheet](f.employee, "/timesheets/2027-03-01/submit", nil).ID
+	return requests
+}

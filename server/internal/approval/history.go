@@ -31,16 +31,6 @@ type Step struct {
 	DecidedAt      *time.Time
 }
 
-// Approver is who decides WorkflowStep: a member, any holder of a role, or both.
-type Approver struct {
-	WorkflowStep model.WorkflowStep
-	ApproverID   *uuid.UUID
-	ApproverName *string
-	ApproverRole *model.Role
-	// DelegatorName is the absent approver whose delegate is ApproverID.
-	DelegatorName *string
-}
-
 type namedApproval struct {
 	model.Approval
 	ApproverName  *string
@@ -102,23 +92,4 @@ func listWaitingSteps(db *gorm.DB, actor auth.Actor, latest model.Approval) ([]S
 		steps[index] = Step{Approver: approver, Round: latest.Round, Number: latest.Step + index + 1, Status: StepStatusWaiting}
 	}
 	return steps, nil
-}
-
-// previewApprovers returns who would decide each of steps if it started today.
-func (d directory) previewApprovers(steps []model.WorkflowStep, requesterID uuid.UUID) []Approver {
-	approvers := make([]Approver, len(steps))
-	for index, step := range steps {
-		stepRoute := d.routeWorkflowStep(step, requesterID)
-		approvers[index].WorkflowStep = step
-		if member, isNamed := d.byID[stepRoute.approverID]; isNamed {
-			approvers[index].ApproverID, approvers[index].ApproverName = &member.ID, &member.DisplayName
-		}
-		if delegator, isDelegated := d.byID[stepRoute.delegatorID]; isDelegated {
-			approvers[index].DelegatorName = &delegator.DisplayName
-		}
-		if stepRoute.role != "" {
-			approvers[index].ApproverRole = &stepRoute.role
-		}
-	}
-	return approvers
 }

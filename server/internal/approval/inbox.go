@@ -69,12 +69,12 @@ func applyFilter(query *gorm.DB, filter Filter) *gorm.DB {
 		query = query.Where("approvals.requester_id = ?", *filter.RequesterID)
 	}
 	if filter.ProjectID != nil {
-		query = query.Where(`EXISTS (SELECT FROM expenses WHERE expenses.id = approvals.subject_id AND expenses.project_id = ?)
+		query = query.Where(`(EXISTS (SELECT FROM expenses WHERE expenses.id = approvals.subject_id AND expenses.project_id = ?)
 			OR EXISTS (
 				SELECT FROM timesheets
 				JOIN time_entries ON time_entries.member_id = timesheets.member_id
 					AND time_entries.work_date BETWEEN timesheets.week_start AND timesheets.week_start + 6
-				WHERE timesheets.id = approvals.subject_id AND time_entries.project_id = ?)`,
+				WHERE timesheets.id = approvals.subject_id AND time_entries.project_id = ?))`,
 			*filter.ProjectID, *filter.ProjectID)
 	}
 	if filter.From != nil || filter.To != nil {

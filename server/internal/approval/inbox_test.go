@@ -13,25 +13,6 @@ import (
 	"crewline/internal/openapi"
 )
 
-// mixedRequests are one pending request of each type, in the order of submission.
-type mixedRequests struct {
-	projectID, leaveID, expenseID, timesheetID uuid.UUID
-}
-
-func (f *fixture) submitMixedRequests() mixedRequests {
-	project := apitest.Post[openapi.Project](f.Owner, "/projects", apitest.JSON{"name": "Harbor", "startDate": "2027-01-04"})
-	f.Owner.Put("/projects/"+project.ID.String()+"/members/"+f.employee.MemberID.String(), nil).RequireSuccess()
-	requests := mixedRequests{projectID: project.ID, leaveID: f.submitRequest(f.employee), expenseID: uuid.New()}
-	f.employee.Post("/expenses", apitest.JSON{
-		"id": requests.expenseID, "projectId": project.ID, "amount": "14.5", "currency": "EUR", "date": "2027-03-02", "category": "meals",
-	}).RequireSuccess()
-	f.employee.Post("/time-entries", apitest.JSON{
-		"id": uuid.New(), "projectId": project.ID, "start": "2027-03-02T08:00:00Z", "end": "2027-03-02T09:30:00Z",
-	}).RequireSuccess()
-	requests.timesheetID = *apitest.Post[openapi.Timesheet](f.employee, "/timesheets/2027-03-01/submit", nil).ID
-	return requests
-}
-
 func listSubjectIDs(client *apitest.Client, query string) []uuid.UUID {
 	var subjectIDs []uuid.UUID
 	for _, approval := range apitest.Get[openapi.ApprovalList](client, "/approvals?"+query).Items {
@@ -55,20 +36,6 @@ func TestInboxSummarizesEachTypeOldestFirst(t *testing.T) {
 		{StartDate: parseDate("2027-03-02"), EndDate: parseDate("2027-03-02"), Title: new("Harbor"), Amount: new("14.50"), Currency: new("EUR")},
 		{StartDate: parseDate("2027-03-01"), EndDate: parseDate("2027-03-07"), Minutes: new(90)},
 	}
-	require.Equal(t, expected, actual)
-}
-
-func TestNotificationDescribesEachType(t *testing.T) {
-	f := newFixture(t)
-	f.submitMixedRequests()
-
-	var actual []string
-	for _, notification := range apitest.Get[openapi.NotificationList](f.manager, "/notifications?limit=3").Items {
-		actual = append(actual, notification.Body)
-	}
-
-	name := f.employee.Name
-	expected := []string{name + " submitted 1.5 h for the week of 1 Mar 2027.", name + " claimed €14.50.", name + " asked for leave: 5 Apr 2027."}
 	require.Equal(t, expected, actual)
 }
 

@@ -92,12 +92,12 @@ func requirePending(tx *gorm.DB, approval model.Approval) error {
 		return nil
 	}
 	if approval.Decision == model.DecisionWithdrawn {
-		return apperror.Conflict(CodeRequestWithdrawn, "the request was withdrawn before the decision")
+		return apperror.Conflict("request_withdrawn", "the request was withdrawn before the decision")
 	}
 	decider, err := database.FetchMember(tx, approval.OrgID, valueOrZero(approval.ApproverID))
 	if err != nil {
 		return err
 	}
-	return apperror.Conflict(CodeAlreadyDecided, "the step was already "+string(approval.Decision)+" by "+decider.DisplayName).
+	return apperror.Conflict("already_decided", "the step was already "+string(approval.Decision)+" by "+decider.DisplayName).
 		WithParams(apperror.Params{"decidedBy": decider.DisplayName, "decision": approval.Decision})
 }

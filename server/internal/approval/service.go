@@ -9,14 +9,6 @@ import (
 	"crewline/internal/model"
 )
 
-// Error codes of the package.
-const (
-	CodeAlreadyDecided      = "already_decided"
-	CodeRequestWithdrawn    = "request_withdrawn"
-	CodeApproverIsRequester = "approver_is_requester"
-	CodeApproverNotActive   = "approver_not_active"
-)
-
 // Subject is a kind of request. Its methods run in the transaction of the decision,
 // after the permission check, and publish the request's own live event.
 type Subject interface {

@@ -20,12 +20,6 @@ var (
 	defaultSteps = []model.WorkflowStep{model.WorkflowStepDirectManager}
 )
 
-// RoutePreview is who would decide a member's next request of SubjectType, in order.
-type RoutePreview struct {
-	SubjectType model.SubjectType
-	Approvers   []Approver
-}
-
 // ListWorkflows returns the workflow of each request type.
 func (s *Service) ListWorkflows(ctx context.Context, actor auth.Actor) ([]model.Workflow, error) {
 	if err := actor.RequireHR(); err != nil {
@@ -67,28 +61,6 @@ func (s *Service) UpdateWorkflow(ctx context.Context, actor auth.Actor, subjectT
 		event := live.Event{OrgID: actor.OrgID, SubjectType: model.SubjectTypeWorkflow, SubjectID: workflow.ID, Audience: live.Everyone()}
 		return workflow, live.Publish(tx, event)
 	})
-}
-
-// PreviewRoutes returns who would decide each type of request of the actor today.
-func (s *Service) PreviewRoutes(ctx context.Context, actor auth.Actor) ([]RoutePreview, error) {
-	db := s.db.WithContext(ctx)
-	workflowsByType, err := loadWorkflows(db, actor.OrgID)
-	if err != nil {
-		return nil, err
-	}
-	var allSteps []model.WorkflowStep
-	for _, workflow := range workflowsByType {
-		allSteps = append(allSteps, workflow.Steps...)
-	}
-	members, err := loadDirectory(db, actor, []uuid.UUID{actor.MemberID}, allSteps)
-	if err != nil {
-		return nil, err
-	}
-	previews := make([]RoutePreview, len(requestTypes))
-	for index, subjectType := range requestTypes {
-		previews[index] = RoutePreview{SubjectType: subjectType, Approvers: members.previewApprovers(workflowsByType[subjectType].Steps, actor.MemberID)}
-	}
-	return previews, nil
 }
 
 // loadWorkflows returns the workflow of every request type. A type without a row has the default one.

@@ -24,7 +24,7 @@ func CountGuess(db *gorm.DB, actor Actor, target string) error {
 }
 
 // CountResetCodeGuess is CountGuess with a far higher limit for all addresses. A reset is how
-// the owner lifts a blocked sign-in, so the few addresses that block sign-in must not block it too.
+// the owner clears a blocked sign-in, so the few addresses that block sign-in must not block it too.
 func CountResetCodeGuess(db *gorm.DB, actor Actor, target string) error {
 	return countGuessUpTo(db, actor, target, maxResetCodeGuessesPerAccount)
 }

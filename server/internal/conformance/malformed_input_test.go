@@ -125,7 +125,7 @@ func TestBodyThatIsNoJSONObjectIsMalformed(t *testing.T) {
 		if getBodySchema(request.operation, jsonContentType) == nil {
 			continue
 		}
-		for _, body := range []string{" ", "null", "[]", request.body[:len(request.body)-1], "{\"a\": \"\xff\"}", `{"a": ` + strings.Repeat("[", 20_000)} {
+		for _, body := range []string{" ", "null", "[]", "a=b", request.body[:len(request.body)-1], "{\"a\": \"\xff\"}", `{"a": ` + strings.Repeat("[", 20_000)} {
 			request.body = body
 			assert.Equal(t, http.StatusBadRequest, f.tryRequest(r.chooseCaller(), request).Status, "%s with %.40q", r.route, body)
 		}

@@ -81,3 +81,26 @@ func TestClientIDOfAnotherOrganizationsRecordIsAConflict(t *testing.T) {
 		f.sendRequest(foreignOwner, request).RequireCode(http.StatusConflict, "id_in_use")
 	}
 }
+
+func TestClientCannotReuseTheIDOfAnotherTypeOfRequest(t *testing.T) {
+	leaveRow := row{route: "POST /leave-requests", body: `{` + leaveFields + `}`}
+	expenseRow := row{route: "POST /expenses", body: expenseBody}
+	f := newFixture(t)
+	for _, name := range []string{"leave", "approvedLeave", "expense", "draftExpense", "timesheet"} {
+		f.sendRequest(teammate, f.buildRequestWith(leaveRow, "newID", f.values[name])).RequireCode(http.StatusConflict, "leave_id_in_use")
+		f.sendRequest(teammate, f.buildRequestWith(expenseRow, "newID", f.values[name])).RequireCode(http.StatusConflict, "expense_id_in_use")
+	}
+}
+
+func TestOneOfTwoConcurrentRequestsGetsASharedID(t *testing.T) {
+	f := newFixture(t)
+	leaveRequest := f.buildRequest(row{route: "POST /leave-requests", body: `{` + leaveFields + `}`})
+	expenseRequest := f.buildRequest(row{route: "POST /expenses", body: expenseBody})
+
+	responses := f.org.RunRace("approvals",
+		func() *apitest.Response { return f.sendRequest(colleague, leaveRequest) },
+		func() *apitest.Response { return f.sendRequest(teammate, expenseRequest) },
+	)
+
+	assert.Equal(t, []int{http.StatusCreated, http.StatusConflict}, apitest.SortedStatuses(responses))
+}

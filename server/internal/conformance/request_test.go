@@ -180,3 +180,20 @@ func (f *fixture) buildRequestWith(r row, name, value string) request {
 	changed.values[name] = value
 	return changed.buildRequest(r)
 }
+
+func listQueryParameters(operation *openapi3.Operation) []*openapi3.Parameter {
+	var parameters []*openapi3.Parameter
+	for _, parameter := range operation.Parameters {
+		if parameter.Value.In == openapi3.ParameterInQuery {
+			parameters = append(parameters, parameter.Value)
+		}
+	}
+	return parameters
+}
+
+func listBodyProperties(operation *openapi3.Operation) openapi3.Schemas {
+	if schema := getBodySchema(operation, jsonContentType); schema != nil {
+		return schema.Properties
+	}
+	return nil
+}

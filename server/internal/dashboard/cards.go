@@ -110,11 +110,11 @@ func (l cardLoader) listProjects() ([]Project, error) {
 	if l.filter.ProjectID != nil {
 		query = query.Where("projects.id = ?", *l.filter.ProjectID)
 	}
-	shown := query.Select("id, name, deadline, status = 'completed' AS is_completed, "+isJoined+" AS is_joined", l.memberID).
+	firstProjects := query.Select("id, name, deadline, status = 'completed' AS is_completed, "+isJoined+" AS is_joined", l.memberID).
 		Order(order).Limit(maxProjectCount)
 
 	var projects []Project
-	err := l.db.Table("(?) AS projects", shown).Scopes(project.JoinProgress).Select("id, name, progress.*").Order(order).Scan(&projects).Error
+	err := l.db.Table("(?) AS projects", firstProjects).Scopes(project.JoinProgress).Select("id, name, progress.*").Order(order).Scan(&projects).Error
 	return projects, err
 }
 

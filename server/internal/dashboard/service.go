@@ -66,7 +66,7 @@ func (s *Service) GetDashboard(ctx context.Context, actor auth.Actor, filter Fil
 	if filter.MemberID != nil {
 		loader.memberID = *filter.MemberID
 	}
-	if err := loader.checkFilter(); err != nil {
+	if err := loader.validateFilter(); err != nil {
 		return Dashboard{}, err
 	}
 	dashboard := Dashboard{Today: actor.Today()}
@@ -103,7 +103,7 @@ func (s *Service) GetDashboard(ctx context.Context, actor auth.Actor, filter Fil
 
 func (l cardLoader) showsActor() bool { return l.memberID == l.actor.MemberID }
 
-func (l cardLoader) checkFilter() error {
+func (l cardLoader) validateFilter() error {
 	if l.filter.From != nil && l.filter.To != nil && l.filter.To.Before(*l.filter.From) {
 		return apperror.InvalidField("to", apperror.FieldTooSmall)
 	}

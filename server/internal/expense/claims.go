@@ -14,12 +14,6 @@ import (
 	"crewline/internal/model"
 )
 
-// Created is the result of CreateExpense. IsReplay is true when an earlier call stored the claim.
-type Created struct {
-	Detail
-	IsReplay bool
-}
-
 // Edit is a change to a draft or rejected claim.
 type Edit struct {
 	Input
@@ -27,27 +21,6 @@ type Edit struct {
 	ID *uuid.UUID
 	// LoadedAt is the updatedAt that the edit is based on. Nil skips the check.
 	LoadedAt *time.Time
-}
-
-// CreateExpense stores a claim and submits it unless it is a draft. A repeated expenseID has no second effect.
-func (s *Service) CreateExpense(ctx context.Context, actor auth.Actor, expenseID uuid.UUID, input Input) (Created, error) {
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) (Created, error) {
-		// The lock makes a concurrent repeat wait for the first call's row.
-		if _, err := database.LockMember(tx, actor.OrgID, actor.MemberID); err != nil {
-			return Created{}, err
-		}
-		isReplay, err := database.Exists(tx.Model(&model.Expense{}).Where("id = ? AND member_id = ?", expenseID, actor.MemberID))
-		if err != nil {
-			return Created{}, err
-		}
-		if !isReplay {
-			if err := insertExpense(tx, actor, expenseID, input); err != nil {
-				return Created{}, err
-			}
-		}
-		detail, err := loadDetail(tx, actor, expenseID)
-		return Created{Detail: detail, IsReplay: isReplay}, err
-	})
 }
 
 // UpdateExpense changes a draft or rejected claim and submits it unless the edit is a draft.
@@ -142,32 +115,6 @@ func (s *Service) changeOwnExpense(ctx context.Context, actor auth.Actor, expens
 	})
 }
 
-func insertExpense(tx *gorm.DB, actor auth.Actor, expenseID uuid.UUID, input Input) error {
-	isFree, err := approval.ReserveRequestID(tx, expenseID)
-	if err != nil {
-		return err
-	}
-	if !isFree {
-		return errIDInUse
-	}
-	expense := model.Expense{ID: expenseID, OrgID: actor.OrgID, MemberID: actor.MemberID, CreatedAt: actor.Now, UpdatedAt: actor.Now}
-	if err := applyInput(tx, actor, &expense, input); err != nil {
-		return err
-	}
-	if !input.IsDraft {
-		setSubmitted(&expense)
-	}
-	if err := tx.Create(&expense).Error; err != nil {
-		return err
-	}
-	if !input.IsDraft {
-		if err := approval.Start(tx, actor, newApprovalRequest(expense)); err != nil {
-			return err
-		}
-	}
-	return publishExpense(tx, live.TypeCreated, expense)
-}
-
 func startRound(tx *gorm.DB, actor auth.Actor, expense model.Expense) error {
 	setSubmitted(&expense)
 	if err := saveExpense(tx, actor, expense); err != nil {
@@ -178,7 +125,7 @@ func startRound(tx *gorm.DB, actor auth.Actor, expense model.Expense) error {
 
 // saveExpense writes a locked claim and publishes the change.
 func saveExpense(tx *gorm.DB, actor auth.Actor, expense model.Expense) error {
-	expense.UpdatedAt = actor.Now
+	expense.UpdatedAt = database.GetNextUpdatedAt(actor.Now, expense.UpdatedAt)
 	if err := tx.Select("*").Updates(&expense).Error; err != nil {
 		return err
 	}

@@ -38,7 +38,7 @@ type Filter struct {
 // ListExpenses returns readable claims, latest date first.
 func (s *Service) ListExpenses(ctx context.Context, actor auth.Actor, filter Filter, page database.PageRequest) (database.Page[Expense], error) {
 	db := s.db.WithContext(ctx)
-	if err := checkFilter(db, actor, filter); err != nil {
+	if err := validateFilter(db, actor, filter); err != nil {
 		return database.Page[Expense]{}, err
 	}
 	if filter.MemberID == nil && filter.ProjectID == nil {
@@ -67,7 +67,7 @@ func (s *Service) GetExpense(ctx context.Context, actor auth.Actor, expenseID uu
 	return loadDetail(s.db.WithContext(ctx), actor, expenseID)
 }
 
-func checkFilter(db *gorm.DB, actor auth.Actor, filter Filter) error {
+func validateFilter(db *gorm.DB, actor auth.Actor, filter Filter) error {
 	if filter.MemberID != nil {
 		if _, err := database.FetchMember(db, actor.OrgID, *filter.MemberID); err != nil {
 			return err

@@ -117,7 +117,7 @@ func TestConcurrentUploadsLeaveOneFile(t *testing.T) {
 	claim := f.createExpense(nil)
 	first, second := encodeJPEG(t, 8), encodeJPEG(t, 16)
 
-	apitest.RunConcurrently(
+	f.RunRace("expenses",
 		func() *apitest.Response { return f.uploadReceipt(claim.ID, first) },
 		func() *apitest.Response { return f.uploadReceipt(claim.ID, second) },
 	)

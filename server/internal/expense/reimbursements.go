@@ -71,7 +71,11 @@ func (s *Service) ReimburseExpenses(ctx context.Context, actor auth.Actor, expen
 			return 0, err
 		}
 		err = tx.Model(&model.Expense{}).Where("id = ANY(?) AND status = 'approved'", database.UUIDArray(expenseIDs)).
-			Updates(map[string]any{"status": model.ExpenseStatusReimbursed, "reimbursed_at": actor.Now, "updated_at": actor.Now}).Error
+			Updates(map[string]any{
+				"status":        model.ExpenseStatusReimbursed,
+				"reimbursed_at": actor.Now,
+				"updated_at":    database.BuildNextUpdatedAt(actor.Now),
+			}).Error
 		if err != nil {
 			return 0, err
 		}

@@ -67,7 +67,7 @@ func TestConcurrentReimbursementsNotifyAndAuditOnce(t *testing.T) {
 	expense := f.createApprovedExpense(nil)
 	send := func() *apitest.Response { return reimburseExpenses(f.Owner, expense.ID) }
 
-	assert.Equal(t, []int{200, 200}, apitest.SortedStatuses(apitest.RunConcurrently(send, send)))
+	assert.Equal(t, []int{200, 200}, apitest.SortedStatuses(f.RunRace("expenses", send, send)))
 
 	var auditCount int64
 	require.NoError(t, f.DB.Table("audit_entries").Where("action = 'expenseReimbursed'").Count(&auditCount).Error)

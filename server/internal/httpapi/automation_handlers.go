@@ -37,10 +37,7 @@ func (s *Server) UpdateAutomationRule(ctx context.Context, request openapi.Updat
 }
 
 func (s *Server) DeleteAutomationRule(ctx context.Context, request openapi.DeleteAutomationRuleRequestObject) (openapi.DeleteAutomationRuleResponseObject, error) {
-	if err := s.automations.DeleteRule(ctx, getActor(ctx), request.ID); err != nil {
-		return nil, err
-	}
-	return openapi.DeleteAutomationRule204Response{}, nil
+	return openapi.DeleteAutomationRule204Response{}, s.automations.DeleteRule(ctx, getActor(ctx), request.ID)
 }
 
 func toAutomationRuleInput(body openapi.AutomationRuleInput) automation.RuleInput {

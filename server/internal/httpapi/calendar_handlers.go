@@ -33,17 +33,11 @@ func (s *Server) UpdateHolidayCalendar(ctx context.Context, request openapi.Upda
 }
 
 func (s *Server) DeleteHolidayCalendar(ctx context.Context, request openapi.DeleteHolidayCalendarRequestObject) (openapi.DeleteHolidayCalendarResponseObject, error) {
-	if err := s.planning.DeleteHolidayCalendar(ctx, getActor(ctx), request.ID); err != nil {
-		return nil, err
-	}
-	return openapi.DeleteHolidayCalendar204Response{}, nil
+	return openapi.DeleteHolidayCalendar204Response{}, s.planning.DeleteHolidayCalendar(ctx, getActor(ctx), request.ID)
 }
 
 func (s *Server) AssignHolidayCalendar(ctx context.Context, request openapi.AssignHolidayCalendarRequestObject) (openapi.AssignHolidayCalendarResponseObject, error) {
-	if err := s.planning.AssignHolidayCalendar(ctx, getActor(ctx), request.ID, request.Body.CalendarID); err != nil {
-		return nil, err
-	}
-	return openapi.AssignHolidayCalendar204Response{}, nil
+	return openapi.AssignHolidayCalendar204Response{}, s.planning.AssignHolidayCalendar(ctx, getActor(ctx), request.ID, request.Body.CalendarID)
 }
 
 func (s *Server) ListHolidays(ctx context.Context, request openapi.ListHolidaysRequestObject) (openapi.ListHolidaysResponseObject, error) {
@@ -64,10 +58,7 @@ func (s *Server) CreateHoliday(ctx context.Context, request openapi.CreateHolida
 }
 
 func (s *Server) DeleteHoliday(ctx context.Context, request openapi.DeleteHolidayRequestObject) (openapi.DeleteHolidayResponseObject, error) {
-	if err := s.planning.DeleteHoliday(ctx, getActor(ctx), request.ID, request.HolidayID); err != nil {
-		return nil, err
-	}
-	return openapi.DeleteHoliday204Response{}, nil
+	return openapi.DeleteHoliday204Response{}, s.planning.DeleteHoliday(ctx, getActor(ctx), request.ID, request.HolidayID)
 }
 
 func (s *Server) AddPublicHolidays(ctx context.Context, request openapi.AddPublicHolidaysRequestObject) (openapi.AddPublicHolidaysResponseObject, error) {
@@ -106,10 +97,7 @@ func (s *Server) SetWorkSchedule(ctx context.Context, request openapi.SetWorkSch
 }
 
 func (s *Server) DeleteWorkSchedule(ctx context.Context, request openapi.DeleteWorkScheduleRequestObject) (openapi.DeleteWorkScheduleResponseObject, error) {
-	if err := s.planning.DeleteWorkSchedule(ctx, getActor(ctx), request.ID); err != nil {
-		return nil, err
-	}
-	return openapi.DeleteWorkSchedule204Response{}, nil
+	return openapi.DeleteWorkSchedule204Response{}, s.planning.DeleteWorkSchedule(ctx, getActor(ctx), request.ID)
 }
 
 func (s *Server) GetWorkCalendar(ctx context.Context, request openapi.GetWorkCalendarRequestObject) (openapi.GetWorkCalendarResponseObject, error) {

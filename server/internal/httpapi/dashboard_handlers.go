@@ -8,26 +8,26 @@ import (
 )
 
 func (s *Server) GetDashboard(ctx context.Context, request openapi.GetDashboardRequestObject) (openapi.GetDashboardResponseObject, error) {
-	home, err := s.dashboards.GetDashboard(ctx, getActor(ctx), dashboard.Filter(request.Params))
+	cards, err := s.dashboards.GetDashboard(ctx, getActor(ctx), dashboard.Filter(request.Params))
 	if err != nil {
 		return nil, err
 	}
 	return openapi.GetDashboard200JSONResponse{
-		Today:                   home.Today,
-		OpenTaskCount:           home.Tasks.OpenCount,
-		OverdueTaskCount:        home.Tasks.OverdueCount,
-		DueSoonTaskCount:        home.Tasks.DueSoonCount,
-		NextDueDate:             home.Tasks.NextDueDate,
-		PendingApprovalCount:    home.Inbox.Count,
-		OldestApprovalAt:        home.Inbox.OldestAt,
-		LeaveBalance:            mapPointer(home.LeaveBalance, toLeaveBalanceResponse),
-		RunningTimer:            mapPointer(home.Timer.Running, toTimeEntryResponse),
-		LastTimeEntry:           mapPointer(home.Timer.LastEntry, toTimeEntryResponse),
-		Projects:                mapSlice(home.Projects, toDashboardProjectResponse),
-		Onboarding:              mapPointer(home.Onboarding, toOnboardingSummaryResponse),
-		OpenReviewCount:         home.OpenReviewCount,
-		UnreadNotificationCount: home.UnreadNotificationCount,
-		Setup:                   openapi.DashboardSetup(home.Setup),
+		Today:                   cards.Today,
+		OpenTaskCount:           cards.Tasks.OpenCount,
+		OverdueTaskCount:        cards.Tasks.OverdueCount,
+		DueSoonTaskCount:        cards.Tasks.DueSoonCount,
+		NextDueDate:             cards.Tasks.NextDueDate,
+		PendingApprovalCount:    cards.Inbox.Count,
+		OldestApprovalAt:        cards.Inbox.OldestAt,
+		LeaveBalance:            mapPointer(cards.LeaveBalance, toLeaveBalanceResponse),
+		RunningTimer:            mapPointer(cards.Timer.Running, toTimeEntryResponse),
+		LastTimeEntry:           mapPointer(cards.Timer.LastEntry, toTimeEntryResponse),
+		Projects:                mapSlice(cards.Projects, toDashboardProjectResponse),
+		Onboarding:              mapPointer(cards.Onboarding, toOnboardingSummaryResponse),
+		OpenReviewCount:         cards.OpenReviewCount,
+		UnreadNotificationCount: cards.UnreadNotificationCount,
+		Setup:                   openapi.DashboardSetup(cards.Setup),
 	}, nil
 }
 

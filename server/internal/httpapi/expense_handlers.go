@@ -30,9 +30,9 @@ func (s *Server) CreateExpense(ctx context.Context, request openapi.CreateExpens
 		return nil, err
 	}
 	if created.IsReplay {
-		return openapi.CreateExpense200JSONResponse(toExpenseDetailResponse(created.Detail)), nil
+		return openapi.CreateExpense200JSONResponse(toExpenseDetailResponse(created.Record)), nil
 	}
-	return openapi.CreateExpense201JSONResponse(toExpenseDetailResponse(created.Detail)), nil
+	return openapi.CreateExpense201JSONResponse(toExpenseDetailResponse(created.Record)), nil
 }
 
 func (s *Server) GetExpense(ctx context.Context, request openapi.GetExpenseRequestObject) (openapi.GetExpenseResponseObject, error) {
@@ -57,10 +57,7 @@ func (s *Server) UpdateExpense(ctx context.Context, request openapi.UpdateExpens
 }
 
 func (s *Server) DeleteExpense(ctx context.Context, request openapi.DeleteExpenseRequestObject) (openapi.DeleteExpenseResponseObject, error) {
-	if err := s.expenses.DeleteExpense(ctx, getActor(ctx), request.ID); err != nil {
-		return nil, err
-	}
-	return openapi.DeleteExpense204Response{}, nil
+	return openapi.DeleteExpense204Response{}, s.expenses.DeleteExpense(ctx, getActor(ctx), request.ID)
 }
 
 func (s *Server) SubmitExpense(ctx context.Context, request openapi.SubmitExpenseRequestObject) (openapi.SubmitExpenseResponseObject, error) {

@@ -8,9 +8,6 @@ import (
 	"crewline/internal/openapi"
 )
 
-// roundToHundredths converts a JSON number of days or hours to the precision in which they are stored.
-func roundToHundredths(value float64) decimal.Decimal { return decimal.NewFromFloat(value).Round(2) }
-
 func toLeaveTypeInput(body openapi.LeaveTypeInput) leave.TypeInput {
 	return leave.TypeInput{
 		Name:             body.Name,

@@ -1,6 +1,12 @@
 package httpapi
 
-import "crewline/internal/database"
+import (
+	"github.com/shopspring/decimal"
+
+	"crewline/internal/database"
+	"crewline/internal/money"
+	"crewline/internal/openapi"
+)
 
 func toPageRequest(limit *int, cursor *string) database.PageRequest {
 	return database.PageRequest{Limit: valueOrZero(limit), Cursor: valueOrZero(cursor)}
@@ -41,4 +47,11 @@ func valueOr[Value any](value *Value, fallback Value) Value {
 func valueOrZero[Value any](value *Value) Value {
 	var zero Value
 	return valueOr(value, zero)
+}
+
+// roundToHundredths converts a JSON number of days or hours to the precision in which they are stored.
+func roundToHundredths(value float64) decimal.Decimal { return decimal.NewFromFloat(value).Round(2) }
+
+func toMoneyTotalResponse(total money.Total) openapi.MoneyTotal {
+	return openapi.MoneyTotal{Currency: total.Currency, Amount: money.Format(total.Amount, total.Currency)}
 }

@@ -41,10 +41,7 @@ func (s *Server) MarkNotificationRead(ctx context.Context, request openapi.MarkN
 }
 
 func (s *Server) MarkAllNotificationsRead(ctx context.Context, _ openapi.MarkAllNotificationsReadRequestObject) (openapi.MarkAllNotificationsReadResponseObject, error) {
-	if err := s.notifications.MarkAllRead(ctx, getActor(ctx)); err != nil {
-		return nil, err
-	}
-	return openapi.MarkAllNotificationsRead204Response{}, nil
+	return openapi.MarkAllNotificationsRead204Response{}, s.notifications.MarkAllRead(ctx, getActor(ctx))
 }
 
 func (s *Server) GetNotificationSettings(ctx context.Context, _ openapi.GetNotificationSettingsRequestObject) (openapi.GetNotificationSettingsResponseObject, error) {
@@ -64,17 +61,11 @@ func (s *Server) UpdateNotificationSettings(ctx context.Context, request openapi
 }
 
 func (s *Server) RegisterDeviceToken(ctx context.Context, request openapi.RegisterDeviceTokenRequestObject) (openapi.RegisterDeviceTokenResponseObject, error) {
-	if err := s.notifications.RegisterDeviceToken(ctx, getActor(ctx), request.Body.Token, model.Platform(request.Body.Platform)); err != nil {
-		return nil, err
-	}
-	return openapi.RegisterDeviceToken204Response{}, nil
+	return openapi.RegisterDeviceToken204Response{}, s.notifications.RegisterDeviceToken(ctx, getActor(ctx), request.Body.Token, model.Platform(request.Body.Platform))
 }
 
 func (s *Server) UnregisterDeviceToken(ctx context.Context, _ openapi.UnregisterDeviceTokenRequestObject) (openapi.UnregisterDeviceTokenResponseObject, error) {
-	if err := s.notifications.UnregisterDeviceToken(ctx, getActor(ctx)); err != nil {
-		return nil, err
-	}
-	return openapi.UnregisterDeviceToken204Response{}, nil
+	return openapi.UnregisterDeviceToken204Response{}, s.notifications.UnregisterDeviceToken(ctx, getActor(ctx))
 }
 
 func toNotificationResponse(item notification.Notification) openapi.Notification {

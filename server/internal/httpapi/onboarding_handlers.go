@@ -46,17 +46,11 @@ func (s *Server) UpdateOnboardingTemplate(ctx context.Context, request openapi.U
 }
 
 func (s *Server) DeleteOnboardingTemplate(ctx context.Context, request openapi.DeleteOnboardingTemplateRequestObject) (openapi.DeleteOnboardingTemplateResponseObject, error) {
-	if err := s.onboarding.DeleteTemplate(ctx, getActor(ctx), request.ID); err != nil {
-		return nil, err
-	}
-	return openapi.DeleteOnboardingTemplate204Response{}, nil
+	return openapi.DeleteOnboardingTemplate204Response{}, s.onboarding.DeleteTemplate(ctx, getActor(ctx), request.ID)
 }
 
 func (s *Server) AssignOnboardingTemplate(ctx context.Context, request openapi.AssignOnboardingTemplateRequestObject) (openapi.AssignOnboardingTemplateResponseObject, error) {
-	if err := s.onboarding.AssignTemplate(ctx, getActor(ctx), request.ID, request.Body.MemberID); err != nil {
-		return nil, err
-	}
-	return openapi.AssignOnboardingTemplate204Response{}, nil
+	return openapi.AssignOnboardingTemplate204Response{}, s.onboarding.AssignTemplate(ctx, getActor(ctx), request.ID, request.Body.MemberID)
 }
 
 func (s *Server) ListOnboardingItems(ctx context.Context, request openapi.ListOnboardingItemsRequestObject) (openapi.ListOnboardingItemsResponseObject, error) {
@@ -99,10 +93,7 @@ func (s *Server) GetOnboardingProgress(ctx context.Context, request openapi.GetO
 }
 
 func (s *Server) DeleteOnboardingChecklist(ctx context.Context, request openapi.DeleteOnboardingChecklistRequestObject) (openapi.DeleteOnboardingChecklistResponseObject, error) {
-	if err := s.onboarding.DeleteChecklist(ctx, getActor(ctx), request.ID); err != nil {
-		return nil, err
-	}
-	return openapi.DeleteOnboardingChecklist204Response{}, nil
+	return openapi.DeleteOnboardingChecklist204Response{}, s.onboarding.DeleteChecklist(ctx, getActor(ctx), request.ID)
 }
 
 func toOnboardingTemplateInput(body openapi.OnboardingTemplateInput) onboarding.TemplateInput {

@@ -80,17 +80,11 @@ func (s *Server) RestoreProject(ctx context.Context, request openapi.RestoreProj
 }
 
 func (s *Server) AddProjectMember(ctx context.Context, request openapi.AddProjectMemberRequestObject) (openapi.AddProjectMemberResponseObject, error) {
-	if err := s.projects.AddMember(ctx, getActor(ctx), request.ID, request.MemberID); err != nil {
-		return nil, err
-	}
-	return openapi.AddProjectMember204Response{}, nil
+	return openapi.AddProjectMember204Response{}, s.projects.AddMember(ctx, getActor(ctx), request.ID, request.MemberID)
 }
 
 func (s *Server) RemoveProjectMember(ctx context.Context, request openapi.RemoveProjectMemberRequestObject) (openapi.RemoveProjectMemberResponseObject, error) {
-	if err := s.projects.RemoveMember(ctx, getActor(ctx), request.ID, request.MemberID); err != nil {
-		return nil, err
-	}
-	return openapi.RemoveProjectMember204Response{}, nil
+	return openapi.RemoveProjectMember204Response{}, s.projects.RemoveMember(ctx, getActor(ctx), request.ID, request.MemberID)
 }
 
 func (s *Server) GetProjectSummary(ctx context.Context, request openapi.GetProjectSummaryRequestObject) (openapi.GetProjectSummaryResponseObject, error) {
@@ -159,8 +153,4 @@ func toBudgetResponse(usage budget.Usage, currency string) openapi.ProjectBudget
 		PendingExpenses:     mapSlice(usage.PendingExpenses, toMoneyTotalResponse),
 		UnconvertedExpenses: mapSlice(usage.UnconvertedExpenses, toMoneyTotalResponse),
 	}
-}
-
-func toMoneyTotalResponse(total money.Total) openapi.MoneyTotal {
-	return openapi.MoneyTotal{Currency: total.Currency, Amount: money.Format(total.Amount, total.Currency)}
 }

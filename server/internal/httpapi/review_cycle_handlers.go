@@ -44,10 +44,7 @@ func (s *Server) UpdateReviewCycle(ctx context.Context, request openapi.UpdateRe
 }
 
 func (s *Server) DeleteReviewCycle(ctx context.Context, request openapi.DeleteReviewCycleRequestObject) (openapi.DeleteReviewCycleResponseObject, error) {
-	if err := s.reviews.DeleteCycle(ctx, getActor(ctx), request.ID); err != nil {
-		return nil, err
-	}
-	return openapi.DeleteReviewCycle204Response{}, nil
+	return openapi.DeleteReviewCycle204Response{}, s.reviews.DeleteCycle(ctx, getActor(ctx), request.ID)
 }
 
 func (s *Server) OpenReviewCycle(ctx context.Context, request openapi.OpenReviewCycleRequestObject) (openapi.OpenReviewCycleResponseObject, error) {

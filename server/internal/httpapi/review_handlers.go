@@ -47,10 +47,7 @@ func (s *Server) SubmitReview(ctx context.Context, request openapi.SubmitReviewR
 }
 
 func (s *Server) ReassignReview(ctx context.Context, request openapi.ReassignReviewRequestObject) (openapi.ReassignReviewResponseObject, error) {
-	if err := s.reviews.ReassignReview(ctx, getActor(ctx), request.ID, request.Body.ReviewerID); err != nil {
-		return nil, err
-	}
-	return openapi.ReassignReview204Response{}, nil
+	return openapi.ReassignReview204Response{}, s.reviews.ReassignReview(ctx, getActor(ctx), request.ID, request.Body.ReviewerID)
 }
 
 func toReviewResponse(item review.Review) openapi.Review {

@@ -27,7 +27,6 @@ const (
 	fileTransferTimeout = 5 * time.Minute
 	readTimeout         = 2 * time.Minute
 	idleTimeout         = 2 * time.Minute
-	readinessTimeout    = 2 * time.Second
 )
 
 // Dependencies is everything that a Server takes from outside.
@@ -121,15 +120,4 @@ func (s *Server) Shutdown(ctx context.Context) error {
 	}
 	s.openSockets.Wait()
 	return nil
-}
-
-func getHealth(c *fiber.Ctx) error { return c.JSON(fiber.Map{"status": "ok"}) }
-
-func (s *Server) getReadiness(c *fiber.Ctx) error {
-	ctx, cancel := context.WithTimeout(c.UserContext(), readinessTimeout)
-	defer cancel()
-	if err := s.db.WithContext(ctx).Exec("SELECT 1").Error; err != nil {
-		return errUnavailable
-	}
-	return getHealth(c)
 }

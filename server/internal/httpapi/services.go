@@ -46,13 +46,13 @@ type services struct {
 }
 
 func newServices(dependencies Dependencies, authenticator *auth.Authenticator) services {
-	db := dependencies.DB
+	db, files := dependencies.DB, filestore.New(dependencies.Config.StorageDir)
 	return services{
-		accounts:      account.NewService(db, authenticator, dependencies.BcryptCost, filestore.New(dependencies.Config.StorageDir)),
+		accounts:      account.NewService(db, authenticator, dependencies.BcryptCost, files),
 		projects:      project.NewService(db),
 		timesheets:    timesheet.NewService(db),
 		leave:         leave.NewService(db),
-		expenses:      expense.NewService(db, filestore.New(dependencies.Config.StorageDir)),
+		expenses:      expense.NewService(db, files),
 		reviews:       review.NewService(db),
 		automations:   automation.NewService(db),
 		approvals:     approval.NewService(db, approvalSubjects),
@@ -64,7 +64,7 @@ func newServices(dependencies Dependencies, authenticator *auth.Authenticator) s
 		reports:       report.NewService(db),
 		planning:      planning.NewService(db),
 		memberImports: memberimport.NewService(db),
-		dataExports:   dataexport.NewService(db, filestore.New(dependencies.Config.StorageDir)),
+		dataExports:   dataexport.NewService(db, files),
 		members:       member.NewService(db),
 	}
 }

@@ -127,7 +127,7 @@ func toTaskInput(body openapi.TaskInput) project.TaskInput {
 		AssigneeID:    body.AssigneeID,
 		DueDate:       body.DueDate,
 		Priority:      model.TaskPriority(valueOr(body.Priority, openapi.TaskPriorityMedium)),
-		EstimateHours: mapPointer(body.EstimateHours, decimal.NewFromFloat),
+		EstimateHours: mapPointer(body.EstimateHours, roundToHundredths),
 		UpdatedAt:     body.UpdatedAt,
 	}
 }

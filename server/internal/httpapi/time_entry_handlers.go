@@ -52,10 +52,7 @@ func (s *Server) UpdateTimeEntry(ctx context.Context, request openapi.UpdateTime
 }
 
 func (s *Server) DeleteTimeEntry(ctx context.Context, request openapi.DeleteTimeEntryRequestObject) (openapi.DeleteTimeEntryResponseObject, error) {
-	if err := s.timesheets.DeleteEntry(ctx, getActor(ctx), request.ID, valueOrZero(request.Params.AllDays)); err != nil {
-		return nil, err
-	}
-	return openapi.DeleteTimeEntry204Response{}, nil
+	return openapi.DeleteTimeEntry204Response{}, s.timesheets.DeleteEntry(ctx, getActor(ctx), request.ID, valueOrZero(request.Params.AllDays))
 }
 
 func (s *Server) StopTimer(ctx context.Context, request openapi.StopTimerRequestObject) (openapi.StopTimerResponseObject, error) {

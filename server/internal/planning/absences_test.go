@@ -99,11 +99,11 @@ func TestAbsencesWithOneFirstDayArePagedWithoutLoss(t *testing.T) {
 func TestAbsencesStayInsideTheirOrganization(t *testing.T) {
 	f := newFixture(t)
 	f.takeLeave(f.employee, monday, friday)
-	outsider := f.AddOrganization(apitest.OrganizationOptions{}).Owner
+	foreignOwner := f.AddOrganization(apitest.OrganizationOptions{}).Owner
 
-	assert.Empty(t, listAbsences(outsider, weekQuery))
-	assert.Zero(t, listAbsenceDays(outsider, weekQuery)[0].AwayCount)
-	outsider.Get("/absences" + weekQuery + "&memberId=" + f.employee.MemberID.String()).RequireStatus(404)
+	assert.Empty(t, listAbsences(foreignOwner, weekQuery))
+	assert.Zero(t, listAbsenceDays(foreignOwner, weekQuery)[0].AwayCount)
+	foreignOwner.Get("/absences" + weekQuery + "&memberId=" + f.employee.MemberID.String()).RequireStatus(404)
 }
 
 func TestAbsenceDaysCountApprovedAndPendingLeaveApart(t *testing.T) {

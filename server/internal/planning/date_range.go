@@ -7,10 +7,7 @@ import (
 	"crewline/internal/civil"
 )
 
-const (
-	daysPerWeek  = 7
-	maxRangeDays = 366
-)
+const maxRangeDays = 366
 
 // DateRange is an inclusive range of calendar dates.
 type DateRange struct {

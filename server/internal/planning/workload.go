@@ -138,8 +138,8 @@ func selectWorkloadMembers(db *gorm.DB, actor auth.Actor, filter WorkloadFilter)
 // buildWorkload sums exact hours and rounds each result once.
 func buildWorkload(actor auth.Actor, member model.Member, dates DateRange, loads dailyLoads) Workload {
 	workload := Workload{Member: member, IsAvailabilityEstimated: !actor.CanReadRecordsOf(member)}
-	for weekStart := dates.From.WeekStart(); !weekStart.After(dates.To); weekStart = weekStart.AddDays(daysPerWeek) {
-		week := DateRange{From: civil.Latest(weekStart, dates.From), To: civil.Earliest(weekStart.AddDays(daysPerWeek-1), dates.To)}
+	for weekStart := dates.From.WeekStart(); !weekStart.After(dates.To); weekStart = weekStart.AddDays(civil.DaysPerWeek) {
+		week := DateRange{From: civil.Latest(weekStart, dates.From), To: civil.Earliest(weekStart.WeekEnd(), dates.To)}
 		var weekLoad Load
 		for date := range week.iterateDates() {
 			weekLoad = weekLoad.add(loads.getLoad(member, date, workload.IsAvailabilityEstimated))

@@ -74,6 +74,12 @@ func TestNoHoursAreAvailableAfterTheEndDate(t *testing.T) {
 	f.Deactivate(f.employee)
 
 	assertHours(t, 24, f.listWorkloads("?from=2027-03-08&to=2027-03-14")[f.employee.MemberID].AvailableHours)
+}
+
+func TestMemberWhoLeftBeforeTheRangeHasNoWorkload(t *testing.T) {
+	f := newFixture(t)
+	f.Deactivate(f.employee)
+
 	assert.NotContains(t, f.listWorkloads(weekQuery), f.employee.MemberID)
 }
 
@@ -153,11 +159,11 @@ func TestProjectFilterKeepsTasksOfOtherProjects(t *testing.T) {
 
 func TestWorkloadStaysInsideItsOrganization(t *testing.T) {
 	f := newFixture(t)
-	outsider := f.AddOrganization(apitest.OrganizationOptions{}).Owner
+	foreignOwner := f.AddOrganization(apitest.OrganizationOptions{}).Owner
 
-	assert.NotContains(t, f.listWorkloads(weekQuery), outsider.MemberID)
-	outsider.Get("/workload" + weekQuery + "&projectId=" + f.projectID.String()).RequireStatus(404)
-	outsider.Get("/workload" + weekQuery + "&managerId=" + f.manager.MemberID.String()).RequireStatus(404)
+	assert.NotContains(t, f.listWorkloads(weekQuery), foreignOwner.MemberID)
+	foreignOwner.Get("/workload" + weekQuery + "&projectId=" + f.projectID.String()).RequireStatus(404)
+	foreignOwner.Get("/workload" + weekQuery + "&managerId=" + f.manager.MemberID.String()).RequireStatus(404)
 }
 
 func TestManagerSeesTheWorkloadOfReportsAndOfMembersOfOwnedProjects(t *testing.T) {

@@ -15,8 +15,6 @@ import (
 	"crewline/internal/notification"
 )
 
-// A transaction that locks a member and a project takes the member first, as time entries and approvals do.
-
 // AddMember adds a member to a project. A repeat changes nothing.
 func (s *Service) AddMember(ctx context.Context, actor auth.Actor, projectID, memberID uuid.UUID) error {
 	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) error {
@@ -93,6 +91,7 @@ func clearAssignee(query *gorm.DB, actor auth.Actor, memberID uuid.UUID) error {
 		}).Error
 }
 
+// lockMemberAndProject takes the member first, as time entries and approvals do.
 func lockMemberAndProject(tx *gorm.DB, actor auth.Actor, projectID, memberID uuid.UUID) (model.Member, model.Project, error) {
 	member, err := database.LockMember(tx, actor.OrgID, memberID)
 	if err != nil {

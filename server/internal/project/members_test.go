@@ -54,21 +54,30 @@ func TestUnassignedDoneTaskStillShowsWhoCompletedIt(t *testing.T) {
 	require.Equal(t, &f.employee.Name, actual.CompletedByName)
 }
 
-func TestAssignmentThatRacesARemovalLeavesNoAssigneeOutsideTheProject(t *testing.T) {
+func TestRemovalThatOverlapsAnAssignmentUnassignsTheTask(t *testing.T) {
 	f := newFixture(t)
-	for range 10 {
-		f.addToProject(f.employee)
-		taskPath := getTaskPath(f.createTask(nil))
-
-		apitest.RunConcurrently(
-			func() *apitest.Response {
-				return f.manager.Post(taskPath+"/assign", apitest.JSON{"assigneeId": f.employee.MemberID})
-			},
-			func() *apitest.Response { return f.manager.Delete(f.getMemberPath(f.employee)) },
-		)
-
-		isAssigned := apitest.Get[openapi.Task](f.manager, taskPath).AssigneeID != nil
-		isMember := f.employee.Get(f.projectPath).Status == 200
-		require.Equal(t, isAssigned, isMember)
+	f.addToProject(f.employee)
+	taskPath := getTaskPath(f.createTask(nil))
+	assign := func() *apitest.Response {
+		return f.manager.Post(taskPath+"/assign", apitest.JSON{"assigneeId": f.employee.MemberID})
 	}
+	remove := func() *apitest.Response { return f.manager.Delete(f.getMemberPath(f.employee)) }
+
+	require.Equal(t, []int{200, 204}, apitest.SortedStatuses(f.RunRace("tasks", assign, remove)))
+
+	require.Nil(t, apitest.Get[openapi.Task](f.manager, taskPath).AssigneeID)
+}
+
+func TestAssignmentThatOverlapsARemovalAddsTheMemberAgain(t *testing.T) {
+	f := newFixture(t)
+	f.addToProject(f.employee)
+	taskPath := getTaskPath(f.createTask(nil))
+	assign := func() *apitest.Response {
+		return f.manager.Post(taskPath+"/assign", apitest.JSON{"assigneeId": f.employee.MemberID})
+	}
+	remove := func() *apitest.Response { return f.manager.Delete(f.getMemberPath(f.employee)) }
+
+	require.Equal(t, []int{200, 204}, apitest.SortedStatuses(f.RunRace("tasks", remove, assign)))
+
+	f.employee.Get(f.projectPath).RequireStatus(200)
 }

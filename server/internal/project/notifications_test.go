@@ -99,14 +99,14 @@ func TestMemberIsNotifiedOfMembershipStatusAndDeadline(t *testing.T) {
 
 func TestTaskEventReachesOnlyReadersOfTheProject(t *testing.T) {
 	f := newFixture(t)
-	assigneeEvents, outsiderEvents := f.employee.OpenEvents(), f.AddEmployee().OpenEvents()
-	// The event of the outsider's own joining can arrive after their socket has opened.
-	outsiderEvents.Drain()
+	assigneeEvents, nonMemberEvents := f.employee.OpenEvents(), f.AddEmployee().OpenEvents()
+	// The event of the non-member's own joining can arrive after their socket has opened.
+	nonMemberEvents.Drain()
 
 	task := f.createAssignedTask()
 
 	assigneeEvents.WaitFor(model.SubjectTypeTask, task.ID)
-	require.Empty(t, outsiderEvents.Drain())
+	require.Empty(t, nonMemberEvents.Drain())
 }
 
 func TestRemovedMemberGetsTheProjectEvent(t *testing.T) {

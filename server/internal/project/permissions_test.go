@@ -63,12 +63,12 @@ func TestEmployeeListsOnlyJoinedProjectsAndTheirTasks(t *testing.T) {
 
 func TestIDsOfAnotherOrganizationInABodyAreNotFound(t *testing.T) {
 	f := newFixture(t)
-	stranger := f.AddOrganization(apitest.OrganizationOptions{}).Owner
+	foreignOwner := f.AddOrganization(apitest.OrganizationOptions{}).Owner
 
-	stranger.Post("/tasks", f.buildTaskBody(nil)).RequireStatus(404)
-	f.manager.Post("/tasks", f.buildTaskBody(apitest.JSON{"assigneeId": stranger.MemberID})).RequireStatus(404)
-	f.manager.Post("/projects", buildProjectBody(apitest.JSON{"ownerId": stranger.MemberID})).RequireStatus(404)
-	f.manager.Put(f.getMemberPath(stranger), nil).RequireStatus(404)
+	foreignOwner.Post("/tasks", f.buildTaskBody(nil)).RequireStatus(404)
+	f.manager.Post("/tasks", f.buildTaskBody(apitest.JSON{"assigneeId": foreignOwner.MemberID})).RequireStatus(404)
+	f.manager.Post("/projects", buildProjectBody(apitest.JSON{"ownerId": foreignOwner.MemberID})).RequireStatus(404)
+	f.manager.Put(f.getMemberPath(foreignOwner), nil).RequireStatus(404)
 }
 
 func TestBudgetAndRateAreHiddenFromMembersWhoDoNotOwnTheProject(t *testing.T) {

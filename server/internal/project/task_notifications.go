@@ -13,7 +13,7 @@ import (
 )
 
 func announceNewTask(tx *gorm.DB, actor auth.Actor, task Task) error {
-	return announce(tx, actor, task, live.TypeCreated, newTaskMessage("taskAssigned", task, task.listAssigneeIDs()))
+	return announceTask(tx, actor, task, live.TypeCreated, newTaskMessage("taskAssigned", task, task.listAssigneeIDs()))
 }
 
 func announceTaskChange(tx *gorm.DB, actor auth.Actor, previous, task Task) error {
@@ -39,7 +39,7 @@ func announceTaskChange(tx *gorm.DB, actor auth.Actor, previous, task Task) erro
 		message.Params["status"] = string(task.Status)
 		messages = append(messages, message)
 	}
-	return announce(tx, actor, task, live.TypeUpdated, messages...)
+	return announceTask(tx, actor, task, live.TypeUpdated, messages...)
 }
 
 func announceComment(tx *gorm.DB, actor auth.Actor, task Task) error {
@@ -51,7 +51,7 @@ func announceComment(tx *gorm.DB, actor auth.Actor, task Task) error {
 	if err != nil {
 		return err
 	}
-	return announce(tx, actor, task, live.TypeUpdated, newTaskMessage("taskCommented", task, recipientIDs))
+	return announceTask(tx, actor, task, live.TypeUpdated, newTaskMessage("taskCommented", task, recipientIDs))
 }
 
 // listFollowerIDs returns the assignee, the project's owner, and the task's creator and commenterIDs if they can still read it.
@@ -65,8 +65,8 @@ func listFollowerIDs(tx *gorm.DB, task Task, commenterIDs []uuid.UUID) ([]uuid.U
 	return append(append(readerIDs, task.ProjectOwnerID), task.listAssigneeIDs()...), err
 }
 
-// announce sends messages and publishes the task's live event to the readers of its project.
-func announce(tx *gorm.DB, actor auth.Actor, task Task, eventType live.Type, messages ...notification.Message) error {
+// announceTask sends messages and publishes the task's live event to the readers of its project.
+func announceTask(tx *gorm.DB, actor auth.Actor, task Task, eventType live.Type, messages ...notification.Message) error {
 	if err := notification.Send(tx, actor, messages...); err != nil {
 		return err
 	}

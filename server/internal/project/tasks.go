@@ -17,8 +17,6 @@ import (
 	"crewline/internal/projectaccess"
 )
 
-const estimateDecimalPlaces = 2
-
 // TaskInput is the task form.
 type TaskInput struct {
 	ProjectID     uuid.UUID
@@ -37,10 +35,7 @@ func (i TaskInput) copyTo(task *model.Task) {
 	task.AssigneeID = i.AssigneeID
 	task.DueDate = i.DueDate
 	task.Priority = i.Priority
-	task.EstimateHours = nil
-	if i.EstimateHours != nil {
-		task.EstimateHours = new(i.EstimateHours.Round(estimateDecimalPlaces))
-	}
+	task.EstimateHours = i.EstimateHours
 }
 
 // CreateTask creates a task with the status todo. A repeated clientID has no second effect.

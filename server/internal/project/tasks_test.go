@@ -17,6 +17,12 @@ func TestNewTaskIsToDoWithMediumPriority(t *testing.T) {
 	require.Equal(t, openapi.TaskPriorityMedium, actual.Priority)
 }
 
+func TestEstimateIsRoundedToHundredthsOfAnHour(t *testing.T) {
+	actual := newFixture(t).createTask(apitest.JSON{"estimateHours": 1.666})
+
+	require.Equal(t, new(1.67), actual.EstimateHours)
+}
+
 func TestDueDateIsStoredAsSentFromAnyDeviceTimeZone(t *testing.T) {
 	f := newFixture(t)
 	device := f.manager.WithHeader("X-Time-Zone", "America/Sao_Paulo")
@@ -94,13 +100,4 @@ func TestArchivedTaskTakesNoChangeUntilItIsRestored(t *testing.T) {
 	f.manager.Post(path+"/restore", nil).RequireStatus(200)
 
 	f.manager.Post(path+"/status", apitest.JSON{"status": "done"}).RequireStatus(200)
-}
-
-func TestCommentsAreListedNewestFirst(t *testing.T) {
-	f := newFixture(t)
-	path := getTaskPath(f.createAssignedTask()) + "/comments"
-	first := apitest.Post[openapi.Comment](f.employee, path, apitest.JSON{"body": "Which provider?"})
-	second := apitest.Post[openapi.Comment](f.manager, path, apitest.JSON{"body": "The current one."})
-
-	require.Equal(t, []openapi.Comment{second, first}, apitest.Get[openapi.CommentList](f.employee, path).Items)
 }

@@ -41,7 +41,7 @@ type datedValue struct {
 // chooseInterval keeps the number of points readable on a phone.
 func chooseInterval(firstDate, lastDate civil.Date) Interval {
 	switch dayCount := firstDate.DaysUntil(lastDate) + 1; {
-	case dayCount <= 7:
+	case dayCount <= civil.DaysPerWeek:
 		return IntervalDay
 	case dayCount <= 62:
 		return IntervalWeek
@@ -57,7 +57,7 @@ func (i Interval) getNextStart(date civil.Date) civil.Date {
 	case IntervalDay:
 		return date.AddDays(1)
 	case IntervalWeek:
-		return date.WeekStart().AddDays(7)
+		return date.WeekEnd().AddDays(1)
 	case IntervalMonth:
 		return civil.NewDate(date.Year(), date.Month()+1, 1)
 	default:

@@ -47,16 +47,16 @@ func newSelection(db *gorm.DB, actor auth.Actor, filter Filter) (selection, erro
 		}
 	}
 	if filter.ProjectID != nil {
-		if err := checkProjectFilter(db, actor, *filter.ProjectID); err != nil {
+		if err := validateProjectFilter(db, actor, *filter.ProjectID); err != nil {
 			return selection{}, err
 		}
 	}
 	return selected, nil
 }
 
-// checkProjectFilter also accepts an unreadable project that the actor's hours report has a row for:
+// validateProjectFilter also accepts an unreadable project that the actor's hours report has a row for:
 // one that they have left, or one that only a direct report has joined.
-func checkProjectFilter(db *gorm.DB, actor auth.Actor, projectID uuid.UUID) error {
+func validateProjectFilter(db *gorm.DB, actor auth.Actor, projectID uuid.UUID) error {
 	_, fetchErr := projectaccess.FetchProject(db, actor, projectID)
 	if !apperror.HasKind(fetchErr, apperror.KindNotFound) {
 		return fetchErr

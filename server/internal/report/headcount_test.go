@@ -9,8 +9,6 @@ import (
 	"crewline/internal/openapi"
 )
 
-const firstQuarter = "?from=2027-01-01&to=2027-03-31"
-
 // newChangingOrganization has the owner, a designer hired in February, and a designer who leaves in March.
 func newChangingOrganization(t *testing.T) *apitest.Organization {
 	t.Helper()

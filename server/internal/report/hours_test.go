@@ -29,7 +29,7 @@ func TestMinutesAreSummedBeforeRounding(t *testing.T) {
 	assert.Equal(t, []string{"Person,Project,Hours,Minutes", org.Owner.Name + ",Web shop,1.00,60"}, actual)
 }
 
-func TestCSVKeepsNamesAndDisarmsFormulas(t *testing.T) {
+func TestCSVKeepsNamesAndEscapesFormulas(t *testing.T) {
 	org := apitest.NewOrganization(t)
 	ming, joao := org.AddMember(apitest.MemberOptions{Name: "李明"}), org.AddMember(apitest.MemberOptions{Name: "João O'Brien"})
 	projectID := addProject(org.Owner, "=1+1", ming, joao)

@@ -40,3 +40,5 @@ func mapPointsByDate(chart openapi.Chart) map[string]float64 {
 	}
 	return values
 }
+
+const firstQuarter = "?from=2027-01-01&to=2027-03-31"

@@ -2,11 +2,8 @@ package account
 
 import (
 	_ "embed"
-	"slices"
 	"strings"
 	"time"
-
-	"github.com/bojanz/currency"
 
 	"crewline/internal/civil"
 )
@@ -28,12 +25,6 @@ type TimeZone struct {
 	OffsetMinutes int
 }
 
-// Currency is an ISO 4217 currency with its number of fraction digits.
-type Currency struct {
-	Code       string
-	DigitCount int
-}
-
 // UTCOffsetPeriod is an offset that is in force from an instant until the next period.
 type UTCOffsetPeriod struct {
 	From          time.Time
@@ -51,16 +42,6 @@ func ListTimeZones(now time.Time) ([]TimeZone, error) {
 		timeZones = append(timeZones, TimeZone{Name: name, OffsetMinutes: getOffsetMinutes(now.In(location))})
 	}
 	return timeZones, nil
-}
-
-// ListCurrencies returns the accepted currencies, by code.
-func ListCurrencies() []Currency {
-	var currencies []Currency
-	for _, code := range slices.Sorted(slices.Values(currency.GetCurrencyCodes())) {
-		digitCount, _ := currency.GetDigits(code)
-		currencies = append(currencies, Currency{Code: code, DigitCount: int(digitCount)})
-	}
-	return currencies
 }
 
 // listUTCOffsets covers whole years, so the result stays the same between requests.
