@@ -23,6 +23,7 @@ function createPlatformProject(platform) {
     haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: [
+      '<rootDir>/dev/testing/disableAnimations.js',
       'react-native-gesture-handler/jestSetup.js',
       '@shopify/flash-list/jestSetup.js',
     ],

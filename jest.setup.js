@@ -1,10 +1,12 @@
 import {configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 
-import {clearTimersAfterTests} from './dev/clearTimersAfterTests';
 import {onMissingKey} from './dev/onMissingKey';
+import {clearTimersAfterTests} from './dev/testing/clearTimersAfterTests';
+import {failOnConsoleOutput} from './dev/testing/failOnConsoleOutput';
 
 clearTimersAfterTests();
+failOnConsoleOutput();
 setUpTests();
 
 onMissingKey(message => {

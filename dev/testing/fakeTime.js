@@ -1,8 +1,9 @@
+import {act} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
 /** Runs the timers and promises of the next `durationMs`. Needs `jest.useFakeTimers()`. */
 export function advanceTime(durationMs = 0) {
-  return jest.advanceTimersByTimeAsync(durationMs);
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Sends `appState` to the listeners that are still registered with the preset's AppState mock. */
