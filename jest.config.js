@@ -27,7 +27,10 @@ function createPlatformProject(platform) {
       'react-native-gesture-handler/jestSetup.js',
       '@shopify/flash-list/jestSetup.js',
     ],
-    setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/dev/testing/unmountAfterEach.js',
+      '<rootDir>/jest.setup.js',
+    ],
     transform: {
       '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     },

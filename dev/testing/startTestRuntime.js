@@ -1,4 +1,3 @@
-import {cleanup} from '@testing-library/react-native';
 // eslint-disable-next-line @react-native/no-deep-imports -- The class has no top-level export.
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 
@@ -19,7 +18,6 @@ global.FormData = class extends NativeFormData {
 const startedRuntimes = [];
 
 afterEach(async () => {
-  cleanup();
   for (const runtime of startedRuntimes.splice(0)) {
     await runtime.stop();
     // Clears RTK Query's eviction timers, which would keep Jest running.
