@@ -21,7 +21,7 @@ export function App({services}) {
           <ThemeProvider>
             <StoreProvider services={services} fallback={<LaunchScreen />}>
               <CrashBoundary>
-                <RootNavigator />
+                {isRestart => <RootNavigator isRestart={isRestart} />}
               </CrashBoundary>
             </StoreProvider>
             <ToastHost />

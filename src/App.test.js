@@ -1,8 +1,15 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {act, render, screen} from '@testing-library/react-native';
 
 import {App} from './App';
 import {i18n} from './i18n';
-import {buildProblem, flushUpdates, startTestRuntime} from '../dev/testing';
+import {
+  buildProblem,
+  fillField,
+  flushUpdates,
+  pressButton,
+  pressSheetButton,
+  startTestRuntime,
+} from '../dev/testing';
 
 // The real provider renders nothing until a native view reports the insets.
 jest.mock(
@@ -11,6 +18,7 @@ jest.mock(
 );
 
 afterEach(() => act(() => i18n.changeLanguage('en')));
+afterEach(() => jest.restoreAllMocks());
 
 /** Starts the app on a phone that an earlier run left in the state that `options` describes. */
 async function launchApp({initialUrl = null, ...options} = {}) {
@@ -81,6 +89,19 @@ describe('App', () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
+  it('starts again at Home when the link that started it led to a crash', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    await launchApp({
+      initialUrl: 'crewline://notifications',
+      // The list cannot draw this item.
+      handlers: {listNotifications: {items: [null], nextCursor: null}},
+    });
+
+    await pressButton('Start again');
+
+    expect(screen.getByTestId('tab-Home')).toBeOnTheScreen();
+  });
+
   it('keeps a link until the user has signed in', async () => {
     await launchApp({
       session: null,
@@ -88,12 +109,9 @@ describe('App', () => {
       handlers: {signIn: {token: 'new-token'}},
     });
 
-    fireEvent.changeText(
-      await screen.findByLabelText('Email'),
-      'ana@example.com',
-    );
-    fireEvent.changeText(screen.getByLabelText('Password'), 'a long password');
-    fireEvent.press(screen.getByRole('button', {name: 'Sign in'}));
+    await fillField('Email', 'ana@example.com');
+    await fillField('Password', 'a long password');
+    await pressButton('Sign in');
 
     expect(await findHeading('Settings')).toBeOnTheScreen();
   });
@@ -111,9 +129,8 @@ describe('App', () => {
     const {server} = await launchApp({initialUrl: 'crewline://settings'});
     server.setReachable(false);
 
-    fireEvent.press(await screen.findByText('Sign out'));
-    await screen.findByText('Sign out of Crewline?');
-    fireEvent.press(screen.getAllByText('Sign out').at(-1));
+    await pressButton('Sign out');
+    await pressSheetButton('Sign out');
 
     expect(await findHeading('Sign in to Crewline')).toBeOnTheScreen();
   });

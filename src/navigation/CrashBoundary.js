@@ -5,9 +5,12 @@ import {View} from 'react-native';
 import {EmptyPlaceholder} from '../components';
 import {createStyles, spacing} from '../theme';
 
-/** Catches a rendering error, which would close a release build, and offers to start again at Home. */
+/**
+ * Catches a rendering error, which would close a release build, and offers to start again at Home.
+ * `children` is a function of `isRestart`, which is true from then on.
+ */
 export class CrashBoundary extends Component {
-  state = {hasCrashed: false};
+  state = {hasCrashed: false, isRestart: false};
 
   static getDerivedStateFromError() {
     return {hasCrashed: true};
@@ -16,10 +19,12 @@ export class CrashBoundary extends Component {
   render() {
     if (this.state.hasCrashed) {
       return (
-        <CrashScreen onRestart={() => this.setState({hasCrashed: false})} />
+        <CrashScreen
+          onRestart={() => this.setState({hasCrashed: false, isRestart: true})}
+        />
       );
     }
-    return this.props.children;
+    return this.props.children(this.state.isRestart);
   }
 }
 

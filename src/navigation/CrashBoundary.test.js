@@ -15,7 +15,7 @@ it('renders its children again after a crash and a restart', async () => {
     }
     return <Text>Recovered</Text>;
   }
-  await renderScreen(CrashBoundary, {props: {children: <Content />}});
+  await renderScreen(CrashBoundary, {props: {children: () => <Content />}});
 
   shouldCrash = false;
   fireEvent.press(screen.getByRole('button', {name: 'Start again'}));

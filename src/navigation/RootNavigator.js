@@ -3,7 +3,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {showErrorToast} from '../components';
@@ -18,7 +18,7 @@ import {useIncomingLinks} from './useIncomingLinks';
 
 const Stack = createNativeStackNavigator();
 
-export function RootNavigator() {
+export function RootNavigator({isRestart}) {
   const {t} = useTranslation('network');
   const {status, member} = useSession();
   const theme = useNavigationTheme();
@@ -26,10 +26,8 @@ export function RootNavigator() {
   const [routeNames, setRouteNames] = useState([]);
 
   useAppLanguage();
-  useIncomingLinks(navigationRef, routeNames);
-  useStorageFailure(
-    useCallback(() => showErrorToast(t('errors.storage_failed')), [t]),
-  );
+  useIncomingLinks({navigationRef, routeNames, isRestart});
+  useStorageFailure(() => showErrorToast(t('errors.storage_failed')));
 
   const readRouteNames = () =>
     setRouteNames(navigationRef.getRootState().routeNames);

@@ -1,8 +1,29 @@
 import {getStateFromPath} from '@react-navigation/native';
 
+import {isCalendarDate} from '../utils/calendarDates';
 import {getTabRoute} from '../utils/subjectRoutes';
 
 const LINK_PREFIX = 'crewline://';
+const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+const DATE_PARAM_NAMES = ['date', 'from', 'to', 'dueFrom', 'dueTo'];
+
+// A repeated query key is parsed as an array, and one without a value as null.
+function isValidParam(name, value) {
+  if (typeof value !== 'string') {
+    return false;
+  }
+  if (name.endsWith('Id')) {
+    return UUID_PATTERN.test(value);
+  }
+  return !DATE_PARAM_NAMES.includes(name) || isCalendarDate(value);
+}
+
+function hasValidParams({params = {}}) {
+  // An optional path segment that is absent has the value undefined.
+  return Object.entries(params).every(
+    ([name, value]) => value === undefined || isValidParam(name, value),
+  );
+}
 
 function matchPath(path, routes) {
   const screens = Object.fromEntries(
@@ -19,13 +40,16 @@ function matchPath(path, routes) {
   }
 }
 
-/** Returns the root stack's `{name, params}` for a crewline:// link, or null when none of `routes` matches. */
+/**
+ * Returns the root stack's `{name, params}` for a crewline:// link. Returns null when none of
+ * `routes` matches or a param is malformed, since the server would refuse the screen's request.
+ */
 export function parseLink(url, routes) {
   const match =
     url.startsWith(LINK_PREFIX) &&
     matchPath(url.slice(LINK_PREFIX.length), routes);
   const route = match && routes.find(({name}) => name === match.name);
-  if (!route) {
+  if (!route || !hasValidParams(match)) {
     return null;
   }
   return route.tabIcon

@@ -20,7 +20,7 @@ function createOpenAction({name, params, pop}) {
  * Opens crewline:// links and tapped alerts. A destination that is not among the root stack's
  * `routeNames` waits, so that a link that arrives before sign-in opens after it.
  */
-export function useIncomingLinks(navigationRef, routeNames) {
+export function useIncomingLinks({navigationRef, routeNames, isRestart}) {
   const {alerts, links} = useServices();
   const [markNotificationRead] = useMarkNotificationReadMutation();
   const [pendingRoute, setPendingRoute] = useState(null);
@@ -31,9 +31,12 @@ export function useIncomingLinks(navigationRef, routeNames) {
         setPendingRoute(parseLink(url, ALL_ROUTES));
       }
     }
-    links.getInitialUrl().then(handleUrl);
+    // The link that launched the app may lead to the screen that crashed.
+    if (!isRestart) {
+      links.getInitialUrl().then(handleUrl);
+    }
     return links.subscribe(handleUrl);
-  }, [links]);
+  }, [isRestart, links]);
 
   useEffect(
     () =>
