@@ -4,6 +4,7 @@ import {radii, spacing, useTheme} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {TextButton} from './TextButton';
+import {useAnnouncement} from './useAnnouncement';
 
 const DEFAULT_ICONS = {
   danger: 'alert-circle',
@@ -14,10 +15,12 @@ const DEFAULT_ICONS = {
 export function InlineAlert({title, message, tone = 'danger', icon, action}) {
   const {tint} = useTheme().tones[tone];
   const color = tone === 'neutral' ? 'textSecondary' : tone;
+  const isError = tone === 'danger';
+  useAnnouncement(isError && [title, message].filter(Boolean).join('. '));
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? undefined : 'polite'}
       style={[styles.alert, {backgroundColor: tint}]}>
       <Icon
         name={icon ?? DEFAULT_ICONS[tone] ?? 'info'}

@@ -14,7 +14,7 @@ export function PagingFooter({query}) {
   if (isLoadingMore) {
     return (
       <ActivityIndicator
-        aria-label={t('common:states.loading')}
+        accessibilityLabel={t('common:states.loading')}
         color={colors.textTertiary}
         style={styles.footer}
       />

@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createStyles, MIN_TOUCH_SIZE, spacing} from '../theme';
 import {IconButton} from './IconButton';
 import {Logo} from './Logo';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 import {useGoBack} from './useGoBack';
 
 /** `actions` holds IconButton props, and falsy entries are skipped. */
@@ -14,6 +15,8 @@ export function ScreenHeader({title, isTab, showLogo, actions = [], onBack}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
+  // VoiceOver moves to a new screen by itself. TalkBack does not notice one within an activity.
+  useAnnouncement(Platform.OS === 'android' && title);
   const handleBack = onBack ?? goBack;
   const shownActions = actions.filter(Boolean);
   // Equal widths on both sides center a stack title, until it needs the space beside the back button.

@@ -6,6 +6,7 @@ import {createStyles, radii, spacing} from '../theme';
 import {useFooterHeight} from './footerHeight';
 import {Icon} from './Icon';
 import {Text} from './Text';
+import {useAndroidKeyboardHeight} from './useAndroidKeyboardHeight';
 
 // Clears the tab bar and a footer with one row of buttons, so that a toast covers no button.
 const BOTTOM_OFFSET = 84;
@@ -14,13 +15,16 @@ function ToastMessage({type, text1: message, isVisible}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const footerHeight = useFooterHeight();
+  // The library avoids the keyboard only on iOS, and an edge-to-edge window is not resized.
+  const keyboardHeight = useAndroidKeyboardHeight();
   if (!isVisible) {
     return null;
   }
+  const coveredHeight = keyboardHeight + Math.max(footerHeight, insets.bottom);
   // The library fixes its offset when a toast is shown, and the footer can change after that.
   const marginBottom = Math.max(
     0,
-    footerHeight + spacing.sm - insets.bottom - BOTTOM_OFFSET,
+    coveredHeight + spacing.sm - insets.bottom - BOTTOM_OFFSET,
   );
   return (
     <View

@@ -9,7 +9,8 @@ export function Toggle({label, ...switchProps}) {
   return (
     <Switch
       {...switchProps}
-      aria-label={label}
+      // The native switch ignores aria-label.
+      accessibilityLabel={label}
       color={colors.onPrimary}
       thumbColor={colors.onPrimary}
       trackColor={{false: colors.borderStrong, true: colors.chart}}

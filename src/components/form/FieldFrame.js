@@ -1,9 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 
 import {Text} from '../Text';
+import {useAnnouncement} from '../useAnnouncement';
 
 /** The label above a control, and its error or hint below it. */
 export function FieldFrame({ref, label, hint, error, children}) {
+  useAnnouncement(error && [label, error].filter(Boolean).join(': '));
   return (
     <View ref={ref} collapsable={false} style={styles.frame}>
       {/* The control carries the label as its accessible name. */}
@@ -14,11 +16,7 @@ export function FieldFrame({ref, label, hint, error, children}) {
       ) : null}
       {children}
       {error ? (
-        <Text
-          variant="secondary"
-          color="danger"
-          role="alert"
-          aria-live="polite">
+        <Text variant="secondary" color="danger" role="alert">
           {error}
         </Text>
       ) : null}

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../Button';
 import {BottomSheet} from '../sheets/BottomSheet';
 import {useOpenCount} from '../sheets/useOpenCount';
+import {WheelArea} from '../sheets/WheelArea';
 
 function InlinePickerSheet({
   Picker,
@@ -18,13 +19,16 @@ function InlinePickerSheet({
     <BottomSheet
       {...sheetProps}
       title={pickerProps.label}
+      scroll={false}
       footer={
         <Button
           label={t('common:actions.done')}
           onPress={() => onConfirm(draft)}
         />
       }>
-      <Picker {...pickerProps} value={draft} onChange={setDraft} />
+      <WheelArea>
+        <Picker {...pickerProps} value={draft} onChange={setDraft} />
+      </WheelArea>
     </BottomSheet>
   );
 }

@@ -28,12 +28,15 @@ export function UnsentRecordMenu({
       <ActionMenuSheet
         {...menuProps}
         actions={[
-          onEdit &&
-            record?.isEditable && {
-              icon: 'edit-2',
-              label: t('common:actions.edit'),
-              onPress: onEdit,
-            },
+          onEdit && {
+            icon: 'edit-2',
+            label: t('common:actions.edit'),
+            description: record?.isEditable
+              ? undefined
+              : t('network:editLocked'),
+            disabled: !record?.isEditable,
+            onPress: onEdit,
+          },
           record?.status === 'refused' && {
             icon: 'refresh-cw',
             label: t('common:actions.resend'),

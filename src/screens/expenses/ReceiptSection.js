@@ -51,7 +51,7 @@ export function ReceiptSection({
   const spinner = (
     <ActivityIndicator
       color={colors.accent}
-      aria-label={t('receipt.preparing')}
+      accessibilityLabel={t('receipt.preparing')}
     />
   );
   const pickActions = Object.entries(SOURCE_ICONS).map(([source, icon]) => ({
