@@ -16,7 +16,6 @@ export function createFakeLocalize({languages, timeZone, currency}) {
         languageTag,
         languageCode: languageTag.split('-')[0],
       })),
-    getCountry: () => country,
     getCurrencies: () => [currency ?? CURRENCY_BY_COUNTRY[country] ?? 'USD'],
     getTimeZone: () => timeZone,
     uses24HourClock: () =>

@@ -1,15 +1,11 @@
 /** A PushService that emits scripted messages while a token is registered. */
 export function createFakePush() {
   const handlers = new Set();
-  let isFailing = false;
 
   const fake = {
     registeredToken: null,
 
     async register(token) {
-      if (isFailing) {
-        throw new Error('push registration was refused');
-      }
       fake.registeredToken = token;
     },
     onMessage(handler) {
@@ -24,9 +20,6 @@ export function createFakePush() {
       if (fake.registeredToken !== null) {
         handlers.forEach(handler => handler(message));
       }
-    },
-    setFailing(value = true) {
-      isFailing = value;
     },
   };
   return fake;

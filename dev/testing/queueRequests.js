@@ -52,15 +52,12 @@ export function buildEntryDeletionRequest({recordId}) {
 }
 
 export async function buildReceiptRequest(services, {recordId}) {
+  const {file} = await services.imagePicker.pickImage('library');
   return {
     kind: 'expense',
     recordId,
     operation: 'uploadReceipt',
     args: {id: recordId},
-    file: await services.files.writeTextFile({
-      name: 'receipt.jpg',
-      type: 'image/jpeg',
-      text: 'jpeg bytes',
-    }),
+    file,
   };
 }

@@ -1,4 +1,4 @@
-import {buildId} from './index';
+import {buildId} from './builders';
 
 export function buildReviewCycle(changes) {
   return {

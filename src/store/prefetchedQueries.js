@@ -1,10 +1,10 @@
-import {addDays, formatISO, parseISO, startOfISOWeek} from 'date-fns';
+import {
+  getCalendarYear,
+  getWeekEnd,
+  getWeekStart,
+} from '../utils/calendarDates';
 
-const limit = 200;
-
-function formatDate(date) {
-  return formatISO(date, {representation: 'date'});
-}
+const MAX_PAGE_SIZE = 200;
 
 /**
  * Lists, as `[operationId, args]`, what the offline forms and their lists
@@ -12,14 +12,13 @@ function formatDate(date) {
  * cache only when it asks with the same arguments.
  */
 export function listPrefetchedQueries({memberId, today}) {
-  const year = Number(today.slice(0, 4));
-  const monday = startOfISOWeek(parseISO(today));
-  const weekStart = formatDate(monday);
-  const weekEnd = formatDate(addDays(monday, 6));
+  const limit = MAX_PAGE_SIZE;
+  const year = getCalendarYear(today);
+  const weekStart = getWeekStart(today);
   return [
     ['getTimer'],
     ['getTimesheet', {weekStart}],
-    ['listTimeEntries', {from: weekStart, to: weekEnd, limit}],
+    ['listTimeEntries', {from: weekStart, to: getWeekEnd(today), limit}],
     ['listProjects', {limit}],
     ['listTasks', {assigneeId: memberId, open: true, limit}],
     ['listLeaveTypes'],

@@ -4,6 +4,7 @@ import {startClock} from './clock/clockSlice';
 import {reachabilityChanged} from './connectivity/connectivitySlice';
 import {startConnectivity} from './connectivity/startConnectivity';
 import {createStore} from './createStore';
+import {startBadgeUpdates} from './live/startBadgeUpdates';
 import {startLiveUpdates} from './live/startLiveUpdates';
 import {startPush} from './live/startPush';
 import {
@@ -55,6 +56,7 @@ export async function startRuntime(services) {
     runWhileSelected(store, selectMemberKey, () =>
       combineCleanups([
         startLiveUpdates(context),
+        startBadgeUpdates(context),
         startPush(context),
         queue.startSending(),
         draftSender.startSending(),

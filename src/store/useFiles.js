@@ -1,6 +1,6 @@
 import {useCallback} from 'react';
 
-import {api} from '../services/api';
+import {api, unwrapResult} from '../services/api';
 import {useRuntime} from './RuntimeContext';
 
 /** Loads an image that needs the session's token. `path` is relative to the server's origin. */
@@ -22,13 +22,7 @@ export function useImageSource(path) {
 export function useFileDownload() {
   const {client} = useRuntime();
   return useCallback(
-    async request => {
-      const {data, error} = await client.downloadFile(request);
-      if (error) {
-        throw error;
-      }
-      return data;
-    },
+    request => client.downloadFile(request).then(unwrapResult),
     [client],
   );
 }

@@ -39,3 +39,11 @@ export function parseDownloadFailure({status}) {
     ? createApiError('network_error')
     : createApiError('unknown', {status});
 }
+
+/** Returns the `data` of the client's `{data, error}`, or throws its `error`. */
+export function unwrapResult({data, error}) {
+  if (error) {
+    throw error;
+  }
+  return data;
+}

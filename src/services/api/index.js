@@ -1,5 +1,5 @@
 export {ALL_TAGS, api, findOperation, getPagedEndpointName} from './api';
-export {createApiError} from './apiError';
+export {createApiError, unwrapResult} from './apiError';
 export {getCacheKey} from './baseApi';
 export {createApiClient} from './client';
 export {openEventStream} from './eventStream';

@@ -1,4 +1,4 @@
-import {Platform} from 'react-native';
+import {AppState, Platform} from 'react-native';
 import {createAlertPresses} from './alertPresses';
 
 const CHANNEL_ID = 'updates';
@@ -46,13 +46,17 @@ export function createAlerts({notifee, enums, storage, linking}) {
     return pendingPrompt;
   }
 
-  async function displayIfPermitted({id, title, body, data, channelName}) {
+  async function ensurePermission() {
     const permission = await getPermission();
-    const isPermitted =
-      permission === 'undetermined'
-        ? await requestPermission()
-        : permission === 'granted';
-    if (!isPermitted) {
+    // In the background Android shows no prompt and reports a refusal, which would be remembered.
+    const canPrompt = AppState.currentState !== 'background';
+    return permission === 'undetermined' && canPrompt
+      ? requestPermission()
+      : permission === 'granted';
+  }
+
+  async function displayIfPermitted({id, title, body, data, channelName}) {
+    if (!(await ensurePermission())) {
       return false;
     }
     // Creating the channel again renames it after a change of language.
@@ -63,9 +67,9 @@ export function createAlerts({notifee, enums, storage, linking}) {
     });
     await notifee.displayNotification({
       id,
-      title: formatText(title),
+      title: escapeMarkup(title),
       // Notifee refuses a key that is present with the value undefined.
-      ...(body ? {body: formatText(body)} : {}),
+      ...(body ? {body: escapeMarkup(body)} : {}),
       data: data ?? {},
       android: {
         channelId: CHANNEL_ID,
@@ -103,7 +107,7 @@ export function createAlerts({notifee, enums, storage, linking}) {
 }
 
 /** Android renders a title and a body as HTML, and both hold users' text. */
-function formatText(text) {
+function escapeMarkup(text) {
   if (Platform.OS !== 'android') {
     return text;
   }

@@ -1,4 +1,4 @@
-import {Platform} from 'react-native';
+import {AppState, Platform} from 'react-native';
 import {createTestServices} from '../../../dev/fakes/createTestServices';
 
 const ALERT = {
@@ -12,6 +12,7 @@ let services;
 let fakes;
 
 beforeEach(() => {
+  AppState.currentState = 'active';
   ({services, fakes} = createTestServices());
 });
 
@@ -34,6 +35,14 @@ test('concurrent first alerts share one prompt', async () => {
   ]);
 
   expect(fakes.notifee.promptCount).toBe(1);
+});
+
+test('an alert in the background leaves the prompt for later', async () => {
+  AppState.currentState = 'background';
+
+  await services.alerts.show(ALERT);
+
+  expect(await services.alerts.getPermission()).toBe('undetermined');
 });
 
 test('nothing is shown after a refusal', async () => {

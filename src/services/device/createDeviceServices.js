@@ -11,7 +11,7 @@ import * as documentPicker from '@react-native-documents/picker';
 import {Picker} from '@react-native-picker/picker';
 import * as crypto from 'expo-crypto';
 import * as imageManipulator from 'expo-image-manipulator';
-import {Linking} from 'react-native';
+import {Linking, NativeModules} from 'react-native';
 import Config from 'react-native-config';
 import * as imagePicker from 'react-native-image-picker';
 import * as keychain from 'react-native-keychain';
@@ -33,6 +33,7 @@ export function createDeviceServices() {
     documentPicker,
     fileSystem,
     fileUris,
+    imageFlattener: NativeModules.ImageFlattener,
     imageManipulator,
     imagePicker,
     keychain,

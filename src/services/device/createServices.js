@@ -45,6 +45,7 @@ export function createServices(libraries) {
     }),
     receiptCompressor: createReceiptCompressor({
       imageManipulator: libraries.imageManipulator,
+      imageFlattener: libraries.imageFlattener,
       fileSystem,
       fileUris,
     }),

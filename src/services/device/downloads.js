@@ -1,4 +1,4 @@
-import {createCachePath, getCacheDirectory} from './cacheDirectory';
+import {deleteIfPresent} from './deleteIfPresent';
 import {DeviceError} from './deviceError';
 
 const TIMEOUT_MS = 15000;
@@ -7,7 +7,16 @@ const FILE_READ_TIMEOUT_MS = 5 * 60 * 1000;
 const MAX_CACHE_KEY_LENGTH = 200;
 
 export function createDownloads({fileSystem, fileUris, createUuid}) {
+  // Android's share provider exposes the system's cache directory.
+  const cacheDirectory = `${fileSystem.CachesDirectoryPath}/crewline`;
   const pendingImagesByUrl = new Map();
+
+  // Each file gets a directory of its own, because the share sheet shows its name to the recipient.
+  async function createCachePath(name) {
+    const directory = `${cacheDirectory}/${createUuid()}`;
+    await fileSystem.mkdir(directory);
+    return `${directory}/${name.replace(/[/\\:*?"<>|]/g, '-')}`;
+  }
 
   function startDownload({url, token, path, readTimeout = TIMEOUT_MS}) {
     return new Promise((resolve, reject) => {
@@ -27,7 +36,7 @@ export function createDownloads({fileSystem, fileUris, createUuid}) {
   }
 
   async function downloadToCache({name, ...request}) {
-    const path = await createCachePath({fileSystem, createUuid}, name);
+    const path = await createCachePath(name);
     const {statusCode, cause} = await startDownload({...request, path}).catch(
       error => ({cause: error}),
     );
@@ -44,7 +53,7 @@ export function createDownloads({fileSystem, fileUris, createUuid}) {
   async function cacheImage({url, token}) {
     const cacheKey = url.replace(/\W/g, '-').slice(-MAX_CACHE_KEY_LENGTH);
     // iOS appends ".png" to a local image path that has no extension.
-    const path = `${getCacheDirectory(fileSystem)}/${cacheKey}.jpg`;
+    const path = `${cacheDirectory}/${cacheKey}.jpg`;
     if (!(await fileSystem.exists(path))) {
       // Android writes in place, so only a complete file gets the final name.
       const downloadPath = await downloadToCache({url, token, name: 'image'});
@@ -76,5 +85,7 @@ export function createDownloads({fileSystem, fileUris, createUuid}) {
       }
       return pendingImagesByUrl.get(url);
     },
+
+    clearCache: () => deleteIfPresent(fileSystem, cacheDirectory),
   };
 }

@@ -110,3 +110,29 @@ test('a file download waits five minutes for the server to build it', async () =
 
   expect(downloadFile.mock.lastCall[0].readTimeout).toBe(300_000);
 });
+
+test("a file's URI is percent-encoded", async () => {
+  const actual = await services.files.downloadFile({
+    ...REPORT,
+    name: 'März #1.csv',
+  });
+
+  expect(actual.uri).toMatch(/^file:\/\/\/caches\/.+\/M%C3%A4rz%20%231\.csv$/);
+});
+
+test('a slash in a name does not leave the directory', async () => {
+  const {uri} = await services.files.downloadFile({
+    ...REPORT,
+    name: '../a/b.csv',
+  });
+
+  expect(fileUris.toPath(uri).split('/').pop()).toBe('..-a-b.csv');
+});
+
+test('clearCache deletes the downloads', async () => {
+  await services.files.downloadFile(REPORT);
+
+  await services.files.clearCache();
+
+  expect(fakes.fileSystem.listPaths()).toEqual([]);
+});

@@ -4,11 +4,7 @@ export function createLocale(localize) {
     getLanguages: () => [
       ...new Set(localize.getLocales().map(locale => locale.languageCode)),
     ],
-    getLanguageTags: () =>
-      localize.getLocales().map(locale => locale.languageTag),
-    getCountry: () => localize.getCountry(),
     getCurrency: () => localize.getCurrencies()[0] ?? null,
     getTimeZone: () => localize.getTimeZone(),
-    uses24HourClock: () => localize.uses24HourClock(),
   };
 }

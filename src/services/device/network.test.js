@@ -1,5 +1,5 @@
-import {AppState} from 'react-native';
 import {createTestServices} from '../../../dev/fakes/createTestServices';
+import {changeAppState} from '../../../dev/testing/fakeTime';
 
 let services;
 let fakes;
@@ -30,8 +30,7 @@ test('the state is read again on return from the background', () => {
   services.network.subscribe(listener);
   listener.mockClear();
 
-  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
-  handleAppStateChange('active');
+  changeAppState('active');
 
   expect(listener).toHaveBeenCalledWith(true);
 });

@@ -30,6 +30,13 @@ export function createOptionPicker(NativePicker) {
       : {itemStyle: {color: textColor, fontFamily}};
     const selectedIndex = options.findIndex(option => option.value === value);
 
+    function handleValueChange(_, index) {
+      // Android reports the index -1 when its list has no selection.
+      if (index >= 0) {
+        onChange(options[index].value);
+      }
+    }
+
     // The native side is given indexes, since iOS turns values into strings.
     return (
       <NativePicker
@@ -37,7 +44,7 @@ export function createOptionPicker(NativePicker) {
         testID="option-picker"
         accessibilityLabel={label}
         selectedValue={String(Math.max(selectedIndex, 0))}
-        onValueChange={(_, index) => onChange(options[index].value)}
+        onValueChange={handleValueChange}
         {...platformProps}>
         {options.map((option, index) => (
           <NativePicker.Item

@@ -38,3 +38,12 @@ test("closing Android's dialog calls onDismiss", () => {
 
   expect(onDismiss).toHaveBeenCalledTimes(1);
 });
+
+test("Android's report of no selection is ignored", () => {
+  const onChange = jest.fn();
+  renderPicker({onChange});
+
+  fireEvent(screen.getByTestId('option-picker'), 'valueChange', null, -1);
+
+  expect(onChange).not.toHaveBeenCalled();
+});

@@ -12,8 +12,12 @@ const COMPRESSION_STEPS = [
   {maxPixelCount: 300000, quality: 0.5},
 ];
 
+const TYPES_WITH_TRANSPARENCY = ['image/gif', 'image/png', 'image/webp'];
+
+/** `imageFlattener` is the app's own Android module, and is absent on iOS. */
 export function createReceiptCompressor({
   imageManipulator: {ImageManipulator, SaveFormat},
+  imageFlattener,
   fileSystem,
   fileUris,
 }) {
@@ -29,11 +33,20 @@ export function createReceiptCompressor({
     }
   }
 
-  async function decodeImage(uri) {
+  // Android would encode a transparent background as black, which hides black text.
+  async function getOpaqueUri({uri, type}) {
+    if (!imageFlattener || !TYPES_WITH_TRANSPARENCY.includes(type)) {
+      return uri;
+    }
+    const path = await imageFlattener.flattenImage(fileUris.toPath(uri));
+    return fileUris.toUri(path);
+  }
+
+  async function decodeImage(file) {
     try {
-      return await renderImage(uri);
+      return await renderImage(await getOpaqueUri(file));
     } catch (cause) {
-      throw new DeviceError('unreadable_image', `cannot decode ${uri}`, {
+      throw new DeviceError('unreadable_image', `cannot decode ${file.uri}`, {
         cause,
       });
     }
@@ -58,7 +71,7 @@ export function createReceiptCompressor({
      * orientation to the pixels, and encoding drops the photo's location.
      */
     async compress(file) {
-      const original = await decodeImage(file.uri);
+      const original = await decodeImage(file);
       try {
         for (const step of COMPRESSION_STEPS) {
           const uri = await saveJpeg(original, step);

@@ -1,4 +1,5 @@
 import {createTestServices} from '../../../dev/fakes/createTestServices';
+import {createFakeImageFile} from '../../../dev/fakes/jest/fakeImageCodec';
 import {fileUris} from './fileUris';
 import {MAX_RECEIPT_BYTES} from './receiptCompressor';
 
@@ -79,5 +80,32 @@ test('attempts that were too large are deleted', async () => {
 test('a file that is no image rejects with unreadable_image', async () => {
   await expect(compressImage({isImage: false})).rejects.toMatchObject({
     code: 'unreadable_image',
+  });
+});
+
+describe("with Android's image flattener", () => {
+  const FLATTENED_WIDTH = 123;
+
+  beforeEach(() => {
+    fakes.imageFlattener = {
+      async flattenImage() {
+        const copy = createFakeImageFile({width: FLATTENED_WIDTH});
+        await fakes.fileSystem.writeBlob('/caches/opaque.png', copy);
+        return '/caches/opaque.png';
+      },
+    };
+    ({services} = createTestServices({fakes}));
+  });
+
+  test('a PNG is encoded from its opaque copy', async () => {
+    const actual = await compressImage({type: 'image/png', width: 400});
+
+    expect(actual.width).toBe(FLATTENED_WIDTH);
+  });
+
+  test('a JPEG is not copied, which would drop its EXIF orientation', async () => {
+    const actual = await compressImage({type: 'image/jpeg', width: 400});
+
+    expect(actual.width).toBe(400);
   });
 });

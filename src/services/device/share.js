@@ -1,12 +1,12 @@
+/** Both methods resolve when the sheet closes. Android cannot tell a share from a cancellation. */
 export function createShare(share) {
   async function openShareSheet({title, ...content}) {
-    const result = await share.open({
+    await share.open({
       ...content,
       // `title` heads Android's chooser, and `subject` is used by mail apps.
       ...(title ? {title, subject: title} : {}),
       failOnCancel: false,
     });
-    return result.success ? 'shared' : 'cancelled';
   }
 
   return {

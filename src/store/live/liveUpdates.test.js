@@ -130,6 +130,16 @@ describe('a new notification', () => {
   });
 });
 
+it("shows the unread count of a live event on the app's icon", async () => {
+  const {fakes, server} = await startWithOpenTask({getUnreadCount: {count: 2}});
+  server.setHandlers({getUnreadCount: {count: 3}});
+
+  server.emitEvent({subjectType: 'notification', subjectId: 'notification-1'});
+  await advanceTime(2_000);
+
+  expect(fakes.notifee.badgeCount).toBe(3);
+});
+
 describe('a PushService', () => {
   it('is registered with the token that the server gets', async () => {
     const {fakes, server} = await startTestRuntime({
@@ -152,6 +162,7 @@ describe('a PushService', () => {
 
   it('is unregistered at sign-out', async () => {
     const {fakes, runtime} = await startWithOpenTask();
+    expect(fakes.push.registeredToken).not.toBeNull();
 
     await runtime.session.signOut();
 

@@ -4,11 +4,16 @@ import {combineCleanups, observeAppState, observeState} from '../observeState';
 import {selectMemberKey} from '../session/sessionSlice';
 import {storageFailed} from '../storageSlice';
 import {createSender} from './createSender';
-import {isUnsent, listReleasedFiles, replaceRecordItems} from './queueItems';
+import {
+  assertReplaceable,
+  isUnsent,
+  listReleasedFiles,
+  replaceRecordItems,
+} from './queueItems';
 import {selectQueueItems} from './queueSlice';
 import {createQueueStorage} from './queueStorage';
 
-// How long a form waits for the server's answer before it closes with "Queued".
+// How long a form waits for the server's response before it closes with "Queued".
 export const SUBMIT_TIMEOUT_MS = 4_000;
 
 /** The one offline queue. docs/rules/offline.md has its rules. */
@@ -19,7 +24,7 @@ export function createQueue(context) {
   const getMemberKey = () => selectMemberKey(store.getState());
   let sender = null;
 
-  function keepFile(file) {
+  function storeFile(file) {
     // An edit that keeps its receipt passes the file that is already stored.
     const owningItem = selectQueueItems(store.getState()).find(
       item =>
@@ -41,7 +46,7 @@ export function createQueue(context) {
       operation,
       args,
       display,
-      fileName: file ? await keepFile(file) : undefined,
+      fileName: file ? await storeFile(file) : undefined,
       timeZone: services.locale.getTimeZone(),
       status: 'queued',
     };
@@ -64,22 +69,18 @@ export function createQueue(context) {
   }
 
   /** Starts sending. Resolves to the item once it is sent or refused, or to undefined if it stays queued. */
-  function waitForAnswer(id) {
-    const selectAnsweredItem = state =>
+  function waitUntilSettled(id) {
+    const selectSettledItem = state =>
       selectQueueItems(state).find(
         item => item.id === id && item.status !== 'queued',
       );
     return new Promise(resolve => {
       const timeoutId = setTimeout(finishWaiting, SUBMIT_TIMEOUT_MS);
-      const unsubscribe = observeState(
-        store,
-        selectAnsweredItem,
-        finishWaiting,
-      );
+      const unsubscribe = observeState(store, selectSettledItem, finishWaiting);
       function finishWaiting() {
         clearTimeout(timeoutId);
         unsubscribe();
-        resolve(selectAnsweredItem(store.getState()));
+        resolve(selectSettledItem(store.getState()));
       }
       Promise.resolve(sender?.sendItems()).then(finishWaiting);
     });
@@ -99,15 +100,20 @@ export function createQueue(context) {
     if (memberKey === null) {
       throw createApiError('unauthenticated', {status: 401});
     }
-    const newItems = await Promise.all([requests].flat().map(createItem));
+    const requestList = [requests].flat();
+    if (replaceRecord) {
+      // Before the receipt is copied, since sending the record has deleted that file.
+      assertReplaceable(selectQueueItems(store.getState()), requestList);
+    }
+    const newItems = await Promise.all(requestList.map(createItem));
     await storeItems(memberKey, newItems, replaceRecord);
 
-    const answeredItem = await waitForAnswer(newItems[0].id);
-    if (answeredItem === undefined) {
+    const settledItem = await waitUntilSettled(newItems[0].id);
+    if (settledItem === undefined) {
       return {outcome: 'queued'};
     }
-    if (answeredItem.status === 'sent') {
-      return {outcome: 'sent', data: answeredItem.result};
+    if (settledItem.status === 'sent') {
+      return {outcome: 'sent', data: settledItem.result};
     }
     // The open form holds a new record's values. An edited one stays, in case the form is left.
     if (!replaceRecord) {
@@ -116,7 +122,7 @@ export function createQueue(context) {
         items.filter(item => !newIds.includes(item.id)),
       );
     }
-    return {outcome: 'refused', error: answeredItem.error};
+    return {outcome: 'refused', error: settledItem.error};
   }
 
   return {

@@ -55,7 +55,7 @@ describe('sending', () => {
 
   it.each([
     ['a timeout', TIMEOUT],
-    ['no answer', NO_ANSWER],
+    ['no response', NO_ANSWER],
     ['a 500', SERVER_ERROR],
     ['a 429', buildProblem(429, 'rate_limited')],
     ["a captive portal's page", buildResponse(200, '<html>Sign in</html>')],
@@ -134,15 +134,15 @@ describe('sending', () => {
   it('lists a sent item until its list has refetched', async () => {
     const app = await startQueueApp();
     await advanceTime();
-    let answerList;
+    let resolveList;
     app.server.setHandlers({
-      listExpenses: () => new Promise(resolve => (answerList = resolve)),
+      listExpenses: () => new Promise(resolve => (resolveList = resolve)),
     });
     await app.runtime.queue.submit(buildClaimRequest());
     await advanceTime();
     expect(listStatuses(app)).toEqual(['sent']);
 
-    answerList(buildPage());
+    resolveList(buildPage());
     await advanceTime();
 
     expect(listStatuses(app)).toEqual([]);

@@ -71,20 +71,30 @@ function isCreation({operation, args, recordId}) {
   return operations[operation].method === 'POST' && args.body?.id === recordId;
 }
 
+function isUnsentItemOf(item, recordId) {
+  return item.recordId === recordId && isUnsent(item);
+}
+
 /**
- * Replaces the unsent items of one record with `newItems`, at their position.
- * The server answers a repeated creation with the record that it stored first,
- * so editing a creation that may have arrived would silently lose the edit.
+ * Throws `already_sent` when `requests` edit a creation that may have arrived. The server
+ * responds to a repeated creation with the record that it stored first, which would lose the edit.
  */
-export function replaceRecordItems(items, newItems) {
-  const isReplaced = item =>
-    item.recordId === newItems[0].recordId && isUnsent(item);
+export function assertReplaceable(items, requests) {
   const hasEditableCreation = items.some(
-    item => isReplaced(item) && isCreation(item) && !item.isAttempted,
+    item =>
+      isUnsentItemOf(item, requests[0].recordId) &&
+      isCreation(item) &&
+      !item.isAttempted,
   );
-  if (newItems.some(isCreation) && !hasEditableCreation) {
+  if (requests.some(isCreation) && !hasEditableCreation) {
     throw createApiError('already_sent');
   }
+}
+
+/** Replaces the unsent items of one record with `newItems`, at their position. */
+export function replaceRecordItems(items, newItems) {
+  assertReplaceable(items, newItems);
+  const isReplaced = item => isUnsentItemOf(item, newItems[0].recordId);
   const index = items.findIndex(isReplaced);
   const keptItems = items.filter(item => !isReplaced(item));
   keptItems.splice(index === -1 ? keptItems.length : index, 0, ...newItems);

@@ -73,16 +73,16 @@ describe('A queues a claim offline and signs out', () => {
 
 describe('A signs out while a request is in flight', () => {
   it("does not send A's next item as B's", async () => {
-    let answerClaim;
+    let resolveClaim;
     const app = await startQueueApp({
-      createExpense: () => new Promise(resolve => (answerClaim = resolve)),
+      createExpense: () => new Promise(resolve => (resolveClaim = resolve)),
     });
     app.runtime.queue.submit([buildClaimRequest(), buildClaimRequest()]);
     await advanceTime();
     await app.runtime.session.signOut();
     await signIn(app, buildSession(), 'token-b');
 
-    answerClaim({});
+    resolveClaim({});
     await advanceTime(60_000);
 
     expect(listSentOperations(app)).toEqual(['createExpense']);

@@ -43,7 +43,7 @@ describe('submitting from a form', () => {
     expect(actual).toEqual({outcome: 'queued'});
   });
 
-  it('resolves as queued when the answer is slow', async () => {
+  it('resolves as queued when the response is slow', async () => {
     const app = await startQueueApp({createExpense: PENDING});
 
     const submission = app.runtime.queue.submit(buildClaimRequest());
@@ -86,7 +86,9 @@ describe('submitting from a form', () => {
     const app = await startQueueApp();
     app.fakes.storage.failWrites();
 
-    await expect(submitClaimWithReceipt(app)).rejects.toBeDefined();
+    await expect(submitClaimWithReceipt(app)).rejects.toMatchObject({
+      code: 'storage_failed',
+    });
 
     expect(listKeptReceipts(app)).toEqual([]);
   });
@@ -95,6 +97,8 @@ describe('submitting from a form', () => {
 describe('editing an unsent record', () => {
   const editClaim = claim =>
     buildClaimRequest({id: claim.recordId, amount: '20.00'});
+  const resolveQueuedReceipt = app =>
+    app.services.files.resolveReceipt(listQueueItems(app)[1].fileName);
 
   it('sends the edit at the position of the original', async () => {
     const app = await startQueueApp();
@@ -117,9 +121,7 @@ describe('editing an unsent record', () => {
     app.setOffline();
     const {claim, receipt} = await submitClaimWithReceipt(app);
     const expected = listKeptReceipts(app);
-    const file = app.services.files.resolveReceipt(
-      listQueueItems(app)[1].fileName,
-    );
+    const file = resolveQueuedReceipt(app);
 
     await app.runtime.queue.submit([editClaim(claim), {...receipt, file}], {
       replaceRecord: true,
@@ -157,6 +159,22 @@ describe('editing an unsent record', () => {
     });
 
     expect(actual).toEqual({outcome: 'queued'});
+  });
+
+  it('rejects an edit of a claim that was sent with its receipt meanwhile', async () => {
+    const app = await startQueueApp();
+    app.setOffline();
+    const {claim, receipt} = await submitClaimWithReceipt(app);
+    const file = resolveQueuedReceipt(app);
+    app.setOffline(false);
+    await advanceTime();
+
+    const edit = app.runtime.queue.submit(
+      [editClaim(claim), {...receipt, file}],
+      {replaceRecord: true},
+    );
+
+    await expect(edit).rejects.toMatchObject({code: 'already_sent'});
   });
 
   it('rejects an edit of a creation that may have arrived', async () => {

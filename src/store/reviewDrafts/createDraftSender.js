@@ -1,4 +1,4 @@
-import {api} from '../../services/api';
+import {api, unwrapResult} from '../../services/api';
 import {isGoneError, isStaleError} from '../../utils/errors';
 import {selectIsOffline} from '../connectivity/connectivitySlice';
 import {combineCleanups, observeAppState, observeState} from '../observeState';
@@ -13,11 +13,11 @@ import {
 export const SAVE_DELAY_MS = 800;
 export const RETRY_DELAY_MS = 10_000;
 
-const HTTP_REFUSED = 422;
+const HTTP_UNPROCESSABLE_CONTENT = 422;
 
-// Sending again cannot change these answers. The draft stays, so that its text can be copied.
+// Sending again cannot change these responses. The draft stays, so that its text can be copied.
 function isRefused({error}) {
-  return isGoneError(error) || error?.status === HTTP_REFUSED;
+  return isGoneError(error) || error?.status === HTTP_UNPROCESSABLE_CONTENT;
 }
 
 /** Sends the stored review drafts one request at a time, whichever screen is open. */
@@ -33,11 +33,8 @@ export function createDraftSender({store, client}) {
   }
 
   async function fetchVersion(id) {
-    const {data, error} = await client.callOperation('getReview', {id});
-    if (error) {
-      throw error;
-    }
-    return data.updatedAt;
+    const review = unwrapResult(await client.callOperation('getReview', {id}));
+    return review.updatedAt;
   }
 
   // The version keeps a request that timed out from overwriting a later one. A newer version
@@ -90,17 +87,20 @@ export function createDraftSender({store, client}) {
   }
 
   function startSending() {
-    let timer;
+    let timeoutId;
     const saveAll = () => Promise.allSettled(listSendableIds().map(saveDraft));
 
     function scheduleSave() {
-      clearTimeout(timer);
+      clearTimeout(timeoutId);
       const reviewIds = listSendableIds();
       if (reviewIds.length > 0) {
         const isRetry = reviewIds.every(
           reviewId => getDrafts()[reviewId].error,
         );
-        timer = setTimeout(saveAll, isRetry ? RETRY_DELAY_MS : SAVE_DELAY_MS);
+        timeoutId = setTimeout(
+          saveAll,
+          isRetry ? RETRY_DELAY_MS : SAVE_DELAY_MS,
+        );
       }
     }
 
@@ -109,7 +109,7 @@ export function createDraftSender({store, client}) {
       observeState(store, selectDrafts, scheduleSave),
       observeState(store, selectIsOffline, saveAll),
       observeAppState('background', saveAll),
-      () => clearTimeout(timer),
+      () => clearTimeout(timeoutId),
     ]);
   }
 

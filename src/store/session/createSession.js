@@ -1,4 +1,4 @@
-import {api, createApiError} from '../../services/api';
+import {api, createApiError, unwrapResult} from '../../services/api';
 import {filtersErased} from '../dashboardFiltersSlice';
 import {draftsErased} from '../reviewDrafts/reviewDraftsSlice';
 import {storageFailed} from '../storageSlice';
@@ -23,14 +23,7 @@ export function createSession({
   const isSignedIn = () => selectIsSignedIn(store.getState());
   const getMemberKey = () => selectMemberKey(store.getState());
   const reportStorageFailure = () => store.dispatch(storageFailed());
-
-  async function fetchMe() {
-    const {data, error} = await client.callOperation('getMe');
-    if (error) {
-      throw error;
-    }
-    return data;
-  }
+  const fetchMe = () => client.callOperation('getMe').then(unwrapResult);
 
   async function saveMe(me) {
     store.dispatch(sessionLoaded({me, serverAddress: getServerAddress()}));
@@ -124,10 +117,7 @@ export function createSession({
     async deleteAccount(body) {
       // Read first: the server closes the socket, which can end the session before the response arrives.
       const memberKey = getMemberKey();
-      const {error} = await client.callOperation('deleteAccount', {body});
-      if (error) {
-        throw error;
-      }
+      await client.callOperation('deleteAccount', {body}).then(unwrapResult);
       await Promise.all([
         memberKey && eraseMemberData(memberKey),
         endSession(),

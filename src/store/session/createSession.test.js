@@ -119,10 +119,10 @@ describe('a 401', () => {
   });
 
   it('for an earlier token leaves the new session alone', async () => {
-    let answerRequest;
+    let resolveRequest;
     const app = await startTestRuntime({
       handlers: {
-        getTask: () => new Promise(resolve => (answerRequest = resolve)),
+        getTask: () => new Promise(resolve => (resolveRequest = resolve)),
       },
     });
     app.runtime.client.callOperation('getTask', {id: 'task-1'});
@@ -130,7 +130,7 @@ describe('a 401', () => {
     await app.runtime.session.signOut();
     await app.runtime.session.startSession('new-token');
 
-    answerRequest(UNAUTHENTICATED);
+    resolveRequest(UNAUTHENTICATED);
     await advanceTime();
 
     expect(getSession(app).status).toBe('active');
