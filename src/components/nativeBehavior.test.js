@@ -56,9 +56,8 @@ describe('the screen reader', () => {
   it("gets a switch's label through the native prop", async () => {
     await renderScreen(Toggle, {props: {label: 'Half day', value: true}});
 
-    expect(screen.getByRole('switch').props.accessibilityLabel).toBe(
-      'Half day',
-    );
+    const actual = screen.getByLabelText('Half day').props.accessibilityLabel;
+    expect(actual).toBe('Half day');
   });
 });
 

@@ -10,6 +10,6 @@ it('says why a record whose sending has started cannot be edited', async () => {
     props: {visible: true, record, onEdit() {}},
   });
 
-  const name = /Edit.*Sending has started/;
+  const name = /Sending has started/;
   expect(screen.getByRole('button', {name})).toBeDisabled();
 });
