@@ -52,7 +52,7 @@ func TestResetEndsEarlierSessionsAndStartsOne(t *testing.T) {
 	response := resetPassword(org.Server, org.Owner.Email, requestResetCode(t, org.Server, org.Owner.Email))
 
 	org.Owner.Get("/me").RequireStatus(401)
-	assert.Equal(t, closeCodeRevoked, stream.WaitForClose())
+	assert.Equal(t, apitest.CloseUnauthenticated, stream.WaitForClose())
 	org.Owner.WithToken(apitest.Decode[openapi.Token](response).Token).Get("/me").RequireStatus(200)
 }
 
@@ -126,7 +126,7 @@ func TestChangePasswordEndsOnlyOtherSessions(t *testing.T) {
 
 	phone.Get("/me").RequireStatus(200)
 	tablet.Get("/me").RequireStatus(401)
-	assert.Equal(t, closeCodeRevoked, tabletStream.WaitForClose())
+	assert.Equal(t, apitest.CloseUnauthenticated, tabletStream.WaitForClose())
 }
 
 func TestChangePasswordNeedsCurrentPassword(t *testing.T) {

@@ -18,7 +18,6 @@ import (
 const (
 	anaEmail          = "ana@example.com"
 	day               = 24 * time.Hour
-	closeCodeRevoked  = 4401
 	newPassword       = "another long password"
 	incorrectPassword = "not the password"
 )
@@ -116,7 +115,7 @@ func TestSignOutClosesSocketOnAnotherReplica(t *testing.T) {
 
 	org.Owner.Post("/auth/sign-out", nil).RequireStatus(204)
 
-	assert.Equal(t, closeCodeRevoked, stream.WaitForClose())
+	assert.Equal(t, apitest.CloseUnauthenticated, stream.WaitForClose())
 }
 
 func TestTokenWithoutServerSignatureIsRefused(t *testing.T) {

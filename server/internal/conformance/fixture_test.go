@@ -1,16 +1,12 @@
 package conformance_test
 
 import (
-	"bytes"
-	"image"
-	"image/jpeg"
 	"regexp"
 	"strings"
 	"testing"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 
 	"crewline/internal/apitest"
 	"crewline/internal/model"
@@ -54,13 +50,11 @@ func newPeopleFixture(t *testing.T, server *apitest.Server) *fixture {
 	clients[member] = org.AddMember(apitest.MemberOptions{Manager: clients[manager], Team: "Field crew", HireDate: "2024-05-17"})
 	org.Deactivate(clients[deactivated])
 
-	var receipt bytes.Buffer
-	require.NoError(t, jpeg.Encode(&receipt, image.NewGray(image.Rect(0, 0, 8, 8)), nil))
 	values := map[string]string{
 		"newcomer":      org.AddEmployee().MemberID.String(),
 		"memberEmail":   clients[member].Email,
 		"password":      apitest.Password,
-		"receipt":       receipt.String(),
+		"receipt":       string(apitest.EncodeJPEG(t, 8)),
 		"newID":         uuid.NewString(),
 		"year":          "from=2027-01-01&to=2027-12-31",
 		"submittedWeek": "2027-03-01",

@@ -15,7 +15,7 @@ func TestOnlyReadersGetAClaimAndItsReceipt(t *testing.T) {
 	colleague := f.AddEmployee()
 	f.joinProject(colleague)
 	expense := f.createExpense(nil)
-	f.uploadReceipt(expense.ID, encodeJPEG(t, 8)).RequireSuccess()
+	f.uploadReceipt(expense.ID, apitest.EncodeJPEG(t, 8)).RequireSuccess()
 
 	for client, expected := range map[*apitest.Client]int{
 		f.employee: 200, f.manager: 200, f.projectOwner: 200, f.AddHR(): 200,
@@ -44,7 +44,7 @@ func TestOnlyTheClaimantChangesAClaim(t *testing.T) {
 		client.Put(formatPath(expense.ID, ""), f.newBody(nil)).RequireStatus(expected)
 		client.Post(formatPath(expense.ID, "/submit"), nil).RequireStatus(expected)
 		client.Post(formatPath(expense.ID, "/withdraw"), nil).RequireStatus(expected)
-		client.Upload("PUT", formatPath(expense.ID, "/receipt"), "receipt.jpg", encodeJPEG(t, 8)).RequireStatus(expected)
+		client.Upload("PUT", formatPath(expense.ID, "/receipt"), "receipt.jpg", apitest.EncodeJPEG(t, 8)).RequireStatus(expected)
 		client.Delete(formatPath(expense.ID, "/receipt")).RequireStatus(expected)
 		client.Delete(formatPath(expense.ID, "")).RequireStatus(expected)
 	}

@@ -1,9 +1,6 @@
 package expense_test
 
 import (
-	"bytes"
-	"image"
-	"image/jpeg"
 	"os"
 	"path/filepath"
 	"strings"
@@ -17,12 +14,6 @@ import (
 	"crewline/internal/expense"
 	"crewline/internal/openapi"
 )
-
-func encodeJPEG(t *testing.T, width int) []byte {
-	var content bytes.Buffer
-	require.NoError(t, jpeg.Encode(&content, image.NewGray(image.Rect(0, 0, width, 8)), nil))
-	return content.Bytes()
-}
 
 func (f fixture) uploadReceipt(expenseID uuid.UUID, content []byte) *apitest.Response {
 	return f.employee.Upload("PUT", formatPath(expenseID, "/receipt"), "receipt.jpg", content)
@@ -56,7 +47,7 @@ func (f fixture) breakStorage(t *testing.T) (restore func()) {
 
 func TestReceiptURLServesTheImageWithoutSniffing(t *testing.T) {
 	f := newFixture(t)
-	expected := encodeJPEG(t, 8)
+	expected := apitest.EncodeJPEG(t, 8)
 	receiptURL := f.attachReceipt(f.createExpense(nil).ID, expected)
 
 	actual := f.manager.Get(strings.TrimPrefix(receiptURL, openapi.BasePath)).RequireStatus(200)
@@ -79,7 +70,7 @@ func TestReceiptIsLimitedToOneMegabyte(t *testing.T) {
 	f := newFixture(t)
 	claim := f.createExpense(nil)
 	content := make([]byte, expense.MaxReceiptBytes+1)
-	copy(content, encodeJPEG(t, 8))
+	copy(content, apitest.EncodeJPEG(t, 8))
 
 	f.uploadReceipt(claim.ID, content).RequireStatus(413)
 	f.uploadReceipt(claim.ID, content[:expense.MaxReceiptBytes]).RequireStatus(200)
@@ -88,34 +79,34 @@ func TestReceiptIsLimitedToOneMegabyte(t *testing.T) {
 func TestReplacingAReceiptChangesTheURLAndRemovesTheOldFile(t *testing.T) {
 	f := newFixture(t)
 	claim := f.createExpense(nil)
-	firstURL := f.attachReceipt(claim.ID, encodeJPEG(t, 8))
+	firstURL := f.attachReceipt(claim.ID, apitest.EncodeJPEG(t, 8))
 
-	assert.NotEqual(t, firstURL, f.attachReceipt(claim.ID, encodeJPEG(t, 16)))
+	assert.NotEqual(t, firstURL, f.attachReceipt(claim.ID, apitest.EncodeJPEG(t, 16)))
 	assert.Equal(t, 1, f.countReceiptFiles(t))
 }
 
 func TestRepeatedUploadHasNoEffectAfterApproval(t *testing.T) {
 	f := newFixture(t)
 	claim := f.createExpense(nil)
-	expected := f.attachReceipt(claim.ID, encodeJPEG(t, 8))
+	expected := f.attachReceipt(claim.ID, apitest.EncodeJPEG(t, 8))
 	f.manager.Approve(claim.ID)
 
-	assert.Equal(t, expected, f.attachReceipt(claim.ID, encodeJPEG(t, 8)))
+	assert.Equal(t, expected, f.attachReceipt(claim.ID, apitest.EncodeJPEG(t, 8)))
 }
 
 func TestApprovedClaimTakesAFirstReceiptAndKeepsIt(t *testing.T) {
 	f := newFixture(t)
 	claim := f.createApprovedExpense(nil)
 
-	f.uploadReceipt(claim.ID, encodeJPEG(t, 8)).RequireStatus(200)
-	f.uploadReceipt(claim.ID, encodeJPEG(t, 16)).RequireCode(409, "receipt_locked")
+	f.uploadReceipt(claim.ID, apitest.EncodeJPEG(t, 8)).RequireStatus(200)
+	f.uploadReceipt(claim.ID, apitest.EncodeJPEG(t, 16)).RequireCode(409, "receipt_locked")
 	f.employee.Delete(formatPath(claim.ID, "/receipt")).RequireCode(409, "receipt_locked")
 }
 
 func TestConcurrentUploadsLeaveOneFile(t *testing.T) {
 	f := newFixture(t)
 	claim := f.createExpense(nil)
-	first, second := encodeJPEG(t, 8), encodeJPEG(t, 16)
+	first, second := apitest.EncodeJPEG(t, 8), apitest.EncodeJPEG(t, 16)
 
 	f.RunRace("expenses",
 		func() *apitest.Response { return f.uploadReceipt(claim.ID, first) },
@@ -130,7 +121,7 @@ func TestRemovingAReceiptOrItsDraftDeletesTheFile(t *testing.T) {
 	f := newFixture(t)
 	for _, action := range []string{"/receipt", ""} {
 		draft := f.createDraft()
-		f.attachReceipt(draft.ID, encodeJPEG(t, 8))
+		f.attachReceipt(draft.ID, apitest.EncodeJPEG(t, 8))
 
 		f.employee.Delete(formatPath(draft.ID, action)).RequireSuccess()
 
@@ -143,21 +134,21 @@ func TestUploadToAFailingDirectoryIsAServerErrorAndSucceedsOnRetry(t *testing.T)
 	claim := f.createExpense(nil)
 	restore := f.breakStorage(t)
 
-	assert.GreaterOrEqual(t, f.uploadReceipt(claim.ID, encodeJPEG(t, 8)).Status, 500)
+	assert.GreaterOrEqual(t, f.uploadReceipt(claim.ID, apitest.EncodeJPEG(t, 8)).Status, 500)
 	assert.Nil(t, f.getExpense(claim.ID).ReceiptURL)
 
 	restore()
-	f.uploadReceipt(claim.ID, encodeJPEG(t, 8)).RequireStatus(200)
+	f.uploadReceipt(claim.ID, apitest.EncodeJPEG(t, 8)).RequireStatus(200)
 }
 
 func TestFailedReplacementKeepsTheOldReceipt(t *testing.T) {
 	f := newFixture(t)
 	claim := f.createExpense(nil)
-	expected := encodeJPEG(t, 8)
+	expected := apitest.EncodeJPEG(t, 8)
 	f.attachReceipt(claim.ID, expected)
 	restore := f.breakStorage(t)
 
-	assert.GreaterOrEqual(t, f.uploadReceipt(claim.ID, encodeJPEG(t, 16)).Status, 500)
+	assert.GreaterOrEqual(t, f.uploadReceipt(claim.ID, apitest.EncodeJPEG(t, 16)).Status, 500)
 
 	restore()
 	assert.Equal(t, expected, f.employee.Get(formatPath(claim.ID, "/receipt")).Body)

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"crewline/internal/apitest"
 	"crewline/internal/filestore"
 )
 
@@ -50,7 +51,7 @@ func TestDailyJobKeepsARecentUnreferencedReceipt(t *testing.T) {
 func TestDailyJobKeepsTheOldReceiptOfAClaim(t *testing.T) {
 	f := newFixture(t)
 	draft := f.createDraft()
-	f.attachReceipt(draft.ID, encodeJPEG(t, 8))
+	f.attachReceipt(draft.ID, apitest.EncodeJPEG(t, 8))
 	f.setFileAges(t, 2*week)
 
 	f.RunDueJobs()

@@ -75,8 +75,7 @@ func (f fixture) logTime(member *apitest.Client, taskID uuid.UUID, duration time
 }
 
 func (f fixture) addHoliday(date, name string) {
-	holidayCalendar := apitest.Post[openapi.HolidayCalendar](f.Owner, "/holiday-calendars", apitest.JSON{"name": "Berlin", "isDefault": true})
-	f.Owner.Post("/holiday-calendars/"+holidayCalendar.ID.String()+"/holidays", apitest.JSON{"date": date, "name": name}).RequireSuccess()
+	f.Owner.Post(f.CreateDefaultCalendar()+"/holidays", apitest.JSON{"date": date, "name": name}).RequireSuccess()
 }
 
 func listMemberIDs(absences []openapi.Absence) []uuid.UUID {
