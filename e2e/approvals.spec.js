@@ -1,8 +1,6 @@
 const {
   addTeam,
   chooseOption,
-  createLeaveRequest,
-  createLeaveType,
   expect,
   expectAccessible,
   fillField,
@@ -11,16 +9,10 @@ const {
   openSegment,
   pressButton,
   pressButtons,
+  requestWeekOfLeave,
   submitHrStep,
   test,
 } = require('./support');
-
-async function requestLeave({owner, dates}, employee) {
-  return createLeaveRequest(employee, await createLeaveType(owner), {
-    startDate: dates.getWeekday(2, 0),
-    endDate: dates.getWeekday(2, 4),
-  });
-}
 
 async function openInbox(openApp, approver) {
   const page = await openApp(approver, {path: 'requests'});
@@ -36,7 +28,7 @@ test('a request arrives in an open inbox with no reload', async ({
   const page = await openInbox(openApp, manager);
   await expect(getVisibleText(page, 'Nothing to approve')).toBeVisible();
 
-  await requestLeave(organization, employee);
+  await requestWeekOfLeave(organization, employee);
 
   await expect(page.getByRole('tab', {name: 'To approve 1'})).toBeVisible();
   await expect(getButton(page, /^Jonas Lind/)).toBeVisible();
@@ -48,7 +40,7 @@ test('a request that is rejected with a comment leaves the inbox', async ({
   openApp,
 }) => {
   const {manager, employee} = await addTeam(organization);
-  const request = await requestLeave(organization, employee);
+  const request = await requestWeekOfLeave(organization, employee);
   const page = await openInbox(openApp, manager);
 
   await pressButtons(page, /^Jonas Lind/, 'Reject');
@@ -71,7 +63,7 @@ test('a step that HR adds applies to the next request', async ({
 
   await submitHrStep(page, 'Leave requests');
 
-  const {approvals} = await requestLeave(organization, employee);
+  const {approvals} = await requestWeekOfLeave(organization, employee);
   expect(approvals.map(step => step.role)).toEqual(['directManager', 'hr']);
 });
 
@@ -81,7 +73,7 @@ test('HR moves a waiting step to another inbox', async ({
 }) => {
   const {employee} = await addTeam(organization);
   const colleague = await organization.addMember({displayName: 'Aiko Sato'});
-  await requestLeave(organization, employee);
+  await requestWeekOfLeave(organization, employee);
   const page = await openApp(organization.owner, {path: 'approvals'});
 
   await pressButton(page, 'Reassign the request of Jonas Lind');

@@ -3,8 +3,6 @@ const {
   approveFirstStep,
   chooseDate,
   chooseOption,
-  createLeaveRequest,
-  createLeaveType,
   createProject,
   createTask,
   expect,
@@ -12,16 +10,9 @@ const {
   getButton,
   getVisibleText,
   pressButton,
+  requestWeekOfLeave,
   test,
 } = require('./support');
-
-/** Requests Monday to Friday of the week after next. */
-async function requestLeave({owner, dates}, employee) {
-  return createLeaveRequest(employee, await createLeaveType(owner), {
-    startDate: dates.getWeekday(2, 0),
-    endDate: dates.getWeekday(2, 4),
-  });
-}
 
 test('a colleague sees Away and no leave type', async ({
   organization,
@@ -29,7 +20,7 @@ test('a colleague sees Away and no leave type', async ({
 }) => {
   const employee = await organization.addMember();
   const colleague = await organization.addMember({displayName: 'Aiko Sato'});
-  const request = await requestLeave(organization, employee);
+  const request = await requestWeekOfLeave(organization, employee);
   await approveFirstStep(organization.owner, request);
 
   const page = await openApp(colleague, {
@@ -48,7 +39,7 @@ test('the task form warns when the assignee has asked for leave on the due date'
   openApp,
 }) => {
   const {manager, employee} = await addTeam(organization);
-  const request = await requestLeave(organization, employee);
+  const request = await requestWeekOfLeave(organization, employee);
   const project = await createProject(manager);
   const page = await openApp(manager, {path: `projects/${project.id}`});
 
@@ -67,7 +58,7 @@ test('an approver reassigns a task that is due during the requested leave', asyn
 }) => {
   const {manager, employee} = await addTeam(organization);
   const colleague = await organization.addMember({displayName: 'Aiko Sato'});
-  const request = await requestLeave(organization, employee);
+  const request = await requestWeekOfLeave(organization, employee);
   const task = await createTask(manager, await createProject(manager), {
     assigneeId: employee.id,
     dueDate: request.startDate,

@@ -1,20 +1,19 @@
 // A snapshot lists elements in the order that a screen reader meets them. Unlisted ones may lie between.
 const {
   addTeam,
-  createLeaveRequest,
-  createLeaveType,
   createProject,
   createTask,
   createTimeEntry,
   expect,
   openTab,
   pressButton,
+  requestWeekOfLeave,
   test,
 } = require('./support');
 
 /** Returns an employee and their task. They have also logged time and requested leave. */
 async function setUpEmployee(organization) {
-  const {owner, dates} = organization;
+  const {dates} = organization;
   const {manager, employee} = await addTeam(organization);
   const project = await createProject(manager);
   const task = await createTask(manager, project, {assigneeId: employee.id});
@@ -24,10 +23,7 @@ async function setUpEmployee(organization) {
     start: dates.getInstant(dates.today, '00:00'),
     end: dates.getInstant(dates.today, '00:30'),
   });
-  await createLeaveRequest(employee, await createLeaveType(owner), {
-    startDate: dates.getWeekday(2, 0),
-    endDate: dates.getWeekday(2, 4),
-  });
+  await requestWeekOfLeave(organization, employee);
   return {employee, task};
 }
 
@@ -46,7 +42,7 @@ const TAB_SNAPSHOTS = {
     - button /^Due in 7 days/
     - button /^Annual leave/
     - heading "Project progress"
-    - button /^Web shop/
+    - button "Web shop 0 of 1 · 0%"
     - tablist:
       - tab "Home" [selected]
       - tab "Projects"
@@ -58,7 +54,7 @@ const TAB_SNAPSHOTS = {
     - button "Search"
     - button /All statuses/
     - button /Any owner/
-    - button /^Web shop.*Active.*0 of 1/
+    - button "Web shop Active 0% 0 of 1 No deadline"
     - tablist:
       - tab "Projects" [selected]`,
   Time: `
@@ -88,7 +84,7 @@ const TAB_SNAPSHOTS = {
       - tab "Requests" [selected]`,
   More: `
     - heading "More"
-    - button /Jonas Lind.*Employee/
+    - button "Jonas Lind Employee · Okafor Studio"
     - heading "Team"
     - button "People"
     - heading "Growth"
@@ -127,8 +123,10 @@ test('a task is read as title, actions, details, time, comments', async ({
     - button "Back"
     - heading "Checkout flow"
     - button "Start timer"
-    - button /Assignee/
-    - button /Project/
+    - group /^Due date,/
+    - group "Priority, Medium"
+    - button "Jonas Lind Assignee"
+    - button "Web shop Project"
     - heading "Time"
     - button /00:00 – 00:30/
     - heading "Comments"

@@ -1,7 +1,6 @@
 // Each test starts the app and presses as many buttons as its name says.
 const {
   addTeam,
-  createLeaveRequest,
   createLeaveType,
   createProject,
   createTask,
@@ -10,6 +9,7 @@ const {
   getVisibleText,
   pressButton,
   pressButtons,
+  requestWeekOfLeave,
   test,
 } = require('./support');
 
@@ -34,12 +34,7 @@ test('approving a request takes three taps', async ({
   openApp,
 }) => {
   const {manager, employee} = await addTeam(organization);
-  const leaveType = await createLeaveType(organization.owner);
-  const date = organization.dates.getWeekday(2, 0);
-  const request = await createLeaveRequest(employee, leaveType, {
-    startDate: date,
-    endDate: date,
-  });
+  const request = await requestWeekOfLeave(organization, employee);
   const page = await openApp(manager);
 
   await pressButtons(page, /^To approve/, /^Jonas Lind/, /^Approve$/);

@@ -63,6 +63,14 @@ function createLeaveRequest(member, leaveType, fields) {
   });
 }
 
+/** Creates a leave type, and requests Monday to Friday of the week after next. */
+async function requestWeekOfLeave({owner, dates}, member) {
+  return createLeaveRequest(member, await createLeaveType(owner), {
+    startDate: dates.getWeekday(2, 0),
+    endDate: dates.getWeekday(2, 4),
+  });
+}
+
 /** `request` is a leave request, an expense or a timesheet. */
 function approveFirstStep(approver, request) {
   const [{approvalId}] = request.approvals;
@@ -79,4 +87,5 @@ module.exports = {
   createProject,
   createTask,
   createTimeEntry,
+  requestWeekOfLeave,
 };
