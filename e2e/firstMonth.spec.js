@@ -1,4 +1,5 @@
 // The other specs prepare their data through the API. This one starts from nothing and uses only screens.
+// The phones' region is GB, so the new organization's currency is GBP.
 const {createDates} = require('../dev/dates');
 const {
   addHrToExpenseWorkflow,
