@@ -10,9 +10,9 @@ import (
 	"crewline/internal/openapi"
 )
 
-// addPublicHolidays returns the calendar's dates in year.
-func addPublicHolidays(org *apitest.Organization, calendar openapi.HolidayCalendar, region string, year int) []string {
-	holidays := apitest.Post[openapi.HolidayList](org.Owner, formatCalendarPath(calendar)+"/add-public-holidays", apitest.JSON{"region": region, "year": year})
+// addPublicHolidays returns the calendar's dates in 2027.
+func addPublicHolidays(org *apitest.Organization, calendar openapi.HolidayCalendar, region string) []string {
+	holidays := apitest.Post[openapi.HolidayList](org.Owner, formatCalendarPath(calendar)+"/add-public-holidays", apitest.JSON{"region": region, "year": 2027})
 	var dates []string
 	for _, holiday := range holidays.Items {
 		dates = append(dates, holiday.Date.String())
@@ -23,7 +23,7 @@ func addPublicHolidays(org *apitest.Organization, calendar openapi.HolidayCalend
 func TestPublicHolidaysIncludeThoseOfTheSubdivision(t *testing.T) {
 	org := apitest.NewOrganization(t)
 
-	dates := addPublicHolidays(org, createCalendar(org, "Munich"), "DE-BY", 2027)
+	dates := addPublicHolidays(org, createCalendar(org, "Munich"), "DE-BY")
 
 	assert.Subset(t, dates, []string{"2027-01-06", "2027-03-26", "2027-05-27", "2027-10-03"})
 }
@@ -31,13 +31,13 @@ func TestPublicHolidaysIncludeThoseOfTheSubdivision(t *testing.T) {
 func TestPublicHolidaysIncludeASubstituteDayBeforeNewYear(t *testing.T) {
 	org := apitest.NewOrganization(t)
 
-	assert.Contains(t, addPublicHolidays(org, createCalendar(org, "Austin"), "US", 2027), "2027-12-31")
+	assert.Contains(t, addPublicHolidays(org, createCalendar(org, "Austin"), "US"), "2027-12-31")
 }
 
 func TestMexicanHolidaysAreThoseOfTheFederalLabourLaw(t *testing.T) {
 	org := apitest.NewOrganization(t)
 
-	actual := addPublicHolidays(org, createCalendar(org, "Monterrey"), "MX", 2027)
+	actual := addPublicHolidays(org, createCalendar(org, "Monterrey"), "MX")
 
 	assert.Equal(t, []string{"2027-01-01", "2027-02-01", "2027-03-15", "2027-05-01", "2027-09-16", "2027-11-15", "2027-12-25"}, actual)
 }
@@ -45,15 +45,15 @@ func TestMexicanHolidaysAreThoseOfTheFederalLabourLaw(t *testing.T) {
 func TestMecklenburgVorpommernHasWomensDay(t *testing.T) {
 	org := apitest.NewOrganization(t)
 
-	assert.Contains(t, addPublicHolidays(org, createCalendar(org, "Rostock"), "DE-MV", 2027), "2027-03-08")
+	assert.Contains(t, addPublicHolidays(org, createCalendar(org, "Rostock"), "DE-MV"), "2027-03-08")
 }
 
 func TestAddingPublicHolidaysTwiceAddsNoDuplicate(t *testing.T) {
 	org := apitest.NewOrganization(t)
 	created := createCalendar(org, "Madrid")
-	expected := addPublicHolidays(org, created, "ES", 2027)
+	expected := addPublicHolidays(org, created, "ES")
 
-	assert.Equal(t, expected, addPublicHolidays(org, created, "ES", 2027))
+	assert.Equal(t, expected, addPublicHolidays(org, created, "ES"))
 }
 
 func TestEveryListedRegionHasPublicHolidays(t *testing.T) {
@@ -62,7 +62,7 @@ func TestEveryListedRegionHasPublicHolidays(t *testing.T) {
 	require.NotEmpty(t, regions)
 
 	for _, region := range regions {
-		assert.NotEmpty(t, addPublicHolidays(org, createCalendar(org, region.Code), region.Code, 2027), region.Code)
+		assert.NotEmpty(t, addPublicHolidays(org, createCalendar(org, region.Code), region.Code), region.Code)
 	}
 }
 
