@@ -9,8 +9,28 @@ const {findClippedTexts} = require('./clippedText');
 const {isHoldingRequests} = require('./network');
 const {createTranslator} = require('./translator');
 
+const SHEET_SETTLE_MS = 400;
 // A running timer, and the time in the offline banner.
 const CLOCK_PATTERN = /\d+:\d\d:\d\d|(?<=status: .*)\d+:\d\d/g;
+
+/** A sheet slides in, and one that follows a menu starts only after that has slid out. */
+async function waitForSheets(page) {
+  const readPositions = () =>
+    page
+      .getByTestId('sheet')
+      .evaluateAll(sheets =>
+        sheets
+          .map(sheet => Math.round(sheet.getBoundingClientRect().top))
+          .join(),
+      );
+  let previousPositions;
+  let positions = await readPositions();
+  while (positions !== previousPositions) {
+    await page.waitForTimeout(SHEET_SETTLE_MS);
+    previousPositions = positions;
+    positions = await readPositions();
+  }
+}
 
 async function showShot({phone, shot, setup, accounts, demo, previewUrl}) {
   const {page} = phone;
@@ -30,6 +50,7 @@ async function showShot({phone, shot, setup, accounts, demo, previewUrl}) {
   await steps?.({page, demo, account, t: createTranslator(setup.language)});
   if (steps || state === 'offline') {
     await phone.waitUntilIdle(idleOptions);
+    await waitForSheets(page);
   }
 }
 

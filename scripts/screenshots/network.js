@@ -39,35 +39,44 @@ function isWrite(request) {
   return request.method() !== 'GET';
 }
 
-// A held request gets no answer, and so stores nothing.
-const holdRequest = () => {};
-
+// A held request gets no answer. The others that are affected get a 500.
 const FAULTS_BY_STATE = {
-  loading: {isAffected: isDataRequest, handleRoute: holdRequest},
-  error: {isAffected: isDataRequest, handleRoute: fulfillWithError},
-  saving: {isAffected: isWrite, handleRoute: holdRequest},
-  saveError: {isAffected: isWrite, handleRoute: fulfillWithError},
+  loading: {isAffected: isDataRequest, isHeld: true},
+  error: {isAffected: isDataRequest},
+  saving: {isAffected: isWrite, isHeld: true},
+  saveError: {isAffected: isWrite},
 };
 
 function isHoldingRequests(state) {
-  return FAULTS_BY_STATE[state]?.handleRoute === holdRequest;
+  return FAULTS_BY_STATE[state]?.isHeld ?? false;
 }
 
-/** Makes the API behave as `state` requires. */
+/** Makes the API behave as `state` requires, and returns a function that ends that. */
 async function simulateNetwork(page, {state, hasLongNames}) {
   if (hasLongNames) {
     await page.route(API_PATTERN, fulfillWithLongNames);
     // A time zone's `name` is an identifier.
     await page.route('**/time-zones', route => route.continue());
   }
+  const heldRoutes = [];
   const fault = FAULTS_BY_STATE[state];
   if (fault) {
-    await page.route(API_PATTERN, route =>
-      fault.isAffected(route.request())
-        ? fault.handleRoute(route)
-        : route.fallback(),
-    );
+    await page.route(API_PATTERN, async route => {
+      if (!fault.isAffected(route.request())) {
+        await route.fallback();
+      } else if (fault.isHeld) {
+        heldRoutes.push(route);
+      } else {
+        await fulfillWithError(route);
+      }
+    });
   }
+
+  return async function restoreNetwork() {
+    // Removing the handler alone would let a held write reach the server.
+    await Promise.all(heldRoutes.map(route => route.abort()));
+    await page.unrouteAll({behavior: 'ignoreErrors'});
+  };
 }
 
 module.exports = {isHoldingRequests, simulateNetwork};

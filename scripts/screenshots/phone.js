@@ -32,13 +32,22 @@ async function openPhone({browser, previewUrl, setup, scale}) {
   await page.goto(previewUrl);
   await waitForApp(page);
 
-  async function restartApp({storedItems, path, state}) {
+  let restoreNetwork = null;
+
+  async function stopApp() {
     await page.evaluate(() => window.crewlinePreview.stopApp());
-    await page.unrouteAll({behavior: 'ignoreErrors'});
+    await restoreNetwork?.();
+  }
+
+  async function restartApp({storedItems, path, state}) {
+    await stopApp();
     await context.setOffline(false);
     await page.emulateMedia({colorScheme: setup.colorSchemes[0]});
     await page.mouse.move(0, 0);
-    await simulateNetwork(page, {state, hasLongNames: setup.hasLongNames});
+    restoreNetwork = await simulateNetwork(page, {
+      state,
+      hasLongNames: setup.hasLongNames,
+    });
     requests.reset();
     consoleProblems.length = 0;
 
@@ -50,7 +59,7 @@ async function openPhone({browser, previewUrl, setup, scale}) {
   }
 
   async function close() {
-    await page.unrouteAll({behavior: 'ignoreErrors'});
+    await stopApp();
     await context.close();
   }
 
