@@ -79,7 +79,7 @@ test('HR moves a waiting step to another inbox', async ({
   await pressButton(page, 'Reassign the request of Jonas Lind');
   await page.getByRole('radio', {name: 'Aiko Sato'}).click();
 
-  await expect(getVisibleText(page, 'With: Aiko Sato')).toBeVisible();
+  await expect(getVisibleText(page, 'Approver: Aiko Sato')).toBeVisible();
   expect(await colleague.api.list('/approvals')).toHaveLength(1);
 });
 

@@ -3,14 +3,17 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from '../Text';
 import {useAnnouncement} from '../useAnnouncement';
 
-/** The label above a control, and its error or hint below it. */
-export function FieldFrame({ref, label, hint, error, children}) {
+/** The label above a control, and its error or hint below it. `isGroup` is for several controls with names of their own. */
+export function FieldFrame({ref, label, hint, error, isGroup, children}) {
   useAnnouncement(error && [label, error].filter(Boolean).join(': '));
+  // A single control carries the label as its accessible name.
+  const labelProps = isGroup
+    ? {role: 'heading', 'aria-level': 2}
+    : {'aria-hidden': true};
   return (
     <View ref={ref} collapsable={false} style={styles.frame}>
-      {/* The control carries the label as its accessible name. */}
       {label ? (
-        <Text variant="label" aria-hidden>
+        <Text variant="label" {...labelProps}>
           {label}
         </Text>
       ) : null}

@@ -36,14 +36,14 @@ export function ApprovalRow({approval, note, control}) {
 
   const quantity = formatQuantity();
   const hasValueColumn = !control && !isNarrow;
+  // `summary.title` is the leave type of a leave request, and the project of a claim.
+  const isLeave = subjectType === 'leave';
   const lines = [
     joinDetails(
-      // A leave type already says that it is leave.
-      subjectType !== 'leave' && getEnumLabel('subjectType', subjectType),
-      summary.title,
-      !hasValueColumn && quantity,
+      isLeave ? summary.title : getEnumLabel('subjectType', subjectType),
+      formatDateRange(summary.startDate, summary.endDate, 'short'),
     ),
-    formatDateRange(summary.startDate, summary.endDate, 'short'),
+    joinDetails(!hasValueColumn && quantity, !isLeave && summary.title),
     note,
   ];
 

@@ -20,6 +20,8 @@ export function ApproverPreview({subjectType}) {
 
   const approvers = route.approvers
     .map(describeApprover)
+    // Consecutive steps can have the same approver: "HR, then HR".
+    .filter((approver, index, all) => approver !== all[index - 1])
     .reduce((first, next) => t('preview.then', {first, next}));
   // An abbreviation such as "RR. HH." brings its own full stop.
   const text = t('preview.goesTo', {approvers: approvers.replace(/\.$/, '')});

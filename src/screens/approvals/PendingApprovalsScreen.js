@@ -44,7 +44,7 @@ export function PendingApprovalsScreen() {
   const renderApproval = approval => (
     <ApprovalRow
       approval={approval}
-      note={t('row.with', {approver: getApproverLabel(approval)})}
+      note={t('row.approver', {approver: getApproverLabel(approval)})}
       control={
         <ReassignControl
           requesterName={approval.requester.displayName}

@@ -21,7 +21,7 @@ export function WeekdaysField(fieldProps) {
   }
 
   return (
-    <FieldFrame {...frameProps}>
+    <FieldFrame {...frameProps} isGroup>
       <ListSection>
         {ISO_WEEKDAYS.map(weekday => (
           <CheckboxRow

@@ -65,7 +65,11 @@ export function ExpenseFeed({projectId, header, empty}) {
       }
       getSection={formatMonth}
       renderItem={expense => (
-        <ExpenseRow expense={expense} showMember={Boolean(projectId)} />
+        <ExpenseRow
+          expense={expense}
+          showMember={Boolean(projectId)}
+          dateStyle="dayMonth"
+        />
       )}
       isFiltered={status !== null}
       onClearFilters={() => setStatus(null)}

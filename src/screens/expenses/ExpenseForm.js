@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {
   Columns,
   DateField,
+  FieldFrame,
   FormLayout,
   PickerField,
   TextField,
@@ -140,13 +141,16 @@ export function ExpenseForm({title, expense, isNew, alert}) {
         />
       </Columns>
       <TextField name="description" label={t('fields.description')} optional />
-      <ReceiptSection
-        title={t('common:labels.optionalField', {label: t('receipt.title')})}
-        expenseId={expense.id}
-        receipt={receiptField.value}
-        picker={picker}
-        onRemove={() => receiptField.onChange(null)}
-      />
+      <FieldFrame
+        isGroup
+        label={t('common:labels.optionalField', {label: t('receipt.title')})}>
+        <ReceiptSection
+          expenseId={expense.id}
+          receipt={receiptField.value}
+          picker={picker}
+          onRemove={() => receiptField.onChange(null)}
+        />
+      </FieldFrame>
       <ApproverPreview subjectType="expense" />
     </FormLayout>
   );

@@ -24,6 +24,7 @@ const CATEGORY_ICONS = {
 export function ExpenseRow({
   expense,
   showMember = false,
+  dateStyle = 'short',
   statusLabel = <StatusLabel kind="expenseStatus" value={expense.status} />,
   ...itemProps
 }) {
@@ -37,7 +38,7 @@ export function ExpenseRow({
       icon={isNarrow ? undefined : CATEGORY_ICONS[expense.category]}
       title={getTitle(expense)}
       subtitle={joinDetails(
-        formatDate(expense.date),
+        formatDate(expense.date, dateStyle),
         showMember ? expense.memberName : expense.projectName,
       )}
       trailing={

@@ -3,40 +3,20 @@ import {useTranslation} from 'react-i18next';
 
 import {
   Button,
-  Card,
   CheckboxRow,
   IconButton,
   PagedList,
-  Row,
   ScreenLayout,
-  Stack,
   Text,
+  useIsNarrow,
   useSheet,
 } from '../../components';
 import {usePagedQuery} from '../../store';
 import {joinDetails} from '../../utils/joinDetails';
 import {getOwedTotalKey} from './expenseRules';
+import {OwedSummaryCard} from './OwedSummaryCard';
 import {ReimbursementSheet} from './ReimbursementSheet';
 import {useExpenseText} from './useExpenseText';
-
-function CurrencyTotals({totals}) {
-  const {t} = useTranslation('expenses');
-  const {formatAmount} = useExpenseText();
-  return (
-    <Card>
-      <Stack gap="xs">
-        <Text variant="secondaryStrong">{t('owed.total')}</Text>
-        <Row gap="lg" wrap>
-          {totals.map(total => (
-            <Text key={total.currency} variant="figure">
-              {formatAmount(total)}
-            </Text>
-          ))}
-        </Row>
-      </Stack>
-    </Card>
-  );
-}
 
 /** HR's list of approved, unpaid claims, totalled per person and currency. */
 export function ReimbursementsScreen({navigation}) {
@@ -45,6 +25,7 @@ export function ReimbursementsScreen({navigation}) {
   const query = usePagedQuery('listOwedTotals', {});
   const [selectedKeys, setSelectedKeys] = useState([]);
   const sheet = useSheet();
+  const isNarrow = useIsNarrow();
   const {items} = query;
   const isSelected = total => selectedKeys.includes(getOwedTotalKey(total));
   const selectedTotals = items.filter(isSelected);
@@ -56,9 +37,12 @@ export function ReimbursementsScreen({navigation}) {
       <CheckboxRow
         label={memberName}
         hint={joinDetails(
-          formatAmount(total),
+          isNarrow && formatAmount(total),
           t('owed.claims', {count: expenseIds.length}),
         )}
+        trailing={
+          isNarrow ? null : <Text variant="number">{formatAmount(total)}</Text>
+        }
         value={isSelected(total)}
         onValueChange={isChecked =>
           setSelectedKeys(keys =>
@@ -70,6 +54,7 @@ export function ReimbursementsScreen({navigation}) {
         control={
           <IconButton
             icon="chevron-right"
+            size={18}
             color="textTertiary"
             label={t('owed.viewClaims', {name: memberName})}
             onPress={() => navigation.navigate('OwedExpenses', {memberId})}
@@ -90,6 +75,7 @@ export function ReimbursementsScreen({navigation}) {
     <Button
       label={t('reimburse.action')}
       disabled={selectedTotals.length === 0}
+      disabledReason={t('owed.selectionHint')}
       onPress={() => sheet.open(selectedTotals)}
       onlineOnly
     />
@@ -104,7 +90,7 @@ export function ReimbursementsScreen({navigation}) {
       <PagedList
         query={query}
         header={
-          items.length > 0 && <CurrencyTotals totals={query.data.totals} />
+          items.length > 0 && <OwedSummaryCard totals={query.data.totals} />
         }
         getKey={getOwedTotalKey}
         getSection={() => ({title: t('owed.section'), action: selectionAction})}

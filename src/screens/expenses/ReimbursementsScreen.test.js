@@ -10,6 +10,11 @@ import {
 } from '../../../dev/testing';
 import {ReimbursementsScreen} from './ReimbursementsScreen';
 
+const CURRENCY_TOTALS = [
+  {currency: 'CHF', amount: '20.00'},
+  {currency: 'EUR', amount: '300.00'},
+];
+
 function buildOwedTotal(memberName, claimCount) {
   return {
     memberId: buildId(),
@@ -24,7 +29,7 @@ function renderOwedTotals(owedTotals, reimburseExpenses) {
   return renderScreen(ReimbursementsScreen, {
     role: 'hr',
     handlers: {
-      listOwedTotals: {...buildPage(owedTotals), totals: []},
+      listOwedTotals: {...buildPage(owedTotals), totals: CURRENCY_TOTALS},
       reimburseExpenses:
         reimburseExpenses ??
         (({body}) => ({reimbursedCount: body.expenseIds.length})),
@@ -37,6 +42,13 @@ async function reimburseMember(name) {
   await pressButton('Mark reimbursed');
   await pressSheetButton('Mark reimbursed');
 }
+
+test("leads the summary with the organization's currency", async () => {
+  await renderOwedTotals([buildOwedTotal('Jonas', 1)]);
+
+  expect(screen.getByText('€300.00')).toBeOnTheScreen();
+  expect(screen.getByText(/^plus CHF.20.00$/)).toBeOnTheScreen();
+});
 
 test('reimburses only the claims of the selected person', async () => {
   const jonas = buildOwedTotal('Jonas Lind', 2);

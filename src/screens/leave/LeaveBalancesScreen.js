@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ListItem, ListSection, PagedList, ScreenLayout} from '../../components';
 import {useGetMemberQuery} from '../../services/api';
 import {useSession, useToday} from '../../store';
+import {isGoneError} from '../../utils/errors';
 import {BalanceGrid} from './BalanceGrid';
 import {LeaveRequestRow} from './LeaveRequestRow';
 import {isUpcomingRequest} from './leaveRules';
@@ -19,7 +20,8 @@ export function LeaveBalancesScreen({navigation, route}) {
   const otherMemberId = isOwn ? undefined : memberId;
   const {balances, requests} = useMemberLeave(otherMemberId);
 
-  const createAction = (isOwn || session.isHr) && {
+  const canCreate = (isOwn || session.isHr) && !isGoneError(requests.error);
+  const createAction = canCreate && {
     icon: 'plus',
     label: isOwn ? t('form.title') : t('form.titleForMember'),
     onPress: () =>

@@ -17,6 +17,7 @@ import {
 } from '../../services/api';
 import {useSession} from '../../store';
 import {getCalendarYear} from '../../utils/calendarDates';
+import {isGoneError} from '../../utils/errors';
 import {YearSelector} from '../calendar/YearSelector';
 import {AdjustBalanceSheet} from './AdjustBalanceSheet';
 import {LedgerRow} from './LedgerRow';
@@ -88,14 +89,16 @@ export function LeaveHistoryScreen({route}) {
       <PagedList
         query={query}
         header={
-          <>
-            <YearSelector
-              year={year}
-              subtitle={member?.displayName}
-              onChange={setYear}
-            />
-            {balance ? <BalanceMetrics balance={balance} /> : null}
-          </>
+          isGoneError(query.error) ? null : (
+            <>
+              <YearSelector
+                year={year}
+                subtitle={member?.displayName}
+                onChange={setYear}
+              />
+              {balance ? <BalanceMetrics balance={balance} /> : null}
+            </>
+          )
         }
         getSection={() => t('history.title')}
         renderItem={entry => (

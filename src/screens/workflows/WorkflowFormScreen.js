@@ -55,7 +55,7 @@ function WorkflowForm({workflow: {subjectType, steps: savedSteps}, onSaved}) {
   return (
     <FormLayout
       form={form}
-      title={t(`approvals.types.${subjectType}`)}
+      title={t('steps.formTitle', {type: t(`approvals.types.${subjectType}`)})}
       submitLabel={t('common:actions.save')}>
       <ReorderableList
         title={t('steps.title')}
