@@ -73,6 +73,6 @@ func migrate(ctx context.Context, _ config.Config, db *gorm.DB) error {
 }
 
 // runJobs leaves the emails that the jobs queue to a running server.
-func runJobs(ctx context.Context, settings config.Config, db *gorm.DB) error {
-	return scheduler.New(db, scheduler.ListJobs(settings.StorageDir)).RunAllJobs(ctx, database.Now())
+func runJobs(ctx context.Context, _ config.Config, db *gorm.DB) error {
+	return scheduler.New(db, scheduler.Jobs).RunAllJobs(ctx, database.Now())
 }

@@ -59,7 +59,7 @@ func serve(ctx context.Context, settings config.Config, db *gorm.DB) error {
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return listenAndServe(ctx, "api", settings.HTTPAddr, server) })
-	group.Go(func() error { return scheduler.New(db, scheduler.ListJobs(settings.StorageDir)).Run(ctx) })
+	group.Go(func() error { return scheduler.New(db, scheduler.Jobs).Run(ctx) })
 	group.Go(func() error {
 		hub.Listen(ctx, settings.DatabaseURL)
 		return nil

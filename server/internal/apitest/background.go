@@ -10,13 +10,13 @@ import (
 // RunDueJobs runs one tick of the scheduler at the test's clock.
 func (s *Server) RunDueJobs() {
 	s.t.Helper()
-	require.NoError(s.t, scheduler.New(s.DB, scheduler.ListJobs(s.StorageDirectory)).RunDueJobs(s.t.Context(), s.Clock.Now()))
+	require.NoError(s.t, scheduler.New(s.DB, scheduler.Jobs).RunDueJobs(s.t.Context(), s.Clock.Now()))
 }
 
 // RunJobs does what the run-jobs command does, at the test's clock.
 func (s *Server) RunJobs() {
 	s.t.Helper()
-	require.NoError(s.t, scheduler.New(s.DB, scheduler.ListJobs(s.StorageDirectory)).RunAllJobs(s.t.Context(), s.Clock.Now()))
+	require.NoError(s.t, scheduler.New(s.DB, scheduler.Jobs).RunAllJobs(s.t.Context(), s.Clock.Now()))
 }
 
 // ListEmails returns the emails queued for address, oldest first. No sender empties a test's outbox.

@@ -6,8 +6,6 @@ import (
 	"crewline/internal/approval"
 	"crewline/internal/auth"
 	"crewline/internal/automation"
-	"crewline/internal/expense"
-	"crewline/internal/filestore"
 	"crewline/internal/timesheet"
 )
 
@@ -20,15 +18,10 @@ type Job struct {
 	Run     func(tx *gorm.DB, actor auth.Actor) error
 }
 
-// ListJobs returns the server's recurring work. storageDirectory holds the receipts.
-func ListJobs(storageDirectory string) []Job {
-	return []Job{
-		{Name: "rerouteApprovals", Run: approval.RerouteOrganization},
-		{Name: "timerReminders", Run: timesheet.SendTimerReminders},
-		{Name: "taskOverdue", IsDaily: true, Run: automation.RunTaskOverdue},
-		{Name: "timesheetMissing", IsDaily: true, Run: automation.RunTimesheetMissing},
-		{Name: "unreferencedReceipts", IsDaily: true, Run: func(tx *gorm.DB, actor auth.Actor) error {
-			return expense.RemoveUnreferencedReceipts(tx, actor, filestore.New(storageDirectory))
-		}},
-	}
+// Jobs lists the server's recurring work.
+var Jobs = []Job{
+	{Name: "rerouteApprovals", Run: approval.RerouteOrganization},
+	{Name: "timerReminders", Run: timesheet.SendTimerReminders},
+	{Name: "taskOverdue", IsDaily: true, Run: automation.RunTaskOverdue},
+	{Name: "timesheetMissing", IsDaily: true, Run: automation.RunTimesheetMissing},
 }
