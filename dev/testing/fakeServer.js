@@ -4,7 +4,7 @@ import {operations} from '../../src/services/api';
 import {buildPage} from './builders';
 
 /** Handler results: the connection fails, the request times out, or it never ends. */
-export const NO_ANSWER = Symbol('NO_ANSWER');
+export const NO_RESPONSE = Symbol('NO_RESPONSE');
 export const TIMEOUT = Symbol('TIMEOUT');
 export const PENDING = Symbol('PENDING');
 
@@ -96,7 +96,7 @@ export function createFakeServer(initialHandlers) {
   function getResult(request) {
     const {operationId} = request;
     if (!isReachable) {
-      return NO_ANSWER;
+      return NO_RESPONSE;
     }
     requests.push(request);
     if (!(operationId in handlers)) {
@@ -108,7 +108,7 @@ export function createFakeServer(initialHandlers) {
 
   async function httpAdapter(config) {
     const result = await getResult(parseRequest(config));
-    if (result === NO_ANSWER) {
+    if (result === NO_RESPONSE) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
     }
     if (result === TIMEOUT) {

@@ -3,7 +3,7 @@ export {
   buildProblem,
   buildResponse,
   createFakeServer,
-  NO_ANSWER,
+  NO_RESPONSE,
   PENDING,
   TIMEOUT,
 } from './fakeServer';

@@ -4,7 +4,7 @@ import {usePagedQuery} from '../store';
 import {
   buildPage,
   buildProblem,
-  NO_ANSWER,
+  NO_RESPONSE,
   PENDING,
   renderScreen,
 } from '../../dev/testing';
@@ -85,7 +85,7 @@ test('Retry loads the list after an error', async () => {
 
 test('says that an uncached list is not available offline', async () => {
   await renderScreen(ProjectList, {
-    handlers: {listProjects: NO_ANSWER},
+    handlers: {listProjects: NO_RESPONSE},
     isOffline: true,
   });
   expect(await screen.findByText('Not available offline')).toBeOnTheScreen();

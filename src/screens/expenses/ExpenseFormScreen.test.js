@@ -7,7 +7,7 @@ import {
   confirmPicker,
   fillField,
   flushUpdates,
-  NO_ANSWER,
+  NO_RESPONSE,
   PENDING,
   pressButton,
   pressElement,
@@ -218,7 +218,7 @@ test('edits a draft offline whose detail was never opened', async () => {
   await renderForm({
     params: {expenseId: draft.id},
     isOffline: true,
-    handlers: {listExpenses: buildPage([draft]), getExpense: NO_ANSWER},
+    handlers: {listExpenses: buildPage([draft]), getExpense: NO_RESPONSE},
   });
 
   const actual = await screen.findByLabelText('Description (optional)');

@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {
   buildId,
   buildPage,
-  NO_ANSWER,
+  NO_RESPONSE,
   pressButton,
   renderScreen,
 } from '../../../dev/testing';
@@ -49,7 +49,7 @@ test('a tap marks the notification read', async () => {
 });
 
 test('a tap opens the record even when the server does not answer', async () => {
-  const {navigation} = await renderList({markNotificationRead: NO_ANSWER});
+  const {navigation} = await renderList({markNotificationRead: NO_RESPONSE});
 
   await pressButton(/^Unread/);
 

@@ -4,7 +4,7 @@ import {
   buildPage,
   buildProblem,
   fillField,
-  NO_ANSWER,
+  NO_RESPONSE,
   PENDING,
   pressButton,
   pressElement,
@@ -66,7 +66,7 @@ test('offline, a tap on a status says that it needs a connection', async () => {
 });
 
 test('an assigned task opens from the cached list when its own request fails', async () => {
-  await renderDetail({handlers: {getTask: NO_ANSWER}});
+  await renderDetail({handlers: {getTask: NO_RESPONSE}});
 
   expect(screen.getByText('Checkout flow')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import {i18n} from '../../i18n';
 import {
   buildProblem,
   buildResponse,
-  NO_ANSWER,
+  NO_RESPONSE,
   TIMEOUT,
 } from '../../../dev/testing/fakeServer';
 import {
@@ -92,7 +92,7 @@ describe('responses', () => {
     ['a bad gateway', buildResponse(502, '<html>'), 0, 'network_error', {}],
     ["a proxy's 404", buildResponse(404, '<html>'), 0, 'network_error', {}],
     ["a portal's 401", buildResponse(401, '<html>'), 0, 'network_error', {}],
-    ['no answer', NO_ANSWER, 0, 'network_error', {}],
+    ['no response', NO_RESPONSE, 0, 'network_error', {}],
     ['a timeout', TIMEOUT, 0, 'timeout', {}],
   ])('give one error shape for %s', async (_, result, status, code, values) => {
     const app = await startTestRuntime({handlers: {getTask: result}});

@@ -45,7 +45,7 @@ function startProbing({store, client}) {
   ]);
 }
 
-/** Follows the device's link, and probes the server while it has a link but gets no answer. */
+/** Follows the device's link, and probes the server while it has a link but gets no response. */
 export function startConnectivity({store, client, services}) {
   return combineCleanups([
     services.network.subscribe(hasLink => store.dispatch(linkChanged(hasLink))),

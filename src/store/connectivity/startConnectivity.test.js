@@ -26,7 +26,7 @@ it('is offline without a link', async () => {
   expect(app.isOffline()).toBe(true);
 });
 
-it('is offline while a link gets no answer', async () => {
+it('is offline while a link gets no response', async () => {
   const app = await startAndRequest(TIMEOUT);
 
   await advanceTime(60_000);
@@ -34,13 +34,13 @@ it('is offline while a link gets no answer', async () => {
   expect(app.isOffline()).toBe(true);
 });
 
-it('is online when the server answers with an error', async () => {
+it('is online when the server responds with an error', async () => {
   const app = await startAndRequest(buildProblem(500, 'internal_error'));
 
   expect(app.isOffline()).toBe(false);
 });
 
-it('recovers once a probe is answered', async () => {
+it('recovers once a probe gets a response', async () => {
   const app = await startAndRequest(TIMEOUT);
   await advanceTime(60_000);
 

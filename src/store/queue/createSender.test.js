@@ -2,7 +2,7 @@ import {buildPage} from '../../../dev/testing/builders';
 import {
   buildProblem,
   buildResponse,
-  NO_ANSWER,
+  NO_RESPONSE,
   PENDING,
   TIMEOUT,
 } from '../../../dev/testing/fakeServer';
@@ -55,7 +55,7 @@ describe('sending', () => {
 
   it.each([
     ['a timeout', TIMEOUT],
-    ['no response', NO_ANSWER],
+    ['no response', NO_RESPONSE],
     ['a 500', SERVER_ERROR],
     ['a 429', buildProblem(429, 'rate_limited')],
     ["a captive portal's page", buildResponse(200, '<html>Sign in</html>')],
@@ -154,7 +154,7 @@ describe('sending', () => {
     app.server.setHandlers({
       getTimer() {
         app.setOffline();
-        return NO_ANSWER;
+        return NO_RESPONSE;
       },
     });
 

@@ -1,6 +1,6 @@
 import {
   buildProblem,
-  NO_ANSWER,
+  NO_RESPONSE,
   PENDING,
   TIMEOUT,
 } from '../../../dev/testing/fakeServer';
@@ -83,7 +83,7 @@ function createFaultyBackend(random) {
       case 'none':
         return {id: params.id ?? body.id};
       case 'lostResponse':
-        return NO_ANSWER;
+        return NO_RESPONSE;
       case 'timeout':
         return TIMEOUT;
       case 'serverError':

@@ -1,7 +1,7 @@
 import {api} from '../../services/api';
 import {
   buildProblem,
-  NO_ANSWER,
+  NO_RESPONSE,
   PENDING,
 } from '../../../dev/testing/fakeServer';
 import {advanceTime} from '../../../dev/testing/fakeTime';
@@ -170,7 +170,9 @@ describe('a deleted organization', () => {
 
 describe('deleting the account', () => {
   async function startWithUnsentClaim() {
-    const app = await startTestRuntime({handlers: {createExpense: NO_ANSWER}});
+    const app = await startTestRuntime({
+      handlers: {createExpense: NO_RESPONSE},
+    });
     await app.runtime.queue.submit(buildClaimRequest({description: 'Dinner'}));
     return app;
   }
@@ -222,7 +224,7 @@ describe('signing out', () => {
   });
 
   it('works without a connection', async () => {
-    const app = await startTestRuntime({handlers: {signOut: NO_ANSWER}});
+    const app = await startTestRuntime({handlers: {signOut: NO_RESPONSE}});
 
     await app.runtime.session.signOut();
 
