@@ -32,6 +32,7 @@ import (
 	"github.com/rickar/cal/v2/lv"
 	"github.com/rickar/cal/v2/mt"
 	"github.com/rickar/cal/v2/mw"
+	"github.com/rickar/cal/v2/mx"
 	"github.com/rickar/cal/v2/nl"
 	"github.com/rickar/cal/v2/no"
 	"github.com/rickar/cal/v2/nz"
@@ -100,7 +101,7 @@ var holidayRegions = []holidayRegion{
 	{code: "DE-HB", subdivisionName: "Bremen", holidays: de.HolidaysHB},
 	{code: "DE-HE", subdivisionName: "Hessen", holidays: de.HolidaysHE},
 	{code: "DE-HH", subdivisionName: "Hamburg", holidays: de.HolidaysHH},
-	{code: "DE-MV", subdivisionName: "Mecklenburg-Vorpommern", holidays: mecklenburgVorpommernHolidays},
+	{code: "DE-MV", subdivisionName: "Mecklenburg-Vorpommern", holidays: de.HolidaysMV},
 	{code: "DE-NI", subdivisionName: "Niedersachsen", holidays: de.HolidaysNI},
 	{code: "DE-NW", subdivisionName: "Nordrhein-Westfalen", holidays: de.HolidaysNW},
 	{code: "DE-RP", subdivisionName: "Rheinland-Pfalz", holidays: de.HolidaysRP},
@@ -128,7 +129,7 @@ var holidayRegions = []holidayRegion{
 	{code: "LV", holidays: lv.Holidays},
 	{code: "MT", holidays: mt.Holidays},
 	{code: "MW", holidays: mw.Holidays},
-	{code: "MX", holidays: mexicoHolidays},
+	{code: "MX", holidays: mx.Holidays},
 	{code: "NL", holidays: nl.Holidays},
 	{code: "NO", holidays: no.Holidays},
 	{code: "NZ", holidays: nz.Holidays},

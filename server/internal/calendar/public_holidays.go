@@ -55,7 +55,7 @@ func findRegion(code string) (holidayRegion, bool) {
 // listHolidays returns the region's days off in year. Two holidays may share a date.
 func (r holidayRegion) listHolidays(year int) []HolidayInput {
 	var holidays []HolidayInput
-	for _, holiday := range r.holidays {
+	for _, holiday := range holidayCorrections[r.code].applyTo(r.holidays) {
 		// A substitute day can cross New Year: a Saturday 1 January may be observed on 31 December.
 		for occurrenceYear := year - 1; occurrenceYear <= year+1; occurrenceYear++ {
 			for _, date := range listDaysOff(holiday, occurrenceYear) {
