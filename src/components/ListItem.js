@@ -1,11 +1,19 @@
 import {StyleSheet, View} from 'react-native';
 
-import {DISABLED_OPACITY, spacing} from '../theme';
+import {spacing} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {useIsNarrow} from './useIsNarrow';
 import {useOfflineReason} from './useOfflineReason';
+
+// A disabled row turns grey and does not fade, so that its reason stays readable.
+function getStateColor({isDisabled, destructive}) {
+  if (isDisabled) {
+    return 'textTertiary';
+  }
+  return destructive ? 'danger' : undefined;
+}
 
 function ItemLine({
   title,
@@ -20,19 +28,17 @@ function ItemLine({
   value,
   trailing,
   chevron,
+  isDisabled,
 }) {
   const isNarrow = useIsNarrow();
+  const stateColor = getStateColor({isDisabled, destructive});
   return (
     <View style={styles.line}>
-      {icon ? (
-        <Icon name={icon} color={destructive ? 'danger' : iconColor} />
-      ) : (
-        leading
-      )}
+      {icon ? <Icon name={icon} color={stateColor ?? iconColor} /> : leading}
       <View style={styles.texts}>
         <Text
           variant="bodyStrong"
-          color={destructive ? 'danger' : 'text'}
+          color={stateColor}
           numberOfLines={titleLines || undefined}>
           {title}
         </Text>
@@ -91,7 +97,6 @@ export function ListItem({
     styles.item,
     leadingControl && styles.afterControl,
     control && styles.beforeControl,
-    isDisabled && styles.disabled,
   ];
   const hasChevron =
     line.chevron ??
@@ -101,7 +106,8 @@ export function ListItem({
       <ItemLine
         {...line}
         subtitle={offlineReason ?? line.subtitle}
-        chevron={hasChevron}
+        chevron={hasChevron && !isDisabled}
+        isDisabled={isDisabled}
       />
       {children ? <View style={styles.children}>{children}</View> : null}
     </>
@@ -143,7 +149,6 @@ const styles = StyleSheet.create({
   line: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   afterControl: {paddingLeft: 0},
   beforeControl: {paddingRight: spacing.sm},
-  disabled: {opacity: DISABLED_OPACITY},
   texts: {flex: 1},
   children: {marginTop: spacing.sm, marginBottom: 2},
   badgeBelow: {

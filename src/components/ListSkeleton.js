@@ -3,10 +3,12 @@ import {View} from 'react-native';
 
 import {createStyles, radii, spacing} from '../theme';
 import {Card} from './Card';
+import {useBoxStyles} from './form/useBoxStyles';
 import {Grid} from './Grid';
 import {ListSection} from './ListSection';
 import {Stack} from './Stack';
 
+const DEFAULT_COUNTS = {rows: 6, grid: 6, form: 4, detail: 3};
 const TITLE_WIDTHS = ['55%', '70%', '45%'];
 
 function SkeletonLines({index}) {
@@ -34,36 +36,59 @@ function SkeletonCard({index}) {
   );
 }
 
-/** `variant` is 'rows', 'grid', or 'detail' (a card above rows). */
-export function ListSkeleton({
-  variant = 'rows',
-  count = variant === 'detail' ? 3 : 6,
-}) {
-  const {t} = useTranslation();
+function SkeletonField() {
+  const styles = useStyles();
+  const boxStyles = useBoxStyles();
+  return (
+    <Stack gap="sm">
+      <View style={[styles.line, styles.fieldLabel]} />
+      <View style={boxStyles.box} />
+    </Stack>
+  );
+}
+
+function SkeletonShapes({variant, count}) {
   const styles = useStyles();
   const indexes = Array.from({length: count}, (_, index) => index);
+  if (variant === 'form') {
+    return indexes.map(index => <SkeletonField key={index} />);
+  }
+  if (variant === 'grid') {
+    return (
+      <Grid>
+        {indexes.map(index => (
+          <SkeletonCard key={index} index={index} />
+        ))}
+      </Grid>
+    );
+  }
+  return (
+    <>
+      {variant === 'detail' ? <SkeletonCard index={0} /> : null}
+      <ListSection>
+        {indexes.map(index => (
+          <View key={index} style={styles.row}>
+            <SkeletonLines index={index} />
+          </View>
+        ))}
+      </ListSection>
+    </>
+  );
+}
+
+/** `variant` is 'rows', 'grid', 'form', or 'detail' (a card above rows). */
+export function ListSkeleton({
+  variant = 'rows',
+  count = DEFAULT_COUNTS[variant],
+}) {
+  const {t} = useTranslation();
   return (
     <Stack
       accessible
       role="progressbar"
       aria-busy
       aria-label={t('common:states.loading')}>
-      {variant === 'detail' ? <SkeletonCard index={0} /> : null}
-      {variant === 'grid' ? (
-        <Grid>
-          {indexes.map(index => (
-            <SkeletonCard key={index} index={index} />
-          ))}
-        </Grid>
-      ) : (
-        <ListSection>
-          {indexes.map(index => (
-            <View key={index} style={styles.row}>
-              <SkeletonLines index={index} />
-            </View>
-          ))}
-        </ListSection>
-      )}
+      <SkeletonShapes variant={variant} count={count} />
     </Stack>
   );
 }
@@ -73,5 +98,6 @@ const useStyles = createStyles(({colors}) => ({
   card: {minHeight: 124, justifyContent: 'space-between'},
   line: {height: 12, borderRadius: radii.badge, backgroundColor: colors.border},
   subtitle: {width: '35%', height: 10, backgroundColor: colors.fill},
+  fieldLabel: {width: '28%', marginTop: spacing.xs},
   bar: {height: 6, backgroundColor: colors.fill},
 }));

@@ -6,6 +6,7 @@ import {useTheme} from '../theme';
 /** A switch in the theme's colors. `label` is for screen readers. */
 export function Toggle({label, ...switchProps}) {
   const {colors} = useTheme();
+  const onColor = switchProps.disabled ? colors.textTertiary : colors.chart;
   return (
     <Switch
       {...switchProps}
@@ -13,7 +14,7 @@ export function Toggle({label, ...switchProps}) {
       accessibilityLabel={label}
       color={colors.onPrimary}
       thumbColor={colors.onPrimary}
-      trackColor={{false: colors.borderStrong, true: colors.chart}}
+      trackColor={{false: colors.borderStrong, true: onColor}}
       style={styles.switch}
     />
   );

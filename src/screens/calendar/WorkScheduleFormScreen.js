@@ -57,7 +57,13 @@ export function WorkScheduleFormScreen({navigation, route}) {
   const query = useSchedulesQuery(memberId);
 
   if (!query.data) {
-    return <ScreenFallback title={t('schedule.change')} query={query} />;
+    return (
+      <ScreenFallback
+        variant="form"
+        title={t('schedule.change')}
+        query={query}
+      />
+    );
   }
   return (
     <WorkScheduleForm

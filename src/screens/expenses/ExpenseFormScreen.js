@@ -5,6 +5,7 @@ import {
   EmptyPlaceholder,
   ErrorAlert,
   hasUsableData,
+  ListSkeleton,
   QueryBoundary,
   ScreenFallback,
   ScreenLayout,
@@ -32,7 +33,9 @@ function NewExpenseForm({projectId}) {
   if (projects.length === 0) {
     return (
       <ScreenLayout title={t('form.newTitle')}>
-        <QueryBoundary query={chooser.query}>
+        <QueryBoundary
+          query={chooser.query}
+          skeleton={<ListSkeleton variant="form" />}>
           {() => (
             <EmptyPlaceholder
               {...noProjects}
@@ -79,7 +82,7 @@ function StoredExpenseForm({expenseId}) {
       alert={<RejectionAlert expense={query.data} />}
     />
   ) : (
-    <ScreenFallback title={title} query={query} />
+    <ScreenFallback variant="form" title={title} query={query} />
   );
 }
 

@@ -1,7 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {EmptyPlaceholder, QueryBoundary, ScreenLayout} from '../../components';
+import {
+  EmptyPlaceholder,
+  ListSkeleton,
+  QueryBoundary,
+  ScreenLayout,
+} from '../../components';
 import {useListLeaveTypesQuery} from '../../services/api';
 import {useSession} from '../../store';
 import {LeaveRequestForm} from './LeaveRequestForm';
@@ -32,7 +37,7 @@ export function LeaveRequestFormScreen({route}) {
   }
   return (
     <ScreenLayout title={t('form.title')} query={query}>
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<ListSkeleton variant="form" />}>
         {() => <EmptyPlaceholder {...emptyLeaveTypes} />}
       </QueryBoundary>
     </ScreenLayout>

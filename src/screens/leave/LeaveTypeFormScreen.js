@@ -120,7 +120,9 @@ export function LeaveTypeFormScreen({navigation, route}) {
   const query = selectListItem(useListLeaveTypesQuery(), leaveTypeId);
 
   if (leaveTypeId && !query.data) {
-    return <ScreenFallback title={t('types.edit')} query={query} />;
+    return (
+      <ScreenFallback variant="form" title={t('types.edit')} query={query} />
+    );
   }
   return (
     <LeaveTypeForm leaveType={query.data} onSaved={() => navigation.goBack()} />

@@ -92,7 +92,13 @@ export function TemplateFormScreen({route}) {
       return <ScreenLayout title={t('form.editTitle')} />;
     }
     if (templateId && !hasUsableData(query)) {
-      return <ScreenFallback title={t('form.editTitle')} query={query} />;
+      return (
+        <ScreenFallback
+          variant="form"
+          title={t('form.editTitle')}
+          query={query}
+        />
+      );
     }
     return <TemplateForm template={query.data} onDelete={deleteSheet.open} />;
   }

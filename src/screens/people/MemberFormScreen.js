@@ -60,7 +60,9 @@ export function MemberFormScreen({route, navigation}) {
   const query = useGetMemberQuery({id: route.params.memberId});
 
   if (!hasUsableData(query)) {
-    return <ScreenFallback title={t('form.title')} query={query} />;
+    return (
+      <ScreenFallback variant="form" title={t('form.title')} query={query} />
+    );
   }
   return <MemberForm member={query.data} navigation={navigation} />;
 }

@@ -139,7 +139,7 @@ export function ProjectFormScreen({route, navigation}) {
   const query = useGetProjectQuery({id: projectId}, {skip: !projectId});
 
   if (projectId && !hasUsableData(query)) {
-    return <ScreenFallback title={t('edit')} query={query} />;
+    return <ScreenFallback variant="form" title={t('edit')} query={query} />;
   }
   return <ProjectForm project={query.data} navigation={navigation} />;
 }

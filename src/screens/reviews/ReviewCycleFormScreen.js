@@ -84,7 +84,13 @@ export function ReviewCycleFormScreen({route, navigation}) {
   const query = useGetReviewCycleQuery({id: cycleId}, {skip: !cycleId});
 
   if (cycleId && !hasUsableData(query)) {
-    return <ScreenFallback title={t('cycleForm.editTitle')} query={query} />;
+    return (
+      <ScreenFallback
+        variant="form"
+        title={t('cycleForm.editTitle')}
+        query={query}
+      />
+    );
   }
   return <CycleForm cycle={query.data} navigation={navigation} />;
 }

@@ -30,6 +30,7 @@ export function OrganizationOptionsBoundary({title, children}) {
       Promise.all(incompleteQueries.map(query => query.refetch()));
     return (
       <ScreenFallback
+        variant="form"
         title={title}
         query={{...incompleteQueries[0], refetch}}
       />

@@ -129,7 +129,7 @@ export function TaskFormScreen({route, navigation}) {
     return <NoProjectsScreen />;
   }
   if (taskId && !hasUsableData(query)) {
-    return <ScreenFallback title={t('edit')} query={query} />;
+    return <ScreenFallback variant="form" title={t('edit')} query={query} />;
   }
   return (
     <TaskForm task={query.data} projectId={projectId} navigation={navigation} />

@@ -116,7 +116,9 @@ export function AutomationRuleFormScreen({navigation, route}) {
       return <ScreenLayout title={t('editTitle')} />;
     }
     if (ruleId && !rule) {
-      return <ScreenFallback title={t('editTitle')} query={query} />;
+      return (
+        <ScreenFallback variant="form" title={t('editTitle')} query={query} />
+      );
     }
     return (
       <RuleForm

@@ -100,7 +100,7 @@ export function WorkflowFormScreen({navigation, route}) {
   );
 
   if (!query.data) {
-    return <ScreenFallback title={t('title')} query={query} />;
+    return <ScreenFallback variant="form" title={t('title')} query={query} />;
   }
   return (
     <WorkflowForm workflow={query.data} onSaved={() => navigation.goBack()} />
