@@ -51,14 +51,20 @@ test.each([
   ['hireDateChanged', {from: '2027-07-01', to: '2019-01-07'}, 'Priya changed the hire date of Jonas from 1 July 2027 to 7 January 2019.'],
   ['leaveRecalculated', {count: 2}, 'Priya changed holidays or working days, which recalculated 2 leave requests.'],
   ['workflowChanged', {requestType: 'expense', from: ['hr'], to: ['directManager', 'hr']}, 'Priya changed the Expense workflow from “HR” to “Direct manager, HR”.'],
-  ['stepApproved', {requestType: 'leave', step: 1, isSelfApproved: true}, 'Priya approved their own leave request (step 1).'],
-  ['stepReassigned', {requestType: 'timesheet', step: 2, toMemberName: 'Maya'}, 'Priya passed a timesheet from Jonas on to Maya (step 2).'],
+  ['stepApproved', {requestType: 'leave', step: 1, isSelfApproved: true}, 'Priya approved their own leave request.'],
+  ['stepReassigned', {requestType: 'timesheet', step: 2, toMemberName: 'Maya'}, 'Priya passed a timesheet from Jonas on to Maya.'],
   ['expenseReimbursed', {amount: '14.50', currency: 'EUR'}, 'Priya marked €14.50 as reimbursed to Jonas.'],
   ['actionOfNewerServer', {}, 'Priya made a change.'],
 ])('%s with %j is worded as a sentence', async (action, params, expected) => {
   await renderEntry(action, params);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('a decision shows its step beside the time', async () => {
+  await renderEntry('stepApproved', {requestType: 'leave', step: 2});
+
+  expect(screen.getByText('09:00 · Step 2')).toBeOnTheScreen();
 });
 
 test("a link with a member's id names them in the filter", async () => {

@@ -40,6 +40,7 @@ export function AuditRow({entry}) {
   const {getEnumLabel} = useEnums();
   const formatters = useFormatters();
   const navigation = useNavigation();
+  const {step, reason} = entry.params;
   const {name, params, pop} = getEntryRoute(entry);
 
   return (
@@ -49,7 +50,8 @@ export function AuditRow({entry}) {
       titleLines={0}
       subtitle={joinDetails(
         formatters.formatTime(entry.createdAt),
-        entry.params.reason,
+        step && t('step', {step}),
+        reason,
       )}
       onPress={() => navigation.navigate(name, params, {pop})}
     />

@@ -58,14 +58,12 @@ const VALUE_BUILDERS = {
       to: formatSteps(to),
     };
   },
-  stepApproved: ({requestType, step, isSelfApproved}) => ({
+  stepApproved: ({requestType, isSelfApproved}) => ({
     context: isSelfApproved ? `${requestType}Own` : requestType,
-    step,
   }),
-  stepRejected: ({requestType, step}) => ({context: requestType, step}),
-  stepReassigned: ({requestType, step, toMemberName}, {t}) => ({
+  stepRejected: ({requestType}) => ({context: requestType}),
+  stepReassigned: ({requestType, toMemberName}, {t}) => ({
     context: requestType,
-    step,
     to: toMemberName ?? t('audit:removedPerson'),
   }),
   leaveCancelled: ({startDate, endDate}, {formatDateRange}) => ({

@@ -3,8 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {
   FormLayout,
   InlineAlert,
-  Row,
-  TextButton,
   TextField,
   useAction,
   useSubmitForm,
@@ -48,16 +46,14 @@ export function ResetPasswordScreen({route}) {
         icon="mail"
         title={t('resetPassword.checkEmail')}
         message={t('resetPassword.sentTo', {email})}
+        action={{
+          label: t('resetPassword.resend'),
+          disabled: isResending,
+          onPress: resendCode,
+        }}
       />
       <TextField name="code" type="code" label={t('resetPassword.code')} />
       <NewPasswordField name="password" />
-      <Row>
-        <TextButton
-          label={t('resetPassword.resend')}
-          onPress={resendCode}
-          disabled={isResending}
-        />
-      </Row>
     </FormLayout>
   );
 }

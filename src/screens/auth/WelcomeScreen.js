@@ -10,10 +10,11 @@ export function WelcomeScreen({navigation}) {
   const {user} = useSession();
   const {signOut} = useSessionActions();
   const deleteSheet = useSheet();
+  const [firstName] = user.displayName.split(' ');
 
   return (
     <EntryLayout
-      title={t('welcome.title', {name: user.displayName})}
+      title={t('welcome.title', {name: firstName})}
       subtitle={t('welcome.subtitle')}>
       <ListSection>
         <ListItem

@@ -45,7 +45,8 @@ export function DateOrderQuestion({ambiguousDate, value, onChange, disabled}) {
             key={dateOrder}
             label={t(`dateOrder.options.${dateOrder}`)}
             description={describeOrder(dateOrder)}
-            icon="calendar"
+            icon={dateOrder === value ? 'disc' : 'circle'}
+            iconColor="accent"
             isSelected={dateOrder === value}
             disabled={disabled}
             onlineOnly

@@ -81,9 +81,7 @@ test('an existing person is shown with only the changed fields', async () => {
     buildResult({rows: [{...ROW, change: 'update', changedFields: ['team']}]}),
   );
 
-  expect(
-    await screen.findByText('zoe@example.com Team: Design'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Team: Design')).toBeOnTheScreen();
 });
 
 test('ignored columns are named', async () => {

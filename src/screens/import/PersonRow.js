@@ -1,11 +1,14 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {
   ListItem,
   MemberAvatar,
+  Text,
   useEnums,
   useFormatters,
 } from '../../components';
+import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/joinDetails';
 import {listBalanceTotals} from './listBalanceTotals';
 
@@ -42,11 +45,22 @@ export function PersonRow({row}) {
 
   const fieldNames =
     row.change === 'create' ? NEW_PERSON_FIELDS : row.changedFields;
+  const details = fieldNames.flatMap(describeField);
   return (
     <ListItem
       title={row.displayName}
-      subtitle={[row.email, ...fieldNames.flatMap(describeField)].join('\n')}
-      leading={<MemberAvatar name={row.displayName} />}
-    />
+      subtitle={row.email}
+      leading={<MemberAvatar name={row.displayName} />}>
+      {details.length > 0 ? (
+        <Text variant="secondary" style={styles.details}>
+          {details.join('\n')}
+        </Text>
+      ) : null}
+    </ListItem>
   );
 }
+
+// The indent is the width of the avatar and its gap.
+const styles = StyleSheet.create({
+  details: {paddingLeft: spacing.xxl + spacing.md},
+});

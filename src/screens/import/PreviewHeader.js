@@ -47,12 +47,6 @@ export function PreviewHeader({peopleImport, errorCount}) {
           disabled={isChecking}
         />
       ) : null}
-      {errorCount > 0 ? (
-        <InlineAlert
-          title={t('preview.errorCount', {count: errorCount})}
-          message={t('preview.fixErrors')}
-        />
-      ) : null}
       {isValid ? <ImportCounts result={preview} /> : null}
       {isValid && countChanges(preview) === 0 ? (
         <InlineAlert tone="success" message={t('preview.noChanges')} />
@@ -62,6 +56,12 @@ export function PreviewHeader({peopleImport, errorCount}) {
           tone="neutral"
           title={t('preview.ignoredColumns', {count: ignoredColumns.length})}
           message={formatList(ignoredColumns)}
+        />
+      ) : null}
+      {errorCount > 0 ? (
+        <InlineAlert
+          title={t('preview.errorCount', {count: errorCount})}
+          message={t('preview.fixErrors')}
         />
       ) : null}
     </>

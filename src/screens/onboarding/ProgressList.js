@@ -12,9 +12,26 @@ export function ProgressList({header, onAssign, onCreateTemplate}) {
   const query = usePagedQuery('listOnboardingProgress', {});
   const templates = usePagedQuery('listOnboardingTemplates', {}, {skip: !isHr});
   const hasNoTemplate = templates.data?.items.length === 0;
-  const emptyAction = hasNoTemplate
-    ? {label: t('templates.create'), onPress: onCreateTemplate}
-    : {label: t('assign.title'), onPress: onAssign};
+
+  function getEmptyContent() {
+    if (!isHr) {
+      return {message: t('people.emptyMessageManager')};
+    }
+    if (hasNoTemplate) {
+      return {
+        message: t('people.emptyMessageNoTemplate'),
+        action: {
+          label: t('templates.create'),
+          onlineOnly: true,
+          onPress: onCreateTemplate,
+        },
+      };
+    }
+    return {
+      message: t('people.emptyMessageHr'),
+      action: {label: t('assign.title'), onlineOnly: true, onPress: onAssign},
+    };
+  }
 
   return (
     <PagedList
@@ -28,10 +45,7 @@ export function ProgressList({header, onAssign, onCreateTemplate}) {
       empty={{
         icon: 'user-plus',
         title: t('people.emptyTitle'),
-        message: isHr
-          ? t('people.emptyMessageHr')
-          : t('people.emptyMessageManager'),
-        action: isHr ? {...emptyAction, onlineOnly: true} : undefined,
+        ...getEmptyContent(),
       }}
     />
   );

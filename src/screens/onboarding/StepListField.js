@@ -38,7 +38,7 @@ export function StepListField(fieldProps) {
   }
 
   return (
-    <FieldFrame {...frameProps}>
+    <FieldFrame {...frameProps} isGroup>
       <Stack gap="sm">
         <ReorderableList
           items={steps}

@@ -66,11 +66,14 @@ function TemplateForm({template, onDelete}) {
         label={t('form.name')}
         placeholder={t('form.namePlaceholder')}
       />
-      <StepListField name="steps" label={t('form.steps')} />
-      <InlineAlert
-        tone="info"
-        message={template ? t('form.editNote') : t('form.newNote')}
+      <StepListField
+        name="steps"
+        label={t('form.steps')}
+        hint={t('form.stepsHint')}
       />
+      {template ? (
+        <InlineAlert tone="info" message={t('form.editNote')} />
+      ) : null}
     </FormLayout>
   );
 }

@@ -78,12 +78,15 @@ export function DeactivationSheet({member, ...sheetProps}) {
   const isLastOwner = useIsLastOwner(member, {skip});
   const [deactivateMember] = useDeactivateMemberMutation();
   const name = member.displayName;
+  const message = isOwn
+    ? t('deactivation.ownMessage')
+    : t('deactivation.message');
 
   return (
     <ConfirmationSheet
       {...sheetProps}
       title={t('deactivation.title', {name})}
-      message={isOwn ? t('deactivation.ownMessage') : t('deactivation.message')}
+      message={isLastOwner ? undefined : message}
       confirmLabel={t('deactivation.action')}
       disabled={isLastOwner || !hasUsableData(query)}
       successMessage={t('deactivation.done', {name})}

@@ -25,16 +25,17 @@ export function MemberCard({member}) {
         <Text variant="title" numberOfLines={2}>
           {member.displayName}
         </Text>
-        <Text variant="secondary">{getEnumLabel('role', member.role)}</Text>
+        {member.status === 'active' ? (
+          <Text variant="secondary">{getEnumLabel('role', member.role)}</Text>
+        ) : (
+          <StatusLabel kind="memberStatus" value={member.status} />
+        )}
         {member.team ? (
           <Text variant="caption" numberOfLines={2}>
             {member.team}
           </Text>
         ) : null}
       </View>
-      {member.status === 'active' ? null : (
-        <StatusLabel kind="memberStatus" value={member.status} />
-      )}
     </Card>
   );
 }

@@ -41,6 +41,7 @@ export function PeopleScreen({navigation}) {
     {
       icon: 'file-plus',
       label: t('import:title'),
+      onlineOnly: true,
       onPress: () => navigation.navigate('PeopleImport'),
     },
     {

@@ -6,7 +6,7 @@ import {matchesSearch, Row, Text, TextField, Touchable} from '../../components';
 import {useListTeamsQuery} from '../../services/api';
 import {createStyles, MIN_TOUCH_SIZE, radii, spacing} from '../../theme';
 
-const MAX_SUGGESTION_COUNT = 4;
+const MAX_SUGGESTION_COUNT = 3;
 
 function listSuggestions(teamNames, text) {
   if (teamNames.includes(text)) {

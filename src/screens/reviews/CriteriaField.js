@@ -39,7 +39,7 @@ export function CriteriaField(fieldProps) {
   }
 
   return (
-    <FieldFrame {...frameProps}>
+    <FieldFrame {...frameProps} isGroup>
       <Stack gap="sm">
         <ReorderableList
           items={criteria}

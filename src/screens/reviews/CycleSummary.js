@@ -23,10 +23,24 @@ function CompletionBar({label, done, total}) {
   );
 }
 
+function SharingStatus({sharedAt}) {
+  const {t} = useTranslation('reviews');
+  const {formatDate, getLocalDate} = useFormatters();
+  return sharedAt ? (
+    <StatusLabel
+      tone="success"
+      label={t('cycle.sharedOn', {
+        date: formatDate(getLocalDate(sharedAt), 'long'),
+      })}
+    />
+  ) : (
+    <StatusLabel label={t('cycle.notShared')} />
+  );
+}
+
 export function CycleSummary({cycle}) {
   const {t} = useTranslation('reviews');
-  const {formatDate, formatDateRange, formatList, getLocalDate} =
-    useFormatters();
+  const {formatDateRange, formatList} = useFormatters();
   return (
     <Card>
       <Stack gap="md">
@@ -51,18 +65,10 @@ export function CycleSummary({cycle}) {
               done={cycle.managerSubmittedCount}
               total={cycle.managerReviewCount}
             />
-            <Stack gap="xs">
-              <Text variant="caption">
-                {t('cycle.criteria', {criteria: formatList(cycle.criteria)})}
-              </Text>
-              <Text variant="caption">
-                {cycle.sharedAt
-                  ? t('cycle.sharedOn', {
-                      date: formatDate(getLocalDate(cycle.sharedAt), 'long'),
-                    })
-                  : t('cycle.notShared')}
-              </Text>
-            </Stack>
+            <Text variant="caption">
+              {t('cycle.criteria', {criteria: formatList(cycle.criteria)})}
+            </Text>
+            <SharingStatus sharedAt={cycle.sharedAt} />
           </>
         )}
       </Stack>

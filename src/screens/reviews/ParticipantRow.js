@@ -36,7 +36,7 @@ export function ParticipantRow({participant, isOwn, isCycleShared, onPress}) {
       }
       chevron={Boolean(onPress)}
       onPress={onPress}>
-      <Row wrap>
+      <Row gap="md" wrap>
         <SubmissionStatus kind="self" status={selfStatus} />
         {managerStatus ? (
           <SubmissionStatus kind="manager" status={managerStatus} />

@@ -5,26 +5,35 @@ import {usePagedQuery, useSession} from '../../store';
 import {CycleRow} from './CycleRow';
 import {OpenReviewRow} from './OpenReviewRow';
 import {OwnResultRow, TeamResultRow} from './ResultRows';
-import {getPrimaryReview, pairReviews} from './reviewRules';
+import {
+  getPrimaryReview,
+  pairReviews,
+  sortSelfReviewsFirst,
+} from './reviewRules';
 
-const EMPTY_ICONS = {
-  open: 'check-circle',
-  own: 'award',
-  team: 'users',
-  cycles: 'repeat',
-};
-
-const LIST_PROPS = {
+// `toItems` turns the items of the segment's query into those of its list.
+const SEGMENTS = {
   open: {
+    emptyIcon: 'check-circle',
+    toItems: sortSelfReviewsFirst,
     getSection: review => review.cycleName,
     renderItem: review => <OpenReviewRow review={review} />,
   },
-  own: {renderItem: pair => <OwnResultRow pair={pair} />},
+  own: {
+    emptyIcon: 'award',
+    toItems: pairReviews,
+    renderItem: pair => <OwnResultRow pair={pair} />,
+  },
   team: {
+    emptyIcon: 'users',
+    toItems: pairReviews,
     getSection: pair => getPrimaryReview(pair).cycleName,
     renderItem: pair => <TeamResultRow pair={pair} />,
   },
-  cycles: {renderItem: cycle => <CycleRow cycle={cycle} />},
+  cycles: {
+    emptyIcon: 'repeat',
+    renderItem: cycle => <CycleRow cycle={cycle} />,
+  },
 };
 
 export function PerformanceScreen({route, navigation}) {
@@ -46,6 +55,7 @@ export function PerformanceScreen({route, navigation}) {
   const segment =
     segments.find(value => value === route.params?.segment) ?? defaultSegment;
   const query = queries[segment];
+  const {emptyIcon, toItems, ...listProps} = SEGMENTS[segment];
   const createAction = {
     label: t('cycleForm.newTitle'),
     onlineOnly: true,
@@ -59,13 +69,9 @@ export function PerformanceScreen({route, navigation}) {
       query={query}
       actions={[isHr && {...createAction, icon: 'plus'}]}>
       <PagedList
-        {...LIST_PROPS[segment]}
+        {...listProps}
         query={query}
-        items={
-          segment === 'own' || segment === 'team'
-            ? pairReviews(query.items)
-            : undefined
-        }
+        items={toItems?.(query.items)}
         header={
           <SegmentedControl
             segments={segments.map(value => ({
@@ -77,7 +83,7 @@ export function PerformanceScreen({route, navigation}) {
           />
         }
         empty={{
-          icon: EMPTY_ICONS[segment],
+          icon: emptyIcon,
           title: t(`empty.${segment}.title`),
           message: t(`empty.${segment}.message`),
           action: segment === 'cycles' ? createAction : undefined,

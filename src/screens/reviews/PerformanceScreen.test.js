@@ -20,6 +20,15 @@ test('HR without a cycle is asked to create one', async () => {
   expect(await screen.findByText('No review cycles yet')).toBeOnTheScreen();
 });
 
+test('a team member without a manager review is not shown as submitted', async () => {
+  await renderScreen(PerformanceScreen, {
+    params: {segment: 'team'},
+    handlers: {listReviews: buildPage([buildSelfReview(buildReview())])},
+  });
+
+  expect(screen.getByText('Self-review only')).toBeOnTheScreen();
+});
+
 test('both reviews of a cycle share one row of the results', async () => {
   const review = buildReview({
     scores: {Quality: 4, Teamwork: 5},

@@ -22,13 +22,13 @@ function ResultRow({pair, ...itemProps}) {
     });
   return (
     <ListItem
-      {...itemProps}
       subtitle={
         joinDetails(describeAverage('self'), describeAverage('manager')) ||
         t('notSubmitted')
       }
       badge={<StatusLabel kind="reviewStatus" value={review.status} />}
       onPress={() => navigation.navigate('ReviewDetail', {reviewId: review.id})}
+      {...itemProps}
     />
   );
 }
@@ -44,11 +44,17 @@ export function OwnResultRow({pair}) {
 }
 
 export function TeamResultRow({pair}) {
-  const {memberName} = getPrimaryReview(pair);
+  const {t} = useTranslation('reviews');
+  const {memberName, kind} = getPrimaryReview(pair);
+  // "Submitted" would suggest that the manager review is done.
+  const selfOnlyProps = kind === 'self' && {
+    badge: <StatusLabel label={t('selfOnly')} />,
+  };
   return (
     <ResultRow
       pair={pair}
       title={memberName}
+      {...selfOnlyProps}
       leading={<MemberAvatar name={memberName} />}
     />
   );

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {
+  Columns,
   DateField,
   FormLayout,
   hasUsableData,
@@ -58,17 +59,23 @@ function CycleForm({cycle, navigation}) {
       form={form}
       title={cycle ? t('cycleForm.editTitle') : t('cycleForm.newTitle')}
       submitLabel={t('cycleForm.save')}>
-      <TextField name="name" label={t('cycleForm.name')} />
-      <DateField
-        name="periodStart"
-        label={t('cycleForm.periodStart')}
-        rules={{deps: ['periodEnd']}}
+      <TextField
+        name="name"
+        label={t('cycleForm.name')}
+        placeholder={t('cycleForm.namePlaceholder')}
       />
-      <DateField
-        name="periodEnd"
-        label={t('cycleForm.periodEnd')}
-        rules={{validate: findPeriodError}}
-      />
+      <Columns>
+        <DateField
+          name="periodStart"
+          label={t('cycleForm.periodStart')}
+          rules={{deps: ['periodEnd']}}
+        />
+        <DateField
+          name="periodEnd"
+          label={t('cycleForm.periodEnd')}
+          rules={{validate: findPeriodError}}
+        />
+      </Columns>
       <CriteriaField
         name="criteria"
         label={t('criteria.title')}

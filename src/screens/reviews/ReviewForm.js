@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo} from 'react-native';
 
 import {
   Button,
@@ -50,7 +49,6 @@ export function ReviewForm({review, counterpart}) {
   function requestSubmission() {
     if (listUnscoredCriteria(review.criteria, scores).length > 0) {
       setRefusalCount(refusalCount + 1);
-      AccessibilityInfo.announceForAccessibility(t('errors.review_incomplete'));
     } else {
       submitSheet.open();
     }

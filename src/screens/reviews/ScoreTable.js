@@ -29,9 +29,8 @@ function ScoreRow({label, reviews, formatScore, isTotal}) {
       {cells.map(({kind, score}) => (
         <Text
           key={kind}
-          variant="metric"
+          variant={isTotal ? 'metric' : 'header'}
           align="center"
-          color={kind === 'manager' ? 'accent' : 'text'}
           style={styles.cell}>
           {score}
         </Text>

@@ -25,6 +25,18 @@ export function isSubmitted(status) {
   return status === 'submitted' || status === 'shared';
 }
 
+/** Moves each self-review to the start of its cycle. The cycles keep their order. */
+export function sortSelfReviewsFirst(reviews) {
+  const cycleIds = [...new Set(reviews.map(review => review.cycleId))];
+  return cycleIds.flatMap(cycleId =>
+    ['self', 'manager'].flatMap(kind =>
+      reviews.filter(
+        review => review.cycleId === cycleId && review.kind === kind,
+      ),
+    ),
+  );
+}
+
 /** Returns `{id, self?, manager?}` for each cycle and reviewed person, in the order of `reviews`. */
 export function pairReviews(reviews) {
   const pairsById = new Map();

@@ -21,9 +21,9 @@ export function ChangePasswordScreen({navigation}) {
       form={form}
       title={t('password.title')}
       submitLabel={t('password.submit')}>
+      <Text color="textSecondary">{t('password.consequence')}</Text>
       <PasswordField name="currentPassword" label={t('password.current')} />
       <NewPasswordField name="newPassword" />
-      <Text variant="secondary">{t('password.consequence')}</Text>
     </FormLayout>
   );
 }

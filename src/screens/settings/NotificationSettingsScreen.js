@@ -7,6 +7,7 @@ import {
   QueryBoundary,
   ScreenLayout,
   SwitchRow,
+  useOfflineReason,
 } from '../../components';
 import {enumValues, useGetNotificationSettingsQuery} from '../../services/api';
 import {useAlertPermission} from './useAlertPermission';
@@ -54,21 +55,27 @@ function CategorySwitches({savedMutedCategories}) {
   const {t} = useTranslation('settings');
   const {mutedCategories, setCategoryEnabled} =
     useMutedCategories(savedMutedCategories);
+  const offlineReason = useOfflineReason(true);
 
   return (
-    <ListSection
-      title={t('notifications.section')}
-      footer={t('notifications.footer')}>
-      {enumValues.NotificationCategory.map(category => (
-        <SwitchRow
-          key={category}
-          label={t(`notifications.categories.${category}.label`)}
-          hint={t(`notifications.categories.${category}.hint`)}
-          value={!mutedCategories.includes(category)}
-          onValueChange={isEnabled => setCategoryEnabled(category, isEnabled)}
-          onlineOnly
-        />
-      ))}
-    </ListSection>
+    <>
+      {offlineReason ? (
+        <InlineAlert tone="neutral" message={offlineReason} />
+      ) : null}
+      <ListSection
+        title={t('notifications.section')}
+        footer={t('notifications.footer')}>
+        {enumValues.NotificationCategory.map(category => (
+          <SwitchRow
+            key={category}
+            label={t(`notifications.categories.${category}.label`)}
+            hint={t(`notifications.categories.${category}.hint`)}
+            value={!mutedCategories.includes(category)}
+            onValueChange={isEnabled => setCategoryEnabled(category, isEnabled)}
+            disabled={offlineReason !== null}
+          />
+        ))}
+      </ListSection>
+    </>
   );
 }
