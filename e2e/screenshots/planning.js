@@ -14,11 +14,6 @@ module.exports = [
         .click(),
   },
   {
-    name: 'task-warning',
-    role: 'manager',
-    path: demo => `tasks/form?taskId=${demo.tasks.paymentTesting.id}`,
-  },
-  {
     name: 'workload-weeks',
     role: 'manager',
     path: 'workload',

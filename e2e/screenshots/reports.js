@@ -2,7 +2,7 @@ const {pressButton} = require('../support/app');
 const {pressButtons} = require('../support/shotSteps');
 
 module.exports = [
-  ...['hours', 'leave', 'expenses', 'headcount'].map(report => ({
+  ...['leave', 'expenses', 'headcount'].map(report => ({
     name: report,
     path: `reports?report=${report}`,
   })),

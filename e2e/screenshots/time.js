@@ -115,12 +115,6 @@ module.exports = [
     steps: pressButtons('time:reopen.action'),
   },
   {
-    name: 'project',
-    role: 'manager',
-    path: demo => `projects/${demo.projects.webShop.id}`,
-    steps: selectSegment('projects:tabs.time'),
-  },
-  {
     name: 'form-saving',
     role: 'employee',
     path: 'time-entries/new',

@@ -49,12 +49,19 @@ function ListCell({cell, renderItem, getKey}) {
   );
 }
 
-function EmptyList({query, layout, empty, isFiltered, onClearFilters}) {
+function EmptyList({
+  query,
+  layout,
+  skeleton,
+  empty,
+  isFiltered,
+  onClearFilters,
+}) {
   if (!hasUsableData(query)) {
     return (
       <QueryFallback
         query={query}
-        skeleton={<ListSkeleton variant={layout} />}
+        skeleton={skeleton ?? <ListSkeleton variant={layout} />}
       />
     );
   }

@@ -102,7 +102,11 @@ function ApprovalsCard({dashboard, filters: {args}}) {
   );
 }
 
-function LeaveCard({dashboard: {leaveBalance: balance}, filters: {member}}) {
+function LeaveCard({
+  dashboard: {leaveBalance: balance},
+  filters: {member},
+  isWide,
+}) {
   const {t} = useTranslation('home');
   const navigation = useNavigation();
   const {formatNumber} = useFormatters();
@@ -113,6 +117,11 @@ function LeaveCard({dashboard: {leaveBalance: balance}, filters: {member}}) {
       label={balance.leaveTypeName}
       value={formatNumber(dayCount)}
       unit={t('leave.days', {count: dayCount})}
+      progress={
+        isWide && balance.entitled > 0
+          ? balance.available / balance.entitled
+          : undefined
+      }
       caption={
         balance.entitled === null
           ? t('leave.taken')
@@ -136,8 +145,11 @@ export function WidgetGrid({dashboard, filters}) {
     <OpenTasksCard key="open" {...cardProps} />,
     dashboard.setup.hasProjects && <DueSoonCard key="due" {...cardProps} />,
     showsApprovals && <ApprovalsCard key="approvals" {...cardProps} />,
-    dashboard.leaveBalance && <LeaveCard key="leave" {...cardProps} />,
   ].filter(Boolean);
+  if (dashboard.leaveBalance) {
+    const isWide = cards.length % 2 === 0;
+    cards.push(<LeaveCard key="leave" isWide={isWide} {...cardProps} />);
+  }
   const pairedCount = cards.length - (cards.length % 2);
 
   // A card without a neighbour takes the full width.

@@ -10,7 +10,6 @@ import {
 } from '../../components';
 import {useListAbsenceDaysQuery} from '../../services/api';
 import {usePagedQuery} from '../../store';
-import {isCalendarDate} from '../../utils/calendarDates';
 import {AbsenceRow, getAbsenceKey} from './AbsenceRow';
 import {MonthCalendar} from './MonthCalendar';
 import {getMonthRange} from './monthGrid';
@@ -36,9 +35,8 @@ function useAbsences({month, selectedDate, team}) {
 export function WhosAwayScreen({route}) {
   const {t} = useTranslation('planning');
   const {formatDate, today} = useFormatters();
-  const dateParam = route.params?.date;
   const [month, setMonth] = useState(() =>
-    getMonthRange(isCalendarDate(dateParam) ? dateParam : today),
+    getMonthRange(route.params?.date ?? today),
   );
   const [selectedDate, setSelectedDate] = useState(null);
   const [team, setTeam] = useState(null);

@@ -104,6 +104,7 @@ export function WorkloadScreen({navigation}) {
             <WorkloadFilters filters={filters} onChange={setFilters} />
             <PeriodSelector
               title={formatDateRange(from, to)}
+              subtitle={t('workload.subtitle')}
               onPrevious={() => setFrom(addCalendarDays(from, -dayCount))}
               onNext={() => setFrom(addCalendarDays(from, dayCount))}
             />

@@ -66,6 +66,19 @@ test('an archived project offers no new task', async () => {
   expect(screen.queryByRole('button', {name: 'New task'})).toBeNull();
 });
 
+test('an archived project is restored from its notice', async () => {
+  const project = buildProject({status: 'archived', canEdit: true});
+  const {server} = await renderDetail({
+    project,
+    handlers: {restoreProject: project},
+  });
+
+  await pressButton('Restore project');
+
+  const {params} = await waitForRequest(server, 'restoreProject');
+  expect(params).toEqual({id: project.id});
+});
+
 test('a project that is no longer readable is not drawn from the cached list', async () => {
   await renderDetail({handlers: {getProject: buildProblem(404, 'not_found')}});
 

@@ -38,6 +38,7 @@ test('a retry after a timeout repeats the id', async () => {
   server.setHandlers({createProject: TIMEOUT});
   await fillField('Name', 'Web shop');
   await pressButton('Create project');
+  await screen.findByRole('button', {name: 'Create project', disabled: false});
 
   await pressButton('Create project');
 

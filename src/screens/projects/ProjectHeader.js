@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import {useSession} from '../../store';
 import {getBudgetTone, isArchivedProject} from './projectRules';
+import {useRestoreProjectAction} from './useRestoreProjectAction';
 
 const WHOLE_HOURS_THRESHOLD = 100;
 const UNKNOWN_VALUE = '–';
@@ -64,13 +65,19 @@ export function ProjectHeader({project, summary}) {
   const {formatDate} = useFormatters();
   const navigation = useNavigation();
   const metrics = useMetrics(project, summary);
+  const restoreAction = useRestoreProjectAction(project);
   const date = project.deadline && formatDate(project.deadline);
   const deadlineText = project.overdue ? t('wasDue', {date}) : t('due', {date});
 
   return (
     <>
       {isArchivedProject(project) ? (
-        <InlineAlert tone="info" icon="archive" message={t('archivedNotice')} />
+        <InlineAlert
+          tone="info"
+          icon="archive"
+          message={t('archivedNotice')}
+          action={project.canEdit && restoreAction}
+        />
       ) : null}
       <MetricRow metrics={metrics} />
       <ListSection>

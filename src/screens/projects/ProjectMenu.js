@@ -1,31 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {
-  ActionMenuSheet,
-  ConfirmationSheet,
-  useAction,
-  useSheet,
-} from '../../components';
-import {
-  useArchiveProjectMutation,
-  useRestoreProjectMutation,
-} from '../../services/api';
+import {ActionMenuSheet, ConfirmationSheet, useSheet} from '../../components';
+import {useArchiveProjectMutation} from '../../services/api';
 import {isArchivedProject} from './projectRules';
+import {useRestoreProjectAction} from './useRestoreProjectAction';
 
 export function ProjectMenu({project, ...sheetProps}) {
   const {t} = useTranslation('projects');
   const navigation = useNavigation();
   const archiveSheet = useSheet();
   const [archiveProject] = useArchiveProjectMutation();
-  const [restoreProject] = useRestoreProjectMutation();
-  const request = {id: project.id, body: {}};
-  const [requestRestore] = useAction(() => restoreProject(request).unwrap(), {
-    successMessage: t('restored'),
-  });
+  const restoreAction = useRestoreProjectAction(project);
   const openScreen = name => navigation.navigate(name, {projectId: project.id});
   const archiveAction = isArchivedProject(project)
-    ? {icon: 'rotate-ccw', label: t('restore'), onPress: requestRestore}
+    ? restoreAction
     : {
         icon: 'archive',
         label: t('archive.action'),
@@ -59,7 +48,7 @@ export function ProjectMenu({project, ...sheetProps}) {
         message={t('archive.message')}
         confirmLabel={t('archive.action')}
         successMessage={t('archive.done')}
-        onConfirm={() => archiveProject(request).unwrap()}
+        onConfirm={() => archiveProject({id: project.id, body: {}}).unwrap()}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import {PagedList} from '../../components';
+import {ListSkeleton, PagedList} from '../../components';
 
 /** A report's rows under `header`. `renderSummary(report)` draws its chart once there are rows. */
 export function ReportTable({
@@ -14,6 +14,7 @@ export function ReportTable({
       {...listProps}
       query={query}
       items={rows}
+      skeleton={<ListSkeleton variant="detail" />}
       isFiltered={filters.isNarrowed}
       onClearFilters={filters.clear}
       header={

@@ -14,6 +14,7 @@ export function ArchivedTasksScreen({route}) {
     <ScreenLayout title={t('archived.title')} scroll={false} query={query}>
       <PagedList
         query={query}
+        getSection={task => task.projectName}
         renderItem={task => <TaskRow task={task} />}
         empty={{
           icon: 'archive',

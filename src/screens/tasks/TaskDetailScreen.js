@@ -20,25 +20,35 @@ import {isArchivedTask} from './taskRules';
 import {TaskStatusControl} from './TaskStatusControl';
 import {TaskSummary} from './TaskSummary';
 import {useMyOpenTasks} from './useMyOpenTasks';
+import {useRestoreTaskAction} from './useRestoreTaskAction';
+
+function ArchivedAlert({task}) {
+  const {t} = useTranslation('tasks');
+  const restoreAction = useRestoreTaskAction(task);
+  return (
+    <InlineAlert
+      tone="info"
+      icon="archive"
+      message={
+        task.projectArchived
+          ? t('projects:errors.project_archived')
+          : t('errors.task_archived')
+      }
+      action={task.canEdit && !task.projectArchived && restoreAction}
+    />
+  );
+}
 
 function TaskHeader({task}) {
-  const {t} = useTranslation('tasks');
   return (
     <>
       <PageHeading title={task.title} />
-      {isArchivedTask(task) ? (
-        <InlineAlert
-          tone="info"
-          icon="archive"
-          message={
-            task.projectArchived
-              ? t('projects:errors.project_archived')
-              : t('errors.task_archived')
-          }
-        />
-      ) : null}
       <TaskStatusControl task={task} />
-      {isArchivedTask(task) ? null : <StartTimerButton task={task} />}
+      {isArchivedTask(task) ? (
+        <ArchivedAlert task={task} />
+      ) : (
+        <StartTimerButton task={task} />
+      )}
       <TaskSummary task={task} />
       <TaskTimeSection task={task} canLog={!isArchivedTask(task)} />
     </>

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {
   buildPage,
@@ -10,6 +10,7 @@ import {
   pressElement,
   renderScreen,
   TIMEOUT,
+  waitForRequest,
 } from '../../../dev/testing';
 import {buildTask} from '../../../dev/testing/projectBuilders';
 import {TaskDetailScreen} from './TaskDetailScreen';
@@ -83,6 +84,16 @@ test('a reader gets no comment field', async () => {
   expect(screen.queryByLabelText('Comment')).toBeNull();
 });
 
+test('an archived task is restored from its notice', async () => {
+  const task = buildTask({canEdit: true, archivedAt: '2027-01-05T09:00:00Z'});
+  const {server} = await renderDetail({task, handlers: {restoreTask: task}});
+
+  await pressButton('Restore task');
+
+  const {params} = await waitForRequest(server, 'restoreTask');
+  expect(params).toEqual({id: task.id});
+});
+
 test('a sent comment leaves the field', async () => {
   await renderDetail({handlers: {createComment: {}}});
 
@@ -112,6 +123,7 @@ test.each([
 ])('%s', async (_name, createComment, secondText, expectedIdCount) => {
   const {server} = await renderDetail({handlers: {createComment}});
   await sendComment('Ready');
+  await waitFor(() => expect(screen.queryByText(/^Offline/)).toBeNull());
 
   await sendComment(secondText);
 

@@ -101,6 +101,7 @@ describe('saving a new task again', () => {
     server.setHandlers({createTask: firstResult, updateTask: task});
     await fillField('Title', 'Chekout');
     await pressButton('Create task');
+    await screen.findByRole('button', {name: 'Create task', disabled: false});
     server.setHandlers({createTask: task});
     return server;
   }

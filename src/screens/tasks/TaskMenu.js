@@ -1,29 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {
-  ActionMenuSheet,
-  ConfirmationSheet,
-  useAction,
-  useSheet,
-} from '../../components';
-import {
-  useArchiveTaskMutation,
-  useRestoreTaskMutation,
-} from '../../services/api';
+import {ActionMenuSheet, ConfirmationSheet, useSheet} from '../../components';
+import {useArchiveTaskMutation} from '../../services/api';
+import {useRestoreTaskAction} from './useRestoreTaskAction';
 
 export function TaskMenu({task, ...sheetProps}) {
   const {t} = useTranslation('tasks');
   const navigation = useNavigation();
   const archiveSheet = useSheet();
   const [archiveTask] = useArchiveTaskMutation();
-  const [restoreTask] = useRestoreTaskMutation();
-  const request = {id: task.id, body: {}};
-  const [requestRestore] = useAction(() => restoreTask(request).unwrap(), {
-    successMessage: t('restored'),
-  });
+  const restoreAction = useRestoreTaskAction(task);
   const actions = task.archivedAt
-    ? [{icon: 'rotate-ccw', label: t('restore'), onPress: requestRestore}]
+    ? [restoreAction]
     : [
         {
           icon: 'edit-2',
@@ -51,7 +40,7 @@ export function TaskMenu({task, ...sheetProps}) {
         message={t('archive.message')}
         confirmLabel={t('archive.action')}
         successMessage={t('archive.done')}
-        onConfirm={() => archiveTask(request).unwrap()}
+        onConfirm={() => archiveTask({id: task.id, body: {}}).unwrap()}
       />
     </>
   );

@@ -5,6 +5,7 @@ import {
   ListItem,
   MemberAvatar,
   TagBadge,
+  Text,
   useEnums,
   useFormatters,
 } from '../../components';
@@ -40,8 +41,7 @@ export function TaskRow({task, showProject = false}) {
   const navigation = useNavigation();
   const due = useDueText(task);
   const showsPriority = task.priority === 'high' && task.status !== 'done';
-  const subtitle = joinDetails(
-    due.text,
+  const details = joinDetails(
     showsPriority && getEnumLabel('priority', task.priority),
     showProject && task.projectName,
   );
@@ -50,11 +50,18 @@ export function TaskRow({task, showProject = false}) {
     <ListItem
       testID="task-row"
       title={task.title}
-      subtitle={subtitle}
-      subtitleColor={due.color}
+      subtitle={
+        <>
+          <Text variant="secondary" color={due.color}>
+            {due.text}
+          </Text>
+          {details ? ` · ${details}` : null}
+        </>
+      }
       accessibilityLabel={joinDetails(
         task.title,
-        subtitle,
+        due.text,
+        details,
         task.assigneeName,
         task.assigneeAway && t('awayBadge'),
       )}

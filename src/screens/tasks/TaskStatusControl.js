@@ -1,3 +1,5 @@
+import {StyleSheet} from 'react-native';
+
 import {
   Row,
   SegmentedControl,
@@ -6,6 +8,7 @@ import {
   useEnums,
   useOfflineReason,
 } from '../../components';
+import {spacing} from '../../theme';
 import {canChangeStatus} from './taskRules';
 import {useTaskStatus} from './useTaskStatus';
 
@@ -25,7 +28,7 @@ export function TaskStatusControl({task}) {
 
   if (!canChangeStatus(task)) {
     return (
-      <Row>
+      <Row style={styles.label}>
         <StatusLabel kind="taskStatus" value={status} />
       </Row>
     );
@@ -38,3 +41,8 @@ export function TaskStatusControl({task}) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the label with the page heading above it, as that heading's subtitle.
+  label: {marginTop: -spacing.md, paddingHorizontal: spacing.xs},
+});

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../../services/device/ServicesContext';
 import {useOrganizationTime} from '../../store';
-import {isCalendarDate} from '../../utils/calendarDates';
 import {EntryForm} from './EntryForm';
 import {getTimeValues} from './entryTimes';
 import {useEntryWrites} from './useEntryWrites';
@@ -29,7 +28,7 @@ export function NewEntryScreen({route}) {
   const defaultValues = {
     ...(template?.projectId ? pickWork(template) : lastWork),
     ...(template?.end ? getTimeValues(template, clock) : DEFAULT_TIMES),
-    date: isCalendarDate(date) ? date : clock.today,
+    date: date ?? clock.today,
   };
   return (
     <EntryForm

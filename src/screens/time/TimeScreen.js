@@ -6,7 +6,6 @@ import {
   addCalendarDays,
   DAYS_PER_WEEK,
   getWeekStart,
-  isCalendarDate,
 } from '../../utils/calendarDates';
 import {EntryMenu} from './EntryMenu';
 import {EntryRow} from './EntryRow';
@@ -45,8 +44,7 @@ function RefusedElsewhereAlert({weekStart, onShowDate}) {
 export function TimeScreen({route, navigation}) {
   const {t} = useTranslation('time');
   const today = useToday();
-  const dateParam = route.params?.date;
-  const weekStart = getWeekStart(isCalendarDate(dateParam) ? dateParam : today);
+  const weekStart = getWeekStart(route.params?.date ?? today);
   const {week, entries, query} = useOwnWeek(weekStart);
   const getDayTitle = useDayTitle(week.days);
   const entrySheet = useSheet();
@@ -112,7 +110,9 @@ export function TimeScreen({route, navigation}) {
           icon: 'clock',
           title: t('week.emptyTitle'),
           ...(!isLockedStatus(week.status) && {
-            message: t('week.emptyMessage'),
+            message: entries.some(isRunning)
+              ? t('week.runningMessage')
+              : t('week.emptyMessage'),
             action: {label: t('logTime'), onPress: openForm},
           }),
         }}

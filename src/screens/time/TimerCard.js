@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {
   Card,
   IconButton,
+  ListSkeleton,
   Row,
   Text,
   useAction,
@@ -50,11 +51,15 @@ function IdleTimer({lastEntry, onResume, onChoose}) {
 /** The running timer, or one tap that resumes the last work. With `projectId` it shows only that project's. */
 export function TimerCard({projectId}) {
   const startSheet = useSheet();
-  const {running, lastEntry, startTimer, stopTimer} = useTimer();
+  const {running, lastEntry, isLoading, startTimer, stopTimer} = useTimer();
   const [resumeTimer] = useAction(() => startTimer(lastEntry));
 
   if (projectId && (running ?? lastEntry)?.projectId !== projectId) {
     return null;
+  }
+  // Before the first response, a timer may be running on another device.
+  if (isLoading) {
+    return <ListSkeleton count={1} />;
   }
   return (
     <>

@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {pressButton, renderScreen} from '../../../dev/testing';
+import {PENDING, pressButton, renderScreen} from '../../../dev/testing';
 import {advanceTime} from '../../../dev/testing/fakeTime';
 import {
   buildRunningEntry,
@@ -31,6 +31,12 @@ test('a tick renders only the clock', async () => {
 
   expect(screen.getByRole('timer').props.children).not.toBe(earlierText);
   expect(getCardProps()).toBe(expected);
+});
+
+test('no start is offered before the server has said whether a timer runs', async () => {
+  await renderScreen(TimerCard, {handlers: {getTimer: PENDING}});
+
+  expect(screen.queryByRole('button', {name: 'Start timer'})).toBeNull();
 });
 
 test('one tap resumes the last work', async () => {

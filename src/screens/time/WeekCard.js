@@ -36,12 +36,13 @@ export function WeekCard({week, onPrevious, onNext}) {
   function buildBar(day) {
     const absence = describeAbsence(day, t);
     const duration = formatDuration(day.minutes);
+    const isEmptyWorkday = day.expectedMinutes > 0 && day.minutes === 0;
     return {
       key: day.date,
       label: formatDate(day.date, 'weekdayAbbreviated'),
       value: day.minutes,
       valueLabel: day.minutes > 0 ? duration : absence?.label,
-      tone: absence?.tone,
+      tone: absence?.tone ?? (isEmptyWorkday ? 'neutral' : undefined),
       accessibilityLabel: joinDetails(
         formatDate(day.date, 'weekdayLong'),
         duration,
@@ -72,7 +73,7 @@ export function WeekCard({week, onPrevious, onNext}) {
 
   return (
     <Card>
-      <Stack gap="xs">
+      <Stack gap="sm">
         {onPrevious ? (
           <PeriodSelector
             title={title}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useAction} from '../../components';
 import {useGetTimerQuery} from '../../services/api';
 import {useServices} from '../../services/device/ServicesContext';
-import {useQueuedMutation, useToday} from '../../store';
+import {useConnectivity, useQueuedMutation, useToday} from '../../store';
 import {buildCreateRequest, buildStopRequest} from './entryRequests';
 import {deriveTimer} from './queuedEntries';
 import {useQueuedEntries} from './useQueuedEntries';
@@ -17,7 +17,8 @@ export function useTimer() {
   const {t} = useTranslation('time');
   const {createUuid} = useServices();
   const submit = useQueuedMutation();
-  const {data} = useGetTimerQuery();
+  const {isOffline} = useConnectivity();
+  const {data, isLoading} = useGetTimerQuery();
   const {running, lastEntry} = deriveTimer(
     data,
     useQueuedEntries(),
@@ -42,5 +43,11 @@ export function useTimer() {
     },
   );
 
-  return {running, lastEntry, startTimer, stopTimer};
+  return {
+    running,
+    lastEntry,
+    isLoading: isLoading && !isOffline && !running,
+    startTimer,
+    stopTimer,
+  };
 }
