@@ -102,8 +102,13 @@ export function MonthCalendar({
 
 const styles = StyleSheet.create({
   card: {padding: spacing.xs},
-  // Seven touch targets of 44 points need 308 of a small phone's 320.
-  narrowCard: {marginHorizontal: -11, paddingHorizontal: 0},
+  // Seven touch targets of 44 points need 308 of a small phone's 320, so the card spans the screen.
+  narrowCard: {
+    marginHorizontal: -spacing.lg,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+    borderRadius: 0,
+  },
   selector: {paddingHorizontal: spacing.md},
   week: {flexDirection: 'row'},
   weekday: {flex: 1, paddingBottom: spacing.xs},

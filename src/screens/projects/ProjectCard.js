@@ -40,9 +40,11 @@ export function ProjectCard({project}) {
         </Row>
       </Stack>
       <Stack gap="sm">
-        <Row gap="xs" align="baseline" justify="space-between" wrap>
+        <Row gap="xs" align="flex-end">
           <Text variant="metric">{formatPercent(project.progressPercent)}</Text>
-          <Text variant="caption">{progressText}</Text>
+          <Text variant="caption" align="right" style={styles.progressText}>
+            {progressText}
+          </Text>
         </Row>
         <ProgressBar value={project.progressPercent / 100} />
         <Row gap="xs">
@@ -58,5 +60,7 @@ export function ProjectCard({project}) {
 
 const styles = StyleSheet.create({
   card: {minHeight: 162, justifyContent: 'space-between', gap: spacing.md},
+  // The padding puts the last line on the percentage's baseline.
+  progressText: {flex: 1, paddingBottom: 2},
   deadline: {flexShrink: 1},
 });
