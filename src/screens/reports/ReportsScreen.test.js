@@ -46,7 +46,9 @@ function renderReports(options) {
 
 test("opens a project's hours by person", async () => {
   const {server} = await renderReports();
-  const rows = [{memberId: 'member-1', memberName: 'Ana Silva', hours: 1.5}];
+  const rows = [
+    {memberId: 'member-1', memberName: 'Ana Silva', hours: 1.5, pairCount: 1},
+  ];
   server.setHandlers({getHoursReport: {...HOURS_REPORT, rows}});
 
   await pressElement(screen.getByText('Web shop'));
