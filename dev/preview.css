@@ -43,6 +43,11 @@ body {
   scrollbar-width: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* In a desktop window, the app and its modals keep the width of a phone. */
 @media (min-width: 600px) {
   html {

@@ -68,7 +68,10 @@ async function saveColorSchemes({phone, setup, getFilePath, runsAxe}) {
       await page.emulateMedia({colorScheme});
       await phone.waitUntilIdle({ignorePending: true});
     }
-    await page.screenshot({path: getFilePath(colorScheme)});
+    await page.screenshot({
+      path: getFilePath(colorScheme),
+      animations: 'disabled',
+    });
     if (runsAxe) {
       const violations = await findAccessibilityViolations(page);
       findings.push(...violations.map(violation => `axe ${violation}`));
