@@ -117,9 +117,9 @@ module.exports = [
   {
     name: 'form-saving',
     role: 'employee',
-    path: 'time-entries/new',
+    path: 'time',
     state: 'saving',
-    steps: pressButtons('common:actions.save'),
+    steps: pressButtons('time:logTime', 'common:actions.save'),
   },
   {
     name: 'start-timer-invalid',

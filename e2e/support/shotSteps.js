@@ -21,7 +21,7 @@ function selectSegment(key) {
 
 /** Opens the header's search and enters a text that no record contains. */
 async function searchForNothing({page, t}) {
-  await pressButton(page, t('common:actions.search'));
+  await pressButton(page, new RegExp(`^${t('common:actions.search')}$`));
   await page.getByRole('searchbox').fill('xyz');
   await page.getByText(t('common:states.noMatches')).waitFor();
 }

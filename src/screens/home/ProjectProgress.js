@@ -23,7 +23,7 @@ function ProjectRow({project}) {
     <ListItem
       title={project.name}
       trailing={
-        <Text variant="secondary">
+        <Text variant="secondary" align="right">
           {joinDetails(progressText, formatPercent(project.progressPercent))}
         </Text>
       }

@@ -66,7 +66,7 @@ test('a week that is exactly full is no overload', async () => {
 test('estimated availability is marked', async () => {
   await renderWorkload({isAvailabilityEstimated: true});
 
-  expect(screen.getByText(/12 of ~40 h/)).toBeOnTheScreen();
+  expect(screen.getByText(/12 of ≈40 h/)).toBeOnTheScreen();
 });
 
 test('overdue tasks of earlier weeks are counted apart', async () => {

@@ -12,7 +12,7 @@ export function useLoadText(load, isEstimated) {
   const {formatHours, formatNumber} = useFormatters();
   const {assignedHours, availableHours, taskCount, unestimatedTaskCount} = load;
   const excessHours = assignedHours - availableHours;
-  const estimateSign = isEstimated ? '~' : '';
+  const estimateSign = isEstimated && availableHours > 0 ? '≈' : '';
   return {
     hours: t('workload.hours', {
       assigned: formatNumber(assignedHours),

@@ -38,12 +38,8 @@ export function ProjectTaskList({project, taskCounts, searchToggle, header}) {
       <PagedList
         testID="project-tasks"
         query={query}
-        header={
-          <>
-            {header}
-            {searchToggle.field}
-          </>
-        }
+        // The search field replaces the header, so that the keyboard leaves room for the results.
+        header={searchToggle.field ?? header}
         getSection={getSection}
         renderItem={task => <TaskRow task={task} />}
         isFiltered={Boolean(search)}
