@@ -86,9 +86,6 @@ module.exports = [
         window.crewlineFakes.imagePicker.setPermission('denied'),
       );
       await pressButton(page, t('expenses:receipt.sources.camera'));
-      await page
-        .getByText(t('expenses:receipt.openSettings'))
-        .scrollIntoViewIfNeeded();
     },
   },
   {name: 'detail-draft', role: 'employee', path: getDetailPath('draft')},

@@ -104,8 +104,9 @@ export function ReceiptSection({
 
   return (
     <>
-      <ListSection title={title}>{renderRows()}</ListSection>
+      {/* Below the rows, the error could lie outside the viewport. */}
       {picker?.errorCode ? <PickerError errorCode={picker.errorCode} /> : null}
+      <ListSection title={title}>{renderRows()}</ListSection>
       <ActionMenuSheet
         {...menu.props}
         title={t('receipt.change')}
