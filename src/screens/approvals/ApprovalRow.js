@@ -54,7 +54,11 @@ export function ApprovalRow({approval, note, control}) {
 
   return (
     <ListItem
-      leading={<MemberAvatar name={requester.displayName} />}
+      leading={
+        control && isNarrow ? null : (
+          <MemberAvatar name={requester.displayName} />
+        )
+      }
       title={requester.displayName}
       subtitle={lines.filter(Boolean).join('\n')}
       value={hasValueColumn ? quantity : null}

@@ -42,7 +42,11 @@ export function HolidayCalendarScreen({navigation, route}) {
           <HolidayList calendarId={calendarId} />
         </ScreenLayout>
       ) : (
-        <ScreenFallback title={t('calendars.single')} query={query} />
+        <ScreenFallback
+          title={t('calendars.single')}
+          query={query}
+          variant="rows"
+        />
       )}
       <ActionMenuSheet
         {...menu.props}

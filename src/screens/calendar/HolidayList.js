@@ -5,25 +5,25 @@ import {
   Button,
   ConfirmationSheet,
   IconButton,
-  ListItem,
   PagedList,
   ScreenFooter,
-  useFormatters,
   useSheet,
 } from '../../components';
 import {
   useDeleteHolidayMutation,
   useListHolidaysQuery,
 } from '../../services/api';
+import {useToday} from '../../store';
 import {getCalendarYear} from '../../utils/calendarDates';
 import {AddHolidaySheet} from './AddHolidaySheet';
+import {HolidayRow} from './HolidayRow';
 import {PublicHolidaysSheet} from './PublicHolidaysSheet';
 import {YearSelector} from './YearSelector';
 
 /** The holidays of one calendar, year by year, with HR's actions to add and remove them. */
 export function HolidayList({calendarId}) {
   const {t} = useTranslation('calendar');
-  const {today, formatDate} = useFormatters();
+  const today = useToday();
   const [year, setYear] = useState(getCalendarYear(today));
   const query = useListHolidaysQuery({id: calendarId, year});
   const [deleteHoliday] = useDeleteHolidayMutation();
@@ -52,9 +52,8 @@ export function HolidayList({calendarId}) {
           />
         }
         renderItem={holiday => (
-          <ListItem
-            title={holiday.name}
-            subtitle={formatDate(holiday.date, 'weekdayLong')}
+          <HolidayRow
+            holiday={holiday}
             control={
               <IconButton
                 icon="trash-2"

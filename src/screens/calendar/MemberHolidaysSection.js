@@ -5,14 +5,14 @@ import {
   ListSection,
   OptionSheet,
   useAction,
-  useFormatters,
   useSheet,
 } from '../../components';
 import {
   useAssignHolidayCalendarMutation,
   useListHolidayCalendarsQuery,
 } from '../../services/api';
-import {useSession} from '../../store';
+import {useSession, useToday} from '../../store';
+import {HolidayRow} from './HolidayRow';
 
 const UPCOMING_HOLIDAY_COUNT = 8;
 
@@ -20,7 +20,7 @@ const UPCOMING_HOLIDAY_COUNT = 8;
 export function MemberHolidaysSection({workCalendar}) {
   const {t} = useTranslation('calendar');
   const {isHr} = useSession();
-  const {today, formatDate} = useFormatters();
+  const today = useToday();
   const calendars =
     useListHolidayCalendarsQuery(undefined, {skip: !isHr}).data?.items ?? [];
   const [assignHolidayCalendar] = useAssignHolidayCalendarMutation();
@@ -57,6 +57,7 @@ export function MemberHolidaysSection({workCalendar}) {
         footer={canChange ? t('recalculationHint') : undefined}>
         <ListItem
           title={calendarName ?? t('calendars.none')}
+          titleLines={0}
           subtitle={
             calendarName && !isAssigned ? t('calendars.isDefault') : undefined
           }
@@ -66,11 +67,7 @@ export function MemberHolidaysSection({workCalendar}) {
       </ListSection>
       <ListSection title={t('holidays.upcoming')}>
         {upcomingHolidays.map(holiday => (
-          <ListItem
-            key={holiday.id}
-            title={holiday.name}
-            subtitle={formatDate(holiday.date, 'weekdayLong')}
-          />
+          <HolidayRow key={holiday.id} holiday={holiday} />
         ))}
       </ListSection>
       <OptionSheet

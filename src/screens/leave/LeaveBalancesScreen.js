@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
 import {ListItem, ListSection, PagedList, ScreenLayout} from '../../components';
-import {useGetMemberQuery} from '../../services/api';
 import {useSession, useToday} from '../../store';
 import {isGoneError} from '../../utils/errors';
+import {MemberHeading} from '../calendar/MemberHeading';
 import {BalanceGrid} from './BalanceGrid';
 import {LeaveRequestRow} from './LeaveRequestRow';
 import {isUpcomingRequest} from './leaveRules';
@@ -16,7 +16,6 @@ export function LeaveBalancesScreen({navigation, route}) {
   const today = useToday();
   const memberId = route.params?.memberId ?? session.member.id;
   const isOwn = memberId === session.member.id;
-  const memberName = useGetMemberQuery({id: memberId}).data?.displayName;
   const otherMemberId = isOwn ? undefined : memberId;
   const {balances, requests} = useMemberLeave(otherMemberId);
 
@@ -29,6 +28,7 @@ export function LeaveBalancesScreen({navigation, route}) {
   };
   const header = shouldShowBalances({balances, requests}) && (
     <>
+      <MemberHeading memberId={otherMemberId} />
       <BalanceGrid query={balances} memberId={otherMemberId} />
       <ListSection>
         <ListItem
@@ -42,11 +42,7 @@ export function LeaveBalancesScreen({navigation, route}) {
 
   return (
     <ScreenLayout
-      title={
-        memberName && !isOwn
-          ? t('list.titleOfMember', {name: memberName})
-          : t('list.title')
-      }
+      title={t('list.title')}
       actions={[createAction]}
       scroll={false}
       query={requests}>

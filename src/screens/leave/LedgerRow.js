@@ -28,17 +28,17 @@ export function LedgerRow({entry, isUncapped}) {
         entry.actorName,
       ]
     : [
-        entry.reason,
         importedChanges,
         entry.actorName,
         !OPENING_KINDS.includes(kind) &&
           formatDate(getLocalDate(entry.createdAt)),
       ];
+  const lines = [entry.reason, joinDetails(...details)];
 
   return (
     <ListItem
       title={t(`history.kinds.${kind}`)}
-      subtitle={joinDetails(...details)}
+      subtitle={lines.filter(Boolean).join('\n')}
       value={formatChange(
         isUncapped ? usedChange : entitledChange - usedChange,
       )}

@@ -35,7 +35,7 @@ export function NotificationRow({notification, onPress}) {
         />
       </View>
       <View style={styles.texts}>
-        <Row>
+        <Row align="flex-start">
           <Text variant={isRead ? 'bodyStrong' : 'title'} style={styles.title}>
             {title}
           </Text>
@@ -67,6 +67,7 @@ const useStyles = createStyles(({colors}) => ({
   texts: {flex: 1, gap: 2},
   title: {flex: 1},
   unreadDot: {
+    marginTop: 6,
     width: 8,
     height: 8,
     borderRadius: radii.pill,
