@@ -29,6 +29,8 @@ export function AuditFilters({filters, onChange}) {
 
   return (
     <FilterBar>
+      {/* First, so that the filter that a profile passes is visible without scrolling. */}
+      <MemberChip {...getMemberChipProps('memberId')} />
       <OptionChip
         title={t('filters.kind')}
         allLabel={t('filters.allKinds')}
@@ -39,7 +41,6 @@ export function AuditFilters({filters, onChange}) {
         value={filters.kind}
         onChange={kind => onChange({...filters, kind})}
       />
-      <MemberChip {...getMemberChipProps('memberId')} />
       <MemberChip {...getMemberChipProps('actorId')} />
       <DateRangeChip
         allLabel={t('filters.allDates')}

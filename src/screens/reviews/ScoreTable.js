@@ -61,7 +61,7 @@ export function ScoreTable({criteria, reviews}) {
             key={kind}
             variant="captionStrong"
             align="center"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.15}
             style={styles.cell}>
             {t(`result.columns.${kind}`)}
           </Text>
@@ -94,5 +94,5 @@ const useStyles = createStyles(() => ({
     paddingRight: spacing.xs,
   },
   label: {flex: 1},
-  cell: {width: 68},
+  cell: {width: 60},
 }));
