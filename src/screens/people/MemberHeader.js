@@ -7,15 +7,17 @@ import {
   Stack,
   StatusLabel,
   Text,
+  useIsNarrow,
 } from '../../components';
 
 export function MemberHeader({member}) {
+  const isNarrow = useIsNarrow();
   return (
     <Card>
-      <Row gap="lg">
-        <MemberAvatar name={member.displayName} size="xlarge" />
+      <Row gap={isNarrow ? 'md' : 'lg'} align="flex-start">
+        <MemberAvatar name={member.displayName} size={isNarrow ? 'large' : 'xlarge'} />
         <Stack gap="xs" style={styles.texts}>
-          <Text variant="tabTitle">{member.displayName}</Text>
+          <Text variant={isNarrow ? 'header' : 'tabTitle'}>{member.displayName}</Text>
           {member.email ? (
             <Text variant="secondary" selectable>
               {member.email}

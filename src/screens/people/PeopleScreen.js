@@ -75,7 +75,7 @@ export function PeopleScreen({navigation}) {
               placeholder={t('searchPlaceholder')}
             />
             <PeopleFilters filters={filters} onChange={setFilters} />
-            {isHr ? <UnsentInvitesNotice /> : null}
+            {isHr && !isFiltered ? <UnsentInvitesNotice /> : null}
           </>
         }
         footer={

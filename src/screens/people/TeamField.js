@@ -72,11 +72,11 @@ const useStyles = createStyles(({colors}) => ({
   touchArea: {
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
-    paddingTop: spacing.sm,
+    paddingTop: 6,
   },
   chip: {
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: 6,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,

@@ -29,6 +29,8 @@ export function CycleDetail({query, onAction}) {
   const cycle = query.data;
   const isDraft = cycle.status === 'draft';
   const actions = listCycleActions(cycle);
+  // A search needs the room above the keyboard for its results.
+  const showsMainAction = actions.length > 0 && !searchToggle.field;
   const openForm = () =>
     navigation.navigate('ReviewCycleForm', {cycleId: cycle.id});
   const getActionProps = action => ({
@@ -51,7 +53,7 @@ export function CycleDetail({query, onAction}) {
         },
       ]}
       footer={
-        actions.length > 0 ? <Button {...getActionProps(actions[0])} /> : null
+        showsMainAction ? <Button {...getActionProps(actions[0])} /> : null
       }>
       {isDraft ? (
         <DraftCycleSummary cycle={cycle} onEdit={openForm} />

@@ -110,6 +110,16 @@ test('a failed save is shown', async () => {
   expect(screen.getByText(/^Not saved yet/)).toBeOnTheScreen();
 });
 
+test('a failed retry gives its cause', async () => {
+  await renderReview(buildReview(), {updateReview: SERVER_ERROR});
+  await typeComments('Good work');
+  await advanceAndRender(SAVE_DELAY_MS);
+
+  await pressButton('Retry');
+
+  expect(screen.getByText(/went wrong on the server/)).toBeOnTheScreen();
+});
+
 test('a failed save is retried', async () => {
   const {server} = await renderReview(buildReview(), {
     updateReview: SERVER_ERROR,

@@ -15,7 +15,7 @@ export function ReviewHeader({review}) {
   return (
     <Card>
       <Stack gap="md">
-        <Row gap="md">
+        <Row gap="md" align="flex-start">
           <MemberAvatar name={review.memberName} size="large" />
           <View style={styles.name}>
             <Text variant="header">{review.memberName}</Text>

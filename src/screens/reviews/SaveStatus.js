@@ -1,54 +1,54 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {Icon, InlineAlert, Row, Text, useAction} from '../../components';
+import {Icon, Row, Text, TextButton, useAction, useAnnouncement} from '../../components';
 import {useConnectivity, useReviewDraft} from '../../store';
-import {getErrorText} from '../../utils/errors';
+import {spacing} from '../../theme';
 
 const APPEARANCES = {
   untouched: {icon: 'cloud', color: 'textSecondary'},
   saved: {icon: 'check', color: 'success'},
   saving: {icon: 'upload-cloud', color: 'textSecondary'},
   offline: {icon: 'cloud-off', color: 'warning'},
+  failed: {icon: 'alert-circle', color: 'danger'},
 };
 
-function getSaveState({isUnsent, isOffline, isStarted}) {
-  if (isUnsent) {
-    return isOffline ? 'offline' : 'saving';
+function getSaveState({draft, isOffline, isStarted}) {
+  if (!draft) {
+    return isStarted ? 'saved' : 'untouched';
   }
-  return isStarted ? 'saved' : 'untouched';
+  if (isOffline) {
+    return 'offline';
+  }
+  return draft.error ? 'failed' : 'saving';
 }
 
+/** Stays one row, because it sits above the keyboard while the user types. A failed retry gives its cause in a toast. */
 export function SaveStatus({reviewId, isStarted}) {
   const {t} = useTranslation('reviews');
   const {isOffline} = useConnectivity();
   const {draft, saveDraft} = useReviewDraft(reviewId);
-  // The draft records a failure, which the alert below shows.
-  const [retrySave, isRetrying] = useAction(saveDraft, {onError: () => {}});
-
-  if (draft?.error && !isOffline) {
-    return (
-      <InlineAlert
-        title={t('saveState.failed')}
-        message={getErrorText(draft.error)}
-        action={{
-          label: t('common:actions.retry'),
-          disabled: isRetrying,
-          onPress: retrySave,
-        }}
-      />
-    );
-  }
-  const state = getSaveState({isUnsent: Boolean(draft), isOffline, isStarted});
+  const [retrySave, isRetrying] = useAction(saveDraft);
+  const state = getSaveState({draft, isOffline, isStarted});
   const {icon, color} = APPEARANCES[state];
+  const message = t(`saveState.${state}`);
+  useAnnouncement(state === 'failed' && message);
+
   return (
     <Row justify="center">
       <Icon name={icon} size={15} color={color} />
       <Text variant="secondary" color={color} style={styles.text}>
-        {t(`saveState.${state}`)}
+        {message}
       </Text>
+      {state === 'failed' ? (
+        <TextButton label={t('common:actions.retry')} disabled={isRetrying} onPress={retrySave} style={styles.retryButton} />
+      ) : null}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({text: {flexShrink: 1}});
+const styles = StyleSheet.create({
+  text: {flexShrink: 1},
+  // The touch area extends into the gaps above and below the row.
+  retryButton: {marginVertical: -spacing.sm},
+});

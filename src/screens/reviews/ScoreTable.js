@@ -91,7 +91,7 @@ const useStyles = createStyles(() => ({
     alignItems: 'center',
     paddingVertical: spacing.md,
     paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.sm,
   },
   label: {flex: 1},
   cell: {width: 60},
