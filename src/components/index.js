@@ -86,6 +86,7 @@ export {Toggle} from './Toggle';
 export {Touchable} from './Touchable';
 export {useAction} from './useAction';
 export {useDateRangeLabel} from './useDateRangeLabel';
+export {useAnnouncement} from './useAnnouncement';
 export {useDebouncedValue} from './useDebouncedValue';
 export {getEnumTone, useEnums} from './useEnums';
 export {useFormatters} from './useFormatters';

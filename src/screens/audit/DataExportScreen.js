@@ -60,6 +60,7 @@ export function DataExportScreen() {
         title={t('export.heading')}
         subtitle={t('export.introduction')}
       />
+      <InlineAlert tone="warning" icon="lock" message={t('export.warning')} />
       <ListSection
         title={t('export.contentsTitle')}
         footer={t('export.omitted')}>
@@ -71,7 +72,6 @@ export function DataExportScreen() {
           />
         ))}
       </ListSection>
-      <InlineAlert tone="warning" icon="lock" message={t('export.warning')} />
     </ScreenLayout>
   );
 }

@@ -49,8 +49,8 @@ export function PersonRow({row}) {
   return (
     <ListItem
       title={row.displayName}
-titleLines={0}
- subtitle={row.email}
+      titleLines={0}
+      subtitle={row.email}
       leading={<MemberAvatar name={row.displayName} />}>
       {details.length > 0 ? (
         <Text variant="secondary" style={styles.details}>

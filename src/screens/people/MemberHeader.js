@@ -15,9 +15,14 @@ export function MemberHeader({member}) {
   return (
     <Card>
       <Row gap={isNarrow ? 'md' : 'lg'} align="flex-start">
-        <MemberAvatar name={member.displayName} size={isNarrow ? 'large' : 'xlarge'} />
+        <MemberAvatar
+          name={member.displayName}
+          size={isNarrow ? 'large' : 'xlarge'}
+        />
         <Stack gap="xs" style={styles.texts}>
-          <Text variant={isNarrow ? 'header' : 'tabTitle'}>{member.displayName}</Text>
+          <Text variant={isNarrow ? 'header' : 'tabTitle'}>
+            {member.displayName}
+          </Text>
           {member.email ? (
             <Text variant="secondary" selectable>
               {member.email}

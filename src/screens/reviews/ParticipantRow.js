@@ -23,7 +23,7 @@ export function ParticipantRow({participant, isOwn, isCycleShared, onPress}) {
   return (
     <ListItem
       title={member.displayName}
- titleLines={0}
+      titleLines={0}
       subtitle={
         reviewerName
           ? t('participants.reviewer', {name: reviewerName})

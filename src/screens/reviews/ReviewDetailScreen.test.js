@@ -34,11 +34,10 @@ async function renderReview(review = buildReview(), handlers = {}) {
       ...handlers,
     },
   });
-  await advanceAndRender(0);
+  await advanceTime(0);
   return app;
 }
 
-const advanceAndRender = durationMs => act(() => advanceTime(durationMs));
 const typeComments = text => fillField('Comments (optional)', text);
 const listSavedBodies = server =>
   server.getRequests('updateReview').map(({body}) => body);
@@ -48,7 +47,7 @@ test('quick edits are saved as one request', async () => {
   await typeComments('Good');
   await typeComments('Good work');
 
-  await advanceAndRender(SAVE_DELAY_MS);
+  await advanceTime(SAVE_DELAY_MS);
 
   expect(listSavedBodies(server)).toMatchObject([{comments: 'Good work'}]);
 });
@@ -57,7 +56,7 @@ test('a saved edit is confirmed', async () => {
   await renderReview();
   await typeComments('Good work');
 
-  await advanceAndRender(SAVE_DELAY_MS);
+  await advanceTime(SAVE_DELAY_MS);
 
   expect(screen.getByText('Draft saved')).toBeOnTheScreen();
 });
@@ -69,13 +68,13 @@ test('an edit during a save waits for it and builds on its version', async () =>
     updateReview: () => new Promise(resolve => (finishSave = resolve)),
   });
   await typeComments('First');
-  await advanceAndRender(SAVE_DELAY_MS);
+  await advanceTime(SAVE_DELAY_MS);
   await typeComments('Second');
-  await advanceAndRender(SAVE_DELAY_MS);
+  await advanceTime(SAVE_DELAY_MS);
   expect(listSavedBodies(server)).toHaveLength(1);
 
   finishSave({...review, comments: 'First', updatedAt: SAVED_AT});
-  await advanceAndRender(0);
+  await advanceTime(0);
 
   expect(listSavedBodies(server)[1]).toMatchObject({
     comments: 'Second',
@@ -96,7 +95,7 @@ test('a stale save is repeated on the latest version', async () => {
   });
   await typeComments('Good work');
 
-  await advanceAndRender(SAVE_DELAY_MS);
+  await advanceTime(SAVE_DELAY_MS);
 
   expect(screen.getByText('Draft saved')).toBeOnTheScreen();
 });
@@ -105,7 +104,7 @@ test('a failed save is shown', async () => {
   await renderReview(buildReview(), {updateReview: SERVER_ERROR});
   await typeComments('Good work');
 
-  await advanceAndRender(SAVE_DELAY_MS);
+  await advanceTime(SAVE_DELAY_MS);
 
   expect(screen.getByText(/^Not saved yet/)).toBeOnTheScreen();
 });
@@ -113,7 +112,7 @@ test('a failed save is shown', async () => {
 test('a failed retry gives its cause', async () => {
   await renderReview(buildReview(), {updateReview: SERVER_ERROR});
   await typeComments('Good work');
-  await advanceAndRender(SAVE_DELAY_MS);
+  await advanceTime(SAVE_DELAY_MS);
 
   await pressButton('Retry');
 
@@ -125,9 +124,9 @@ test('a failed save is retried', async () => {
     updateReview: SERVER_ERROR,
   });
   await typeComments('Good work');
-  await advanceAndRender(SAVE_DELAY_MS);
+  await advanceTime(SAVE_DELAY_MS);
 
-  await advanceAndRender(RETRY_DELAY_MS);
+  await advanceTime(RETRY_DELAY_MS);
 
   expect(listSavedBodies(server)).toHaveLength(2);
 });
@@ -137,7 +136,7 @@ test('an edit is saved after the screen was left', async () => {
   await typeComments('Good work');
 
   act(() => navigation.goBack());
-  await advanceAndRender(SAVE_DELAY_MS);
+  await advanceTime(SAVE_DELAY_MS);
 
   expect(listSavedBodies(server)).toMatchObject([{comments: 'Good work'}]);
 });
@@ -153,7 +152,7 @@ test('text that a closed cycle refused stays readable and is not sent again', as
   });
 
   act(() => server.emitEvent({subjectType: 'review', subjectId: review.id}));
-  await advanceAndRender(2 * RETRY_DELAY_MS);
+  await advanceTime(2 * RETRY_DELAY_MS);
 
   expect(screen.getByText('Too late')).toBeOnTheScreen();
   expect(listSavedBodies(server)).toHaveLength(1);

@@ -1,7 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {Icon, Row, Text, TextButton, useAction, useAnnouncement} from '../../components';
+import {
+  Icon,
+  Row,
+  Text,
+  TextButton,
+  useAction,
+  useAnnouncement,
+} from '../../components';
 import {useConnectivity, useReviewDraft} from '../../store';
 import {spacing} from '../../theme';
 
@@ -41,7 +48,12 @@ export function SaveStatus({reviewId, isStarted}) {
         {message}
       </Text>
       {state === 'failed' ? (
-        <TextButton label={t('common:actions.retry')} disabled={isRetrying} onPress={retrySave} style={styles.retryButton} />
+        <TextButton
+          label={t('common:actions.retry')}
+          disabled={isRetrying}
+          onPress={retrySave}
+          style={styles.retryButton}
+        />
       ) : null}
     </Row>
   );

@@ -30,6 +30,7 @@ function ScoreRow({label, reviews, formatScore, isTotal}) {
         <Text
           key={kind}
           variant={isTotal ? 'metric' : 'header'}
+          maxFontSizeMultiplier={1.5}
           align="center"
           style={styles.cell}>
           {score}
