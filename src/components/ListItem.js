@@ -17,7 +17,7 @@ function getStateColor({isDisabled, destructive}) {
 
 function ItemLine({
   title,
-  titleLines = 2,
+  titleLines,
   subtitle,
   subtitleColor,
   icon,
@@ -104,6 +104,8 @@ export function ListItem({
   const content = (
     <>
       <ItemLine
+        // A row that opens nothing is the only place to read its title, so it shows all of it.
+        titleLines={onPress ? 2 : 0}
         {...line}
         subtitle={offlineReason ?? line.subtitle}
         chevron={hasChevron && !isDisabled}

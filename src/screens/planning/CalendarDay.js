@@ -79,8 +79,9 @@ const useStyles = createStyles(({colors, tones}) => ({
   },
   selectedDay: {borderColor: colors.accent},
   number: {
-    minWidth: 26,
-    minHeight: 26,
+    minWidth: 28,
+    minHeight: 28,
+    paddingHorizontal: 3,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

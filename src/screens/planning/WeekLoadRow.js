@@ -23,7 +23,7 @@ export function WeekLoadRow({workload, onOpenWeek}) {
     <ListItem
       leading={<MemberAvatar name={displayName} />}
       title={displayName}
-      subtitle={isNarrow ? joinDetails(hours, tasks) : tasks}
+      subtitle={isNarrow ? `${hours}\n${tasks}` : tasks}
       value={isNarrow ? null : hours}
       accessibilityLabel={joinDetails(displayName, hours, overload, tasks)}
       onPress={() => onOpenWeek(weeks[0].weekStart)}>
