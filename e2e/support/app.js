@@ -1,5 +1,8 @@
 const {expect} = require('@playwright/test');
 
+// An inactive tab is rendered behind the active one, so Playwright counts it as visible.
+const INACTIVE_TAB_SELECTOR = '[aria-hidden="true"]:has([role="heading"])';
+
 /** Presses the last button whose name contains `name`, which is a sheet's when one is open. */
 async function pressButton(page, name) {
   const button = page.getByRole('button', {name}).last();
@@ -98,9 +101,12 @@ async function openMoreItem(page, name) {
   await pressButton(page, name);
 }
 
-/** Locates `text` on the screen in front. Earlier screens stay in the page, hidden. */
+/** Locates `text` on the screen in front. Earlier screens and other tabs stay in the page. */
 function getVisibleText(page, text, options) {
-  return page.getByText(text, options).filter({visible: true});
+  return page
+    .getByText(text, options)
+    .and(page.locator(`:not(${INACTIVE_TAB_SELECTOR} *)`))
+    .filter({visible: true});
 }
 
 async function waitForApp(page) {
