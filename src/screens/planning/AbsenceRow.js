@@ -6,6 +6,7 @@ import {
   MemberAvatar,
   StatusLabel,
   useFormatters,
+  useIsNarrow,
 } from '../../components';
 import {joinDetails} from '../../utils/joinDetails';
 
@@ -17,6 +18,7 @@ export function AbsenceRow({absence}) {
   const {t} = useTranslation('planning');
   const navigation = useNavigation();
   const {formatDateRange} = useFormatters();
+  const isNarrow = useIsNarrow();
   const {displayName, requestId} = absence;
   // A request's screen lists other requests, and `navigate` would replace it with them.
   const openRequest = () => navigation.push('LeaveRequestDetail', {requestId});
@@ -27,7 +29,11 @@ export function AbsenceRow({absence}) {
       title={displayName}
       subtitle={joinDetails(
         absence.leaveTypeName ?? t('away'),
-        formatDateRange(absence.startDate, absence.endDate),
+        formatDateRange(
+          absence.startDate,
+          absence.endDate,
+          isNarrow ? 'short' : 'long',
+        ),
         absence.halfDay && t('halfDay'),
       )}
       badge={

@@ -13,9 +13,13 @@ import {
 import {getWeekEnd} from '../../utils/calendarDates';
 import {joinDetails} from '../../utils/joinDetails';
 
-function describeAbsence({holidayName, leaveDays}, t) {
+function describeAbsence({holidayName, leaveDays}, t, isNarrow) {
   if (holidayName) {
-    return {tone: 'info', label: t('week.holiday'), name: holidayName};
+    return {
+      tone: 'info',
+      label: isNarrow ? t('week.holidayShort') : t('week.holiday'),
+      name: holidayName,
+    };
   }
   if (leaveDays > 0) {
     return {
@@ -34,7 +38,7 @@ export function WeekCard({week, onPrevious, onNext}) {
   const isNarrow = useIsNarrow();
 
   function buildBar(day) {
-    const absence = describeAbsence(day, t);
+    const absence = describeAbsence(day, t, isNarrow);
     const duration = formatDuration(day.minutes);
     const isEmptyWorkday = day.expectedMinutes > 0 && day.minutes === 0;
     return {
