@@ -69,7 +69,10 @@ module.exports = [
   {
     name: 'form-teams',
     path: getFormPath,
-    steps: ({page, t}) => fillField(page, t('people:fields.team'), ''),
+    async steps({page, t}) {
+      await fillField(page, t('people:fields.team'), '');
+      await page.getByRole('button', {name: 'Design'}).scrollIntoViewIfNeeded();
+    },
   },
   {
     name: 'form-manager',

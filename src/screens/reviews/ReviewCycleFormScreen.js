@@ -6,10 +6,12 @@ import {
   FormLayout,
   hasUsableData,
   ScreenFallback,
+  Stack,
   TextField,
   useEditForm,
   useFormatters,
   useIdempotentCreate,
+  useIsNarrow,
 } from '../../components';
 import {
   schemaLimits,
@@ -26,6 +28,8 @@ const SUGGESTED_PERIOD_DAYS = 182;
 function CycleForm({cycle, navigation}) {
   const {t} = useTranslation('reviews');
   const {today} = useFormatters();
+  // Half of a narrow screen is too little for a date with its year.
+  const PeriodLayout = useIsNarrow() ? Stack : Columns;
   const [createCycle] = useCreateReviewCycleMutation();
   const [updateCycle] = useUpdateReviewCycleMutation();
   const createCycleOnce = useIdempotentCreate(createCycle, updateCycle);
@@ -64,7 +68,7 @@ function CycleForm({cycle, navigation}) {
         label={t('cycleForm.name')}
         placeholder={t('cycleForm.namePlaceholder')}
       />
-      <Columns>
+      <PeriodLayout>
         <DateField
           name="periodStart"
           label={t('cycleForm.periodStart')}
@@ -75,7 +79,7 @@ function CycleForm({cycle, navigation}) {
           label={t('cycleForm.periodEnd')}
           rules={{validate: findPeriodError}}
         />
-      </Columns>
+      </PeriodLayout>
       <CriteriaField
         name="criteria"
         label={t('criteria.title')}

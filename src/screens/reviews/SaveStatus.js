@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {
   Icon,
+  IconButton,
   Row,
   Text,
-  TextButton,
   useAction,
   useAnnouncement,
 } from '../../components';
@@ -48,12 +48,16 @@ export function SaveStatus({reviewId, isStarted}) {
         {message}
       </Text>
       {state === 'failed' ? (
-        <TextButton
-          label={t('common:actions.retry')}
-          disabled={isRetrying}
-          onPress={retrySave}
-          style={styles.retryButton}
-        />
+        <View style={styles.retryButton}>
+          <IconButton
+            icon="refresh-cw"
+            size={18}
+            color="accent"
+            label={t('common:actions.retry')}
+            disabled={isRetrying}
+            onPress={retrySave}
+          />
+        </View>
       ) : null}
     </Row>
   );

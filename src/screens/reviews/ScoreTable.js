@@ -32,7 +32,7 @@ function ScoreRow({label, reviews, formatScore, isTotal}) {
           variant={isTotal ? 'metric' : 'header'}
           maxFontSizeMultiplier={1.5}
           align="center"
-          style={styles.cell}>
+          style={styles[`${kind}Cell`]}>
           {score}
         </Text>
       ))}
@@ -62,8 +62,8 @@ export function ScoreTable({criteria, reviews}) {
             key={kind}
             variant="captionStrong"
             align="center"
-            maxFontSizeMultiplier={1.15}
-            style={styles.cell}>
+            maxFontSizeMultiplier={1.3}
+            style={styles[`${kind}Cell`]}>
             {t(`result.columns.${kind}`)}
           </Text>
         ))}
@@ -92,8 +92,10 @@ const useStyles = createStyles(() => ({
     alignItems: 'center',
     paddingVertical: spacing.md,
     paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
+    paddingRight: spacing.xs,
   },
   label: {flex: 1},
-  cell: {width: 60},
+  // Each is as wide as its column title at 1.3 times the text size.
+  selfCell: {width: 52},
+  managerCell: {width: 68},
 }));
