@@ -42,7 +42,6 @@ function WorkflowForm({workflow: {subjectType, steps: savedSteps}, onSaved}) {
     control: form.control,
     name: 'approvers',
   });
-  const describeRole = role => t(`steps.descriptions.${role}`);
 
   function setRole(role) {
     if (roleSheet.payload < fields.length) {
@@ -62,7 +61,6 @@ function WorkflowForm({workflow: {subjectType, steps: savedSteps}, onSaved}) {
         items={fields}
         getKey={field => field.id}
         getTitle={field => getEnumLabel('approverRole', field.role)}
-        getSubtitle={field => describeRole(field.role)}
         onPressItem={roleSheet.open}
         onMove={move}
         onRemove={remove}
@@ -82,7 +80,7 @@ function WorkflowForm({workflow: {subjectType, steps: savedSteps}, onSaved}) {
         title={t('steps.choose')}
         options={getEnumOptions('approverRole').map(option => ({
           ...option,
-          description: describeRole(option.value),
+          description: t(`steps.descriptions.${option.value}`),
         }))}
         value={fields[roleSheet.payload]?.role}
         onSelect={setRole}
