@@ -104,3 +104,18 @@ func TestOneOfTwoConcurrentRequestsGetsASharedID(t *testing.T) {
 
 	assert.Equal(t, []int{http.StatusCreated, http.StatusConflict}, apitest.SortedStatuses(responses))
 }
+
+func TestNilUUIDIsRefusedAsAClientID(t *testing.T) {
+	f := newFixture(t)
+	for _, r := range f.listFirstRows() {
+		request := f.buildRequest(r)
+		if request.method != http.MethodPost || listBodyProperties(request.operation)["id"] == nil {
+			continue
+		}
+
+		response := f.sendRequest(r.chooseCaller(), request.withProperty("id", encodeJSON(uuid.Nil)))
+
+		assert.Equal(t, http.StatusUnprocessableEntity, response.Status, r.route)
+		f.snapshot.restore()
+	}
+}

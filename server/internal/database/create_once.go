@@ -37,6 +37,10 @@ func CreateOnce[Record any](ctx context.Context, db *gorm.DB, creation Creation[
 			return Created[Record]{Record: record}, err
 		}
 		id := *creation.ClientID
+		// GORM, live events and audit entries read uuid.Nil as an absent id.
+		if id == uuid.Nil {
+			return Created[Record]{}, apperror.InvalidField("id", apperror.FieldInvalid)
+		}
 		if err := LockClientID(tx, id); err != nil {
 			return Created[Record]{}, err
 		}

@@ -8,6 +8,7 @@ import (
 	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
 
+	"crewline/internal/apperror"
 	"crewline/internal/audit"
 	"crewline/internal/auth"
 	"crewline/internal/database"
@@ -31,6 +32,9 @@ type Adjustment struct {
 func (s *Service) AdjustBalance(ctx context.Context, actor auth.Actor, adjustment Adjustment) (Balance, error) {
 	if err := actor.RequireHR(); err != nil {
 		return Balance{}, err
+	}
+	if adjustment.ID == uuid.Nil {
+		return Balance{}, apperror.InvalidField("id", apperror.FieldInvalid)
 	}
 	if adjustment.Days.IsZero() {
 		return Balance{}, errZeroAdjustment
