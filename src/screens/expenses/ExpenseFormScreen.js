@@ -52,8 +52,9 @@ function NewExpenseForm({projectId}) {
     );
   }
   const onlyProject = projects.length === 1 ? projects[0] : undefined;
-  // A link can name a project that the member cannot read.
-  const project = projectName
+  // A link can name a project that the member cannot read. Only a complete list rules it out.
+  const isSelectable = projectId && (projectName || chooser.query.hasMore);
+  const project = isSelectable
     ? {id: projectId, name: projectName}
     : onlyProject;
   const expense = {

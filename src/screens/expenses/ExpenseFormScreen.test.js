@@ -122,6 +122,23 @@ test('marks only the pressed button as busy', async () => {
   );
 });
 
+test('preselects a project that is beyond the first page of the list', async () => {
+  const projectId = buildId();
+  const {server} = await renderForm({
+    params: {projectId},
+    handlers: {
+      listProjects: buildPage([project, buildProject()], 'next-page'),
+      getProject: PENDING,
+    },
+  });
+  await fillForm('9');
+
+  await pressButton('Submit');
+
+  const {body} = await waitForRequest(server, 'createExpense');
+  expect(body.projectId).toBe(projectId);
+});
+
 test('requires a project when the link names an unknown one', async () => {
   await renderForm({
     params: {projectId: buildId()},
