@@ -7,8 +7,22 @@ import {Touchable} from './Touchable';
 // The touch area is this much taller than the visible track, above and below.
 const TOUCH_OVERHANG = 3;
 
-/** Segments share the width by their labels' lengths, and scroll when the labels do not fit. */
-export function SegmentedControl({segments, value, onChange}) {
+function getSegmentRoleProps(groupRole, isSelected) {
+  return groupRole === 'radiogroup'
+    ? {role: 'radio', 'aria-checked': isSelected}
+    : {role: 'tab', 'aria-selected': isSelected};
+}
+
+/**
+ * Segments share the width by their labels' lengths, and scroll when the labels do not fit.
+ * `role` is 'tablist' when they switch what is shown, and 'radiogroup' when they change a stored value.
+ */
+export function SegmentedControl({
+  segments,
+  value,
+  onChange,
+  role = 'tablist',
+}) {
   const styles = useStyles();
   return (
     <View style={styles.container}>
@@ -19,15 +33,14 @@ export function SegmentedControl({segments, value, onChange}) {
         alwaysBounceHorizontal={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
-        <View role="tablist" style={styles.segments}>
+        <View role={role} style={styles.segments}>
           {segments.filter(Boolean).map(segment => {
             const isSelected = segment.value === value;
             return (
               <Touchable
                 key={segment.value}
-                role="tab"
+                {...getSegmentRoleProps(role, isSelected)}
                 feedback="opacity"
-                aria-selected={isSelected}
                 onPress={() => onChange(segment.value)}
                 style={styles.segment}>
                 <View

@@ -38,10 +38,10 @@ async function sendComment(text) {
 test('the tapped status is selected before the server answers', async () => {
   await renderDetail({handlers: {setTaskStatus: PENDING}});
 
-  await pressElement(screen.getByRole('tab', {name: 'Review'}));
+  await pressElement(screen.getByRole('radio', {name: 'Review'}));
 
   expect(
-    await screen.findByRole('tab', {name: 'Review', selected: true}),
+    await screen.findByRole('radio', {name: 'Review', checked: true}),
   ).toBeOnTheScreen();
 });
 
@@ -50,16 +50,16 @@ test('a refused status change returns to the stored status', async () => {
     handlers: {setTaskStatus: buildProblem(422, 'task_archived')},
   });
 
-  await pressElement(screen.getByRole('tab', {name: 'Done'}));
+  await pressElement(screen.getByRole('radio', {name: 'Done'}));
 
   await screen.findByText(/This task is archived/);
-  expect(screen.getByRole('tab', {name: 'To do'})).toBeSelected();
+  expect(screen.getByRole('radio', {name: 'To do'})).toBeChecked();
 });
 
 test('offline, a tap on a status says that it needs a connection', async () => {
   await renderDetail({isOffline: true});
 
-  await pressElement(screen.getByRole('tab', {name: 'Done'}));
+  await pressElement(screen.getByRole('radio', {name: 'Done'}));
 
   expect(
     await screen.findByText('You need a connection for this.'),
@@ -75,7 +75,7 @@ test('an assigned task opens from the cached list when its own request fails', a
 test('a reader gets no status control', async () => {
   await renderDetail({task: buildTask()});
 
-  expect(screen.queryByRole('tab')).toBeNull();
+  expect(screen.queryByRole('radio')).toBeNull();
 });
 
 test('a reader gets no comment field', async () => {

@@ -35,6 +35,7 @@ export function TaskStatusControl({task}) {
   }
   return (
     <SegmentedControl
+      role="radiogroup"
       segments={getEnumOptions('taskStatus')}
       value={status}
       onChange={selectStatus}
