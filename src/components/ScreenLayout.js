@@ -11,11 +11,13 @@ import {useRefreshControl} from './useRefreshControl';
 /**
  * The frame of every screen. `variant` is 'stack', 'tab', or 'plain' (no header). `query` adds pull
  * to refresh. `scroll={false}` leaves scrolling and padding to the children, as a PagedList needs.
+ * `tabs` is pinned above the children, so it keeps a screen reader's focus when it replaces them.
  */
 export function ScreenLayout({
   variant = 'stack',
   scroll = true,
   query,
+  tabs,
   footer,
   children,
   ...headerProps
@@ -40,6 +42,7 @@ export function ScreenLayout({
           <OfflineBanner fetchedAt={query?.fulfilledTimeStamp} />
         </>
       )}
+      {tabs ? <View style={styles.tabs}>{tabs}</View> : null}
       <BottomInsetContext.Provider value={contentInset}>
         {scroll ? (
           <FieldScrollView
@@ -62,5 +65,13 @@ export function ScreenLayout({
 
 const useStyles = createStyles(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.background},
+  // The bottom padding overlaps the content's top padding, and hides the rows that scroll under it.
+  tabs: {
+    zIndex: 1,
+    padding: spacing.lg,
+    paddingBottom: spacing.sm,
+    marginBottom: -spacing.sm,
+    backgroundColor: colors.background,
+  },
   content: {flex: 1},
 }));

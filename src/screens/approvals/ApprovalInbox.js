@@ -5,7 +5,7 @@ import {ApprovalList} from './ApprovalList';
 import {ApprovalRow} from './ApprovalRow';
 
 /** The "To approve" segment of the Requests tab. */
-export function ApprovalInbox({header}) {
+export function ApprovalInbox() {
   const {t} = useTranslation('approvals');
   const {member} = useSession();
 
@@ -17,7 +17,6 @@ export function ApprovalInbox({header}) {
 
   return (
     <ApprovalList
-      header={header}
       renderItem={approval => (
         <ApprovalRow approval={approval} note={getDelegationNote(approval)} />
       )}

@@ -14,7 +14,7 @@ const NO_FILTERS = {
 };
 
 /** Pending steps, oldest first. The filters are route params, so that Home and links can set them. */
-export function ApprovalList({organizationWide, header, renderItem, empty}) {
+export function ApprovalList({organizationWide, renderItem, empty}) {
   const {t} = useTranslation('approvals');
   const navigation = useNavigation();
   const {formatRelativeDay, getLocalDate} = useFormatters();
@@ -33,14 +33,7 @@ export function ApprovalList({organizationWide, header, renderItem, empty}) {
   return (
     <PagedList
       query={query}
-      header={
-        (header || filterBar) && (
-          <>
-            {header}
-            {filterBar}
-          </>
-        )
-      }
+      header={filterBar}
       getSection={approval =>
         t('steps.waitingSince', {
           day: formatRelativeDay(getLocalDate(approval.createdAt)),

@@ -4,12 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {ExpenseFeed} from './ExpenseFeed';
 
 /** The Expenses segment of the Requests tab. */
-export function ExpenseList({header}) {
+export function ExpenseList() {
   const {t} = useTranslation('expenses');
   const navigation = useNavigation();
   return (
     <ExpenseFeed
-      header={header}
       empty={{
         icon: 'credit-card',
         title: t('list.emptyTitle'),

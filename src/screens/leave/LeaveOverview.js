@@ -26,7 +26,7 @@ function addSentRequests(listedRequests, queueItems, memberId) {
 }
 
 /** The Leave segment of the Requests tab. */
-export function LeaveOverview({header}) {
+export function LeaveOverview() {
   const {t} = useTranslation('leave');
   const navigation = useNavigation();
   const today = useToday();
@@ -64,7 +64,6 @@ export function LeaveOverview({header}) {
       items={items}
       header={
         <>
-          {header}
           {shouldShowBalances({balances, requests}) ? (
             <BalanceGrid query={balances} />
           ) : null}

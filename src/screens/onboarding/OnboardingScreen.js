@@ -27,7 +27,7 @@ export function OnboardingScreen({route, navigation}) {
   const openTemplateForm = () => navigation.navigate('OnboardingTemplateForm');
   const openAssignSheet = () => assignSheet.open();
 
-  const header =
+  const tabs =
     segmentNames.length > 1 ? (
       <SegmentedControl
         segments={segmentNames.map(value => ({
@@ -47,23 +47,19 @@ export function OnboardingScreen({route, navigation}) {
     <ScreenLayout
       title={t('title')}
       scroll={false}
+      tabs={tabs}
       actions={[
         session.isHr && {icon: 'plus', onlineOnly: true, ...addAction},
       ]}>
-      {segment === 'steps' ? <OwnedStepList header={header} /> : null}
+      {segment === 'steps' ? <OwnedStepList /> : null}
       {segment === 'people' ? (
         <ProgressList
-          header={header}
           onAssign={openAssignSheet}
           onCreateTemplate={openTemplateForm}
         />
       ) : null}
       {segment === 'templates' ? (
-        <TemplateList
-          header={header}
-          onCreate={openTemplateForm}
-          onAssign={assignSheet.open}
-        />
+        <TemplateList onCreate={openTemplateForm} onAssign={assignSheet.open} />
       ) : null}
       <AssignSheet {...assignSheet.props} template={assignSheet.payload} />
     </ScreenLayout>

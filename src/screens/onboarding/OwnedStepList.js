@@ -7,7 +7,7 @@ import {OwnedStepRow} from './OwnedStepRow';
 import {ProgressRow} from './ProgressRow';
 
 /** The open steps that the user owns, under the progress of their own checklist if they have one. */
-export function OwnedStepList({header}) {
+export function OwnedStepList() {
   const {t} = useTranslation('onboarding');
   const {member} = useSession();
   const query = usePagedQuery('listOnboardingItems', {assignedToMe: true});
@@ -22,14 +22,7 @@ export function OwnedStepList({header}) {
   return (
     <PagedList
       query={query}
-      header={
-        (header || ownChecklist) && (
-          <>
-            {header}
-            {ownChecklist}
-          </>
-        )
-      }
+      header={ownChecklist}
       getSection={item =>
         item.overdue ? t('common:words.overdue') : t('steps.upcoming')
       }

@@ -6,7 +6,7 @@ import {ProgressRow} from './ProgressRow';
 
 const getMemberId = progress => progress.member.id;
 
-export function ProgressList({header, onAssign, onCreateTemplate}) {
+export function ProgressList({onAssign, onCreateTemplate}) {
   const {t} = useTranslation('onboarding');
   const {isHr} = useSession();
   const query = usePagedQuery('listOnboardingProgress', {});
@@ -36,7 +36,6 @@ export function ProgressList({header, onAssign, onCreateTemplate}) {
   return (
     <PagedList
       query={query}
-      header={header}
       getKey={getMemberId}
       getSection={({doneCount, itemCount}) =>
         doneCount < itemCount ? t('people.inProgress') : t('people.finished')

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton, ListItem, PagedList} from '../../components';
 import {usePagedQuery} from '../../store';
 
-export function TemplateList({header, onCreate, onAssign}) {
+export function TemplateList({onCreate, onAssign}) {
   const {t} = useTranslation('onboarding');
   const navigation = useNavigation();
   const query = usePagedQuery('listOnboardingTemplates', {});
@@ -12,7 +12,6 @@ export function TemplateList({header, onCreate, onAssign}) {
   return (
     <PagedList
       query={query}
-      header={header}
       renderItem={template => (
         <ListItem
           icon="clipboard"

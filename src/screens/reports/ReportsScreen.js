@@ -46,21 +46,19 @@ export function ReportsScreen({route, navigation}) {
     await share.shareFile(file, {title: t(`names.${name}`)});
   });
 
-  const header = (
-    <>
-      <SegmentedControl
-        segments={names.map(value => ({value, label: t(`names.${value}`)}))}
-        value={name}
-        onChange={report => navigation.setParams({report})}
-      />
-      <ReportFilters filters={filters} />
-    </>
+  const tabs = (
+    <SegmentedControl
+      segments={names.map(value => ({value, label: t(`names.${value}`)}))}
+      value={name}
+      onChange={report => navigation.setParams({report})}
+    />
   );
 
   return (
     <ScreenLayout
       title={t('title')}
       scroll={false}
+      tabs={tabs}
       actions={[
         {
           icon: 'share',
@@ -70,7 +68,7 @@ export function ReportsScreen({route, navigation}) {
           onPress: shareReport,
         },
       ]}>
-      <Content header={header} filters={filters} />
+      <Content header={<ReportFilters filters={filters} />} filters={filters} />
     </ScreenLayout>
   );
 }

@@ -7,7 +7,6 @@ import {ApprovalInbox} from '../approvals/ApprovalInbox';
 import {ExpenseList} from '../expenses/ExpenseList';
 import {LeaveOverview} from '../leave/LeaveOverview';
 
-// Each `List` draws its `header` prop above its rows.
 const SEGMENTS = [
   {name: 'leave', List: LeaveOverview, formRouteName: 'LeaveRequestForm'},
   {name: 'expenses', List: ExpenseList, formRouteName: 'ExpenseForm'},
@@ -47,16 +46,15 @@ export function RequestsScreen({navigation, route}) {
       variant="tab"
       title={t('title')}
       actions={[createAction]}
-      scroll={false}>
-      <List
-        header={
-          <SegmentedControl
-            segments={segments}
-            value={segmentName}
-            onChange={segment => navigation.setParams({segment})}
-          />
-        }
-      />
+      scroll={false}
+      tabs={
+        <SegmentedControl
+          segments={segments}
+          value={segmentName}
+          onChange={segment => navigation.setParams({segment})}
+        />
+      }>
+      <List />
     </ScreenLayout>
   );
 }

@@ -33,6 +33,15 @@ test('opens the form of the selected segment', async () => {
   expect(navigation.getCurrentRoute().name).toBe('ExpenseForm');
 });
 
+test('keeps the pressed segment mounted, for the focus of a screen reader', async () => {
+  await renderRequests();
+  const segment = screen.getByRole('tab', {name: 'Expenses'});
+
+  await pressElement(segment);
+
+  expect(segment).toBeOnTheScreen();
+});
+
 test('shows the first segment for a link to an unknown one', async () => {
   await renderRequests({params: {segment: 'invoices'}});
 
