@@ -82,7 +82,7 @@ func (s *Service) SignOut(ctx context.Context, actor auth.Actor) error {
 
 // verifyCredentials takes the same time and counts a guess whether or not the account exists.
 func (s *Service) verifyCredentials(db *gorm.DB, actor auth.Actor, email, password string) (model.User, error) {
-	if err := countPasswordGuess(db, actor, email); err != nil {
+	if err := s.countPasswordGuess(db, actor, email); err != nil {
 		return model.User{}, err
 	}
 	user, err := fetchUserByEmail(db, email)
@@ -101,8 +101,8 @@ func (s *Service) verifyCredentials(db *gorm.DB, actor auth.Actor, email, passwo
 
 // countPasswordGuess exempts an address from which the account has signed in from the limit for all addresses,
 // so that guessing from many others does not lock out the account's owner.
-func countPasswordGuess(db *gorm.DB, actor auth.Actor, email string) error {
-	isKnownAddress, err := auth.IsKnownAddress(db, actor, email)
+func (s *Service) countPasswordGuess(db *gorm.DB, actor auth.Actor, email string) error {
+	isKnownAddress, err := s.authenticator.IsKnownAddress(db, actor, email)
 	if err != nil {
 		return err
 	}
@@ -113,7 +113,7 @@ func countPasswordGuess(db *gorm.DB, actor auth.Actor, email string) error {
 }
 
 func (s *Service) startSession(tx *gorm.DB, actor auth.Actor, user model.User) (string, error) {
-	if err := auth.RememberAddress(tx, actor, user.ID); err != nil {
+	if err := s.authenticator.RememberAddress(tx, actor, user.ID); err != nil {
 		return "", err
 	}
 	return s.authenticator.StartSession(tx, user.ID, actor.Now)
