@@ -56,9 +56,13 @@ function runMaintenanceQuery(databaseUrl, sql) {
   return runQuery(replaceDatabaseName(databaseUrl, 'postgres'), sql);
 }
 
-async function createDatabase(databaseUrl) {
+async function createDatabase(databaseUrl, templateName = 'template1') {
   const name = escapeIdentifier(getDatabaseName(databaseUrl));
-  await runMaintenanceQuery(databaseUrl, `CREATE DATABASE ${name}`);
+  const template = escapeIdentifier(templateName);
+  await runMaintenanceQuery(
+    databaseUrl,
+    `CREATE DATABASE ${name} TEMPLATE ${template}`,
+  );
 }
 
 async function createDatabaseIfMissing(databaseUrl) {
@@ -100,11 +104,11 @@ async function seedIfEmpty(databaseUrl, seed) {
   await runQuery(databaseUrl, `DROP TABLE ${SEED_MARKER_TABLE}`);
 }
 
-/** Creates an empty database with a random name beside the development database. */
-async function createTemporaryDatabase() {
+/** Creates a database with a random name beside the development database: a copy of `templateName`, or an empty one. */
+async function createTemporaryDatabase(templateName) {
   const name = `crewline_e2e_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(getDatabaseUrl(), name);
-  await createDatabase(url);
+  await createDatabase(url, templateName);
   return {
     url,
     drop: () => runMaintenanceQuery(url, `DROP DATABASE ${name} WITH (FORCE)`),

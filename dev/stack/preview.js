@@ -6,9 +6,18 @@ const BASE_CONFIG = {
   configFile: path.join(ROOT_DIRECTORY, 'vite.config.mjs'),
 };
 
-async function buildPreview(outputDirectory) {
+// As in a phone's release build, React's development checks are left out.
+const RELEASE_CONFIG = {
+  define: {__DEV__: 'false', 'process.env.NODE_ENV': '"production"'},
+};
+
+async function buildPreview(outputDirectory, {isRelease}) {
   const {build} = await import('vite');
-  await build({...BASE_CONFIG, build: {outDir: outputDirectory}});
+  await build({
+    ...BASE_CONFIG,
+    ...(isRelease && RELEASE_CONFIG),
+    build: {outDir: outputDirectory},
+  });
 }
 
 /** Rebuilds the preview after every edit, and resolves when the first build has ended. */

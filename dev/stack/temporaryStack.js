@@ -14,8 +14,9 @@ const SERVER_LOG_PATH = path.join(CACHE_DIRECTORY, 'server.log');
 /**
  * Builds and starts the server, a mail server and the preview on free ports and a database of
  * their own, so that several checkouts can run at once. `stop` removes everything but the log.
+ * `options` may hold `isRelease` for the preview, and `templateName`, a database to start from.
  */
-async function startTemporaryStack() {
+async function startTemporaryStack(options = {}) {
   const cleanups = [];
   async function stop() {
     while (cleanups.length > 0) {
@@ -24,22 +25,25 @@ async function startTemporaryStack() {
   }
 
   try {
-    return {...(await startProcesses(cleanups)), stop};
+    return {...(await startProcesses(cleanups, options)), stop};
   } catch (error) {
     await stop();
     throw error;
   }
 }
 
-async function startProcesses(cleanups) {
+async function startProcesses(cleanups, {isRelease, templateName}) {
   fs.mkdirSync(CACHE_DIRECTORY, {recursive: true});
   const runDirectory = fs.mkdtempSync(path.join(CACHE_DIRECTORY, 'run-'));
   cleanups.push(() => fs.rmSync(runDirectory, {recursive: true}));
 
   const outputDirectory = path.join(runDirectory, 'preview');
-  await Promise.all([buildServer(), buildPreview(outputDirectory)]);
+  await Promise.all([
+    buildServer(),
+    buildPreview(outputDirectory, {isRelease}),
+  ]);
 
-  const database = await createTemporaryDatabase();
+  const database = await createTemporaryDatabase(templateName);
   cleanups.push(database.drop);
 
   const mailboxPath = path.join(runDirectory, 'mailbox.jsonl');

@@ -1,8 +1,8 @@
 const {waitForApp} = require('../../e2e/support/app');
 const {PHONE_OPTIONS} = require('../../e2e/support/browser');
 const {collectConsoleProblems} = require('../../e2e/support/consoleProblems');
+const {trackRequests} = require('../../e2e/support/requests');
 const {simulateNetwork} = require('./network');
-const {trackRequests} = require('./requests');
 
 const ACTION_TIMEOUT_MS = 20_000;
 
