@@ -23,14 +23,18 @@ export function matchesSearch(text, search) {
  * Returns the `query`, `items`, `search` and `onSearchChange` of a ChooserSheet. It searches the
  * cached list by `getText(item)`, and asks the server only when that list has further pages.
  */
-export function useChooserQuery(operationId, args, {getText, skip = false}) {
+export function useChooserQuery(
+  operationId,
+  args,
+  {getText, skip = false, maxAgeSeconds},
+) {
   const {isOffline} = useConnectivity();
   const [search, setSearch] = useState('');
   const serverSearch = useDebouncedValue(
     search.trim().slice(0, MAX_SEARCH_LENGTH),
   );
   const listArgs = {...args, limit: PAGE_LIMIT};
-  const listQuery = usePagedQuery(operationId, listArgs, {skip});
+  const listQuery = usePagedQuery(operationId, listArgs, {skip, maxAgeSeconds});
   const searchesServer = serverSearch !== '' && listQuery.hasMore && !isOffline;
   const searchQuery = usePagedQuery(
     operationId,

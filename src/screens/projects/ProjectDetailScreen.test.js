@@ -1,9 +1,11 @@
-import {screen} from '@testing-library/react-native';
+import {StackActions} from '@react-navigation/native';
+import {act, screen} from '@testing-library/react-native';
 
 import {
   buildMember,
   buildPage,
   buildProblem,
+  flushUpdates,
   pressButton,
   pressElement,
   pressSheetButton,
@@ -44,6 +46,16 @@ test('a status heading counts all of its tasks, not only the loaded ones', async
     .getAllByText(/ · \d$/)
     .map(heading => heading.props.children);
   expect(actual).toEqual(['In progress · 2', 'To do · 8']);
+});
+
+test('opening a project does not fetch the cached list of projects again', async () => {
+  const {server, navigation} = await renderDetail();
+  const {name, params} = navigation.getCurrentRoute();
+
+  await act(async () => navigation.dispatch(StackActions.push(name, params)));
+  await flushUpdates();
+
+  expect(server.getRequests('listProjects')).toHaveLength(1);
 });
 
 test('a project with 5,000 tasks mounts only the rows near the viewport', async () => {

@@ -13,14 +13,21 @@ function listUniqueItems(pages) {
 /**
  * Reads the `items` of a list, or the `rows` of a report, page by page. `data` is the first page,
  * and is undefined until there is something to show. `error` can be set while
- * `items` holds cached rows.
+ * `items` holds cached rows. A mount refetches the list, unless it is younger than `maxAgeSeconds`.
  */
-export function usePagedQuery(operationId, args, {skip = false} = {}) {
+export function usePagedQuery(
+  operationId,
+  args,
+  {skip = false, maxAgeSeconds} = {},
+) {
   const endpoint = api.endpoints[getPagedEndpointName(operationId)];
   if (endpoint === undefined) {
     throw new Error(`Operation ${operationId} does not return a paged list`);
   }
-  const query = endpoint.useInfiniteQuery(args, {skip});
+  const query = endpoint.useInfiniteQuery(args, {
+    skip,
+    refetchOnMountOrArgChange: maxAgeSeconds,
+  });
   const {currentData, fetchNextPage, hasNextPage, isFetching} = query;
   const refetchPages = query.refetch;
 
