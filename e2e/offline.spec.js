@@ -36,7 +36,7 @@ async function openAppOffline(openApp, employee) {
   await openTab(page, 'Requests');
   await expect(getVisibleText(page, 'of 25 left')).toBeVisible();
   await openTab(page, 'Time');
-  await expect(getVisibleText(page, 'No time in this week')).toBeVisible();
+  await expect(getVisibleText(page, 'No hours in this week')).toBeVisible();
   await goOffline(page);
   return page;
 }

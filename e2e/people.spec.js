@@ -55,7 +55,7 @@ test('a revoked invitation leaves the directory', async ({
 
   await pressButtons(page, 'More actions', 'Revoke invitation');
   await expect(
-    getVisibleText(page, 'Revoke the invitation of Zoë Müller?'),
+    getVisibleText(page, 'Revoke the invitation for Zoë Müller?'),
   ).toBeVisible();
   await pressButton(page, 'Revoke invitation');
 

@@ -50,7 +50,7 @@ test('a deleted account cannot sign in again', async ({
   await signIn(page, employee);
 
   await expect(
-    getVisibleText(page, "That email and password don't match"),
+    getVisibleText(page, 'That email and password do not match'),
   ).toBeVisible();
 });
 

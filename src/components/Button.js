@@ -12,6 +12,7 @@ import {
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useIsNarrow} from './useIsNarrow';
 import {useOfflineReason} from './useOfflineReason';
 
 const VARIANT_COLORS = {
@@ -49,6 +50,8 @@ export function Button({
   const reason = disabled
     ? disabledReason
     : onlineOnly !== 'silent' && offlineReason;
+  // On a narrow screen, an added spinner would break the label inside a word.
+  const isLabelHidden = useIsNarrow() && busy && !icon;
   const {background, border, content} = VARIANT_COLORS[variant];
 
   return (
@@ -57,7 +60,7 @@ export function Button({
         onPress={() => onPress()}
         disabled={isDisabled || busy}
         aria-busy={busy}
-        aria-label={accessibilityLabel}
+        aria-label={accessibilityLabel ?? (isLabelHidden ? label : undefined)}
         testID={testID}
         style={[
           styles.button,
@@ -69,13 +72,15 @@ export function Button({
           <ActivityIndicator aria-hidden color={colors[content]} />
         ) : null}
         {icon && !busy ? <Icon name={icon} size={18} color={content} /> : null}
-        <Text
-          variant="title"
-          color={content}
-          align="center"
-          style={styles.label}>
-          {label}
-        </Text>
+        {isLabelHidden ? null : (
+          <Text
+            variant="title"
+            color={content}
+            align="center"
+            style={styles.label}>
+            {label}
+          </Text>
+        )}
       </Touchable>
       {reason ? (
         <Text variant="caption" align="center">

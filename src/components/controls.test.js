@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {StyleSheet} from 'react-native';
+import {Dimensions, StyleSheet} from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import {renderScreen} from '../../dev/testing';
@@ -23,6 +23,17 @@ test('an online-only button is disabled offline and says why', async () => {
   });
   expect(screen.getByRole('button', {name: 'Approve'})).toBeDisabled();
   expect(screen.getByText(OFFLINE_REASON)).toBeOnTheScreen();
+});
+
+test('a busy button on a narrow screen has its label for screen readers only', async () => {
+  const getDimensions = jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({width: 320, height: 568, scale: 2, fontScale: 1});
+  await renderScreen(Button, {props: {label: 'Approve', busy: true}});
+  getDimensions.mockRestore();
+  expect(screen.getByRole('button', {name: 'Approve'})).not.toHaveTextContent(
+    'Approve',
+  );
 });
 
 test('an online-only icon button shows the reason offline instead of acting', async () => {

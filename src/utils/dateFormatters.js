@@ -80,6 +80,11 @@ export function createDateFormatters({language, t, today, toLocal}) {
     );
   }
 
+  /** For a heading or label. Spanish writes weekdays and months in lower case inside a sentence. */
+  function formatDateTitle(calendarDate, style) {
+    return capitalizeText(formatDate(calendarDate, style));
+  }
+
   function formatDateRange(from, to, style = 'long') {
     if (from === to) {
       return formatDate(
@@ -135,6 +140,7 @@ export function createDateFormatters({language, t, today, toLocal}) {
 
   return {
     formatDate,
+    formatDateTitle,
     formatDateRange,
     formatRelativeDay,
     getLocalDate,

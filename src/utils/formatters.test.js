@@ -64,6 +64,12 @@ test.each([
   },
 );
 
+test('formatDateTitle capitalizes a Spanish month', () => {
+  expect(createFormatters('es').formatDateTitle(TODAY, 'monthYear')).toBe(
+    'Marzo de 2027',
+  );
+});
+
 test.each([
   ['en', '2027-03-22', '2027-03-26', '22 – 26 March'],
   ['en', '2027-03-29', '2027-04-02', '29 March – 2 April'],

@@ -91,6 +91,7 @@ const useStyles = createStyles(() => ({
   row: {flexDirection: 'row', marginHorizontal: -spacing.xs},
   column: {flex: 1, alignItems: 'center', gap: 6},
   plot: {
+    flexGrow: 1,
     alignSelf: 'stretch',
     minHeight: MAX_BAR_HEIGHT + 24,
     alignItems: 'center',

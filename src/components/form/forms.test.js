@@ -101,7 +101,7 @@ describe('a form', () => {
       onSubmit: () => Promise.reject({status: 0, code: 'network_error'}),
     });
     await submitText('Web shop');
-    expect(screen.getByText(/can.t be reached/)).toBeOnTheScreen();
+    expect(screen.getByText(/cannot be reached/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Value')).toHaveDisplayValue('Web shop');
   });
 

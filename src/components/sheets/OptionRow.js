@@ -5,6 +5,7 @@ export function OptionRow({label, description, isSelected, ...itemProps}) {
   return (
     <ListItem
       title={label}
+      titleLines={0}
       subtitle={description}
       chevron={false}
       trailing={isSelected ? <Icon name="check" color="accent" /> : null}

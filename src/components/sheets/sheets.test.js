@@ -102,7 +102,7 @@ test('a confirmation stays open and shows the error of its action', async () => 
   const onConfirm = () => Promise.reject({status: 0, code: 'network_error'});
   await openSheet(ConfirmationSheet, {confirmLabel: 'Archive', onConfirm});
   await pressButton('Archive');
-  expect(screen.getByText(/can.t be reached/)).toBeOnTheScreen();
+  expect(screen.getByText(/cannot be reached/)).toBeOnTheScreen();
 });
 
 test('a confirmation passes the result of its action to onSuccess', async () => {

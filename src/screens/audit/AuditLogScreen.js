@@ -8,7 +8,7 @@ import {AuditRow} from './AuditRow';
 
 export function AuditLogScreen({route}) {
   const {t} = useTranslation('audit');
-  const {formatDate, getLocalDate} = useFormatters();
+  const {formatDateTitle, getLocalDate} = useFormatters();
   const [filters, setFilters] = useState({memberId: route.params?.memberId});
   const {kind, memberId, actorId, range} = filters;
   const query = usePagedQuery('listAuditEntries', {
@@ -25,7 +25,7 @@ export function AuditLogScreen({route}) {
         query={query}
         renderItem={entry => <AuditRow entry={entry} />}
         getSection={entry =>
-          formatDate(getLocalDate(entry.createdAt), 'weekdayLong')
+          formatDateTitle(getLocalDate(entry.createdAt), 'weekdayLong')
         }
         header={<AuditFilters filters={filters} onChange={setFilters} />}
         isFiltered={Object.values(filters).some(Boolean)}

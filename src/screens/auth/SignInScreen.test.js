@@ -39,7 +39,7 @@ describe('SignInScreen', () => {
   });
 
   it.each([
-    [401, 'invalid_credentials', /email and password don't match/],
+    [401, 'invalid_credentials', /email and password do not match/],
     [403, 'member_deactivated', /has been deactivated/],
     [429, 'rate_limited', /Too many attempts/],
   ])('explains a %i %s', async (status, code, expected) => {

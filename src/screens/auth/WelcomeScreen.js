@@ -40,7 +40,7 @@ export function WelcomeScreen({navigation}) {
           onPress={signOut}
         />
         <ListItem
-          icon="trash-2"
+          icon="user-x"
           title={t('settings:deleteAccount.title')}
           destructive
           chevron={false}

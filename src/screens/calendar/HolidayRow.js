@@ -1,12 +1,12 @@
 import {ListItem, useFormatters} from '../../components';
 
 export function HolidayRow({holiday, control}) {
-  const {formatDate} = useFormatters();
+  const {formatDateTitle} = useFormatters();
   return (
     <ListItem
       title={holiday.name}
       titleLines={0}
-      subtitle={formatDate(holiday.date, 'weekdayLong')}
+      subtitle={formatDateTitle(holiday.date, 'weekdayLong')}
       control={control}
     />
   );

@@ -7,7 +7,7 @@ import {useScheduleLabels} from './useScheduleLabels';
 /** The value is a non-empty, ascending list of ISO weekday numbers. */
 export function WeekdaysField(fieldProps) {
   const {t} = useTranslation('calendar');
-  const {formatWeekday} = useScheduleLabels();
+  const {formatWeekdayTitle} = useScheduleLabels();
   const {value, onChange, frameProps} = useField(fieldProps, weekdays =>
     weekdays.length === 0 ? t('schedule.weekdaysRequired') : undefined,
   );
@@ -26,7 +26,7 @@ export function WeekdaysField(fieldProps) {
         {ISO_WEEKDAYS.map(weekday => (
           <CheckboxRow
             key={weekday}
-            label={formatWeekday(weekday)}
+            label={formatWeekdayTitle(weekday)}
             value={value.includes(weekday)}
             onValueChange={isChecked => toggleWeekday(weekday, isChecked)}
           />

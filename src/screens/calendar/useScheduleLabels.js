@@ -7,13 +7,19 @@ const MIN_RANGE_LENGTH = 3;
 
 export function useScheduleLabels() {
   const {t} = useTranslation('calendar');
-  const {today, formatDate, formatHours, formatList} = useFormatters();
+  const {today, formatDate, formatDateTitle, formatHours, formatList} =
+    useFormatters();
+
+  function getWeekdayDate(isoWeekday) {
+    return addCalendarDays(getWeekStart(today), isoWeekday - 1);
+  }
 
   function formatWeekday(isoWeekday, style = 'weekday') {
-    return formatDate(
-      addCalendarDays(getWeekStart(today), isoWeekday - 1),
-      style,
-    );
+    return formatDate(getWeekdayDate(isoWeekday), style);
+  }
+
+  function formatWeekdayTitle(isoWeekday) {
+    return formatDateTitle(getWeekdayDate(isoWeekday), 'weekday');
   }
 
   /** `weekdays` is ascending. */
@@ -39,5 +45,5 @@ export function useScheduleLabels() {
     });
   }
 
-  return {formatWeekday, formatWeekdays, formatWorkingHours};
+  return {formatWeekdayTitle, formatWeekdays, formatWorkingHours};
 }

@@ -190,7 +190,7 @@ test('refuses a file that is not an image', async () => {
 
   await pressButton('Choose from library');
 
-  expect(await screen.findByText(/isn't a photo/)).toBeOnTheScreen();
+  expect(await screen.findByText(/is not a photo/)).toBeOnTheScreen();
 });
 
 test("shows the server's refusal at its field and keeps what was typed", async () => {
@@ -201,7 +201,7 @@ test("shows the server's refusal at its field and keeps what was typed", async (
 
   await pressButton('Submit');
 
-  await screen.findByText("The date can't be in the future.");
+  await screen.findByText('The date cannot be in the future.');
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('14,50');
 });
 

@@ -9,6 +9,7 @@ import {
   ScreenLayout,
   Text,
   useIsNarrow,
+  useOfflineReason,
   useSheet,
 } from '../../components';
 import {usePagedQuery} from '../../store';
@@ -26,6 +27,7 @@ export function ReimbursementsScreen({navigation}) {
   const [selectedKeys, setSelectedKeys] = useState([]);
   const sheet = useSheet();
   const isNarrow = useIsNarrow();
+  const offlineReason = useOfflineReason(true);
   const {items} = query;
   const isSelected = total => selectedKeys.includes(getOwedTotalKey(total));
   const selectedTotals = items.filter(isSelected);
@@ -75,7 +77,7 @@ export function ReimbursementsScreen({navigation}) {
     <Button
       label={t('reimburse.action')}
       disabled={selectedTotals.length === 0}
-      disabledReason={t('owed.selectionHint')}
+      disabledReason={offlineReason ?? t('owed.selectionHint')}
       onPress={() => sheet.open(selectedTotals)}
       onlineOnly
     />

@@ -50,6 +50,14 @@ test("leads the summary with the organization's currency", async () => {
   expect(screen.getByText(/^plus CHF.20.00$/)).toBeOnTheScreen();
 });
 
+test('gives the offline reason before anyone is selected', async () => {
+  const {setOffline} = await renderOwedTotals([buildOwedTotal('Jonas', 1)]);
+
+  await setOffline(true);
+
+  expect(screen.getByText('You need a connection for this.')).toBeOnTheScreen();
+});
+
 test('reimburses only the claims of the selected person', async () => {
   const jonas = buildOwedTotal('Jonas Lind', 2);
   const {server} = await renderOwedTotals([buildOwedTotal('Aiko', 1), jonas]);

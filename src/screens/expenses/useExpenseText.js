@@ -3,7 +3,7 @@ import {joinDetails} from '../../utils/joinDetails';
 
 export function useExpenseText() {
   const {getEnumLabel} = useEnums();
-  const {formatMoney, formatDate} = useFormatters();
+  const {formatMoney, formatDate, formatDateTitle} = useFormatters();
   const getTitle = ({description, category}) =>
     description || getEnumLabel('expenseCategory', category);
   const formatAmount = ({amount, currency}) => formatMoney(amount, currency);
@@ -11,7 +11,7 @@ export function useExpenseText() {
   return {
     getTitle,
     formatAmount,
-    formatMonth: ({date}) => formatDate(date, 'monthYear'),
+    formatMonth: ({date}) => formatDateTitle(date, 'monthYear'),
     describeExpense: expense =>
       joinDetails(formatAmount(expense), formatDate(expense.date)),
   };

@@ -15,7 +15,7 @@ function getPartOfDay() {
 export function Greeting({setup}) {
   const {t} = useTranslation('home');
   const {member, organization} = useSession();
-  const {formatDate, today} = useFormatters();
+  const {formatDateTitle, today} = useFormatters();
   const [name] = member.displayName.split(' ');
 
   if (setup && !setup.hasColleagues && !setup.hasProjects) {
@@ -29,7 +29,7 @@ export function Greeting({setup}) {
   return (
     <PageHeading
       title={t(`greeting.${getPartOfDay()}`, {name})}
-      subtitle={formatDate(today, 'weekdayLong')}
+      subtitle={formatDateTitle(today, 'weekdayLong')}
     />
   );
 }

@@ -111,22 +111,25 @@ function LeaveCard({
   const navigation = useNavigation();
   const {formatNumber} = useFormatters();
   const dayCount = balance.available ?? balance.used;
+  const unit = t('leave.days', {count: dayCount});
+  const caption =
+    balance.entitled === null
+      ? t('leave.taken')
+      : t('leave.leftOf', {entitled: formatNumber(balance.entitled)});
+  // The unit and the caption form one phrase, which the bar must not split.
+  const detailProps =
+    isWide && balance.entitled > 0
+      ? {
+          unit: `${unit} ${caption}`,
+          progress: balance.available / balance.entitled,
+        }
+      : {unit, caption};
   return (
     <WidgetCard
       icon="sun"
       label={balance.leaveTypeName}
       value={formatNumber(dayCount)}
-      unit={t('leave.days', {count: dayCount})}
-      progress={
-        isWide && balance.entitled > 0
-          ? balance.available / balance.entitled
-          : undefined
-      }
-      caption={
-        balance.entitled === null
-          ? t('leave.taken')
-          : t('leave.leftOf', {entitled: formatNumber(balance.entitled)})
-      }
+      {...detailProps}
       onPress={() =>
         member
           ? navigation.navigate('LeaveBalances', {memberId: member.id})

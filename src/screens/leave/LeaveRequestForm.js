@@ -115,7 +115,6 @@ export function LeaveRequestForm({leaveTypes, memberId, unsent}) {
         <MemberField
           name="onBehalfOfId"
           label={t('form.member')}
-          placeholder={t('common:words.you')}
           initialName={otherMember?.displayName}
           optional
         />

@@ -73,7 +73,7 @@ test('HR removes a checklist after a confirmation', async () => {
   });
   await pressButton(/^More/);
   await pressButton('Remove checklist');
-  await screen.findByText('Remove the checklist of Noor Haddad?');
+  await screen.findByText('Remove the checklist for Noor Haddad?');
 
   await pressButton('Remove checklist');
 

@@ -51,7 +51,7 @@ export function MonthCalendar({
   onChangeMonth,
 }) {
   const {t} = useTranslation('planning');
-  const {formatDate} = useFormatters();
+  const {formatDateTitle} = useFormatters();
   const isNarrow = useIsNarrow();
   const weeks = listWeeks(month);
 
@@ -72,7 +72,7 @@ export function MonthCalendar({
     <Card style={[styles.card, isNarrow && styles.narrowCard]}>
       <View style={styles.selector}>
         <PeriodSelector
-          title={formatDate(month.from, 'monthYear')}
+          title={formatDateTitle(month.from, 'monthYear')}
           previousLabel={t('calendar.previousMonth')}
           nextLabel={t('calendar.nextMonth')}
           onPrevious={() => onChangeMonth(getMonthRange(month.from, -1))}
@@ -86,7 +86,7 @@ export function MonthCalendar({
             variant="caption"
             align="center"
             style={styles.weekday}>
-            {formatDate(date, 'weekdayNarrow')}
+            {formatDateTitle(date, 'weekdayNarrow')}
           </Text>
         ))}
       </View>

@@ -34,7 +34,7 @@ function useAbsences({month, selectedDate, team}) {
 
 export function WhosAwayScreen({route}) {
   const {t} = useTranslation('planning');
-  const {formatDate, today} = useFormatters();
+  const {formatDate, formatDateTitle, today} = useFormatters();
   const [month, setMonth] = useState(() =>
     getMonthRange(route.params?.date ?? today),
   );
@@ -53,7 +53,7 @@ export function WhosAwayScreen({route}) {
   const refetchAll = () => Promise.all([query.refetch(), daysQuery.refetch()]);
   const section = selectedDate
     ? {
-        title: formatDate(selectedDate, 'weekdayLong'),
+        title: formatDateTitle(selectedDate, 'weekdayLong'),
         action: {
           label: t('calendar.wholeMonth'),
           onPress: () => setSelectedDate(null),

@@ -8,6 +8,7 @@ import {
   Row,
   SectionHeader,
   Stack,
+  StatusLabel,
   Text,
   useFormatters,
 } from '../../components';
@@ -36,6 +37,9 @@ function BudgetCard({budget}) {
           tone={tone}
           label={t('metrics.budgetUsed')}
         />
+        {tone ? (
+          <StatusLabel tone={tone} label={t(`budget.levels.${tone}`)} />
+        ) : null}
       </Stack>
     </Card>
   );

@@ -29,3 +29,14 @@ test('pending claims are totalled per currency', async () => {
 
   expect(screen.getByText(/^€100\.00\s.*\$50\.00$/)).toBeOnTheScreen();
 });
+
+test.each([
+  [80, 'Nearly used up'],
+  [100, 'Used up'],
+])('a budget at %d%% is labelled "%s"', async (usedPercent, label) => {
+  await renderScreen(BudgetSection, {
+    props: {budget: {...budget, usedPercent}},
+  });
+
+  expect(screen.getByText(label)).toBeOnTheScreen();
+});

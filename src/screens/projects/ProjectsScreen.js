@@ -36,7 +36,10 @@ export function ProjectsScreen({route, navigation}) {
       title={t('title')}
       scroll={false}
       query={query}
-      actions={[searchToggle.action, placeholder.action]}>
+      actions={[
+        searchToggle.action,
+        placeholder.action && {...placeholder.action, icon: 'plus'},
+      ]}>
       <PagedList
         query={query}
         layout="grid"

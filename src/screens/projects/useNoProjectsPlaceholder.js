@@ -15,7 +15,6 @@ export function useNoProjectsPlaceholder() {
       ? t('empty.managerMessage')
       : t('empty.employeeMessage'),
     action: isManagerOrAbove && {
-      icon: 'plus',
       label: t('create'),
       onlineOnly: true,
       onPress: () => navigation.navigate('ProjectForm'),

@@ -83,7 +83,7 @@ describe('SettingsScreen', () => {
       buildProblem(422, 'wrong_password'),
     );
 
-    expect(screen.getByText(/isn't your password/)).toBeOnTheScreen();
+    expect(screen.getByText(/is not your password/)).toBeOnTheScreen();
     expect(await services.keychain.readToken()).toBe(TEST_TOKEN);
   });
 

@@ -53,7 +53,6 @@ export function TaskListScreen({route, navigation}) {
   const scopeText = useScopeText({projectId, dueFrom, dueTo});
   const defaultTitle = assigneeId === member.id ? t('myTasks') : t('openTasks');
   const createAction = isManagerOrAbove && {
-    icon: 'plus',
     label: t('new'),
     onlineOnly: true,
     onPress: () => navigation.navigate('TaskForm', {projectId}),
@@ -64,7 +63,10 @@ export function TaskListScreen({route, navigation}) {
       title={title ?? defaultTitle}
       scroll={false}
       query={query}
-      actions={[searchToggle.action, createAction]}>
+      actions={[
+        searchToggle.action,
+        createAction && {...createAction, icon: 'plus'},
+      ]}>
       <PagedList
         query={query}
         header={

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {ListSkeleton, ScreenLayout} from '../../components';
 import {useServices} from '../../services/device/ServicesContext';
 import {useOrganizationTime} from '../../store';
 import {EntryForm} from './EntryForm';
@@ -22,7 +23,16 @@ export function NewEntryScreen({route}) {
   const clock = useOrganizationTime();
   const [entryId] = useState(useServices().createUuid);
   const {createEntry} = useEntryWrites();
-  const {lastEntry} = useTimer();
+  const {lastEntry, isLoading} = useTimer();
+
+  // The form reads its default values once, so it waits for the last entry.
+  if (isLoading && !template?.projectId) {
+    return (
+      <ScreenLayout title={t('logTime')}>
+        <ListSkeleton variant="form" />
+      </ScreenLayout>
+    );
+  }
 
   const lastWork = lastEntry ? {...pickWork(lastEntry), note: ''} : EMPTY_WORK;
   const defaultValues = {

@@ -119,6 +119,14 @@ describe('the week', () => {
 });
 
 describe('the entry form', () => {
+  test('opened with an empty cache has the last project', async () => {
+    await renderScreen(NewEntryScreen, {
+      handlers: {getTimer: {running: null, lastEntry: entry}},
+    });
+
+    expect(await screen.findByText(entry.projectName)).toBeOnTheScreen();
+  });
+
   test('refuses an end before the start', async () => {
     const {server} = await renderWeek();
     await pressButton('Log time');
