@@ -1,11 +1,7 @@
 import {useRef} from 'react';
 
 import {useServices} from '../services/device/ServicesContext';
-
-/** After a 4xx, the server has stored nothing. After any other failure, it may have. */
-function isRefusal(error) {
-  return error.status >= 400 && error.status < 500;
-}
+import {isRefusalError} from '../utils/errors';
 
 /**
  * Returns `create(body)`, which stores one record however often it is retried after a timeout.
@@ -27,7 +23,7 @@ export function useIdempotentCreate(createRecord, updateRecord) {
     const id = earlierAttempts[0]?.id ?? createUuid();
 
     const {data: record, error} = await createRecord({body: {...body, id}});
-    if (!error || !isRefusal(error)) {
+    if (!error || !isRefusalError(error)) {
       unconfirmedAttemptsRef.current.push({id, bodyJson});
     }
     if (error) {

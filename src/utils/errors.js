@@ -17,6 +17,11 @@ export function isConnectionError(error) {
   return error?.code === 'network_error' || error?.code === 'timeout';
 }
 
+/** After a 4xx, the server has stored nothing. After any other failure, it may have. */
+export function isRefusalError(error) {
+  return error.status >= 400 && error.status < 500;
+}
+
 export function isGoneError(error) {
   return error?.status === 403 || error?.status === 404;
 }

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -20,6 +21,7 @@ import {
   useUpdateProjectMutation,
 } from '../../services/api';
 import {useSession} from '../../store';
+import {isRefusalError} from '../../utils/errors';
 import {MemberField} from '../people/MemberField';
 import {canOwnProject, isArchivedProject} from './projectRules';
 
@@ -39,7 +41,7 @@ function toFormValues(project, {member, today}) {
   };
 }
 
-function OwnerFields({ownerName}) {
+function OwnerFields({ownerName, disabled}) {
   const {t} = useTranslation('projects');
   const {currency} = useFormatters();
   return (
@@ -51,6 +53,7 @@ function OwnerFields({ownerName}) {
         initialName={ownerName}
         isEligible={canOwnProject}
         required
+        disabled={disabled}
       />
       <DecimalField
         name="budget"
@@ -58,12 +61,14 @@ function OwnerFields({ownerName}) {
         currency={currency}
         positive
         optional
+        disabled={disabled}
       />
       <DecimalField
         name="hourlyRate"
         label={t('fields.hourlyRate')}
         currency={currency}
         optional
+        disabled={disabled}
       />
     </>
   );
@@ -73,10 +78,24 @@ function ProjectForm({project, navigation}) {
   const {t} = useTranslation('projects');
   const {today} = useFormatters();
   const {getEnumOptions} = useEnums();
-  const {member} = useSession();
+  const {member, isHr} = useSession();
   const [createProject] = useCreateProjectMutation();
   const [updateProject] = useUpdateProjectMutation();
   const createProjectOnce = useIdempotentCreate(createProject, updateProject);
+  // An unconfirmed create may have passed the project to its owner, who alone can then change OwnerFields.
+  const [isOwnershipTransferred, setIsOwnershipTransferred] = useState(false);
+
+  async function saveNewProject(body) {
+    try {
+      return await createProjectOnce(body);
+    } catch (error) {
+      if (!isRefusalError(error) && !isHr && body.ownerId !== member.id) {
+        setIsOwnershipTransferred(true);
+      }
+      throw error;
+    }
+  }
+
   const form = useEditForm({
     record: project,
     toValues: record => toFormValues(record, {member, today}),
@@ -84,7 +103,7 @@ function ProjectForm({project, navigation}) {
     onSubmit: body =>
       project
         ? updateProject({id: project.id, body}).unwrap()
-        : createProjectOnce(body),
+        : saveNewProject(body),
     successMessage: project ? t('form.saved') : t('form.created'),
     onSuccess: ({id}) =>
       project
@@ -127,7 +146,10 @@ function ProjectForm({project, navigation}) {
         />
       ) : null}
       {!project || project.hasOwnerRights ? (
-        <OwnerFields ownerName={form.formState.defaultValues.ownerName} />
+        <OwnerFields
+          ownerName={form.formState.defaultValues.ownerName}
+          disabled={isOwnershipTransferred}
+        />
       ) : null}
     </FormLayout>
   );

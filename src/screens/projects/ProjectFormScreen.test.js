@@ -2,14 +2,21 @@ import {act, screen} from '@testing-library/react-native';
 
 import {api} from '../../services/api';
 import {
+  buildMember,
   buildPage,
   fillField,
   pressButton,
+  pressElement,
   renderScreen,
   TIMEOUT,
 } from '../../../dev/testing';
 import {buildProject} from '../../../dev/testing/projectBuilders';
 import {ProjectFormScreen} from './ProjectFormScreen';
+
+const OTHER_MANAGER = buildMember({
+  displayName: 'Elena Rossi',
+  role: 'manager',
+});
 
 function renderForm(project) {
   return renderScreen(ProjectFormScreen, {
@@ -18,7 +25,7 @@ function renderForm(project) {
     handlers: {
       getProject: project,
       createProject: buildProject(),
-      listMembers: buildPage(),
+      listMembers: buildPage([OTHER_MANAGER]),
     },
   });
 }
@@ -45,6 +52,22 @@ test('a retry after a timeout repeats the id', async () => {
   const [first, retry] = server.getRequests('createProject');
   expect(first.body.id).toEqual(expect.any(String));
   expect(retry.body.id).toBe(first.body.id);
+});
+
+test('after a timeout, the budget of a project for another owner cannot be edited', async () => {
+  const {server} = await renderForm();
+  server.setHandlers({createProject: TIMEOUT});
+  await fillField('Name', 'Web shop');
+  await pressButton(/^Owner/);
+  await pressElement(await screen.findByRole('radio', {name: /Elena Rossi/}));
+
+  await pressButton('Create project');
+
+  await screen.findByRole('button', {name: 'Create project', disabled: false});
+  expect(screen.getByLabelText('Budget (optional)')).toHaveProp(
+    'readOnly',
+    true,
+  );
 });
 
 test('a deadline before the start is refused at its field', async () => {
