@@ -1,4 +1,5 @@
 import {createApiError, operations} from '../../services/api';
+import {isRefusalError} from '../../utils/errors';
 
 /**
  * One stored write. Changing this shape needs a migration in queueStorage.js.
@@ -61,9 +62,7 @@ export function getItemOutcome(item, {data, error}) {
   }
   const isRefusal =
     error.code === 'file_unreadable' ||
-    (error.status >= 400 &&
-      error.status < 500 &&
-      !RETRYABLE_STATUSES.includes(error.status));
+    (isRefusalError(error) && !RETRYABLE_STATUSES.includes(error.status));
   return isRefusal ? {status: 'refused', error, isAttempted: false} : null;
 }
 
